@@ -1,0 +1,65 @@
+/** A day with no time or zone, as `YYYY-MM-DD`. String order is date order. */
+export type CalendarDate = string;
+
+const DAY_MS = 86_400_000;
+
+// Constructing a formatter costs far more than using one.
+const formattersByZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+    formattersByZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+/** The day on which `instant` falls in `timeZone`. */
+export function getCalendarDate(
+  instant: Date | string | number,
+  timeZone: string,
+): CalendarDate {
+  const [month, day, year] = getFormatter(timeZone)
+    .format(new Date(instant))
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function addCalendarDays(
+  date: CalendarDate,
+  dayCount: number,
+): CalendarDate {
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** Negative when `end` is before `start`. */
+export function countDaysBetween(
+  start: CalendarDate,
+  end: CalendarDate,
+): number {
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
+}
+
+/** Zero for an item that has no due date or is not yet past it. */
+export function countDaysLate(
+  dueDate: CalendarDate | null,
+  today: CalendarDate,
+): number {
+  return dueDate === null ? 0 : Math.max(0, countDaysBetween(dueDate, today));
+}

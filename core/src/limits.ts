@@ -1,0 +1,16 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Input past one of these limits is rejected before anything is stored. */
+export const limits = {
+  photosPerBatch: 50,
+  photoBytes: 15 * MEGABYTE,
+  photoPixels: 50_000_000,
+  documentBytes: 50 * MEGABYTE,
+  ticketCharacters: 20_000,
+  jsonBytes: MEGABYTE,
+  unitsPerSite: 2_000,
+  unitCharacters: 60,
+  titleCharacters: 200,
+  noteCharacters: 20_000,
+  pageSize: 200,
+} as const;
