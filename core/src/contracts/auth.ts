@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/route';
-import {
-  createTextSchema,
-  emailSchema,
-  idSchema,
-  timestampSchema,
-} from './fields';
+import { createTextSchema, idSchema, timestampSchema } from './fields';
 
 /** A `member` account cannot create sites. Rights on a site come only from its membership. */
 export const accountTypeSchema = z.enum(['owner', 'member']);
