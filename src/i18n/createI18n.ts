@@ -1,0 +1,27 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+import { createInstance, type i18n } from 'i18next';
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+/** Initializes synchronously, so `createI18n().getFixedT(null, namespace)` works outside React. */
+export function createI18n(): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { ...en } },
+    ns: Object.keys(en),
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders strings as text. HTML builders escape their own input.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

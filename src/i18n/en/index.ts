@@ -1,0 +1,2 @@
+// Each export is one namespace.
+export { common } from './common';

@@ -1,0 +1,114 @@
+import {
+  countDaysBetween,
+  getCalendarDate,
+  type CalendarDate,
+} from '@siteroll/core/dates/calendarDate';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
+
+type Instant = Date | string | number;
+
+function formatWithYear(
+  date: CalendarDate,
+  pattern: string,
+  today: CalendarDate | undefined,
+): string {
+  const isCurrentYear = date.slice(0, 4) === today?.slice(0, 4);
+  return format(parseISO(date), isCurrentYear ? pattern : `${pattern}, yyyy`);
+}
+
+/** "Tue, Jan 12". Includes the year when `today` is omitted or in another year. */
+export function formatDay(date: CalendarDate, today?: CalendarDate): string {
+  return formatWithYear(date, 'EEE, MMM d', today);
+}
+
+/** "Jan 12". Includes the year when `today` is omitted or in another year. */
+export function formatShortDay(
+  date: CalendarDate,
+  today?: CalendarDate,
+): string {
+  return formatWithYear(date, 'MMM d', today);
+}
+
+/** "January 2027", from `YYYY-MM` or a calendar date. */
+export function formatMonth(month: string): string {
+  return format(parseISO(month), 'MMMM yyyy');
+}
+
+/** "Today", "Yesterday" or "Tomorrow", otherwise the result of `formatDay`. */
+export function formatRelativeDay(
+  t: TFunction,
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  switch (countDaysBetween(today, date)) {
+    case -1:
+      return t('days.yesterday');
+    case 0:
+      return t('days.today');
+    case 1:
+      return t('days.tomorrow');
+    default:
+      return formatDay(date, today);
+  }
+}
+
+/** "3 days late", "Due today", "Due tomorrow", "Jan 12" or "No due date". */
+export function formatDue(
+  t: TFunction,
+  dueDate: CalendarDate | null,
+  today: CalendarDate,
+): string {
+  if (dueDate === null) {
+    return t('due.none');
+  }
+  const daysUntilDue = countDaysBetween(today, dueDate);
+  if (daysUntilDue < 0) {
+    return t('due.late', { count: -daysUntilDue });
+  }
+  if (daysUntilDue > 1) {
+    return formatShortDay(dueDate, today);
+  }
+  return daysUntilDue === 0 ? t('due.today') : t('due.tomorrow');
+}
+
+const timeFormattersByZone: Record<string, Intl.DateTimeFormat> = {};
+
+/** "9:12 AM", as the wall time in `timeZone`. */
+export function formatTime(instant: Instant, timeZone: string): string {
+  timeFormattersByZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  // Some ICU versions put U+202F before the day period.
+  return timeFormattersByZone[timeZone]
+    .format(new Date(instant))
+    .replace(/\s/g, ' ');
+}
+
+/** "Tue, Jan 12, 9:12 AM", as the wall time in `timeZone`. */
+export function formatDayAndTime(
+  instant: Instant,
+  timeZone: string,
+  today?: CalendarDate,
+): string {
+  const day = formatDay(getCalendarDate(instant, timeZone), today);
+  return `${day}, ${formatTime(instant, timeZone)}`;
+}
+
+const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
+const BYTES_PER_KILOBYTE = 1024;
+
+/** "820 KB" or "1.4 MB". Values under ten keep one decimal. */
+export function formatByteSize(byteCount: number): string {
+  let value = byteCount;
+  let unitIndex = 0;
+  while (Math.round(value) >= 1000 && unitIndex < BYTE_UNITS.length - 1) {
+    value /= BYTES_PER_KILOBYTE;
+    unitIndex += 1;
+  }
+  const roundedValue = Number(value.toFixed(value < 10 ? 1 : 0));
+  return `${roundedValue} ${BYTE_UNITS[unitIndex]}`;
+}
