@@ -10,6 +10,8 @@ export interface OcrLine {
   confidence: number;
   /** In the pixels of the input image, whatever the rotation of the page. */
   quad: Quad;
+  /** The center of each character of `text`, as a fraction of the quad's width. */
+  characterCenters: number[];
 }
 
 export interface OcrResult {
