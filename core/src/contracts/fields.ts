@@ -47,3 +47,15 @@ export const unitSchema = createTextSchema(limits.unitCharacters).min(
   1,
   'Enter a unit name.',
 );
+
+/** The body of a PATCH: only the changed fields. `schema` must have no defaults, which would overwrite absent fields. */
+export function createPatchSchema<Shape extends z.ZodRawShape>(
+  schema: z.ZodObject<Shape>,
+) {
+  return schema
+    .partial()
+    .refine(
+      fields => Object.values(fields).some(value => value !== undefined),
+      'Change at least one field.',
+    );
+}

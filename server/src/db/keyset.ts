@@ -1,0 +1,65 @@
+import type { Page } from '@siteroll/core/api/pagination';
+import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { z } from 'zod';
+import { HttpError } from '../http/errors';
+
+type SortKey<Row> = [
+  expression: SQLWrapper,
+  getValue: (row: Row) => string | number | boolean,
+];
+
+/** Keyset pagination. No key may be null, and the last key must be unique. */
+export function createKeyset<Row>(
+  direction: 'asc' | 'desc',
+  keys: SortKey<Row>[],
+) {
+  const expressions = keys.map(([expression]) => expression);
+  const cursorSchema = z
+    .array(z.union([z.string(), z.number(), z.boolean()]))
+    .length(keys.length);
+
+  function decodeCursor(cursor: string) {
+    try {
+      return cursorSchema.parse(
+        JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+      );
+    } catch {
+      throw new HttpError(
+        400,
+        'invalid_cursor',
+        'The cursor parameter is not a nextCursor value of this list.',
+      );
+    }
+  }
+
+  function encodeCursor(row: Row): string {
+    return Buffer.from(
+      JSON.stringify(keys.map(([, getValue]) => getValue(row))),
+    ).toString('base64url');
+  }
+
+  return {
+    orderBy: expressions.map(expression =>
+      direction === 'asc' ? asc(expression) : desc(expression),
+    ),
+
+    getCondition(cursor: string | undefined): SQL | undefined {
+      if (cursor === undefined) {
+        return undefined;
+      }
+      const operator = direction === 'asc' ? sql`>` : sql`<`;
+      return sql`(${sql.join(expressions, sql`, `)}) ${operator} ${decodeCursor(cursor)}`;
+    },
+
+    /** `rows` come from a query limited to `limit + 1`. */
+    buildPage<Item extends Row>(rows: Item[], limit: number): Page<Item> {
+      const items = rows.slice(0, limit);
+      const lastItem = items.at(-1);
+      return {
+        items,
+        nextCursor:
+          lastItem && rows.length > limit ? encodeCursor(lastItem) : null,
+      };
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import type { ErrorBody } from '@siteroll/core/api/errorBody';
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseError } from 'pg';
+import { createNotFoundError, HttpError } from './errors';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
+const DATA_EXCEPTION_CLASS = '22';
+
+export function getSqlState(error: unknown): string | undefined {
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  return cause instanceof DatabaseError ? cause.code : undefined;
+}
+
+function convertToHttpError(error: FastifyError): HttpError {
+  if (error instanceof HttpError) {
+    return error;
+  }
+  const sqlState = getSqlState(error);
+  if (sqlState === FOREIGN_KEY_VIOLATION) {
+    return createNotFoundError();
+  }
+  if (sqlState === UNIQUE_VIOLATION) {
+    return new HttpError(409, 'already_exists', 'This already exists.');
+  }
+  if (sqlState?.startsWith(DATA_EXCEPTION_CLASS)) {
+    return new HttpError(
+      400,
+      'invalid_input',
+      'A value is out of range or holds characters that cannot be stored.',
+    );
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new HttpError(413, 'too_large', 'This is over the limit of 1 MB.');
+  }
+  if (
+    error.code?.startsWith?.('FST_') &&
+    error.statusCode &&
+    error.statusCode < 500
+  ) {
+    return new HttpError(error.statusCode, 'invalid_request', error.message);
+  }
+  return new HttpError(
+    500,
+    'server_error',
+    'Something went wrong on our side. Try again.',
+  );
+}
+
+export function handleError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { statusCode, code, message, fields } = convertToHttpError(error);
+  if (statusCode === 500) {
+    request.log.error({ err: error }, 'Request failed');
+  }
+  return reply
+    .status(statusCode)
+    .removeHeader('content-disposition')
+    .headers({
+      'content-type': 'application/json',
+      'cache-control': 'no-store',
+    })
+    .send({ code, message, fields } satisfies ErrorBody);
+}

@@ -1,0 +1,12 @@
+import { authModule } from './auth';
+import { homeModule } from './home';
+import type { ServerModule } from './serverModule';
+import { sitesModule } from './sites';
+import { systemModule } from './system';
+
+export const serverModules: readonly ServerModule[] = [
+  authModule,
+  homeModule,
+  sitesModule,
+  systemModule,
+];

@@ -1,0 +1,40 @@
+import type { ModuleKey } from '@siteroll/core/access/modules';
+import type { AttentionItem, TileSummary } from '@siteroll/core/contracts/home';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type {
+  AccountContext,
+  RouteHandler,
+  SiteContext,
+} from '../http/routeHandler';
+import type { Job } from '../services/jobs/jobQueue';
+import type { AuthorizedSite } from './sites/authorizedSite';
+
+type SiteTable<Columns extends string> = PgTable &
+  Record<'siteId' | Columns, AnyPgColumn>;
+
+export interface AttentionResult {
+  /** The first `limit` items by due date, undated items last. */
+  items: Omit<AttentionItem, 'siteName' | 'daysLate'>[];
+  totalCount: number;
+}
+
+/** A module's routes and jobs, and what it contributes to features that span modules. */
+export interface ServerModule {
+  routes: RouteHandler[];
+  jobs?: Job[];
+  /** Whoever may read this module receives its tile summary, attention items and linked photos. */
+  key?: ModuleKey;
+  getTileSummary?(context: SiteContext): Promise<TileSummary>;
+  /** `sites` is never empty. */
+  listAttentionItems?(
+    context: AccountContext,
+    sites: AuthorizedSite[],
+    limit: number,
+  ): Promise<AttentionResult>;
+  /** Tables whose rows link a record to a photo. */
+  photoLinkTables?: SiteTable<'photoId'>[];
+  /** Tables whose rows follow the rename of a unit. */
+  unitTables?: SiteTable<'unit'>[];
+  /** Indexed columns that hold storage keys. A stored file that is in none of them is deleted as an orphan. */
+  fileKeyColumns?: AnyPgColumn[];
+}

@@ -1,0 +1,23 @@
+import { subDays } from 'date-fns/subDays';
+import { and, isNotNull, lt } from 'drizzle-orm';
+import { sessions } from '../../db/schema/accounts';
+import { idempotencyKeys, rateLimits } from '../../db/schema/requests';
+import type { BaseContext } from '../../http/routeHandler';
+
+export async function deleteExpiredRows({
+  db,
+  now,
+}: BaseContext): Promise<void> {
+  await db.delete(sessions).where(lt(sessions.expiresAt, now));
+  await db.delete(rateLimits).where(lt(rateLimits.resetsAt, now));
+  // The key stays, because a phone can retry months later. The response goes, because it copies a record.
+  await db
+    .update(idempotencyKeys)
+    .set({ response: null })
+    .where(
+      and(
+        isNotNull(idempotencyKeys.response),
+        lt(idempotencyKeys.createdAt, subDays(now, 1).toISOString()),
+      ),
+    );
+}

@@ -1,0 +1,22 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { PooledDatabase } from '../db/database';
+import type { Clock } from './clock';
+import type { ServerKeys } from './crypto/serverKeys';
+import type { JobQueue } from './jobs/jobQueue';
+import type { Mailer } from './mail/mailer';
+import type { FileStorage } from './storage/fileStorage';
+
+/** What an entry point passes to the server. */
+export interface ServerServices {
+  /** The address at which phones reach this server, with no trailing slash. */
+  publicUrl: string;
+  /** The addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted, separated by commas. */
+  trustedProxies?: string;
+  clock: Clock;
+  db: PooledDatabase;
+  jobs: JobQueue;
+  keys: ServerKeys;
+  logger: FastifyBaseLogger;
+  mailer: Mailer;
+  storage: FileStorage;
+}

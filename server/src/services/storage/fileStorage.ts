@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+
+export interface StoredFile {
+  key: string;
+  modifiedAt: Date;
+}
+
+/** A key is written once. Write the file before the row that refers to it, so that no row lacks its file. */
+export interface FileStorage {
+  /** Resolves when the bytes are durable. */
+  writeFile(key: string, bytes: Buffer): Promise<void>;
+  readFile(key: string): Promise<Buffer>;
+  openStream(key: string): Promise<Readable>;
+  /** A missing key is not an error. */
+  deleteFile(key: string): Promise<void>;
+  listFiles(siteId: string): AsyncIterable<StoredFile>;
+}
+
+export function createFileKey(siteId: string): string {
+  return `${siteId}/${randomUUID()}`;
+}
