@@ -12,7 +12,10 @@ import type { OcrLine, OcrModels, OcrResult, Quad } from './types';
 
 const DEFAULT_DETECTION_SIDE = 1280;
 const LINE_HEIGHT = 48;
-const MAX_LINE_WIDTH = 2400;
+const MAX_LINE_WIDTH = 3200;
+/** The model drops characters of narrow type unless the line is stretched horizontally. */
+const LINE_STRETCH = 1.2;
+const RETRY = { stretch: 1.55, maxConfidence: 0.88, minLength: 6 };
 /** Bounds the time for one image. Smaller regions past it are returned without text. */
 const MAX_RECOGNIZED_LINES = 400;
 const PROBE_LINE_COUNT = 4;
@@ -39,9 +42,9 @@ export class OcrAbortedError extends Error {
 
 type RecognizeQuads = (quads: Quad[]) => Promise<OcrLine[]>;
 
-function getLineFormat(quad: Quad): TensorFormat {
+function getLineFormat(quad: Quad, stretch: number): TensorFormat {
   const width = Math.round(
-    (LINE_HEIGHT * getQuadWidth(quad)) / getQuadHeight(quad),
+    (stretch * LINE_HEIGHT * getQuadWidth(quad)) / getQuadHeight(quad),
   );
   return {
     width: Math.min(MAX_LINE_WIDTH, Math.max(LINE_HEIGHT / 2, width)),
@@ -99,19 +102,35 @@ export async function recognizeText(
   const alphabet = parseAlphabet(models.dictionary);
   const lines: OcrLine[] = [];
 
+  async function recognizeQuad(quad: Quad, stretch: number): Promise<OcrLine> {
+    await reportProgress(
+      DETECTION_PROGRESS +
+        ((1 - DETECTION_PROGRESS) * lines.length) / quads.length,
+    );
+    const output = await models.runRecognition(
+      sampleTensor(image, quad, getLineFormat(quad, stretch)),
+    );
+    return { ...decodeCtc(output, alphabet), quad };
+  }
+
   async function recognizeQuads(batch: Quad[]): Promise<OcrLine[]> {
     const batchLines: OcrLine[] = [];
     for (const quad of batch) {
-      await reportProgress(
-        DETECTION_PROGRESS +
-          ((1 - DETECTION_PROGRESS) * lines.length) / quads.length,
-      );
-      const output = await models.runRecognition(
-        sampleTensor(image, quad, getLineFormat(quad)),
-      );
-      batchLines.push({ ...decodeCtc(output, alphabet), quad });
+      batchLines.push(await recognizeQuad(quad, LINE_STRETCH));
     }
     return batchLines;
+  }
+
+  async function addLinesWithRetry(batchLines: OcrLine[]): Promise<void> {
+    for (const line of batchLines) {
+      const isUncertain =
+        line.confidence < RETRY.maxConfidence &&
+        line.text.length >= RETRY.minLength;
+      const retriedLine = isUncertain
+        ? await recognizeQuad(line.quad, RETRY.stretch)
+        : line;
+      lines.push(retriedLine.confidence > line.confidence ? retriedLine : line);
+    }
   }
 
   function isAlongAxis(quad: Quad): boolean {
@@ -121,17 +140,13 @@ export async function recognizeText(
   // The longest lines decide the direction of all that run along the page's axis.
   const probeQuads = quads.filter(isAlongAxis).slice(0, PROBE_LINE_COUNT);
   const probe = await recognizeBothDirections(probeQuads, recognizeQuads);
-  lines.push(...probe.lines);
+  await addLinesWithRetry(probe.lines);
   for (const quad of quads.filter(other => !probeQuads.includes(other))) {
-    if (isAlongAxis(quad)) {
-      lines.push(
-        ...(await recognizeQuads([probe.isFlipped ? flipQuad(quad) : quad])),
-      );
-    } else {
-      lines.push(
-        ...(await recognizeBothDirections([quad], recognizeQuads)).lines,
-      );
-    }
+    await addLinesWithRetry(
+      isAlongAxis(quad)
+        ? await recognizeQuads([probe.isFlipped ? flipQuad(quad) : quad])
+        : (await recognizeBothDirections([quad], recognizeQuads)).lines,
+    );
   }
   for (const quad of detection.quads.slice(MAX_RECOGNIZED_LINES)) {
     lines.push({ text: '', confidence: 0, characterCenters: [], quad });
