@@ -5,6 +5,9 @@ export const limits = {
   photosPerBatch: 50,
   photoBytes: 15 * MEGABYTE,
   photoPixels: 50_000_000,
+  /** A picked photo before the device resizes it. The decoded bitmap takes four bytes a pixel. */
+  sourcePhotoBytes: 50 * MEGABYTE,
+  sourcePhotoPixels: 65_000_000,
   documentBytes: 50 * MEGABYTE,
   ticketCharacters: 20_000,
   jsonBytes: MEGABYTE,

@@ -1,2 +1,3 @@
 // Each export is one namespace.
 export { common } from './common';
+export { device } from './device';

@@ -1,0 +1,12 @@
+export const device = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  imageErrors: {
+    notAnImage: 'This file isn’t a photo.',
+    truncated: 'This photo is damaged or incomplete. Try the original file.',
+    tooLarge:
+      'This photo is too large. The limit is {{megabytes}} MB and {{megapixels}} megapixels.',
+    unsupportedFormat:
+      'This device can’t open {{formatName}} photos. Save it as a JPEG and try again.',
+  },
+} as const;
