@@ -17,6 +17,9 @@ export interface NamedFile {
   mimeType: string;
 }
 
+/** A download fails after receiving no data for this long. */
+export const DOWNLOAD_IDLE_TIMEOUT_MS = 30_000;
+
 export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
