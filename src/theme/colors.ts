@@ -18,6 +18,7 @@ export interface ThemeColors extends Record<Tone, string> {
   /** The dimming layer behind a sheet. */
   backdrop: string;
   switchThumb: string;
+  switchTrack: string;
 }
 
 export interface Theme {
@@ -60,6 +61,7 @@ export const themes: Record<ColorScheme, Theme> = {
     onBrand: '#FFFFFF',
     textInverse: '#FFFFFF',
     backdrop: '#00000066',
+    switchTrack: '#CDCDD3',
     switchThumb: '#FFFFFF',
     neutral: '#5F5F64',
     brand: '#11732F',
@@ -78,6 +80,7 @@ export const themes: Record<ColorScheme, Theme> = {
     onBrand: '#04210D',
     textInverse: '#000000',
     backdrop: '#00000099',
+    switchTrack: '#39393D',
     switchThumb: '#FFFFFF',
     neutral: '#A1A1A6',
     brand: '#30D158',

@@ -18,7 +18,14 @@ export const sizes = {
   maxContentWidth: 640,
 } as const;
 
-export const iconSizes = { xs: 12, sm: 16, md: 20, lg: 22, xl: 36 } as const;
+export const iconSizes = {
+  xs: 12,
+  sm: 16,
+  button: 18,
+  md: 20,
+  lg: 22,
+  xl: 36,
+} as const;
 
 export const opacities = { pressed: 0.6, disabled: 0.4 } as const;
 
@@ -46,6 +53,7 @@ export const typography = {
     fontSize: 15,
     lineHeight: 20,
   },
+  button: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 14 },

@@ -42,10 +42,12 @@ export const common = {
     loading: 'Loading',
     errorTitle: 'This didn’t load',
     noMatches: 'Nothing matches “{{query}}”.',
+    noOptions: 'Nothing to choose from yet.',
   },
   fields: {
     choose: 'Choose',
     chooseDate: 'Choose a date',
+    enterInteger: 'Enter a whole number.',
     clear: 'Clear {{label}}',
     clearSearch: 'Clear search',
     showPassword: 'Show password',
@@ -55,7 +57,6 @@ export const common = {
     labelWithValue: '{{label}}: {{value}}',
   },
   form: {
-    submitFailed: 'That didn’t work. Try again.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you changed here hasn’t been saved.',
     keepEditing: 'Keep editing',

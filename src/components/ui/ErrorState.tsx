@@ -1,0 +1,29 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry?(): void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      title={title ?? t('states.errorTitle')}
+      message={message}
+      action={
+        onRetry && {
+          label: t('actions.retry'),
+          icon: RotateCw,
+          onPress: onRetry,
+        }
+      }
+    />
+  );
+}
