@@ -88,7 +88,13 @@ async function readObjectStore(page: Page, name: 'files' | 'values') {
       new Promise(resolve =>
         request.addEventListener(eventType, () => resolve(request.result)),
       );
-    const database = await awaitResult(indexedDB.open(`siteroll-${storeName}`));
+    const databaseName = `siteroll-${storeName}`;
+    // Opening a missing database would create it without its object store.
+    const databases = await indexedDB.databases();
+    if (!databases.some(database => database.name === databaseName)) {
+      return [];
+    }
+    const database = await awaitResult(indexedDB.open(databaseName));
     const store = database.transaction(storeName).objectStore(storeName);
     const [keys, values] = await Promise.all([
       awaitResult(store.getAllKeys()),
