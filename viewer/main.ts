@@ -1,3 +1,5 @@
+// pdf.js uses language features that WebViews before iOS 18 lack.
+import 'core-js/es';
 import { toByteArray } from 'base64-js';
 import type { DocumentKind } from '../src/device/documentView';
 import type {

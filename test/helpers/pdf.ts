@@ -1,3 +1,7 @@
+// pdf.js uses these, and Node 20 lacks them.
+import 'core-js/es/array-buffer/transfer-to-fixed-length';
+import 'core-js/es/promise/with-resolvers';
+
 /** In points, from the top left corner of page `pageNumber`, which starts at 1. */
 export interface PdfBox {
   pageNumber: number;
