@@ -53,7 +53,12 @@ export const typography = {
     fontSize: 15,
     lineHeight: 20,
   },
-  button: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 18 },
+  button: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 14,
+    lineHeight: 18,
+    letterSpacing: -0.1,
+  },
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
   small: { fontFamily: fontFamilies.regular, fontSize: 11, lineHeight: 14 },

@@ -3,6 +3,7 @@ import {
   ActivityIndicator,
   Pressable,
   StyleSheet,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
@@ -13,6 +14,9 @@ import { getFeedbackStyle } from './feedback';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import type { Action } from './types';
+
+/** In a narrower window, buttons that share a row drop their icons to fit their labels. */
+const MIN_WINDOW_WIDTH_FOR_ROW_ICONS = 375;
 
 export interface ButtonProps extends Action {
   variant?: 'primary' | 'secondary' | 'danger';
@@ -36,6 +40,8 @@ export function Button({
 }: ButtonProps) {
   const { colors, tints } = useTheme();
   const isFlexible = useContext(IsInButtonRowContext) && !isCompact;
+  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_ROW_ICONS;
+  const visibleIcon = isFlexible && isNarrow ? undefined : icon;
   const { backgroundColor, color } = {
     primary: { backgroundColor: colors.brand, color: colors.onBrand },
     secondary: { backgroundColor: colors.field, color: colors.text },
@@ -67,9 +73,9 @@ export function Button({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
-          icon && (
+          visibleIcon && (
             <Icon
-              icon={icon}
+              icon={visibleIcon}
               size={isCompact ? 'sm' : 'button'}
               color={color}
             />
@@ -105,6 +111,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
   },
   compactPill: { minHeight: sizes.compactControl, paddingHorizontal: 14 },
-  flexiblePill: { paddingHorizontal: spacing.md },
+  flexiblePill: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -1,11 +1,12 @@
 import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing, useTheme } from '../../theme';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import type { Action } from './types';
@@ -120,14 +121,7 @@ export function SheetPanel({
           </GestureDetector>
           <IsInSheetContext value>
             {layout === 'scroll' ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scrollView}
-                contentContainerStyle={styles.body}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             ) : (
               children
             )}
@@ -169,12 +163,6 @@ const styles = StyleSheet.create({
     flex: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
-  },
-  scrollView: { flexGrow: 0 },
-  body: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
   },
   footer: {
     gap: spacing.sm,
