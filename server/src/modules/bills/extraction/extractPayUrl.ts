@@ -1,0 +1,46 @@
+import type { TextBox } from '@siteroll/core/ocr/layout';
+import { PAYMENT_WORD } from './vocabulary';
+
+/** A wrong address could send a payment astray, so an uncertain one stays blank. */
+const MIN_CONFIDENCE = 0.9;
+const TOP_LEVEL_DOMAIN =
+  '(?:com|org|net|gov|edu|coop|info|biz|app|io|co|us|ca|uk|au|nz|ie|example)';
+const WEB_ADDRESS = new RegExp(
+  String.raw`(?<![\w@.-])((?:[a-z\d][a-z\d-]{0,62}\.){1,5}${TOP_LEVEL_DOMAIN})(?![\w@-]|\.\w)(/[\w/.?=&#-]{0,200})?`,
+  'i',
+);
+const SPACE_BEFORE_DOMAIN = new RegExp(
+  String.raw`\. (?=(?:[a-z\d-]{1,63}\.){0,4}${TOP_LEVEL_DOMAIN}\b)`,
+  'g',
+);
+
+/** Removes the spaces that OCR inserts beside the punctuation of an address. */
+function removeInsertedSpaces(text: string): string {
+  return text
+    .replace(/ ?([/@]) ?/g, '$1')
+    .replace(/ \./g, '.')
+    .replace(SPACE_BEFORE_DOMAIN, '.');
+}
+
+/** The web address, without its scheme, that is most clearly for paying. E-mail addresses are skipped. */
+export function extractPayUrl(boxes: TextBox[]): string | null {
+  const candidates = boxes.flatMap((box, index) => {
+    const [, host, path = ''] =
+      WEB_ADDRESS.exec(removeInsertedSpaces(box.text)) ?? [];
+    if (!host || box.line.confidence < MIN_CONFIDENCE) {
+      return [];
+    }
+    // CTC decoding often merges or repeats the letters of "www".
+    const url =
+      host.toLowerCase().replace(/^w{2,4}\./, 'www.') +
+      path.replace(/[./]$/, '');
+    const contexts = [url, box.text, `${boxes[index - 1]?.text} ${box.text}`];
+    return [
+      { url, score: contexts.filter(text => PAYMENT_WORD.test(text)).length },
+    ];
+  });
+  return (
+    candidates.sort((first, second) => second.score - first.score)[0]?.url ??
+    null
+  );
+}

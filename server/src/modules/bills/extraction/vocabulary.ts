@@ -1,0 +1,100 @@
+import type { BillKind } from '@siteroll/core/bills/billKinds';
+import type { LabelRule } from '@siteroll/core/ocr/labelledValues';
+
+// Label rules match normalized labels, which have no spaces. The first match wins.
+
+export const amountLabelRules: LabelRule[] = [
+  [
+    /after(?!credit|payment|deposit|discount)|late|penalty|previous|prior|last|pastdue|overdue|forward/,
+    0,
+  ],
+  [
+    /payoff|principal|interest|infull|subtotal|enclosed|(amount|total|deposit)paid|paidtodate|paymentreceived/,
+    0,
+  ],
+  [/min(imum)?(amount|payment)?due|minimum(payment|amount)/, 12],
+  [
+    /(amount|amt|total|balance|payment|premium|instal+ment)(is)?(now)?(due|owed|owing|payable|outstanding)/,
+    10,
+  ],
+  [/pleasepay|pleaseremit|paythis|(amount|total|left)topay|youowe|duenow/, 10],
+  [
+    /(monthly|regular|scheduled|next|total)(payment|instal+ment)|(payment|instal+ment|autopay)(amount|of)|billis/,
+    8,
+  ],
+  [/newbalance|^balance$|(receiv|pa[iy])e?d?(by|onorbefore)|^due(by|on)/, 7],
+  [/^(grand|invoice|bill)?total(amount|usd|cad)?$|invoiceamount/, 6],
+  [/total(current|new)?charges|accountbalance/, 3],
+  [/tax|fee|discount|deposit|charge|balance|credit/, 0],
+];
+
+export const dueDateLabelRules: LabelRule[] = [
+  [/(pastdue|delinquent|late)after$/, 6],
+  [
+    /after|previous|last|received$|nextbill|nextread|period|expir|effective|matur/,
+    0,
+  ],
+  [/duedate|datedue/, 10],
+  [
+    /(due|pay|payable|paid|payment|received|remit|infull)(on)?(or)?(by|before|nolaterthan)$|due(on)?$|paybydate|deadline/,
+    9,
+  ],
+  [/autopay|draft|withdraw|debit|deducted/, 7],
+  [/date|issued|statement|invoice|billed|printed|asof|from|through/, 0],
+];
+
+/** Each pattern that occurs in the bill's text adds its weight to the kind. */
+export const kindSignals: Record<
+  BillKind,
+  [pattern: RegExp, weight: number][]
+> = {
+  utility: [
+    [/kwh|\btherms?\b|\b[chm]cf\b|\d ?[mg]bps/i, 4],
+    [/utilit(y|ies)|\bmeter\b|\busage\b/i, 3],
+    [
+      /sewer|wastewater|stormwater|refuse|trash|recycling|sanitation|internet|broadband|wireless|electricity|natural ?gas/i,
+      2,
+    ],
+    [/\b(electric|gas|water|energy|power|fiber|cable|gallons)\b/i, 1],
+    [/(service|billing) ?(period|address)|monthly/i, 1],
+  ],
+  invoice: [
+    [/invoice/i, 3],
+    [
+      /\blabou?r\b|\bparts\b|materials|repair|replace|\binstall(ed|ation)?\b|service ?call/i,
+      2,
+    ],
+    [/\bqty\b|quantity|sub ?total|\bnet ?\d\d\b|bill ?to/i, 1],
+  ],
+  vehicle_payment: [
+    [/\b(loan|lease|lessee)\b/i, 3],
+    [/principal|payoff|\bapr\b(?![ .-]*\d)|maturity|payments ?remaining/i, 3],
+    [/financ(e|ial|ing)\b|motor ?credit|credit ?union/i, 1],
+    [/\b(auto|vehicle|vin|truck|car)\b/i, 1],
+  ],
+  vehicle_insurance: [
+    [/insurance|\binsured\b|casualty|assurance|indemnity/i, 3],
+    [/\bpolicy/i, 2],
+    [/premium|coverage|collision|liability|deductible/i, 2],
+    [/\b(auto|vehicle|vin|truck|car)\b/i, 1],
+  ],
+};
+
+/** A heading made only of these words names the document, not the payee. */
+export const headingWords = new Set(
+  `a account amount and auto automobile balance bill billing car charges commercial copy coupon customer date
+  details due electric electricity energy final finance for from gas here important information installment
+  insurance internet invoice is lease loan monthly natural new no notice now number of original page paid past
+  pay payment personal please policy premium ready receipt reminder renewal residential sales service services
+  sewer statement summary tax thank the this to total utility vehicle water you your`.split(
+    /\s+/,
+  ),
+);
+
+export const COMPANY_WORD =
+  /\b(inc|llc|llp|ltd|co|corp|corporation|company|cooperative|bank|union|mutual|insurance|financial|finance|credit|utilities|district|authority|city of|town of|services|group|sons)\b/i;
+export const PAYEE_LABEL =
+  /(?:payable ?to|remit(?: payments?)? ?to|^pay ?to\b|^from(?=:|$)|^payee|^billed ?by):? ?/i;
+export const CUSTOMER_LABEL =
+  /^((bill(ed)?|sold|ship|invoice) ?to|to:|customer|client|(named )?insured|service ?(for|address)|prepared ?for|dear|hello|hi)\b/i;
+export const PAYMENT_WORD = /pay|bill|online/i;
