@@ -1,3 +1,6 @@
 // Each export is one namespace.
 export { common } from './common';
 export { device } from './device';
+export { site } from './site';
+export { sync } from './sync';
+export { tiles } from './tiles';

@@ -1,0 +1,6 @@
+import type { DemoContext } from './demoContext';
+
+/** Photos come first, because other records link to them. */
+// prettier-ignore
+export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
+];

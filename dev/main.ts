@@ -1,0 +1,72 @@
+import { homedir } from 'node:os';
+import path from 'node:path';
+import { users } from '../server/src/db/schema/accounts';
+import { createBaseContext, startServer } from '../server/src/startServer';
+import { seedDemo } from './demo/seedDemo';
+import logins from './logins.json';
+import { createDevToolsPlugin } from './preview/devToolsPlugin';
+import { startDevPreview } from './preview/previewServer';
+import { createAdjustableClock } from './server/adjustableClock';
+import { createDevServices } from './server/createDevServices';
+import {
+  createDatabaseIfMissing,
+  devDatabaseUrl,
+  getDatabaseName,
+} from './server/databases';
+import { createFactories } from './server/factories';
+import { startMailbox } from './server/mailbox';
+
+const API_PORT = Number(process.env.API_PORT ?? 4000);
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
+
+function exitWithDatabaseHelp(error: Error & { code?: string }): never {
+  console.error(
+    `Cannot use PostgreSQL at ${new URL(devDatabaseUrl).host}: ${error.message || error.code}`,
+  );
+  console.error(
+    'Start PostgreSQL 15 or later, or set DATABASE_URL=postgres://user:password@host:5432/siteroll_dev',
+  );
+  process.exit(1);
+}
+
+async function runDevServer(): Promise<void> {
+  await createDatabaseIfMissing(devDatabaseUrl).catch(exitWithDatabaseHelp);
+  const mailbox = await startMailbox();
+  const clock = createAdjustableClock();
+  // The database outlives a checkout, so its files are stored outside the checkout too.
+  const storageDirectory = path.join(
+    homedir(),
+    '.siteroll',
+    getDatabaseName(devDatabaseUrl),
+  );
+  const services = await createDevServices({
+    databaseUrl: devDatabaseUrl,
+    storageDirectory,
+    smtpUrl: mailbox.smtpUrl,
+    clock,
+  });
+  const server = await startServer(services, {
+    host: '127.0.0.1',
+    port: API_PORT,
+  });
+
+  if ((await services.db.$count(users)) === 0) {
+    console.log('Seeding the demo sites…');
+    const createContext = () => createBaseContext(services);
+    await seedDemo({
+      clock,
+      createContext,
+      ...createFactories(server.url, createContext),
+    });
+  }
+  await startDevPreview(server.url, PREVIEW_PORT, [
+    createDevToolsPlugin(mailbox),
+  ]);
+
+  console.log(
+    `Preview  http://127.0.0.1:${PREVIEW_PORT}\nAPI      ${server.url}\nFiles    ${storageDirectory}`,
+  );
+  console.table(logins);
+}
+
+void runDevServer();

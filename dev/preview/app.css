@@ -1,0 +1,17 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+  -webkit-font-smoothing: antialiased;
+}
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,16 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../generated/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../generated/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../generated/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../generated/fonts/Inter-Bold.ttf');
+}

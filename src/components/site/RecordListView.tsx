@@ -1,0 +1,50 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { QueryStatus } from '../../hooks/data/queryStatus';
+import { spacing } from '../../theme';
+import { QueryFallback } from './QueryFallback';
+
+interface RecordListViewProps<Row> extends FlashListProps<Row> {
+  list: QueryStatus & { loadMore?(): void };
+  /** The list's items, or rows built from them, such as section headers. */
+  data: readonly Row[];
+  emptyState: ReactNode;
+}
+
+/** A virtualized list with paging, pull to refresh, and the loading, failed and empty states. */
+export function RecordListView<Row extends { id: string }>({
+  list,
+  emptyState,
+  ...listProps
+}: RecordListViewProps<Row>) {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshList() {
+    setIsRefreshing(true);
+    await list.refetch();
+    setIsRefreshing(false);
+  }
+
+  if (listProps.data.length === 0) {
+    return <QueryFallback query={list}>{emptyState}</QueryFallback>;
+  }
+  return (
+    <FlashList
+      keyExtractor={row => row.id}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a record added at the top appears above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+});

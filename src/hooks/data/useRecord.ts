@@ -1,0 +1,58 @@
+import type { RouteContract } from '@siteroll/core/api/route';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { z } from 'zod';
+import { hasStatus } from '../../services/api/apiError';
+import { findCachedRecord } from '../../services/cache/findCachedRecord';
+import {
+  applyEffects,
+  type LocalRecord,
+} from '../../services/outbox/applyEffects';
+import type { Collection, SiteRecord } from '../../services/outbox/collection';
+import { useAccount } from '../app/useAccount';
+import { useSite } from '../sites/useSite';
+import { getQueryStatus, type QueryStatus } from './queryStatus';
+import { useLocalEffects } from './useLocalEffects';
+import { useRouteQuery, type SiteRouteParams } from './useRouteQuery';
+
+export interface RecordQuery<Item> extends QueryStatus {
+  /** Undefined while loading, after an error, and once the record is deleted. */
+  record: LocalRecord<Item> | undefined;
+}
+
+/** One record with the outbox applied. `route.path` ends with its id. A record from a cached list opens offline. */
+export function useRecord<
+  Item extends SiteRecord,
+  Route extends RouteContract & { response: z.ZodType<Item> },
+>(
+  collection: Collection<Item>,
+  route: Route,
+  params: SiteRouteParams<Route>,
+): RecordQuery<Item> {
+  const { userId, queryClient } = useAccount();
+  const siteId = useSite().id;
+  const { queryOptions, fetchResponse } = useRouteQuery(route, { params });
+  const { path } = queryOptions.queryKey[2];
+  const recordId = path.slice(path.lastIndexOf('/') + 1);
+
+  const result = useQuery({
+    ...queryOptions,
+    queryFn: ({ signal }) => fetchResponse<Item>(signal),
+    initialData: () =>
+      findCachedRecord(queryClient, { userId, siteId, recordId }, collection),
+    initialDataUpdatedAt: 0,
+  });
+  const serverRecord = hasStatus(result.error, 403, 404)
+    ? undefined
+    : result.data?.body;
+  const effects = useLocalEffects(collection, result.data?.ackSequence ?? 0);
+
+  const record = useMemo(() => {
+    const recordEffects = effects.filter(
+      effect => effect.record.id === recordId,
+    );
+    return applyEffects(serverRecord ? [serverRecord] : [], recordEffects)[0];
+  }, [serverRecord, effects, recordId]);
+
+  return { ...getQueryStatus(result), record };
+}

@@ -1,0 +1,75 @@
+import type { Page } from '@siteroll/core/api/pagination';
+import type { RouteContract } from '@siteroll/core/api/route';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo } from 'react';
+import type { z } from 'zod';
+import type { LocalRecord } from '../../services/outbox/applyEffects';
+import {
+  buildLocalList,
+  type ListRules,
+} from '../../services/outbox/buildLocalList';
+import type { Collection, SiteRecord } from '../../services/outbox/collection';
+import { getQueryStatus, type QueryStatus } from './queryStatus';
+import { useLocalEffects } from './useLocalEffects';
+import { useRouteQuery, type RouteQueryOptions } from './useRouteQuery';
+
+export interface RecordList<Item> extends QueryStatus {
+  items: LocalRecord<Item>[];
+  hasMore: boolean;
+  loadMore(): void;
+}
+
+/** A paged list with the outbox applied. `filter` and `compare` should keep their identity between renders. */
+export function useRecordList<
+  Item extends SiteRecord,
+  Route extends RouteContract & { response: z.ZodType<Page<Item>> },
+>(
+  collection: Collection<Item>,
+  route: Route,
+  {
+    filter,
+    compare,
+    loadsAllPages,
+    ...options
+  }: RouteQueryOptions<Route> & ListRules<Item> & { loadsAllPages?: boolean },
+): RecordList<Item> {
+  const { queryOptions, fetchResponse } = useRouteQuery(route, options, {
+    collection: collection.name,
+    isPaged: true,
+  });
+  const result = useInfiniteQuery({
+    ...queryOptions,
+    queryFn: ({ signal, pageParam }) =>
+      fetchResponse<Page<Item>>(signal, pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.body.nextCursor,
+  });
+  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = result;
+  const effects = useLocalEffects(collection, data?.pages[0]?.ackSequence ?? 0);
+
+  const items = useMemo(() => {
+    const records = data?.pages.flatMap(page => page.body.items) ?? [];
+    return buildLocalList(
+      records,
+      effects,
+      { filter, compare },
+      hasNextPage && !loadsAllPages,
+    );
+  }, [data, effects, filter, compare, hasNextPage, loadsAllPages]);
+
+  const loadMore = useCallback(() => {
+    if (hasNextPage && !isFetchingNextPage) {
+      void fetchNextPage();
+    }
+  }, [hasNextPage, isFetchingNextPage, fetchNextPage]);
+
+  const needsNextPage =
+    loadsAllPages && hasNextPage && !result.isFetching && !result.isError;
+  useEffect(() => {
+    if (needsNextPage) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }, [needsNextPage, fetchNextPage, data]);
+
+  return { ...getQueryStatus(result), items, hasMore: hasNextPage, loadMore };
+}

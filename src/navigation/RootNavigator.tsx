@@ -1,0 +1,68 @@
+import {
+  CommonActions,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { useTheme } from '../theme';
+import type { RootStackParamList } from './routes';
+import { screens } from './screens';
+import type { PendingLink } from './usePendingLink';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator({
+  isSignedIn,
+  link,
+  clearLink,
+}: { isSignedIn: boolean } & PendingLink) {
+  const { colors, scheme } = useTheme();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, scheme],
+  );
+
+  useEffect(() => {
+    const needsAccount = link?.name !== 'SignUp';
+    if (!link || !isReady || (needsAccount && !isSignedIn)) {
+      return;
+    }
+    if (needsAccount === isSignedIn) {
+      navigationRef.dispatch(CommonActions.navigate(link.name, link.params));
+    }
+    clearLink();
+  }, [link, clearLink, isReady, isSignedIn, navigationRef]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        initialRouteName={isSignedIn ? 'Home' : 'SignIn'}
+        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      >
+        {screens
+          .filter(screen => (screen.access !== 'signedOut') === isSignedIn)
+          .map(({ name, component, options }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={options}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

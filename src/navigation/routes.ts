@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { RecordLink } from '@siteroll/core/contracts/recordLink';
+
+type RecordParams = { id: string };
+
+export type RootStackParamList = {
+  // Accounts
+  SignIn: undefined;
+  SignUp: { email?: string } | undefined;
+
+  // Home
+  Home: undefined;
+  Attention: undefined;
+  RecordRedirect: RecordLink & { siteId: string };
+
+  // Sites
+  SiteCreate: undefined;
+  SiteEdit: undefined;
+  SecretNotes: undefined;
+
+  // Team
+  Team: undefined;
+
+  // Photos
+  Photos: undefined;
+  PhotoViewer: RecordParams;
+
+  // Markup, comparison and reports
+  Markup: { photoId: string };
+  Compare: { unit: string | null; photoId?: string };
+  PhotoReport: { unit?: string | null; photoIds?: string[] };
+
+  // Drafts
+  Drafts: undefined;
+
+  // Tasks
+  Tasks: { assigneeId?: string } | undefined;
+  TaskDetail: RecordParams;
+  TaskCreate: {
+    title?: string;
+    description?: string;
+    unit?: string | null;
+    photoIds?: string[];
+  };
+  SendList: { personId?: string } | undefined;
+
+  // Walkthroughs
+  Walkthroughs: undefined;
+  WalkthroughDetail: RecordParams;
+
+  // Issues
+  Issues: undefined;
+  IssueDetail: RecordParams;
+
+  // Maintenance
+  Maintenance: undefined;
+  ScheduleDetail: RecordParams;
+  ServiceDetail: RecordParams;
+
+  // Inventory
+  Inventory: undefined;
+  InventoryItemDetail: RecordParams;
+
+  // To-do
+  Todos: undefined;
+
+  // Documents
+  Documents: undefined;
+  DocumentDetail: RecordParams;
+
+  // SOPs
+  Sops: undefined;
+  SopDetail: RecordParams;
+
+  // Contacts
+  Contacts: undefined;
+  ContactDetail: RecordParams;
+
+  // Bills
+  Bills: undefined;
+  BillDetail: RecordParams;
+
+  // Ledger
+  Ledger: undefined;
+  LedgerDetail: RecordParams;
+
+  // Search and assistant
+  Search: undefined;
+  Assistant: undefined;
+
+  // Subscription and export
+  Subscription: undefined;
+  Export: undefined;
+
+  // Settings
+  Settings: undefined;
+  Guide: undefined;
+  Outbox: undefined;
+};
+
+export type ScreenName = keyof RootStackParamList;
+
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<RootStackParamList>>();
+}

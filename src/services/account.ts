@@ -1,0 +1,72 @@
+import { createApiClient } from './api/apiClient';
+import type { AppServices } from './appServices';
+import { createFileCache } from './cache/fileCache';
+import { createQueryClient, createSiteInvalidator } from './cache/queryClient';
+import { persistQueries, restoreQueries } from './cache/queryPersister';
+import { createChangeStorage } from './outbox/changeStorage';
+import { isQueued, loadOutbox } from './outbox/outbox';
+import { startOutboxSender } from './outbox/outboxSender';
+import { loadStateStore } from './storage/stateStore';
+import { removeDirectory } from './storage/storageDevice';
+
+/** Loads what the phone holds for one user, and starts sending that user's outbox. */
+export async function openAccount(
+  { device, transport, sessionStore }: AppServices,
+  userId: string,
+) {
+  const { keyValueStore, connectivity } = device;
+  const cacheDirectory = `cache/${userId}`;
+  const stateDirectory = `state/${userId}`;
+  const api = createApiClient(transport, sessionStore, userId);
+  const queryClient = createQueryClient(userId);
+  const [outbox, state] = await Promise.all([
+    loadOutbox(createChangeStorage(device, userId)),
+    loadStateStore(keyValueStore, stateDirectory),
+    restoreQueries(queryClient, keyValueStore, cacheDirectory),
+  ]);
+  const stopPersisting = persistQueries(
+    queryClient,
+    keyValueStore,
+    cacheDirectory,
+  );
+  const scheduleInvalidation = createSiteInvalidator(queryClient);
+  const sender = startOutboxSender({
+    outbox,
+    api,
+    connectivity,
+    onSettled: change => scheduleInvalidation(change.siteId),
+  });
+
+  /** Removes the stored copies of server data. Queued changes and unsaved work stay. */
+  function clearCache(): Promise<void> {
+    return removeDirectory(device, cacheDirectory);
+  }
+
+  async function closeAccount(): Promise<void> {
+    sender.stopSending();
+    stopPersisting();
+    const isSignedOut = sessionStore.getState().session?.user.id !== userId;
+    if (isSignedOut) {
+      await clearCache();
+      await outbox.removeChanges(
+        outbox.store.getState().changes.filter(change => !isQueued(change)),
+      );
+    }
+  }
+
+  return {
+    userId,
+    api,
+    queryClient,
+    outbox,
+    sender,
+    state,
+    cacheDirectory,
+    stateDirectory,
+    fileCache: createFileCache(device.files, cacheDirectory),
+    clearCache,
+    closeAccount,
+  };
+}
+
+export type Account = Awaited<ReturnType<typeof openAccount>>;

@@ -1,0 +1,29 @@
+import type { i18n as I18n } from 'i18next';
+import type { DeviceServices } from '../device/deviceServices';
+import { createApiClient } from './api/apiClient';
+import { createTransport } from './api/transport';
+import { loadSessionStore } from './session/sessionStore';
+import { loadStateStore } from './storage/stateStore';
+
+type AppDevice = Pick<
+  DeviceServices,
+  'serverUrl' | 'files' | 'keyValueStore' | 'keychain' | 'connectivity'
+>;
+
+/** The services that exist whether or not a user is signed in. */
+export async function loadAppServices(device: AppDevice, i18n: I18n) {
+  const transport = createTransport(device, i18n.getFixedT(null, 'sync'));
+  const [sessionStore, deviceState] = await Promise.all([
+    loadSessionStore(device.keychain),
+    loadStateStore(device.keyValueStore, 'device'),
+  ]);
+  return {
+    device,
+    transport,
+    sessionStore,
+    deviceState,
+    publicApi: createApiClient(transport, sessionStore, null),
+  };
+}
+
+export type AppServices = Awaited<ReturnType<typeof loadAppServices>>;

@@ -1,0 +1,54 @@
+import type { Change, ChangeInput } from './change';
+import type { Effect } from './collection';
+
+const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+export function listReferencedIds({
+  path,
+  body,
+}: ChangeInput['request']): string[] {
+  return [...new Set(JSON.stringify([path, body]).match(UUID_PATTERN))];
+}
+
+/** The records that `change` writes; with `type`, only those with that type of effect. */
+export function listRecordIds(change: Change, type?: Effect['type']): string[] {
+  return change.effects
+    .filter(effect => !type || effect.type === type)
+    .map(effect => effect.record.id);
+}
+
+/**
+ * The queued changes that wait for no earlier one. A change waits for writes to its own records and to
+ * the records it refers to. A delete also waits for the changes that refer to its record.
+ */
+export function listUnblockedChanges(
+  queuedChanges: readonly Change[],
+): Change[] {
+  const writtenIds = new Set<string>();
+  const referencedIds = new Set<string>();
+  return queuedChanges.filter(change => {
+    const recordIds = listRecordIds(change);
+    const isBlocked =
+      [...recordIds, ...change.referencedIds].some(id => writtenIds.has(id)) ||
+      listRecordIds(change, 'delete').some(id => referencedIds.has(id));
+    recordIds.forEach(id => writtenIds.add(id));
+    change.referencedIds.forEach(id => referencedIds.add(id));
+    return !isBlocked;
+  });
+}
+
+/** Lets a change succeed although the records `ids` that it links to will never exist. */
+export function removeReferences(
+  change: Change,
+  ids: readonly string[],
+): Change {
+  const isRemoved = (item: unknown) =>
+    typeof item === 'string' && ids.includes(item);
+  const json = JSON.stringify(change, (_key, item: unknown) => {
+    if (Array.isArray(item)) {
+      return item.filter(element => !isRemoved(element));
+    }
+    return isRemoved(item) ? null : item;
+  });
+  return JSON.parse(json) as Change;
+}
