@@ -1,13 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
-import { Chip } from './Chip';
+import { StyleSheet } from 'react-native';
+import { RadioChips } from './RadioChips';
 import { Field, type FieldProps } from './Field';
 import type { Option, OptionValue } from './types';
 
 export interface ChipFieldProps<Value extends OptionValue> extends FieldProps {
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   isDisabled?: boolean;
 }
 
@@ -21,27 +20,18 @@ export function ChipField<Value extends OptionValue>({
 }: ChipFieldProps<Value>) {
   return (
     <Field {...fieldProps}>
-      <View
-        role="radiogroup"
-        aria-label={fieldProps.label}
+      <RadioChips
+        label={fieldProps.label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        isDisabled={isDisabled}
         style={styles.chips}
-      >
-        {options.map(option => (
-          <Chip
-            key={String(option.value)}
-            label={option.label}
-            icon={option.icon}
-            selectionRole="radio"
-            isSelected={option.value === value}
-            isDisabled={isDisabled}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexWrap: 'wrap' },
 });

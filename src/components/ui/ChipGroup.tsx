@@ -2,13 +2,12 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
-  View,
   type LayoutRectangle,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { spacing } from '../../theme';
-import { Chip } from './Chip';
+import { RadioChips } from './RadioChips';
 import type { Option, OptionValue } from './types';
 
 interface ChipGroupProps<Value extends OptionValue> {
@@ -16,7 +15,7 @@ interface ChipGroupProps<Value extends OptionValue> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -58,21 +57,14 @@ export function ChipGroup<Value extends OptionValue>({
       onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
       style={[styles.scrollView, style]}
     >
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map(option => (
-          <Chip
-            key={String(option.value)}
-            label={option.label}
-            icon={option.icon}
-            selectionRole="radio"
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-            onLayout={event =>
-              handleChipLayout(option.value, event.nativeEvent.layout)
-            }
-          />
-        ))}
-      </View>
+      <RadioChips
+        label={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onChipLayout={handleChipLayout}
+        style={styles.chips}
+      />
     </ScrollView>
   );
 }
@@ -80,8 +72,6 @@ export function ChipGroup<Value extends OptionValue>({
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   chips: {
-    flexDirection: 'row',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

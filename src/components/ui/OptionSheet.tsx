@@ -9,7 +9,7 @@ export interface OptionSheetProps<Value extends OptionValue> extends Omit<
   options: readonly Option<Value>[];
   value?: Value;
   /** Called after `onClose`. */
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 export function OptionSheet<Value extends OptionValue>({

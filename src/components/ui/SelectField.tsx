@@ -9,7 +9,7 @@ export interface SelectFieldProps<
   /** Include an option whose value is `null` to offer "none". */
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SelectField<Value extends OptionValue>({

@@ -37,6 +37,7 @@ export { Section } from './Section';
 export { SelectField, type SelectFieldProps } from './SelectField';
 export { Separator } from './Separator';
 export { Sheet, type SheetProps } from './Sheet';
+export { SheetHost } from './SheetHost';
 export { Stepper } from './Stepper';
 export { SwitchRow, type SwitchRowProps } from './SwitchRow';
 export { Text, type TextProps } from './Text';
