@@ -1,3 +1,6 @@
+// Set here because a test's process.env is a copy that ONNX Runtime does not see.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 // Packages that ship only ES modules, which Jest loads after a transform.
 const esmPackages = [
   'jose',

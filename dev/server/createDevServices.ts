@@ -4,6 +4,7 @@ import type { Clock } from '../../server/src/services/clock';
 import { deriveServerKeys } from '../../server/src/services/crypto/serverKeys';
 import { createJobQueue } from '../../server/src/services/jobs/jobQueue';
 import { createSmtpMailer } from '../../server/src/services/mail/mailer';
+import { createOcrPool } from '../../server/src/services/ocr/ocrPool';
 import type { ServerServices } from '../../server/src/services/serverServices';
 import { createDirectoryStorage } from '../../server/src/services/storage/directoryStorage';
 
@@ -34,6 +35,7 @@ export async function createDevServices(
       'Siteroll <no-reply@siteroll.example>',
     ),
     storage: await createDirectoryStorage(options.storageDirectory),
+    textRecognizer: createOcrPool(),
     ...overrides,
   };
 }

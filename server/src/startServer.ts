@@ -37,6 +37,7 @@ export async function startServer(
     async stop() {
       await app.close();
       await services.jobs.stopWorkers();
+      await services.textRecognizer.close();
       await services.db.$client.end();
     },
   };

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { ServerKeys } from './crypto/serverKeys';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
+import type { TextRecognizer } from './ocr/textRecognizer';
 import type { FileStorage } from './storage/fileStorage';
 
 /** What an entry point passes to the server. */
@@ -19,4 +20,5 @@ export interface ServerServices {
   logger: FastifyBaseLogger;
   mailer: Mailer;
   storage: FileStorage;
+  textRecognizer: TextRecognizer;
 }
