@@ -5,13 +5,19 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { SheetHost } from '../components/ui/SheetHost';
 import { useTheme } from '../theme';
 import type { RootStackParamList } from './routes';
 import { screens } from './screens';
 import type { PendingLink } from './usePendingLink';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+// A sheet rendered beside a `Screen` also needs the account, site and navigation contexts.
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return <SheetHost>{children}</SheetHost>;
+}
 
 export function RootNavigator({
   isSignedIn,
@@ -50,6 +56,7 @@ export function RootNavigator({
     >
       <Stack.Navigator
         initialRouteName={isSignedIn ? 'Home' : 'SignIn'}
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
       >
         {screens
