@@ -23,11 +23,10 @@ export function useViewerBridge(
   { sendCommand, sendContent }: ViewerTransport,
 ): (message: string) => void {
   const { t } = useTranslation('device');
-  // A count and not a flag, because the page reloads after the system ends its process.
-  const [readyCount, setReadyCount] = useState(0);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (readyCount > 0) {
+    if (isReady) {
       sendCommand({
         type: 'appearance',
         appearance: {
@@ -38,13 +37,13 @@ export function useViewerBridge(
         },
       });
     }
-  }, [readyCount, backgroundColor, textColor, sendCommand, t]);
+  }, [isReady, backgroundColor, textColor, sendCommand, t]);
 
   return function handleMessage(message) {
     const event: ViewerEvent = JSON.parse(message);
     switch (event.type) {
       case 'ready':
-        setReadyCount(count => count + 1);
+        setIsReady(true);
         sendContent().then(
           () => sendCommand({ type: 'open', kind }),
           () => onError('damaged'),
