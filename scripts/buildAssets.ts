@@ -1,9 +1,10 @@
 // Writes generated/, which the Android and iOS projects package as app assets.
-import { cp, mkdir, writeFile } from 'node:fs/promises';
+import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { ocrModelFiles } from '@siteroll/core/ocr/modelFiles';
 import { assetPaths } from '../src/device/assetPaths';
 import { buildViewerPage } from './buildViewerPage';
+import { writeOutputFile } from './writeOutputFile';
 
 const OUTPUT_DIRECTORY = 'generated';
 const FONT_DIRECTORY = 'node_modules/@expo-google-fonts/inter';
@@ -25,8 +26,7 @@ async function buildAssets() {
     await cp(sourcePath, path.join(OUTPUT_DIRECTORY, assetPath));
   }
   const viewerPath = path.join(OUTPUT_DIRECTORY, assetPaths.viewerPage);
-  await mkdir(path.dirname(viewerPath), { recursive: true });
-  await writeFile(viewerPath, await buildViewerPage());
+  await writeOutputFile(viewerPath, await buildViewerPage());
 }
 
 void buildAssets();
