@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
+import type { JpegFile } from '../device/imageCodec';
 
 type RecordParams = { id: string };
 
@@ -79,6 +80,13 @@ export type RootStackParamList = {
   // Contacts
   Contacts: undefined;
   ContactDetail: RecordParams;
+
+  // Redaction
+  Redaction: {
+    requestId: string;
+    photo: JpegFile;
+    batchPosition?: { index: number; count: number };
+  };
 
   // Bills
   Bills: undefined;

@@ -85,6 +85,13 @@ export function getQuadAngle([topLeft, topRight]: Quad): number {
   return Math.atan2(topRight[1] - topLeft[1], topRight[0] - topLeft[0]);
 }
 
+export function containsPoint(quad: Quad, [x, y]: Point): boolean {
+  return quad.every(([startX, startY], index) => {
+    const [endX, endY] = quad[(index + 1) % quad.length]!;
+    return (endX - startX) * (y - startY) >= (endY - startY) * (x - startX);
+  });
+}
+
 /** The same region with the opposite reading direction. */
 export function flipQuad(quad: Quad): Quad {
   return [quad[2], quad[3], quad[0], quad[1]];

@@ -4,3 +4,4 @@ export { device } from './device';
 export { site } from './site';
 export { sync } from './sync';
 export { tiles } from './tiles';
+export { redaction } from './redaction';
