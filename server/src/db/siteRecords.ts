@@ -1,10 +1,62 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type {
+  AnyPgColumn,
+  PgTable,
+  PgUpdateSetSource,
+} from 'drizzle-orm/pg-core';
+import { requireRow } from '../http/errors';
+import type { Database } from './database';
+
+type RecordColumns = { siteId: AnyPgColumn; id: AnyPgColumn };
+type RecordTable = PgTable & RecordColumns;
+type SiteScope = { db: Database; site: { id: string } };
 
 export function matchSiteRecord(
-  table: { siteId: AnyPgColumn; id: AnyPgColumn },
+  table: RecordColumns,
   siteId: string,
   id: string,
 ): SQL {
   return sql`(${table.siteId} = ${siteId} and ${table.id} = ${id})`;
+}
+
+/** Rejects with a 404 error if the site has no row `id`, as do the two functions below. */
+export async function getSiteRecord<Table extends RecordTable>(
+  { db, site }: SiteScope,
+  table: Table,
+  id: string,
+): Promise<Table['$inferSelect']> {
+  return requireRow(
+    await db
+      .select()
+      .from<PgTable>(table)
+      .where(matchSiteRecord(table, site.id, id)),
+  );
+}
+
+export async function updateSiteRecord<Table extends RecordTable>(
+  { db, site }: SiteScope,
+  table: Table,
+  id: string,
+  fields: PgUpdateSetSource<Table>,
+): Promise<Table['$inferSelect']> {
+  return requireRow(
+    await db
+      .update<PgTable>(table)
+      .set(fields)
+      .where(matchSiteRecord(table, site.id, id))
+      .returning(),
+  );
+}
+
+export async function deleteSiteRecord(
+  { db, site }: SiteScope,
+  table: RecordTable,
+  id: string,
+): Promise<void> {
+  requireRow(
+    await db
+      .delete(table)
+      .where(matchSiteRecord(table, site.id, id))
+      .returning({ id: table.id }),
+  );
 }

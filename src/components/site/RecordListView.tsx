@@ -5,7 +5,7 @@ import type { QueryStatus } from '../../hooks/data/queryStatus';
 import { spacing } from '../../theme';
 import { QueryFallback } from './QueryFallback';
 
-interface RecordListViewProps<Row> extends FlashListProps<Row> {
+export interface RecordListViewProps<Row> extends FlashListProps<Row> {
   list: QueryStatus & { loadMore?(): void };
   /** The list's items, or rows built from them, such as section headers. */
   data: readonly Row[];

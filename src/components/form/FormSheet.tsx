@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Sheet, type Action } from '../ui';
+import { SubmitButton, type SubmitProps } from './SubmitButton';
+import { useDiscardPrompt } from './useDiscardConfirmation';
+
+interface FormSheetProps<
+  Values extends FieldValues,
+  Output,
+> extends SubmitProps<Values, Output> {
+  title: string;
+  action?: Action;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A short form that is open while mounted. It closes after a submit, and asks before discarding edits. */
+export function FormSheet<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  onSubmit,
+  onClose,
+  ...sheetProps
+}: FormSheetProps<Values, Output>) {
+  const confirmDiscard = useDiscardPrompt();
+  const { isDirty } = useFormState({ control: form.control });
+
+  async function handleSubmit(values: Output) {
+    await onSubmit(values);
+    onClose();
+  }
+
+  async function handleClose() {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      isOpen
+      onClose={handleClose}
+      footer={
+        <SubmitButton
+          form={form}
+          submitLabel={submitLabel}
+          onSubmit={handleSubmit}
+        />
+      }
+    />
+  );
+}
