@@ -4,5 +4,6 @@ export { device } from './device';
 export { records } from './records';
 export { site } from './site';
 export { sync } from './sync';
+export { tasks } from './tasks';
 export { tiles } from './tiles';
 export { redaction } from './redaction';
