@@ -1,0 +1,7 @@
+import { systemRoutes } from '@siteroll/core/contracts/system';
+import type { AccessRow } from '../accessRow';
+
+export const accessRows: AccessRow[] = [
+  { route: systemRoutes.getHealth, audience: 'public' },
+  { route: systemRoutes.getOpenApi, audience: 'public' },
+];
