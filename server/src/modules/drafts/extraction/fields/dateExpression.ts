@@ -1,0 +1,103 @@
+import type { DateOrder } from '@siteroll/core/contracts/sites';
+import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
+import * as chrono from 'chrono-node/en';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addDays } from 'date-fns/addDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { MONTH, numberWords, WEEKDAY } from '../vocabulary/deadlines';
+import { compilePattern } from '../vocabulary/terms';
+
+export interface DateContext {
+  today: CalendarDate;
+  dateOrder: DateOrder;
+}
+
+/** A date without a year that passed this recently is overdue, not eleven months away. */
+const OVERDUE_WINDOW_DAYS = 30;
+/** A date further away than this is an OCR or typing error. */
+const MAX_YEAR_DISTANCE = 5;
+
+const DAY_NUMBER = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
+const DAY_WORD = String.raw`(?:(?:twenty|thirty)[ -])?(?:first|second|third|[a-z]{3,8}th)`;
+const YEAR = String.raw`(?:,? ?\d{4}|[/-]\d{4}|[/-]\d\d)`;
+const COUNT = String.raw`(?:\d{1,3}|an?|${numberWords.join('|')})`;
+const CALENDAR_DATE = [
+  String.raw`\d{4}[/.-]\d{1,2}[/.-]\d{1,2}(?:t[\d:.]{5,12}z?)?`,
+  String.raw`\d{1,2} ?[/.-] ?\d{1,2} ?[/.-] ?(?:\d{4}|\d\d)`,
+  String.raw`\d{1,2}/\d{1,2}(?![/"]| inch)`,
+  String.raw`${MONTH}[ ./-]{0,2}(?:the )?(?:${DAY_NUMBER}|${DAY_WORD})${YEAR}?`,
+  String.raw`(?:the )?(?:${DAY_NUMBER}|${DAY_WORD})(?: of |[ ./-]{0,2})${MONTH}(?:\.?${YEAR})?`,
+  String.raw`(?:the |(?<=day ))\d{1,2}(?:st|nd|rd|th)(?! (?:floor|fl|door|step|stair|level|time|st|ave))`,
+].join('|');
+
+/** Matches the ways to write a day. The parser then gets nothing but the date. */
+export const DATE_EXPRESSION = `(?:${[
+  String.raw`(?:(?:${WEEKDAY}|today|tomorrow)[ .,(]{1,3})?(?:${CALENDAR_DATE})`,
+  String.raw`(?:(?:this coming|this|next|coming) )?${WEEKDAY}(?: next week)?`,
+  'today|tonight|this (?:morning|afternoon|evening)|(?:the )?day after tomorrow|tomorrow|tmrw?',
+  String.raw`(?:within|in) (?:the next )?${COUNT} ?(?:business |working |calendar )?(?:days?|weeks?|hours?|hrs?|h)`,
+  '(?:the )?end of (?:the |this |next )?(?:week|month)|month[ -]end|eow|eom',
+  `(?:the )?end of ${MONTH}`,
+  '(?:the )?end of (?:the )?day|close of (?:business|play)|eod|cob',
+].join('|')})(?![a-z\\d])`;
+
+const ANY_DATE = compilePattern`\b${DATE_EXPRESSION}`;
+const REDUNDANT_DAY_NAME = compilePattern`^(?:${WEEKDAY}|today|tomorrow)[ .,(]+(?!next)`;
+const WEEKDAY_ONLY = compilePattern`^(?:this coming |coming )?(${WEEKDAY})$`;
+const JOINED_MONTH = compilePattern`(?<![a-z/-])(${MONTH})(?![a-z/-])\.?`;
+
+export function hasDateExpression(text: string): boolean {
+  return ANY_DATE.test(text);
+}
+
+function findNextDate(start: Date, isMatch: (date: Date) => boolean): Date | null {
+  return Array.from({ length: 62 }, (_value, index) => addDays(start, index)).find(isMatch) ?? null;
+}
+
+/** Resolves the expressions that chrono-node lacks, and passes the others to it. */
+function resolveDate(text: string, today: Date, dateOrder: DateOrder): Date | null {
+  const parser = dateOrder === 'dmy' ? chrono.GB : chrono.casual;
+  const parseFrom = (expression: string, reference: Date) => parser.parseDate(expression, reference, { forwardDate: true });
+
+  const businessDays = /(\d+|[a-z]+) ?(?:business|working) day/.exec(text)?.[1];
+  if (businessDays) {
+    return addBusinessDays(today, Number(businessDays) || Math.max(1, numberWords.indexOf(businessDays)));
+  }
+  const dayOfMonth = /^(\d+)(?:st|nd|rd|th)$/.exec(text)?.[1];
+  if (dayOfMonth) {
+    return findNextDate(today, date => date.getDate() === Number(dayOfMonth));
+  }
+  if (/^(?:end of|close of|month.end|eo[dwm]|cob)/.test(text)) {
+    const isNext = text.includes('next');
+    if (/week|eow/.test(text)) {
+      return parseFrom('friday', addDays(today, isNext ? 7 : 0));
+    }
+    if (/day|close|eod|cob/.test(text)) {
+      return today;
+    }
+    return endOfMonth(isNext ? addDays(endOfMonth(today), 1) : parseFrom(text.replace('end of', '28'), addDays(today, -3)) ?? today);
+  }
+  const weekday = WEEKDAY_ONLY.exec(text)?.[1];
+  if (weekday) {
+    return parseFrom(weekday.slice(0, 3), addDays(today, 1));
+  }
+  if (/^\d{4}/.test(text)) {
+    return chrono.casual.parseDate(text.replace(/t.*/, ''), today);
+  }
+  const isRelative = /^(?:within|in|to|tm|this|next|day)|next week/.test(text);
+  return isRelative
+    ? parseFrom(text.replace(/calendar |(?<=in )next /, ''), today)
+    : parseFrom(text.replace(/ ?([/.-]) ?(?=\d)/g, '$1').replace(JOINED_MONTH, ' $1 ').replace(/\.? +/g, ' '), addDays(today, -OVERDUE_WINDOW_DAYS));
+}
+
+/** `expression` is a match of `DATE_EXPRESSION`. Returns null for a day that does not exist. */
+export function parseDateExpression(expression: string, { today, dateOrder }: DateContext): CalendarDate | null {
+  // Noon in the server's own zone, in which chrono-node and date-fns both calculate.
+  const reference = new Date(`${today}T12:00:00`);
+  const text = expression.toLowerCase().replace(REDUNDANT_DAY_NAME, '').replaceAll('the ', '');
+  const date = resolveDate(text, reference, dateOrder);
+  return date && Math.abs(date.getFullYear() - reference.getFullYear()) <= MAX_YEAR_DISTANCE
+    ? lightFormat(date, 'yyyy-MM-dd')
+    : null;
+}

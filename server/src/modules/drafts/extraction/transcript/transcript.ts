@@ -1,0 +1,50 @@
+import type { DraftSource } from '@siteroll/core/contracts/drafts';
+import type { Span } from '../span';
+
+/**
+ * Pasted text and photos are both converted to this form, so that one parser serves both: plain
+ * lines with single spaces, in which each table cell or paired box reads "label: value".
+ */
+export interface Transcript {
+  text: string;
+  /** A sentence may continue on the next line. A photo's lines are already joined by position. */
+  hasWrappedLines: boolean;
+  locateSpan(span: Span): DraftSource;
+}
+
+/** A span of the source, or a string that the conversion inserts. */
+export type TranscriptPart = Span | string;
+
+const IGNORED_CHARACTER = /[*`\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/;
+
+export function buildTranscript(
+  lines: TranscriptPart[][],
+  locateOffsets: (sourceOffsets: number[]) => DraftSource,
+): Omit<Transcript, 'hasWrappedLines'> {
+  const characters: string[] = [];
+  const sourceOffsets: (number | null)[] = [];
+
+  function appendPart(part: TranscriptPart): void {
+    const { text, start } = typeof part === 'string' ? { text: part, start: null } : part;
+    const plainText = text.replace(/[^\S\ufeff]|\p{Cc}/gu, ' ').replace(/[‐‑]/g, '-').replaceAll('：', ':');
+    plainText.split('').forEach((character, index) => {
+      const isRepeatedSpace = character === ' ' && characters.at(-1) === ' ';
+      if (!isRepeatedSpace && !IGNORED_CHARACTER.test(character)) {
+        characters.push(character);
+        sourceOffsets.push(start === null ? null : start + index);
+      }
+    });
+  }
+
+  for (const parts of lines) {
+    parts.forEach(appendPart);
+    characters.push('\n');
+    sourceOffsets.push(null);
+  }
+
+  return {
+    text: characters.join(''),
+    locateSpan: ({ start, text }) =>
+      locateOffsets(sourceOffsets.slice(start, start + text.length).filter(offset => offset !== null)),
+  };
+}

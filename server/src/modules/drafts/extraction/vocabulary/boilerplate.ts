@@ -1,0 +1,23 @@
+import { buildAlternation, parseTerms } from './terms';
+
+/** A heading made only of these words and numbers says nothing about the problem. */
+export const genericHeadingWords = new Set(
+  parseTerms(`new, maintenance, repair, repairs, service, work, works, job, request, requests, order,
+    orders, ticket, tickets, issue, issues, problem, task, tasks, case, item, wo, form, sheet, slip,
+    card, report, log, list, punch, snag, snagging, defect, details, detail, notice, notification,
+    update, updated, status, submitted, created, received, assigned, opened, urgent, help, please,
+    question, quick, hello, hi, follow, following, reminder, fyi, important, emergency, needed,
+    message, voicemail, tenant, resident, guest, unit, apt, apartment, flat, room, number, subject,
+    confirmation, attention, favor, favour, another, one, thing`),
+);
+
+/** Starts a line that a mail program or a company adds to every message. */
+export const FOOTER_START = buildAlternation(`sent from (?:my|mail|outlook|yahoo), get outlook,
+  this (?:e-?mail|message|communication|transmission)(?: and any [a-z ]+?)? (?:is|are|may|was|contains),
+  this is an automat, confidentiality, disclaimer, if you (?:are not the|received this),
+  (?:please )?do not reply, (?:to )?unsubscribe, you are receiving, you received this,
+  please consider the environment, view (?:it|this|request|ticket|in), signed in as, logged in as,
+  powered by, copyright, ©`);
+
+/** Captions a list of other tickets. */
+export const RELATED_LIST_CAPTION = String.raw`(?:(?:my|your|other|related|recent|similar|previous|past|linked|more|upcoming|also) ){1,2}(?:open |closed )?(?:queue|open|work orders|orders|tickets|requests|tasks|jobs|issues|items|repairs)|up next|next up|queue|related`;

@@ -1,0 +1,140 @@
+import type { TaskCategory } from '@siteroll/core/tasks/categories';
+
+/** Terms are matched by their stems, and the longest term wins: "toilet paper" is not "toilet". */
+interface CategoryTerms {
+  /** Decides the category whatever object it applies to: "clean the oven" is cleaning. */
+  decisive: string;
+  /** Objects and faults of this trade. */
+  typical: string;
+  /** Counts when nothing more specific is named. */
+  weak: string;
+}
+
+export const termsByCategory: Record<Exclude<TaskCategory, 'other'>, CategoryTerms> = {
+  plumbing: {
+    decisive: 'plumbing, plumber, water heater, hot water, water pressure, sewage, sewer, burst pipe',
+    typical: `toilet, loo, urinal, bidet, cistern, flush, flapper, sink, basin, washbasin, faucet, tap,
+      spigot, hose bib, shower, showerhead, tub, bathtub, drain, drainage, plughole, pipe, pipework, p trap,
+      u bend, sump, sump pump, septic, stopcock, shutoff valve, water main, water line, supply line,
+      water softener, water meter, water tank, no water, immersion, clog, unclog, unblock, backflow,
+      water leak, drinking fountain, water fountain, grease trap, mixer, diverter`,
+    weak: 'leak, leaky, drip, flood, water, valve, overflow, puddle, bath, pump, backing up, backed up',
+  },
+  electrical: {
+    decisive: 'electrical, electrician, electrics, rewire, wiring',
+    typical: `outlet, socket, receptacle, gfci, gfi, rcd, breaker, fuse, fuse box, consumer unit,
+      circuit, switch, dimmer, light, light fixture, light fitting, lamp, downlight, spotlight,
+      floodlight, sconce, chandelier, pendant, ballast, bulb, lightbulb, ceiling fan, no power, power out,
+      power cut, power outage, lost power, electricity, spark, flicker, wire, junction box, conduit,
+      doorbell, intercom, buzzer, entry phone, generator, ev charger, cover plate, faceplate`,
+    weak: 'power, plug, cable, electric, voltage, fan, panel, sensor',
+  },
+  hvac: {
+    decisive: 'hvac, air conditioning, air conditioner, air con, aircon, no heat, central heating',
+    typical: `ac, a c, furnace, boiler, radiator, thermostat, heater, heat pump, mini split, ptac, ahu,
+      rtu, vav, fcu, air handler, air handling, fan coil, condenser, condensate, compressor, chiller,
+      cooling tower, duct, ductwork, vent, ventilation, diffuser, damper, air filter, extractor,
+      extractor fan, exhaust fan, refrigerant, freon, baseboard heater, warm air, cold air, airflow`,
+    weak: 'heat, cooling, cold, too hot, too warm, freezing, filter, temperature, stuffy, pilot light',
+  },
+  appliance: {
+    decisive: `appliance, fridge, refrigerator, freezer, dishwasher, washing machine, dryer, oven,
+      microwave, ice maker, icemaker, ice machine, garbage disposal`,
+    typical: `washer, stove, stovetop, cooktop, cooker, hob, range, burner, range hood, cooker hood,
+      disposal, kettle, toaster, coffee machine, coffee maker, espresso machine, minibar, tv,
+      television, hairdryer, fryer, cooler, dehumidifier, treadmill, vending machine`,
+    weak: 'spin, defrost, iron',
+  },
+  cleaning: {
+    decisive: `clean, cleanup, mop, vacuum, hoover, scrub, sanitize, sanitise, disinfect, shampoo carpet,
+      pressure wash, power wash, jet wash, janitorial, degrease, wipe`,
+    typical: `dirty, filthy, grime, spill, spilt, vomit, urine, trash, garbage, rubbish, litter,
+      dumpster, recycling, bin, junk, graffiti, mold, mould, moldy, mouldy, mildew, sweep, dust, dusty,
+      tidy, mess, cobweb, fly tipping, soiled, limescale`,
+    weak: 'stain, smell, odor, odour, debris, sticky, grease, wash, polish, dumped, waste',
+  },
+  pest: {
+    decisive: `pest, exterminator, infestation, infested, fumigate, mouse, mice, rat, rodent, roach,
+      cockroach, ant, termite, bed bug, bedbug, flea, wasp, hornet, bee, beehive, silverfish, vermin,
+      raccoon, squirrel, possum, skunk, pigeon, gnat, maggot, yellow jacket, scorpion`,
+    typical: 'bug, insect, spider, moth, flies, bat, nest, mosquito, bird, gopher',
+    weak: 'trap, bait, gnawed, chewed',
+  },
+  repair: {
+    decisive: 'carpentry, carpenter, joinery, joiner, handyman, glazier, roofer',
+    typical: `drywall, sheetrock, plasterboard, plaster, hinge, cabinet, cupboard, drawer, wardrobe,
+      countertop, worktop, shelf, shelves, tile, grout, regrout, caulk, recaulk, sealant, reseal, silicone,
+      mastic, window, pane, glazing, sash, blind, curtain, towel bar, towel rail, towel rack, mirror,
+      baseboard, skirting, architrave, floorboard, laminate, handrail, railing, banister, shingle, roof,
+      flashing, siding, soffit, fascia, chimney, brickwork, masonry, garage door, door closer, shower door,
+      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold`,
+    weak: `door, wall, ceiling, floor, carpet, frame, handle, knob, screen, glass, stair, step, deck,
+      gate, trim, track, lift, furniture, desk, bed, sofa, concrete, crack, broken, loose, stuck, torn,
+      damage, dent, chipped, warped, wobbly, squeak, rotten, scratch, gap, sagging`,
+  },
+  painting: {
+    decisive: 'paint, repaint, painter, paintwork, redecorate, decorator, touch up, touchup',
+    typical: 'primer, prime, emulsion, varnish, restain, wallpaper, scuff, second coat, overspray, undercoat',
+    weak: 'peeling, flaking, gloss, eggshell, coat',
+  },
+  locks: {
+    decisive: 'locksmith, rekey, re key, locked out, lockout, deadbolt, deadlock',
+    typical: `lock, unlock, key, keycard, key card, fob, keypad, padlock, lockbox, card reader,
+      access card, strike plate, mortice, mortise`,
+    weak: 'latch, cylinder',
+  },
+  grounds: {
+    decisive: 'landscaping, landscaper, groundskeeping, gardener, mow, irrigation, prune',
+    typical: `lawn, grass, hedge, tree, branch, limb, shrub, bush, weed, mulch, flower bed, flowerbed, leaf,
+      snow, plow, plough, shovel, icy, de ice, grit, gutter, downspout, downpipe, fence, pothole,
+      sprinkler, overgrown, ivy, moss, paver, paving, rake, planter, turf`,
+    weak: `grounds, garden, yard, leaves, ice, salt, pool, driveway, sidewalk, pavement, walkway, path,
+      parking lot, car park`,
+  },
+  safety: {
+    decisive: `safety, hazard, smoke alarm, smoke detector, carbon monoxide, co alarm, co detector,
+      fire alarm, extinguisher, fire exit, fire door, fire escape, fire sprinkler, emergency exit,
+      exit sign, exit light, emergency light, gas leak, smell gas, gas smell, smell of gas, smell like gas,
+      gas odor, asbestos, firestop, fire stopping`,
+    typical: `unsafe, dangerous, detector, first aid, defibrillator, aed, guardrail, guard rail, egress,
+      evacuation, slippery, cctv, security camera, legionella, radon, scaffold, edge protection`,
+    weak: 'fire, smoke, alarm, gas, exit',
+  },
+  supplies: {
+    decisive: `supplies, restock, re stock, reorder, resupply, replenish, running low, low on, ran out of,
+      run out of, are out of, almost out of, need more, order more, buy, purchase, stock up, out of stock`,
+    typical: `order, stock, refill, toilet paper, toilet roll, loo roll, paper towel, towel, linen, pillow,
+      blanket, duvet, soap, shampoo, toiletries, amenities, sanitizer, detergent, trash bag, bin bag,
+      bin liner, coffee pod, napkin, toner, printer paper, glove, tissue, dishwasher tablet, cleaning supplies`,
+    weak: 'battery, extra, cup, sheet, coffee',
+  },
+  setup: {
+    decisive: 'set up, setup, tear down, teardown, load in, load out, derig, de rig',
+    typical: `stage, podium, lectern, dance floor, banner, signage, backdrop, pipe and drape, bunting,
+      centerpiece, centrepiece, tablecloth, seating, projector, microphone, mic, av, pa system, sound check,
+      marquee, gazebo, tent, truss, rig, uplight, stanchion, easel, flip chart, assemble, rollaway, crib,
+      cot, registration desk, buffet, theater style, theatre style, classroom style, round table, trestle`,
+    weak: 'table, chair, install, mount, hang, arrange, put up, lay out, booth, speaker, barrier, erect, place',
+  },
+};
+
+/** Phrases whose words would otherwise be taken for category terms. */
+export const NEUTRAL_TERMS = `work order, service order, event order, purchase order, job order,
+  change order, repair order, maintenance order, out of order, in order, job sheet, ground floor,
+  first floor, second floor, third floor, top floor, front desk, help desk, tap to, tap here, my place`;
+
+/** Says that something is wrong, whatever the trade. */
+export const FAULT_TERMS = `broken, broke, crack, damage, leak, leaky, drip, clog, blocked, stuck, stick,
+  jam, loose, missing, dead, faulty, fail, not, wont, doesnt, isnt, arent, cant, no, stopped, keeps, out,
+  off, noise, noisy, loud, rattle, buzz, hum, beep, chirp, squeak, grind, bang, flicker, spark, trip,
+  smell, stain, dirty, torn, ripped, worn, bent, chipped, peeling, rust, rotten, slow, low, weak,
+  overflow, flood, frozen, icy, expired, fell, fallen, hanging, wobble, wobbly, burnt, burned, blown,
+  shattered, smashed, snapped, hole, damp, empty, blank, error, cold, hot, warm, running, exposed,
+  overgrown, scuff, scratch, droppings, everywhere, down, spill, sagging, uneven, incomplete`;
+
+/** Asks for work, whatever the trade. */
+export const ACTION_TERMS = `fix, repair, replace, install, remove, clean, clear, check, inspect, test,
+  service, patch, paint, repaint, touch up, seal, reseal, caulk, adjust, tighten, secure, reattach, rehang,
+  refit, reset, rekey, unblock, unclog, restock, refill, order, buy, bring, deliver, send, move, haul,
+  collect, trim, mow, prune, treat, change, swap, mount, hang, assemble, set up, put up, tear down,
+  investigate, renew, schedule, book, need`;

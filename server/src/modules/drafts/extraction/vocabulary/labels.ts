@@ -1,0 +1,145 @@
+import { NUMBERED_ROOM_WORD, UNIT_WORD } from './locations';
+import { RAISED_VERB, RECORDED_VERB } from './people';
+
+export type LabelKind =
+  | 'title'
+  /** May hold the problem, a reference number or a generic heading. */
+  | 'subject'
+  | 'description'
+  | 'category'
+  | 'unit'
+  | 'room'
+  /** May hold a unit, a room, both or neither. */
+  | 'location'
+  | 'address'
+  | 'reporter'
+  /** The occupant or customer: the reporter unless another is named. */
+  | 'occupant'
+  /** Whoever entered the ticket, possibly for someone else. */
+  | 'author'
+  | 'sender'
+  | 'dueDate'
+  /** A label whose value belongs in no draft field. */
+  | 'other';
+
+/** A label is any number of `prefixes`, one of `heads`, then any number of `suffixes`. */
+interface LabelRule {
+  kind: LabelKind;
+  prefixes?: string;
+  heads: string;
+  suffixes?: string;
+}
+
+const WORK = `issue, problem, fault, defect, snag, deficiency, complaint, concern, task, job, work,
+  works, repair, repairs, request, service, maintenance, ticket, order, wo, case, incident, item, punch`;
+const NUMBER = 'no, num, number, nr, id, ref, reference, code';
+
+/** The first rule that matches decides. */
+export const labelRules: LabelRule[] = [
+  {
+    kind: 'dueDate',
+    prefixes: `${WORK}, date, target, required, requested, expected, estimated, planned, desired,
+      preferred, must, be, to, response, resolution, completion, sla, new, revised, final, setup, fix`,
+    heads: `due, deadline, target, sla, no later than, not later than, completion, cutoff,
+      (?:complete|finish|fix|resolve|repair|rectify|remedy|correct|close|do|need|needed|required|ready|done|wanted|deliver|install|action|attend|comply|set|set up|setup|close out|promised|expected) (?:by|before|no later than|within),
+      be (?:completed|finished|fixed|resolved|repaired|rectified|corrected) (?:by|before),
+      (?:date|when) (?:needed|required|wanted|promised), by when,
+      (?:needed|required|finish|promised|rectification|correction) date, target (?:resolution|finish|fix)`,
+    suffixes: 'date, by, on, time, and, for, completion, is',
+  },
+  {
+    kind: 'reporter',
+    prefixes: `${WORK}, name, of, first`,
+    heads: `${RAISED_VERB} by, reporter, requester, requestor, originator, submitter, complainant,
+      caller, initiator, person reporting, who reported(?: it)?, on behalf of, request from, requested for`,
+    suffixes: 'name, s, details',
+  },
+  { kind: 'author', prefixes: WORK, heads: `${RECORDED_VERB} by, author, creator, inspector` },
+  { kind: 'sender', prefixes: 'message, voicemail, call, text', heads: 'from, sender' },
+  {
+    kind: 'occupant',
+    prefixes: 'primary, main, site, on, name, of, current, lead, event',
+    heads: `tenant, resident, guest, occupant, occupier, renter, lessee, leaseholder, homeowner,
+      customer, client, contact, student, employee, purchaser, buyer, organizer, organiser, planner,
+      (?:your |full )?name`,
+    suffixes: 'name, s, full, person, contact',
+  },
+  {
+    kind: 'unit',
+    prefixes: 'building, bldg, block, property, rental, tenant, resident, your, apt, apartment, unit, suite, flat, house, room, address, and, or, affected, location',
+    heads: `${UNIT_WORD}, (?:guest|hotel) ${NUMBERED_ROOM_WORD}, guestroom, premises, residence, door (?:no|number)`,
+    suffixes: `${NUMBER}, name, room, space, area, location, or`,
+  },
+  {
+    kind: 'room',
+    prefixes: `${WORK}, affected, function, event, which, area, location, or`,
+    heads: 'room, rm, space',
+    suffixes: `${NUMBER}, name, affected, area, space, location, or, s`,
+  },
+  {
+    kind: 'location',
+    prefixes: `${WORK}, affected, exact, specific, sub, floor, area, location`,
+    heads: 'location, loc, area, zone, where, place, position, venue',
+    suffixes: `${WORK}, of, in, is, it, the, unit, home, property, affected, details`,
+  },
+  {
+    kind: 'address',
+    prefixes: `${WORK}, property, site, street, tenant, unit, rental`,
+    heads: 'address, property, site, building, bldg, block, community, development, listing',
+    suffixes: 'name',
+  },
+  {
+    kind: 'category',
+    prefixes: `${WORK}, sub`,
+    heads: 'category, subcategory, trade, type, discipline, craft',
+    suffixes: `${WORK}, of`,
+  },
+  {
+    kind: 'title',
+    prefixes: `${WORK}, reported, nature, of, the, brief, main`,
+    heads: `title, summary, headline, issue, problem, fault, defect, snag, deficiency, complaint,
+      concern, task, to do, todo, (?:short|brief) description, what(?: is| s)? wrong, what is the (?:issue|problem),
+      what needs (?:doing|fixing|attention), (?:work|works|repair|repairs|service) (?:requested|required|needed),
+      work to be (?:done|performed)`,
+    suffixes: 'name, reported, found, summary, title, s',
+  },
+  {
+    kind: 'subject',
+    prefixes: `${WORK}, new`,
+    heads: 'subject, subj, re, regarding, topic, request, job, work, order, wo, ticket, item, case, repair, what',
+    suffixes: 'name',
+  },
+  {
+    kind: 'description',
+    prefixes: `${WORK}, full, long, detailed, additional, more, further, tenant, resident, guest,
+      corrective, required, please, voicemail, setup`,
+    heads: `description, desc, describe, details, detail, notes, note, comments, comment, remarks,
+      message, body, text, observation, observations, finding, findings, scope, action, symptom,
+      symptoms, transcript, transcription, requirements, reason`,
+    suffixes: `${WORK}, of, the, for, required, needed, call`,
+  },
+  {
+    kind: 'other',
+    prefixes: `${WORK}, date, time, last, tenant, resident, contact, home, cell, mobile, reply, start,
+      end, event, project, preferred, estimated, total, special, entry, access, parts, next, emergency`,
+    heads: `${NUMBER}, assigned, assignee, assign, allocated, technician, tech, engineer, vendor,
+      contractor, subcontractor, sub, supplier, operative, crew, team, owner, manager, supervisor,
+      responsible, landlord, agent, company, department, dept, ball in court, watchers, status, state,
+      priority, urgency, severity, date, time, created, opened, logged, raised, reported, requested,
+      submitted, received, entered, issued, updated, modified, printed, closed, completed, resolved,
+      approved, authorized, authorised, verified, checked, signed, signature, taken, scheduled,
+      appointment, inspection, inspected, sent, to, cc, bcc, phone, tel, telephone, mobile, cell, fax,
+      email, e mail, callback, duration, lease, rent, balance, amount, cost, estimate, budget, invoice,
+      payment, warranty, sprint, event, project, floor, level, asset, equipment, model, serial, parts,
+      materials, labor, labour, hours, quantity, qty, permission, access, instructions, availability,
+      pets, attachments, photos, tags, labels, source, channel, filters, arrival, departure,
+      (?:check|move) (?:in|out), checkout, po, reservation`,
+    suffixes: `${NUMBER}, to, by, on, at, for, date, time, name, due, ends, end, start, used, enter,
+      party, contact, phone, address, contractor, via`,
+  },
+];
+
+/** Values that mean "left blank". */
+export const PLACEHOLDERS = `n/?a, none, nil, null, tbd, tbc, tba, unknown, unassigned, anonymous,
+  not (?:set|given|provided|specified|applicable|available|known|stated|assigned|sure), unspecified,
+  no (?:due )?date, select, optional, vacant, blank, empty, other, general, various, multiple, all, see below`;
