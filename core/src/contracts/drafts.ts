@@ -11,7 +11,9 @@ const draftSourceSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('photo'),
     /** Corners as fractions of the upright photo's width and height. */
-    quads: z.array(z.tuple([pointSchema, pointSchema, pointSchema, pointSchema])),
+    quads: z.array(
+      z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]),
+    ),
   }),
   z.object({
     type: z.literal('text'),
@@ -33,7 +35,10 @@ const draftFieldsSchema = z.object({
 const draftContentSchema = draftFieldsSchema.extend({
   /** No request was found, so the user should write a better title. */
   isFallbackTitle: z.boolean(),
-  sources: z.partialRecord(z.enum(['title', 'unit', 'room', 'reporter', 'dueDate']), draftSourceSchema),
+  sources: z.partialRecord(
+    z.enum(['title', 'unit', 'room', 'reporter', 'dueDate']),
+    draftSourceSchema,
+  ),
 });
 
 export const draftSchema = draftContentSchema.extend({
@@ -41,7 +46,10 @@ export const draftSchema = draftContentSchema.extend({
   modelStatus: z.enum(['notConfigured', 'succeeded', 'failed']),
 });
 
-export const ticketTextSchema = createTextSchema(limits.ticketCharacters).min(1, 'Paste the text of a ticket first.');
+export const ticketTextSchema = createTextSchema(limits.ticketCharacters).min(
+  1,
+  'Paste the text of a ticket first.',
+);
 
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 export type DraftContent = z.infer<typeof draftContentSchema>;
@@ -53,9 +61,13 @@ export const draftRoutes = {
   create: defineRoute({
     method: 'POST',
     path: '/sites/:siteId/drafts',
-    summary: 'Draft a task from a photo, a photo in the log or ticket text. Stores nothing.',
+    summary:
+      'Draft a task from a photo, a photo in the log or ticket text. Stores nothing.',
     access: { module: 'tasks', action: 'write' },
-    body: z.object({ text: ticketTextSchema.optional(), photoId: idSchema.optional() }),
+    body: z.object({
+      text: ticketTextSchema.optional(),
+      photoId: idSchema.optional(),
+    }),
     upload: { field: 'photo', maxBytes: limits.photoBytes, isOptional: true },
     response: draftSchema,
   }),

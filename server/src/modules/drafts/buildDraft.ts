@@ -19,7 +19,9 @@ export function buildDraft(
     dueDate: fields.dueDate?.value ?? null,
     isFallbackTitle: fields.title === null,
     sources: Object.fromEntries(
-      Object.entries(fields).flatMap(([name, field]) => (field ? [[name, transcript.locateSpan(field.span)]] : [])),
+      Object.entries(fields).flatMap(([name, field]) =>
+        field ? [[name, transcript.locateSpan(field.span)]] : [],
+      ),
     ),
   };
 }

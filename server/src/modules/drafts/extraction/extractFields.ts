@@ -1,4 +1,7 @@
-import type { DraftFields, DraftSources } from '@siteroll/core/contracts/drafts';
+import type {
+  DraftFields,
+  DraftSources,
+} from '@siteroll/core/contracts/drafts';
 import type { OcrResult } from '@siteroll/core/ocr/types';
 import { extractCategory } from './fields/category';
 import type { DateContext } from './fields/dateExpression';
@@ -29,16 +32,35 @@ export interface Extraction {
 }
 
 /** Packaging and signs have words too. A photo holds a request only if it states one or is a form. */
-function holdsRequest({ title, reporter, dueDate }: ExtractedFields, ticket: Ticket): boolean {
-  const fieldCount = ticket.fields.filter(field => field.kind !== 'other').length;
-  return fieldCount >= 2 || Boolean(title && (dueDate || reporter)) || ticket.sentences.some(({ text }) => scoreRequest(text) === 3);
+function holdsRequest(
+  { title, reporter, dueDate }: ExtractedFields,
+  ticket: Ticket,
+): boolean {
+  const fieldCount = ticket.fields.filter(
+    field => field.kind !== 'other',
+  ).length;
+  return (
+    fieldCount >= 2 ||
+    Boolean(title && (dueDate || reporter)) ||
+    ticket.sentences.some(({ text }) => scoreRequest(text) === 3)
+  );
 }
 
 /** In a scene, only a sign that shows nothing else names a unit or room: "Apt 4B", "Boiler room". */
-function keepSigns({ unit, room }: ExtractedFields, ticket: Ticket, siteUnits: SiteUnits): ExtractedFields {
+function keepSigns(
+  { unit, room }: ExtractedFields,
+  ticket: Ticket,
+  siteUnits: SiteUnits,
+): ExtractedFields {
   const lines = ticket.text.toLowerCase().split('\n');
   const unitText = unit?.span.text.toLowerCase() ?? '';
-  const isUnitSign = siteUnits.findSpelling(unitText) !== null || lines.some(line => line.replace(/^(?:unit|apt|apartment|flat|suite|room)\W+/, '#') === `#${unitText}` && !line.startsWith('#'));
+  const isUnitSign =
+    siteUnits.findSpelling(unitText) !== null ||
+    lines.some(
+      line =>
+        line.replace(/^(?:unit|apt|apartment|flat|suite|room)\W+/, '#') ===
+          `#${unitText}` && !line.startsWith('#'),
+    );
   return {
     title: null,
     unit: isUnitSign ? unit : null,
@@ -49,7 +71,10 @@ function keepSigns({ unit, room }: ExtractedFields, ticket: Ticket, siteUnits: S
 }
 
 /** Extracts a task's fields from pasted text or from the OCR result of a photo. */
-export function extractFields(source: string | OcrResult, context: ExtractionContext): Extraction {
+export function extractFields(
+  source: string | OcrResult,
+  context: ExtractionContext,
+): Extraction {
   const isText = typeof source === 'string';
   const transcript = isText ? transcribeText(source) : transcribePhoto(source);
   const ticket = parseTicket(transcript);
@@ -63,6 +88,16 @@ export function extractFields(source: string | OcrResult, context: ExtractionCon
     dueDate: extractDueDate(ticket, context),
   };
   return isText || holdsRequest(fields, ticket)
-    ? { transcript, ticket, fields, category: extractCategory(ticket, title?.value ?? '') }
-    : { transcript, ticket, fields: keepSigns(fields, ticket, siteUnits), category: 'other' };
+    ? {
+        transcript,
+        ticket,
+        fields,
+        category: extractCategory(ticket, title?.value ?? ''),
+      }
+    : {
+        transcript,
+        ticket,
+        fields: keepSigns(fields, ticket, siteUnits),
+        category: 'other',
+      };
 }

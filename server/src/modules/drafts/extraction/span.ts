@@ -55,11 +55,17 @@ export function splitSpan(span: Span, separator: RegExp): Span[] {
 export function findMatches(span: Span, pattern: RegExp): SpanMatch[] {
   return matchAll(span.text, pattern).map(match => {
     const matchEnd = match.index + match[0].length;
-    const [start, end] = match.indices?.groups?.value ?? [match.index, matchEnd];
+    const [start, end] = match.indices?.groups?.value ?? [
+      match.index,
+      matchEnd,
+    ];
     return {
       span: sliceSpan(span, start, end),
       groups: match.groups ?? {},
-      before: span.text.slice(Math.max(0, match.index - CONTEXT_LENGTH), match.index),
+      before: span.text.slice(
+        Math.max(0, match.index - CONTEXT_LENGTH),
+        match.index,
+      ),
       after: span.text.slice(matchEnd, matchEnd + CONTEXT_LENGTH),
     };
   });
@@ -71,7 +77,10 @@ export function removePrefix(span: Span, prefix: RegExp): Span {
 }
 
 /** The first of the items with the highest score. */
-export function findBest<Item>(items: readonly Item[], getScore: (item: Item) => number): Item | undefined {
+export function findBest<Item>(
+  items: readonly Item[],
+  getScore: (item: Item) => number,
+): Item | undefined {
   const scores = items.map(getScore);
   return items[scores.indexOf(Math.max(...scores))];
 }

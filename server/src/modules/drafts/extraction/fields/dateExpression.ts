@@ -3,6 +3,8 @@ import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
 import * as chrono from 'chrono-node/en';
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { isFriday } from 'date-fns/isFriday';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { MONTH, numberWords, WEEKDAY } from '../vocabulary/deadlines';
@@ -51,32 +53,76 @@ export function hasDateExpression(text: string): boolean {
   return ANY_DATE.test(text);
 }
 
-function findNextDate(start: Date, isMatch: (date: Date) => boolean): Date | null {
-  return Array.from({ length: 62 }, (_value, index) => addDays(start, index)).find(isMatch) ?? null;
+/** One date such as 28/12/2026 shows how the whole ticket writes them. */
+export function inferDateOrder(text: string): DateOrder | null {
+  const isDayFirst =
+    /(?<![\d/.-])(?:1[3-9]|2\d|3[01])([/.-])(?:0?\d|1[0-2])\1(?:20)?\d\d\b/.test(
+      text,
+    );
+  const isMonthFirst =
+    /(?<![\d/.-])(?:0?\d|1[0-2])([/.-])(?:1[3-9]|2\d|3[01])\1(?:20)?\d\d\b/.test(
+      text,
+    );
+  if (isDayFirst === isMonthFirst) {
+    return null;
+  }
+  return isDayFirst ? 'dmy' : 'mdy';
+}
+
+function findNextDate(
+  start: Date,
+  isMatch: (date: Date) => boolean,
+): Date | null {
+  return (
+    Array.from({ length: 62 }, (_value, index) => addDays(start, index)).find(
+      isMatch,
+    ) ?? null
+  );
+}
+
+/** A working week ends on Friday. */
+function resolvePeriodEnd(text: string, today: Date): Date | null {
+  const periodCount = text.includes('next') ? 1 : 0;
+  if (/week|eow/.test(text)) {
+    return findNextDate(addDays(today, 7 * periodCount), isFriday);
+  }
+  if (/month|eom/.test(text)) {
+    return endOfMonth(addMonths(today, periodCount));
+  }
+  if (/day|close|eod|cob/.test(text)) {
+    return today;
+  }
+  const namedMonth = chrono.parseDate(
+    text.replace('end of', '1'),
+    addDays(today, -today.getDate()),
+    { forwardDate: true },
+  );
+  return namedMonth && endOfMonth(namedMonth);
 }
 
 /** Resolves the expressions that chrono-node lacks, and passes the others to it. */
-function resolveDate(text: string, today: Date, dateOrder: DateOrder): Date | null {
+function resolveDate(
+  text: string,
+  today: Date,
+  dateOrder: DateOrder,
+): Date | null {
   const parser = dateOrder === 'dmy' ? chrono.GB : chrono.casual;
-  const parseFrom = (expression: string, reference: Date) => parser.parseDate(expression, reference, { forwardDate: true });
+  const parseFrom = (expression: string, reference: Date) =>
+    parser.parseDate(expression, reference, { forwardDate: true });
 
   const businessDays = /(\d+|[a-z]+) ?(?:business|working) day/.exec(text)?.[1];
   if (businessDays) {
-    return addBusinessDays(today, Number(businessDays) || Math.max(1, numberWords.indexOf(businessDays)));
+    return addBusinessDays(
+      today,
+      Number(businessDays) || Math.max(1, numberWords.indexOf(businessDays)),
+    );
   }
   const dayOfMonth = /^(\d+)(?:st|nd|rd|th)$/.exec(text)?.[1];
   if (dayOfMonth) {
     return findNextDate(today, date => date.getDate() === Number(dayOfMonth));
   }
   if (/^(?:end of|close of|month.end|eo[dwm]|cob)/.test(text)) {
-    const isNext = text.includes('next');
-    if (/week|eow/.test(text)) {
-      return parseFrom('friday', addDays(today, isNext ? 7 : 0));
-    }
-    if (/day|close|eod|cob/.test(text)) {
-      return today;
-    }
-    return endOfMonth(isNext ? addDays(endOfMonth(today), 1) : parseFrom(text.replace('end of', '28'), addDays(today, -3)) ?? today);
+    return resolvePeriodEnd(text, today);
   }
   const weekday = WEEKDAY_ONLY.exec(text)?.[1];
   if (weekday) {
@@ -88,16 +134,29 @@ function resolveDate(text: string, today: Date, dateOrder: DateOrder): Date | nu
   const isRelative = /^(?:within|in|to|tm|this|next|day)|next week/.test(text);
   return isRelative
     ? parseFrom(text.replace(/calendar |(?<=in )next /, ''), today)
-    : parseFrom(text.replace(/ ?([/.-]) ?(?=\d)/g, '$1').replace(JOINED_MONTH, ' $1 ').replace(/\.? +/g, ' '), addDays(today, -OVERDUE_WINDOW_DAYS));
+    : parseFrom(
+        text
+          .replace(/ ?([/.-]) ?(?=\d)/g, '$1')
+          .replace(JOINED_MONTH, ' $1 ')
+          .replace(/\.? +/g, ' '),
+        addDays(today, -OVERDUE_WINDOW_DAYS),
+      );
 }
 
 /** `expression` is a match of `DATE_EXPRESSION`. Returns null for a day that does not exist. */
-export function parseDateExpression(expression: string, { today, dateOrder }: DateContext): CalendarDate | null {
+export function parseDateExpression(
+  expression: string,
+  { today, dateOrder }: DateContext,
+): CalendarDate | null {
   // Noon in the server's own zone, in which chrono-node and date-fns both calculate.
   const reference = new Date(`${today}T12:00:00`);
-  const text = expression.toLowerCase().replace(REDUNDANT_DAY_NAME, '').replaceAll('the ', '');
+  const text = expression
+    .toLowerCase()
+    .replace(REDUNDANT_DAY_NAME, '')
+    .replaceAll('the ', '');
   const date = resolveDate(text, reference, dateOrder);
-  return date && Math.abs(date.getFullYear() - reference.getFullYear()) <= MAX_YEAR_DISTANCE
+  return date &&
+    Math.abs(date.getFullYear() - reference.getFullYear()) <= MAX_YEAR_DISTANCE
     ? lightFormat(date, 'yyyy-MM-dd')
     : null;
 }

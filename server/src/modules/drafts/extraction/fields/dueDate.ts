@@ -1,23 +1,43 @@
-import { findMatches, type Extracted, type Span, type SpanMatch } from '../span';
-import { getFieldValues, type Message, type Ticket } from '../ticket/parseTicket';
-import { DEADLINE_CUE, REQUEST_CUE, UNRELATED_DATE_CUE } from '../vocabulary/deadlines';
+import {
+  findMatches,
+  type Extracted,
+  type Span,
+  type SpanMatch,
+} from '../span';
+import {
+  getFieldValues,
+  type Message,
+  type Ticket,
+} from '../ticket/parseTicket';
+import {
+  DEADLINE_CUE,
+  REQUEST_CUE,
+  UNRELATED_DATE_CUE,
+} from '../vocabulary/deadlines';
 import { compilePattern } from '../vocabulary/terms';
-import { DATE_EXPRESSION, parseDateExpression, type DateContext } from './dateExpression';
+import {
+  DATE_EXPRESSION,
+  inferDateOrder,
+  parseDateExpression,
+  type DateContext,
+} from './dateExpression';
 
 const TIME_OF_DAY = String.raw`(?:\d{1,2}(?:[:.]\d\d)? ?[ap]\.?m\.?|\d{1,2}:\d\d|noon|midday|midnight|lunchtime|first thing|eod|cob|(?:the )?end of (?:the )?day|close of (?:business|play)|(?:the )?(?:morning|evening) of)`;
 const DATE = `(?<value>${DATE_EXPRESSION})`;
 
 const ANY_DATE = compilePattern`(?:${TIME_OF_DAY},? (?:on )?)?\b${DATE}`;
 /** "by 5pm on Friday". A title omits this phrase. */
-export const DEADLINE_PHRASE = compilePattern`\b(?:(?:on or )?${DEADLINE_CUE}(?: (?:is|of|now|for this)){0,3}[ :–—-]{0,3}(?:${TIME_OF_DAY},? )?(?:on )?|(?=within ))${DATE}`;
+export const DEADLINE_PHRASE = compilePattern`\b(?:(?:on or )?${DEADLINE_CUE}(?: (?:is|of|now|for this)){0,3}[ :–—-]{0,3}(?:${TIME_OF_DAY},? )?(?:on )?|(?=within |in the next ))${DATE}`;
 const BEFORE_EVENT = compilePattern`\b(?:before|ahead of|prior to|in time for) (?:[a-z'’-]{1,15} ){1,5}?\(?${DATE}`;
 const TRAILING_CUE = compilePattern`\b${DATE},? (?:at the (?:very )?latest|latest|(?:is the )?deadline)\b`;
 const REQUESTED_DAY = compilePattern`\b${DATE}(?!['’]s)`;
 
 const REQUEST = compilePattern`\b${REQUEST_CUE}\b`;
 const UNRELATED = compilePattern`\b${UNRELATED_DATE_CUE}\b`;
-const CLAUSE_BOUNDARY = /[,;]| [-–—] |\b(?:but|so|and|because|as)\b|(?=\b(?:please|pls)\b)/i;
-const CORRECTION = /\b(?:actually|instead|now|make (?:it|that)|moved|pushed|extended|correction)\b/i;
+const CLAUSE_BOUNDARY =
+  /[,;]| [-–—] |\b(?:but|so|and|because|as)\b|(?=\b(?:please|pls)\b)/i;
+const CORRECTION =
+  /\b(?:actually|instead|now|make (?:it|that)|moved|pushed|extended|correction)\b/i;
 
 function getClauseBefore({ before }: SpanMatch): string {
   return before.split(CLAUSE_BOUNDARY).at(-1)!;
@@ -26,22 +46,41 @@ function getClauseBefore({ before }: SpanMatch): string {
 function isAboutWork(match: SpanMatch): boolean {
   const clause = getClauseBefore(match);
   // "Please pay the invoice by Friday" is itself the work.
-  return /^\W*(?:please|pls) (?:pay|send)/i.test(clause) || !(UNRELATED.test(clause) || /\b(?:not|was|stopped|came|dropped) $/i.test(clause));
+  return (
+    /^\W*(?:please|pls) (?:pay|send)/i.test(clause) ||
+    !(
+      UNRELATED.test(clause) ||
+      /\b(?:not|was|stopped|came|dropped) $/i.test(clause)
+    )
+  );
 }
 
 function isRequestedDay(match: SpanMatch): boolean {
   const clause = getClauseBefore(match);
-  const isRequested = REQUEST.test(clause) || /^ (?:please|pls|if possible)\b/i.test(match.after);
-  return isRequested && !/\b(?:from|after|until|till|last|of|every|the|dated|except|this) $/i.test(clause) && !/^(?:sat|sun|wed|mon)$/i.test(match.span.text);
+  const isRequested =
+    REQUEST.test(clause) || /^ (?:please|pls|if possible)\b/i.test(match.after);
+  return (
+    isRequested &&
+    !/\b(?:from|after|until|till|last|of|every|the|dated|except|this) $/i.test(
+      clause,
+    ) &&
+    !/^(?:sat|sun|wed|mon)$/i.test(match.span.text)
+  );
 }
 
 function findDeadlines(message: Message): Span[] {
   const findAll = (pattern: RegExp) =>
-    message.sentences.flatMap(sentence => findMatches(sentence, pattern)).filter(isAboutWork);
+    message.sentences
+      .flatMap(sentence => findMatches(sentence, pattern))
+      .filter(isAboutWork);
   const explicit = findAll(DEADLINE_PHRASE);
   return [
-    ...getFieldValues(message, 'dueDate').flatMap(value => findMatches(value, ANY_DATE)),
-    ...explicit.filter(({ before, after }) => CORRECTION.test(before + after)).reverse(),
+    ...getFieldValues(message, 'dueDate').flatMap(value =>
+      findMatches(value, ANY_DATE),
+    ),
+    ...explicit
+      .filter(({ before, after }) => CORRECTION.test(before + after))
+      .reverse(),
     ...explicit,
     ...findAll(TRAILING_CUE),
     ...findAll(BEFORE_EVENT),
@@ -50,8 +89,13 @@ function findDeadlines(message: Message): Span[] {
 }
 
 /** The newest message that names a deadline decides. */
-export function extractDueDate(ticket: Ticket, context: DateContext): Extracted | null {
+export function extractDueDate(
+  ticket: Ticket,
+  context: DateContext,
+): Extracted | null {
   const [span] = ticket.messages.toReversed().flatMap(findDeadlines);
-  const value = span && parseDateExpression(span.text, context);
+  const dateOrder = inferDateOrder(ticket.text) ?? context.dateOrder;
+  const value =
+    span && parseDateExpression(span.text, { ...context, dateOrder });
   return value ? { value, span } : null;
 }

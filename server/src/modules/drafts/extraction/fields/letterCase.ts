@@ -4,7 +4,9 @@ const ABBREVIATION = /\b(?:a\/?c|hvac|tv|av|led|gfci|cctv|vip|\d+[a-h])\b/g;
 export function formatSentenceCase(text: string): string {
   const plainText =
     text === text.toUpperCase()
-      ? text.toLowerCase().replace(ABBREVIATION, abbreviation => abbreviation.toUpperCase())
+      ? text
+          .toLowerCase()
+          .replace(ABBREVIATION, abbreviation => abbreviation.toUpperCase())
       : text;
   return plainText.charAt(0).toUpperCase() + plainText.slice(1);
 }

@@ -1,5 +1,10 @@
 import type { TaskCategory } from '@siteroll/core/tasks/categories';
-import { ACTION_TERMS, FAULT_TERMS, NEUTRAL_TERMS, termsByCategory } from '../vocabulary/categories';
+import {
+  ACTION_TERMS,
+  FAULT_TERMS,
+  NEUTRAL_TERMS,
+  termsByCategory,
+} from '../vocabulary/categories';
 import { listBaseForms, parseTerms, splitWords } from '../vocabulary/terms';
 
 export const termWeights = { decisive: 7, typical: 3, weak: 1 } as const;
@@ -17,11 +22,18 @@ export interface TermMatch extends CategoryTerm {
 }
 
 const termWords = new Set(
-  [FAULT_TERMS, ACTION_TERMS, ...Object.values(termsByCategory).flatMap(terms => Object.values(terms))].flatMap(splitWords),
+  [
+    FAULT_TERMS,
+    ACTION_TERMS,
+    ...Object.values(termsByCategory).flatMap(terms => Object.values(terms)),
+  ].flatMap(splitWords),
 );
 
 function stemWord(word: string): string {
-  return listBaseForms(word).find(form => form !== word && termWords.has(form)) ?? word;
+  return (
+    listBaseForms(word).find(form => form !== word && termWords.has(form)) ??
+    word
+  );
 }
 
 function createKeys(list: string): string[] {
@@ -34,7 +46,10 @@ const categoryTerms = new Map<string, CategoryTerm>(
 for (const [category, terms] of Object.entries(termsByCategory)) {
   for (const strength of ['weak', 'typical', 'decisive'] as const) {
     for (const key of createKeys(terms[strength])) {
-      categoryTerms.set(key, { category: category as TaskCategory, weight: termWeights[strength] });
+      categoryTerms.set(key, {
+        category: category as TaskCategory,
+        weight: termWeights[strength],
+      });
     }
   }
 }
@@ -50,7 +65,11 @@ export function findCategoryTerms(text: string): TermMatch[] {
       const key = stems.slice(index, index + wordCount).join(' ');
       const term = categoryTerms.get(key);
       if (term) {
-        matches.push({ ...term, key, precedingWords: words.slice(Math.max(0, index - 3), index) });
+        matches.push({
+          ...term,
+          key,
+          precedingWords: words.slice(Math.max(0, index - 3), index),
+        });
         index += wordCount - 1;
         break;
       }
@@ -64,7 +83,9 @@ export function findCategoryTerms(text: string): TermMatch[] {
  * object alone, 1 for a fault or action alone, 0 for neither.
  */
 export function scoreRequest(text: string): 0 | 1 | 2 | 3 {
-  const stems = splitWords(text.replace(/\b(?:work|service) order|\bno\W{0,2}\d/gi, '')).map(stemWord);
+  const stems = splitWords(
+    text.replace(/\b(?:work|service) order|\bno\W{0,2}\d/gi, ''),
+  ).map(stemWord);
   const requests = stems
     .flatMap((stem, index) => [stem, `${stem} ${stems[index + 1]}`])
     .filter(key => requestKeys.has(key));
@@ -73,6 +94,10 @@ export function scoreRequest(text: string): 0 | 1 | 2 | 3 {
     return requests.length > 0 ? 1 : 0;
   }
   const keyCount = new Set([...requests, ...terms.map(term => term.key)]).size;
-  const isPest = stems.length > 1 && terms.some(term => term.category === 'pest' && term.weight > termWeights.weak);
+  const isPest =
+    stems.length > 1 &&
+    terms.some(
+      term => term.category === 'pest' && term.weight > termWeights.weak,
+    );
   return isPest || (requests.length > 0 && keyCount > 1) ? 3 : 2;
 }

@@ -6,7 +6,11 @@ const MAX_NAME_WORD_COUNT = 5;
 const UNIT_WORD_PREFIX = compilePattern`^(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\b(?=.*\w)`;
 
 function createKey(unit: string): string {
-  return unit.replace(UNIT_WORD_PREFIX, '').toLowerCase().replace(/[^\p{L}\d]/gu, '').replace(/^0+(?=\d)/, '');
+  return unit
+    .replace(UNIT_WORD_PREFIX, '')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '')
+    .replace(/^0+(?=\d)/, '');
 }
 
 /** Looks up a site's units whatever their case, punctuation and leading "Unit" or "Apt". */
@@ -23,7 +27,9 @@ export class SiteUnits {
   /** The site's spelling of `text`, or null when no unit or several units match. */
   findSpelling(text: string): string | null {
     const units = this.unitsByKey.get(createKey(text)) ?? [];
-    return units.length === 1 ? units[0]! : units.find(unit => unit.toLowerCase() === text.toLowerCase()) ?? null;
+    return units.length === 1
+      ? units[0]!
+      : (units.find(unit => unit.toLowerCase() === text.toLowerCase()) ?? null);
   }
 
   /** Finds units with a name, such as "Garden Cottage". A bare number in a sentence is no evidence. */
@@ -37,8 +43,14 @@ export class SiteUnits {
         .slice(index, index + MAX_NAME_WORD_COUNT)
         .reverse()
         .flatMap(lastWord => {
-          const name = sliceSpan(span, firstWord.start - span.start, lastWord.start + lastWord.text.length - span.start);
-          const value = /\p{L}{3}/u.test(createKey(name.text)) ? this.findSpelling(name.text) : null;
+          const name = sliceSpan(
+            span,
+            firstWord.start - span.start,
+            lastWord.start + lastWord.text.length - span.start,
+          );
+          const value = /\p{L}{3}/u.test(createKey(name.text))
+            ? this.findSpelling(name.text)
+            : null;
           return value ? [{ value, span: name }] : [];
         }),
     );

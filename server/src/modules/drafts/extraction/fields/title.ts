@@ -1,4 +1,11 @@
-import { findBest, removePrefix, sliceSpan, splitSpan, type Extracted, type Span } from '../span';
+import {
+  findBest,
+  removePrefix,
+  sliceSpan,
+  splitSpan,
+  type Extracted,
+  type Span,
+} from '../span';
 import { getFieldValues, type Ticket } from '../ticket/parseTicket';
 import { genericHeadingWords } from '../vocabulary/boilerplate';
 import { functionWords, isEnglishWord } from '../vocabulary/english';
@@ -20,32 +27,48 @@ const LEAD_IN = compilePattern`^(?:(?:
   (?:${GREETING}|um|uh|yeah|so|also|and|but|because|just|please|pls|plz|kindly|the|my|our|a|an|there (?:is|are)|there['’]?s|
   (?:can|could|would) (?:you|u|we|someone|somebody)|(?:i|we)(?: have|['’]ve)(?: got| noticed)?(?= an? | no )|i think|(?:i|we) noticed(?: that)?|
   .{0,60}?\b(?:to (?:let you know|report|mention|say|flag)|letting you know|calling (?:about|because)|heads up)(?: that)?|
-  (?:\S{1,20} ){0,6}?(?=${REPORTING_VERB})(?:reports|reported(?! by)|says|said|states|mentioned|(?:called|rang|complained) about)(?: that)?(?= .{12}))(?![\w/'’-])
+  (?:\S{1,20} ){0,6}?(?=${REPORTING_VERB})(?:reports|is (?:reporting|complaining)|reported(?! by)|says|said|states|mentioned|(?:called|rang|complained) about)(?: that)?(?= .{12}))(?![\w/'’-])
   )[\s,:!.–—-]*){1,8}`;
-const CLAUSE_SEPARATOR = /[,;:!?](?= )| [-–—] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and (?:i|we))\b)/i;
+const CLAUSE_SEPARATOR =
+  /[,;:!?](?= )| [-–—] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and (?:i|we))\b)/i;
 const OMITTED_PHRASES = [
   DEADLINE_PHRASE,
   compilePattern`\b(?:since|on) ${DATE_EXPRESSION}`,
   compilePattern`\b(?:in|at|for) ${UNIT}(?!['’])`,
   /https?:\S+|\p{Extended_Pictographic}\ufe0f?/u,
 ].map(pattern => new RegExp(pattern, `${pattern.flags}g`));
+const PLEASANTRY = compilePattern`^(?:${GREETING}[^,]{0,20}, )?(?:thanks|thank you|sorry|apologies|(?:i )?hope)\b(?!.*(?:\bbut\b|[,;]))`;
 const COMPANY_NAME = compilePattern`\b${ORGANIZATION}\b|&|@|\.com\b`;
-const TRADE_NAME = /^(?:plumbing|electrical|hvac|heating|appliances?|cleaning|pest control|general)(?: (?:issue|problem|request|repair))?$/i;
+const TRADE_NAME =
+  /^(?:plumbing|electrical|hvac|heating|appliances?|cleaning|pest control|general)(?: (?:issue|problem|request|repair))?$/i;
 
 /** True for "New maintenance request #12", a company's name and text without real words. */
 export function isGenericHeading(text: string): boolean {
   const score = scoreRequest(text);
   const hasContent = splitWords(text).some(
-    word => !genericHeadingWords.has(word) && !functionWords.has(word) && (scoreRequest(word) > 0 || (word.length > 2 && isEnglishWord(word))),
+    word =>
+      !genericHeadingWords.has(word) &&
+      !functionWords.has(word) &&
+      (scoreRequest(word) > 0 || (word.length > 2 && isEnglishWord(word))),
   );
-  return !hasContent || TRADE_NAME.test(text) || (score !== 3 && score !== 1 && COMPANY_NAME.test(text));
+  return (
+    !hasContent ||
+    TRADE_NAME.test(text) ||
+    (score !== 3 && score !== 1 && COMPANY_NAME.test(text))
+  );
 }
 
 /** The clause that states the problem best, with the clauses after it that add to it. */
 function selectClauses(sentence: Span): Span {
   const clauses = splitSpan(sentence, CLAUSE_SEPARATOR);
-  const scores = clauses.map(clause => (isGenericHeading(clause.text) ? 0 : scoreRequest(clause.text)));
-  const firstIndex = scores.findIndex(score => score >= Math.min(2, Math.max(...scores)));
+  const scores = clauses.map(clause =>
+    isGenericHeading(clause.text) || PLEASANTRY.test(clause.text)
+      ? 0
+      : scoreRequest(clause.text),
+  );
+  const firstIndex = scores.findIndex(
+    score => score >= Math.min(2, Math.max(...scores)),
+  );
   if (Math.max(0, ...scores) === 0) {
     return sentence;
   }
@@ -55,8 +78,13 @@ function selectClauses(sentence: Span): Span {
   }
   const end = clauses[lastIndex]!.start + clauses[lastIndex]!.text.length;
   const isTooLong = end - clauses[firstIndex]!.start > MAX_TITLE_LENGTH;
-  const first = clauses[isTooLong ? Math.max(firstIndex, scores.indexOf(3)) : firstIndex]!;
-  return sliceSpan(sentence, first.start - sentence.start, end - sentence.start);
+  const first =
+    clauses[isTooLong ? Math.max(firstIndex, scores.indexOf(3)) : firstIndex]!;
+  return sliceSpan(
+    sentence,
+    first.start - sentence.start,
+    end - sentence.start,
+  );
 }
 
 export function formatTitle(text: string): string {
@@ -65,20 +93,30 @@ export function formatTitle(text: string): string {
   if (title.length > MAX_TITLE_LENGTH) {
     title = `${title.slice(0, MAX_TITLE_LENGTH).replace(/ \S*$/, '')}…`;
   }
-  return formatSentenceCase(title.replace(/^["“\s,:–—-]+|["”\s,.;:!?–—-]+$/g, ''));
+  return formatSentenceCase(
+    title.replace(/^["“\s,:–—-]+|["”\s,.;:!?–—-]+$/g, ''),
+  );
 }
 
 function createTitle(span: Span): Extracted {
   const trimmed = removePrefix(span, LEAD_IN);
-  const content = scoreRequest(trimmed.text) >= Math.min(2, scoreRequest(span.text)) ? trimmed : span;
-  const text = OMITTED_PHRASES.reduce((rest, phrase) => rest.replace(phrase, ''), content.text);
+  const content =
+    scoreRequest(trimmed.text) >= Math.min(2, scoreRequest(span.text))
+      ? trimmed
+      : span;
+  const text = OMITTED_PHRASES.reduce(
+    (rest, phrase) => rest.replace(phrase, ''),
+    content.text,
+  );
   return { value: formatTitle(text), span: content };
 }
 
 export function extractTitle(ticket: Ticket): Extracted | null {
   const findSentencesOf = (values: Span[]) => {
     const starts = new Set(values.map(value => value.start));
-    return new Set(ticket.sentences.filter(sentence => starts.has(sentence.start)));
+    return new Set(
+      ticket.sentences.filter(sentence => starts.has(sentence.start)),
+    );
   };
   const titles = findSentencesOf(getFieldValues(ticket, 'title'));
   const subjects = findSentencesOf(getFieldValues(ticket, 'subject'));
@@ -94,15 +132,24 @@ export function extractTitle(ticket: Ticket): Extracted | null {
       if (subjects.has(sentence)) {
         return score >= 2 ? 5 : 1.7;
       }
+      if (PLEASANTRY.test(sentence.text)) {
+        return score / 3;
+      }
       const isFullSentence = splitWords(sentence.text).length > 2;
-      return score + (descriptions.has(sentence) ? 1.2 : 0) + (isFullSentence ? 0.1 : 0);
+      return (
+        score +
+        (descriptions.has(sentence) ? 1.2 : 0) +
+        (isFullSentence ? 0.1 : 0)
+      );
     },
   );
   if (!best) {
     return null;
   }
   const sentence = sliceSpan(best, 0, MAX_SENTENCE_LENGTH);
-  const isHeading = (titles.has(best) || subjects.has(best)) && best.text.length <= MAX_TITLE_LENGTH;
+  const isHeading =
+    (titles.has(best) || subjects.has(best)) &&
+    best.text.length <= MAX_TITLE_LENGTH;
   const title = createTitle(isHeading ? sentence : selectClauses(sentence));
   return title.value === '' ? null : title;
 }

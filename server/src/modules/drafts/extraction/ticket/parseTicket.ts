@@ -35,17 +35,30 @@ export interface Ticket extends TicketContent {
   messages: Message[];
 }
 
-const PROSE_KINDS: (LabelKind | null)[] = [null, 'title', 'subject', 'description'];
+const PROSE_KINDS: (LabelKind | null)[] = [
+  null,
+  'title',
+  'subject',
+  'description',
+];
 const MIN_WRAPPED_LINE_LENGTH = 60;
 
 const SIGNATURE_START = compilePattern`^(?:--|${SIGN_OFF}[ ,.!]*)$`;
 const FOOTER = compilePattern`^\W?${FOOTER_START}`;
 const RELATED_LIST = compilePattern`^(?:${RELATED_LIST_CAPTION})(?: (?:at|for|in) [a-z ]{1,30})?[ :(\d)]*$`;
 const SENTENCE_END = compilePattern`(?<=[!?]|(?<!\b(?:apt|ste|rm|bldg|no|mr|mrs|ms|dr|st|approx|[ap]\.m|(?<![/-])[a-z]))\.) (?!(?<=\b${MONTH}\. )\d)`;
-const UNFINISHED_LINE = /\b(?:the|a|an|my|our|in|of|to|by|before|and|is|are|has|unit|apt|flat)$/i;
+export const UNFINISHED_LINE =
+  /\b(?:the|an|my|our|in|of|to|by|before|from|with|for|and|is|are|has|it['’]?s|unit|apt|flat)$/i;
+/** A short value also ends where an unknown label starts. */
+const SHORT_VALUE_END = compilePattern`${SENTENCE_END.source}| (?=[a-z]{2,20}: )`;
 
-export function getFieldValues({ fields }: TicketContent, ...kinds: LabelKind[]): Span[] {
-  return kinds.flatMap(kind => fields.filter(field => field.kind === kind).map(field => field.value));
+export function getFieldValues(
+  { fields }: TicketContent,
+  ...kinds: LabelKind[]
+): Span[] {
+  return kinds.flatMap(kind =>
+    fields.filter(field => field.kind === kind).map(field => field.value),
+  );
 }
 
 function isWrappedLine(previous: Segment, next: Segment): boolean {
@@ -57,7 +70,10 @@ function isWrappedLine(previous: Segment, next: Segment): boolean {
     next.value.start >= start + text.length &&
     !SIGNATURE_START.test(next.value.text) &&
     (UNFINISHED_LINE.test(ending) ||
-      (text.length >= MIN_WRAPPED_LINE_LENGTH && /[a-z,]$/i.test(ending) && /^\w/.test(next.value.text) && !parseWholeName(next.value)))
+      (text.length >= MIN_WRAPPED_LINE_LENGTH &&
+        /[a-z,]$/i.test(ending) &&
+        /^\w/.test(next.value.text) &&
+        !parseWholeName(next.value)))
   );
 }
 
@@ -70,7 +86,12 @@ function joinLines(lines: Span[], hasWrappedLines: boolean): Segment[] {
     if (!first) {
       continue;
     }
-    if (previous?.kind && previous.value.text === '' && !first.kind && isPlausibleValue(previous.kind, first.value.text)) {
+    if (
+      previous?.kind &&
+      previous.value.text === '' &&
+      !first.kind &&
+      isPlausibleValue(previous.kind, first.value.text)
+    ) {
       previous.value = first.value;
     } else if (hasWrappedLines && previous && isWrappedLine(previous, first)) {
       const { text, start } = previous.value;
@@ -83,10 +104,17 @@ function joinLines(lines: Span[], hasWrappedLines: boolean): Segment[] {
   return segments;
 }
 
-function parseMessage({ sender, lines }: MessageLines, hasWrappedLines: boolean): Message {
+function parseMessage(
+  { sender, lines }: MessageLines,
+  hasWrappedLines: boolean,
+): Message {
   const message: Message = { sender, fields: [], sentences: [], signature: [] };
-  const listIndex = lines.findIndex((line, index) => index > 1 && RELATED_LIST.test(line.text));
-  const ownLines = lines.slice(0, listIndex === -1 ? undefined : listIndex).filter(line => !FOOTER.test(line.text));
+  const listIndex = lines.findIndex(
+    (line, index) => index > 1 && RELATED_LIST.test(line.text),
+  );
+  const ownLines = lines
+    .slice(0, listIndex === -1 ? undefined : listIndex)
+    .filter(line => !FOOTER.test(line.text));
   let isInSignature = false;
 
   for (const { kind, value, whole } of joinLines(ownLines, hasWrappedLines)) {
@@ -94,16 +122,32 @@ function parseMessage({ sender, lines }: MessageLines, hasWrappedLines: boolean)
       isInSignature = true;
     } else if (isPlaceholder(value.text)) {
       continue;
-    } else if (!kind && isInSignature && scoreRequest(value.text) < 3 && !/^p\.?s\b/i.test(value.text)) {
+    } else if (
+      !kind &&
+      isInSignature &&
+      scoreRequest(value.text) < 3 &&
+      !/^p\.?s\b/i.test(value.text)
+    ) {
       message.signature.push(value);
     } else if (PROSE_KINDS.includes(kind)) {
       message.sentences.push(...splitSpan(value, SENTENCE_END));
     } else if (kind !== 'other' && scoreRequest(value.text) === 3) {
       // "Tenant: my sink is leaking" is a line of a conversation.
-      message.sentences.push(...splitSpan(kind === 'unit' ? whole : value, SENTENCE_END));
+      message.sentences.push(
+        ...splitSpan(kind === 'unit' ? whole : value, SENTENCE_END),
+      );
+    } else {
+      message.sentences.push(...splitSpan(value, SHORT_VALUE_END).slice(1));
+      // "Submitted: Jan 6 by Ana" names the reporter under a date's label.
+      message.sentences.push(
+        ...(kind === 'other' && / by \w/i.test(value.text) ? [whole] : []),
+      );
     }
     if (kind) {
-      message.fields.push({ kind, value });
+      message.fields.push({
+        kind,
+        value: splitSpan(value, SHORT_VALUE_END)[0]!,
+      });
     }
   }
   message.sender ??= getFieldValues(message, 'sender')[0] ?? null;
@@ -111,7 +155,9 @@ function parseMessage({ sender, lines }: MessageLines, hasWrappedLines: boolean)
 }
 
 export function parseTicket({ text, hasWrappedLines }: Transcript): Ticket {
-  const messages = splitMessages(text).map(message => parseMessage(message, hasWrappedLines)).reverse();
+  const messages = splitMessages(text)
+    .map(message => parseMessage(message, hasWrappedLines))
+    .reverse();
   return {
     text,
     messages,

@@ -25,14 +25,18 @@ const ADDRESS_LINE = /^(?<value>[^\d:<]{2,40})<[^@]{1,60}@/d;
 /** The line under a contact's name in a messaging or mail app. */
 const CONTACT_SUBTITLE = compilePattern`^(?:${TIMESTAMP}$|online$|active now|last seen|imessage|text message|to me\b)`;
 
-function findSenderPrefix(line: Span, nextLine?: Span): { sender: Span; rest: Span } | null {
+function findSenderPrefix(
+  line: Span,
+  nextLine?: Span,
+): { sender: Span; rest: Span } | null {
   for (const pattern of [...CHAT_PREFIXES, ADDRESS_LINE]) {
     const [match] = findMatches(line, pattern);
     if (match && parseWholeName(match.span)) {
       return { sender: match.span, rest: removePrefix(line, pattern) };
     }
   }
-  const isContactName = nextLine && CONTACT_SUBTITLE.test(nextLine.text) && parseWholeName(line);
+  const isContactName =
+    nextLine && CONTACT_SUBTITLE.test(nextLine.text) && parseWholeName(line);
   return isContactName ? { sender: line, rest: line } : null;
 }
 
@@ -42,7 +46,9 @@ export function splitMessages(text: string): MessageLines[] {
   const emails: MessageLines[][] = [[{ sender: null, lines: [] }]];
   let hasFromHeader = false;
 
-  const lines = splitSpan({ text, start: 0 }, /\n/).map(line => removePrefix(line, QUOTE_MARKER));
+  const lines = splitSpan({ text, start: 0 }, /\n/).map(line =>
+    removePrefix(line, QUOTE_MARKER),
+  );
   lines.forEach((line, index) => {
     const [quoteHeader] = findMatches(line, QUOTE_HEADER);
     if (quoteHeader || THREAD_DIVIDER.test(line.text)) {
@@ -60,8 +66,14 @@ export function splitMessages(text: string): MessageLines[] {
     const prefix = findSenderPrefix(line, lines[index + 1]);
     if (prefix) {
       // What stands between the name and the text, such as "(Apt 4)", is kept as a line.
-      const annotations = findMatches(line, /^[^:(]{2,60}\((?<value>[^)]{1,30})\)/d).map(match => match.span);
-      messages.push({ sender: prefix.sender, lines: [...annotations, prefix.rest] });
+      const annotations = findMatches(
+        line,
+        /^[^:(]{2,60}\((?<value>[^)]{1,30})\)/d,
+      ).map(match => match.span);
+      messages.push({
+        sender: prefix.sender,
+        lines: [...annotations, prefix.rest],
+      });
     } else {
       messages.at(-1)!.lines.push(line);
     }

@@ -3,10 +3,19 @@ import { isEnglishWord } from '../vocabulary/english';
 /** Replaces look-alike characters by their context. The length is unchanged, so offsets stay valid. */
 export function correctOcrText(text: string): string {
   return text
-    .replace(/(?<=\d[/.-]?)[Oo](?=[/.-]?\d)|\bO(?=\d[/.-]\d)|(?<=\d\d)O\b/g, '0')
-    .replace(/(?<=\d[/.-]?)[lI](?=[/.-]?\d)|\bl(?=[/.-]?\d)|\bI(?=\d?\/\d)/g, '1')
+    .replace(
+      /(?<=\d[/.-]?)[Oo](?=[/.-]?\d)|\bO(?=\d[/.-]\d)|(?<=\d\d)O\b/g,
+      '0',
+    )
+    .replace(
+      /(?<=\d[/.-]?)[lI](?=[/.-]?\d)|\bl(?=[/.-]?\d)|\bI(?=\d?\/\d)/g,
+      '1',
+    )
     .replace(/(?<=[A-Za-z])0(?=0?[a-z]{2})|(?<=[A-Za-z][a-z0])0(?=[a-z])/g, 'o')
-    .replace(/\b0(?=['’]?[A-Za-z]{3})|(?<=[A-Z])0(?=[A-Z]{2})|(?<=[A-Z]{2})0(?=[A-Z])/g, 'O')
+    .replace(
+      /\b0(?=['’]?[A-Za-z]{3})|(?<=[A-Z])0(?=[A-Z]{2})|(?<=[A-Z]{2})0(?=[A-Z])/g,
+      'O',
+    )
     .replace(/\bl[a-z]+(?= [A-Z])|(?<=[A-Z][a-z]+ )l[a-z]+$|^l[a-z]+/g, word =>
       isEnglishWord(word) ? word : `I${word.slice(1)}`,
     )

@@ -12,39 +12,79 @@ const MIN_HEADING_SCALE = 1.15;
 const MIN_LIST_LENGTH = 3;
 
 const LIST_CAPTION = compilePattern`^(?:${RELATED_LIST_CAPTION})\b[^.]{0,24}$`;
-const CHAT_COMPOSER = /^\W*(?:(?:text|type a|write a|send a|rcs|sms) ?)?i?message\b.{0,12}$/i;
+const CHAT_COMPOSER =
+  /^\W*(?:(?:text|type a|write a|send a|rcs|sms) ?)?i?message\b.{0,12}$/i;
 
 /** The largest text that says what is to be done. */
-export function findHeading(freeBlocks: TextBlock[], allBlocks: TextBlock[]): TextBlock | undefined {
-  const heights = allBlocks.map(block => block.height).sort((first, second) => first - second);
-  const minHeight = MIN_HEADING_SCALE * heights[Math.floor((heights.length - 1) / 2)]!;
+export function findHeading(
+  freeBlocks: TextBlock[],
+  allBlocks: TextBlock[],
+): TextBlock | undefined {
+  const heights = allBlocks
+    .map(block => block.height)
+    .sort((first, second) => first - second);
+  const minHeight =
+    MIN_HEADING_SCALE * heights[Math.floor((heights.length - 1) / 2)]!;
   return findBest(
     freeBlocks.filter(
-      block => block.height >= minHeight && splitWords(block.text).length > 1 && scoreRequest(block.text) > 0 && !startsWithLabel(block) && !isGenericHeading(block.text),
+      block =>
+        block.height >= minHeight &&
+        splitWords(block.text).length > 1 &&
+        scoreRequest(block.text) > 0 &&
+        !startsWithLabel(block) &&
+        !isGenericHeading(block.text),
     ),
     block => block.height * (1 + scoreRequest(block.text) / 4),
   );
 }
 
+function statesProblem({ labelKind, text }: TextBlock): boolean {
+  return labelKind === 'title' || scoreRequest(text) > 0;
+}
+
 /** Menus and lists of other tickets, whose units and dates are not this ticket's. */
-export function findSidebarBlocks(freeBlocks: TextBlock[], mainBlocks: TextBlock[]): TextBlock[] {
+export function findSidebarBlocks(
+  freeBlocks: TextBlock[],
+  mainBlocks: TextBlock[],
+): TextBlock[] {
   const captionedBlocks = freeBlocks
     .filter(block => LIST_CAPTION.test(block.text))
     .flatMap(caption => {
-      const column = freeBlocks.filter(block => block.top >= caption.top && Math.abs(block.left - caption.left) < 2 * caption.height);
+      const column = freeBlocks.filter(
+        block =>
+          block.top >= caption.top &&
+          Math.abs(block.left - caption.left) < 2 * caption.height,
+      );
       // Above the ticket itself, "My requests" is a link back to the list.
-      const isAboveTicket = mainBlocks.some(block => block.top > caption.top && getHorizontalOverlap(block, caption) > 0);
+      const isAboveTicket = mainBlocks.some(
+        block =>
+          block.top > caption.top && getHorizontalOverlap(block, caption) > 0,
+      );
       return isAboveTicket ? [caption] : column;
     });
 
   const mainLeft = Math.min(...mainBlocks.map(block => block.left));
-  const leftBlocks = mainBlocks.length > 0 ? freeBlocks.filter(block => block.right < mainLeft) : [];
+  const leftBlocks =
+    mainBlocks.length > 0
+      ? freeBlocks.filter(block => block.right < mainLeft)
+      : [];
   const listedBlocks = leftBlocks.filter(block => {
     const column = freeBlocks.filter(other => isLeftAligned(block, other));
     const leftCount = column.filter(other => other.right < mainLeft).length;
     return leftCount >= MIN_LIST_LENGTH && leftCount >= 0.7 * column.length;
   });
-  return [...captionedBlocks, ...listedBlocks];
+  const mainRight = Math.max(...mainBlocks.map(block => block.right));
+  const rightBlocks = mainBlocks.some(statesProblem)
+    ? freeBlocks.filter(block => block.left > mainRight)
+    : [];
+  const relatedBlocks = rightBlocks.filter(block => {
+    const column = rightBlocks.filter(other => isLeftAligned(block, other));
+    return (
+      column.length >= MIN_LIST_LENGTH &&
+      column.some(other => scoreRequest(other.text) === 3)
+    );
+  });
+  return [...captionedBlocks, ...listedBlocks, ...relatedBlocks];
 }
 
 /** The contact's name at the top of a messaging app. */
@@ -52,8 +92,14 @@ export function findChatContact(blocks: TextBlock[]): TextBlock | undefined {
   if (!blocks.some(block => CHAT_COMPOSER.test(block.text))) {
     return undefined;
   }
-  const firstMessageIndex = blocks.findIndex(block => splitWords(block.text).length > 4);
+  const firstMessageIndex = blocks.findIndex(
+    block => splitWords(block.text).length > 4,
+  );
   return blocks
     .slice(0, Math.max(0, firstMessageIndex))
-    .find(({ text }) => (parsePersonName({ text: text.replace(/^\W+/, ''), start: 0 }, 'prose')?.text.length ?? 0) > 3);
+    .find(
+      ({ text }) =>
+        (parsePersonName({ text: text.replace(/^\W+/, ''), start: 0 }, 'prose')
+          ?.text.length ?? 0) > 3,
+    );
 }

@@ -13,16 +13,27 @@ interface Candidates {
 
 function findCandidates(label: TextBlock, blocks: TextBlock[]): Candidates {
   const acceptValue = (block?: TextBlock) =>
-    block && !startsWithLabel(block) && isPlausibleValue(label.labelKind!, block.text) ? block : undefined;
+    block &&
+    !startsWithLabel(block) &&
+    isPlausibleValue(label.labelKind!, block.text)
+      ? block
+      : undefined;
   return {
     label,
-    right: acceptValue(findBoxesRightOf(label, blocks)[0] as TextBlock | undefined),
-    below: acceptValue(findBoxesBelow(label, blocks, MAX_GAP_BELOW)[0] as TextBlock | undefined),
+    right: acceptValue(
+      findBoxesRightOf(label, blocks)[0] as TextBlock | undefined,
+    ),
+    below: acceptValue(
+      findBoxesBelow(label, blocks, MAX_GAP_BELOW)[0] as TextBlock | undefined,
+    ),
   };
 }
 
 /** Labels with one candidate show where this form puts its values. Those in the same column count most. */
-function hasValueBelow({ label, right, below }: Candidates, allCandidates: Candidates[]): boolean {
+function hasValueBelow(
+  { label, right, below }: Candidates,
+  allCandidates: Candidates[],
+): boolean {
   if (!below || (!right && below.top - label.bottom < label.height / 2)) {
     return Boolean(below);
   }
@@ -31,22 +42,29 @@ function hasValueBelow({ label, right, below }: Candidates, allCandidates: Candi
     const weight = isLeftAligned(label, other.label) ? 2 : 1;
     // A description is often under its label in a form whose other values are beside theirs.
     if (other.label.labelKind !== 'description') {
-      voteCount += weight * (Number(Boolean(other.below)) - Number(Boolean(other.right)));
+      voteCount +=
+        weight * (Number(Boolean(other.below)) - Number(Boolean(other.right)));
     }
   }
-  return voteCount > 0 || (!right && ['title', 'description'].includes(label.labelKind!));
+  return (
+    voteCount > 0 ||
+    (!right && ['title', 'description'].includes(label.labelKind!))
+  );
 }
 
 /** Maps each label to the block beside or under it. A block is the value of one label at most. */
 export function pairLabels(blocks: TextBlock[]): Map<TextBlock, TextBlock> {
-  const allCandidates = blocks.filter(block => block.labelKind).map(label => findCandidates(label, blocks));
+  const allCandidates = blocks
+    .filter(block => block.labelKind)
+    .map(label => findCandidates(label, blocks));
   const pairs = allCandidates.flatMap(candidates => {
     const isBelow = hasValueBelow(candidates, allCandidates);
     const value = isBelow ? candidates.below : candidates.right;
     return value ? [{ label: candidates.label, value, isBelow }] : [];
   });
 
-  const isMostlyBelow = pairs.filter(pair => pair.isBelow).length > pairs.length / 2;
+  const isMostlyBelow =
+    pairs.filter(pair => pair.isBelow).length > pairs.length / 2;
   const labelsByValue = new Map<TextBlock, TextBlock>();
   for (const { label, value, isBelow } of pairs) {
     if (!labelsByValue.has(value) || isBelow === isMostlyBelow) {

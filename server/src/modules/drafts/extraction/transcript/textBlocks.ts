@@ -1,7 +1,12 @@
-import { findBoxesBelow, findBoxesRightOf, type TextBox } from '@siteroll/core/ocr/layout';
+import {
+  findBoxesBelow,
+  findBoxesRightOf,
+  type TextBox,
+} from '@siteroll/core/ocr/layout';
 import { parseWholeName } from '../fields/personName';
-import { classifyLabel } from '../ticket/classifyLabel';
+import { classifyLabel, correctLabel } from '../ticket/classifyLabel';
 import { parseLine } from '../ticket/parseLine';
+import { UNFINISHED_LINE } from '../ticket/parseTicket';
 import type { LabelKind } from '../vocabulary/labels';
 
 /** One or more OCR boxes that read as one piece of text. Its geometry is that of its first row. */
@@ -15,6 +20,8 @@ export interface TextBlock extends TextBox {
 const MAX_WORD_GAP = 0.5;
 const MAX_LINE_PITCH = 1.45;
 const MAX_INDENT = 0.8;
+
+const MIN_PARAGRAPH_LINE_LENGTH = 50;
 
 export function isLeftAligned(first: TextBox, second: TextBox): boolean {
   return Math.abs(first.left - second.left) < MAX_INDENT * first.height;
@@ -30,15 +37,30 @@ export function joinWords(boxes: TextBox[]): TextBlock[] {
   const remaining = new Set(boxes);
   const blocks: TextBlock[] = [];
   for (const box of remaining) {
-    const block = { ...box, boxes: [box], labelKind: classifyLabel(box.text) };
+    const boxText = correctLabel(box.text) ?? box.text;
+    const block = {
+      ...box,
+      text: boxText,
+      boxes: [box],
+      labelKind: classifyLabel(boxText),
+    };
     for (const next of findBoxesRightOf(box, [...remaining])) {
       const text = `${block.text} ${next.text}`;
       const labelKind = classifyLabel(text);
-      const isSeparateLabel = !labelKind && (block.labelKind || classifyLabel(next.text));
-      if (next.left - block.right > MAX_WORD_GAP * block.height || isSeparateLabel) {
+      const isSeparateLabel =
+        !labelKind && (block.labelKind || classifyLabel(next.text));
+      if (
+        next.left - block.right > MAX_WORD_GAP * block.height ||
+        isSeparateLabel
+      ) {
         break;
       }
-      Object.assign(block, { text, labelKind, right: next.right, boxes: [...block.boxes, next] });
+      Object.assign(block, {
+        text,
+        labelKind,
+        right: next.right,
+        boxes: [...block.boxes, next],
+      });
       remaining.delete(next);
     }
     remaining.delete(box);
@@ -47,39 +69,75 @@ export function joinWords(boxes: TextBox[]): TextBlock[] {
   return blocks;
 }
 
-function isContinuation(line: TextBlock, next: TextBlock): boolean {
+function isNextLine(line: TextBlock, next: TextBlock): boolean {
   const heightRatio = next.height / line.height;
-  const nextWidth = next.right - next.left;
-  const firstWordWidth = (nextWidth * (next.text.split(' ')[0]!.length + 1)) / next.text.length;
-  const startsNewText = /^\p{Lu}/u.test(next.text) && /\p{Ll}/u.test(next.text) && line.text.length < 24;
   return (
     isLeftAligned(line, next) &&
-    next.centerY - line.centerY < MAX_LINE_PITCH * Math.max(line.height, next.height) &&
+    next.centerY - line.centerY <
+      MAX_LINE_PITCH * Math.max(line.height, next.height) &&
     heightRatio > 0.75 &&
-    heightRatio < 1.33 &&
-    // A line wraps only when the next word does not fit on it.
-    line.right + firstWordWidth + line.height > next.right &&
-    !/[.!?>:]$/.test(line.text) &&
-    !startsNewText &&
-    !line.labelKind &&
-    !(startsWithLabel(next) && /^\p{Lu}|:/u.test(next.text)) &&
-    !parseWholeName({ text: line.text, start: 0 })
+    heightRatio < 1.33
+  );
+}
+
+function isWrappedText(line: TextBlock, next: TextBlock): boolean {
+  const joinedText = `${line.text} ${next.text}`;
+  if (/[.!?>:]$/.test(line.text)) {
+    return false;
+  }
+  if (line.labelKind || classifyLabel(joinedText)) {
+    return (
+      /^(?:by|to|date|no\.?|number|name)$/i.test(next.text) &&
+      classifyLabel(joinedText) !== null
+    );
+  }
+  if (parseWholeName({ text: line.text, start: 0 })) {
+    return (
+      joinedText.split(' ').length === 2 &&
+      parseWholeName({ text: joinedText, start: 0 }) !== null
+    );
+  }
+  const startsWithCapital = /^\p{Lu}/u.test(next.text);
+  const startsNewText = startsWithLabel(next)
+    ? startsWithCapital || next.text.includes(':')
+    : startsWithCapital &&
+      /\p{Ll}/u.test(next.text) &&
+      !UNFINISHED_LINE.test(line.text) &&
+      line.text.length < MIN_PARAGRAPH_LINE_LENGTH;
+  // A line wraps only when the next word does not fit on it.
+  const firstWordWidth =
+    ((next.right - next.left) * (next.text.split(' ')[0]!.length + 1)) /
+    next.text.length;
+  return (
+    !startsNewText && line.right + firstWordWidth + line.height > next.right
   );
 }
 
 /** Joins the lines of a wrapped paragraph, chat bubble or table cell. */
 export function joinWrappedLines(lines: TextBlock[]): TextBlock[] {
   const remaining = new Set(lines);
+  const valuesBesideLabels = new Set(
+    lines
+      .filter(line => line.labelKind)
+      .map(label => findBoxesRightOf(label, lines)[0]),
+  );
   const blocks: TextBlock[] = [];
   for (const firstLine of remaining) {
     const block = { ...firstLine };
     let line = firstLine;
     for (;;) {
       const next = findBoxesBelow(line, lines)[0] as TextBlock | undefined;
-      if (!next || !remaining.has(next) || !isContinuation(line, next)) {
+      if (
+        !next ||
+        !remaining.has(next) ||
+        !isNextLine(line, next) ||
+        !isWrappedText(line, next) ||
+        (valuesBesideLabels.has(next) && !/^\p{Ll}/u.test(next.text))
+      ) {
         break;
       }
       block.text += ` ${next.text}`;
+      block.labelKind = classifyLabel(block.text);
       block.boxes = [...block.boxes, ...next.boxes];
       block.bottom = next.bottom;
       remaining.delete(next);

@@ -6,29 +6,50 @@ import type { Span } from '../span';
 import { correctOcrText } from './correctOcrText';
 import { findChatContact, findHeading, findSidebarBlocks } from './pageRegions';
 import { pairLabels } from './pairLabels';
-import { joinWords, joinWrappedLines, startsWithLabel, type TextBlock } from './textBlocks';
-import { buildTranscript, type Transcript, type TranscriptPart } from './transcript';
+import {
+  joinWords,
+  joinWrappedLines,
+  startsWithLabel,
+  type TextBlock,
+} from './textBlocks';
+import {
+  buildTranscript,
+  type Transcript,
+  type TranscriptPart,
+} from './transcript';
 
 const MIN_CONFIDENCE = 0.6;
 
-function transcribeBlocks(blocks: TextBlock[], spansByBox: Map<TextBox, Span>): TranscriptPart[][] {
+function transcribeBlocks(
+  blocks: TextBlock[],
+  spansByBox: Map<TextBox, Span>,
+): TranscriptPart[][] {
   const valuesByLabel = pairLabels(blocks);
   const values = new Set(valuesByLabel.values());
-  const freeBlocks = blocks.filter(block => !values.has(block) && !valuesByLabel.has(block));
+  const freeBlocks = blocks.filter(
+    block => !values.has(block) && !valuesByLabel.has(block),
+  );
   const contact = findChatContact(blocks);
   const heading = contact ? undefined : findHeading(freeBlocks, blocks);
   const mainBlocks = blocks.filter(
-    block => block === heading || (valuesByLabel.has(block) && block.labelKind !== 'other') || (!block.labelKind && startsWithLabel(block)),
+    block =>
+      block === heading ||
+      (valuesByLabel.has(block) && block.labelKind !== 'other') ||
+      (!block.labelKind && startsWithLabel(block)),
   );
   const sidebarBlocks = new Set(findSidebarBlocks(freeBlocks, mainBlocks));
 
-  const getParts = (block: TextBlock) => block.boxes.flatMap(box => [' ', spansByBox.get(box)!]).slice(1);
+  const getParts = (block: TextBlock) =>
+    block.boxes.flatMap(box => [' ', spansByBox.get(box)!]).slice(1);
   return blocks
     .filter(block => !values.has(block) && !sidebarBlocks.has(block))
     .map(block => {
       if (block.labelKind) {
         const value = valuesByLabel.get(block);
-        return [...getParts(block), block.text.endsWith(':') ? ' ' : ': ', ...(value ? getParts(value) : ['-'])];
+        return [
+          block.text.replace(/:?$/, ': '),
+          ...(value ? getParts(value) : ['-']),
+        ];
       }
       if (block === heading || block === contact) {
         return [block === heading ? 'Subject: ' : 'From: ', ...getParts(block)];
@@ -37,9 +58,15 @@ function transcribeBlocks(blocks: TextBlock[], spansByBox: Map<TextBox, Span>): 
     });
 }
 
-export function transcribePhoto({ lines, width, height }: OcrResult): Transcript {
+export function transcribePhoto({
+  lines,
+  width,
+  height,
+}: OcrResult): Transcript {
   const { boxes } = buildLayout(
-    lines.filter(line => line.confidence >= MIN_CONFIDENCE).map(line => ({ ...line, text: correctOcrText(line.text) })),
+    lines
+      .filter(line => line.confidence >= MIN_CONFIDENCE)
+      .map(line => ({ ...line, text: correctOcrText(line.text) })),
   );
 
   // Source offsets count through the text of all boxes in reading order.
@@ -50,16 +77,25 @@ export function transcribePhoto({ lines, width, height }: OcrResult): Transcript
     offset += box.text.length;
   }
 
-  const transcript = buildTranscript(transcribeBlocks(joinWrappedLines(joinWords(boxes)), spansByBox), sourceOffsets => ({
-    type: 'photo',
-    quads: [...spansByBox].flatMap(([box, { start, text }]) => {
-      const indexes = sourceOffsets.map(sourceOffset => sourceOffset - start).filter(index => index >= 0 && index < text.length);
-      if (indexes.length === 0) {
-        return [];
-      }
-      const quad = getTextRangeQuad(box.line, Math.min(...indexes), Math.max(...indexes) + 1);
-      return [scaleQuad(quad, 1 / width, 1 / height)];
+  const transcript = buildTranscript(
+    transcribeBlocks(joinWrappedLines(joinWords(boxes)), spansByBox),
+    sourceOffsets => ({
+      type: 'photo',
+      quads: [...spansByBox].flatMap(([box, { start, text }]) => {
+        const indexes = sourceOffsets
+          .map(sourceOffset => sourceOffset - start)
+          .filter(index => index >= 0 && index < text.length);
+        if (indexes.length === 0) {
+          return [];
+        }
+        const quad = getTextRangeQuad(
+          box.line,
+          Math.min(...indexes),
+          Math.max(...indexes) + 1,
+        );
+        return [scaleQuad(quad, 1 / width, 1 / height)];
+      }),
     }),
-  }));
+  );
   return { ...transcript, hasWrappedLines: false };
 }

@@ -1,11 +1,22 @@
-import { findMatches, sliceSpan, splitCells, splitSpan, type Span } from '../span';
+import {
+  findMatches,
+  sliceSpan,
+  splitCells,
+  splitSpan,
+  type Span,
+} from '../span';
 import { classifyLabel } from '../ticket/classifyLabel';
-import { buildTranscript, type Transcript, type TranscriptPart } from './transcript';
+import {
+  buildTranscript,
+  type Transcript,
+  type TranscriptPart,
+} from './transcript';
 
 const LINE = /[^\r\n\u2028\u2029]+/g;
 const TABLE_RULE = /^[\s|:+=-]*$/;
 const CELL_SEPARATORS = [/\t/, /\|/, /;/, /,/, /\s{2,}/, /\s{3,}/];
-const JSON_PROPERTY = /"[\w ]{1,40}"\s{0,8}:\s{0,8}(?:"[^"]{0,2000}"|[\w.-]{1,40})/;
+const JSON_PROPERTY =
+  /"[\w ]{1,40}"\s{0,8}:\s{0,8}(?:"[^"]{0,2000}"|[\w.-]{1,40})/;
 
 function removeQuotes(cell: Span): Span {
   return /^".*"$/.test(cell.text) ? sliceSpan(cell, 1, -1) : cell;
@@ -13,15 +24,20 @@ function removeQuotes(cell: Span): Span {
 
 /** A separator between double quotes does not split. */
 function splitRow(row: Span, separator: RegExp): Span[] {
-  const maskedText = row.text.replace(/"[^"]*"/g, quoted => '_'.repeat(quoted.length));
-  return splitCells({ text: maskedText, start: 0 }, separator).map(({ start, text }) =>
-    removeQuotes(sliceSpan(row, start, start + text.length)),
+  const maskedText = row.text.replace(/"[^"]*"/g, quoted =>
+    '_'.repeat(quoted.length),
+  );
+  return splitCells({ text: maskedText, start: 0 }, separator).map(
+    ({ start, text }) =>
+      removeQuotes(sliceSpan(row, start, start + text.length)),
   );
 }
 
 function isHeaderRow(cells: Span[]): boolean {
   const filledCells = cells.filter(cell => cell.text !== '');
-  const labelCount = filledCells.filter(cell => !cell.text.includes(':') && classifyLabel(cell.text)).length;
+  const labelCount = filledCells.filter(
+    cell => !cell.text.includes(':') && classifyLabel(cell.text),
+  ).length;
   return labelCount >= 2 && labelCount > 0.6 * filledCells.length;
 }
 
@@ -30,7 +46,11 @@ function transcribeTable(header: Span, row: Span): TranscriptPart[][] | null {
     const labels = splitRow(header, separator);
     if (labels.length > 1 && isHeaderRow(labels) && separator.test(row.text)) {
       const values = splitRow(row, separator);
-      return labels.map((label, index) => [label, ': ', values[index]?.text ? values[index] : '-']);
+      return labels.map((label, index) => [
+        label,
+        ': ',
+        values[index]?.text ? values[index] : '-',
+      ]);
     }
   }
   return null;
@@ -39,15 +59,23 @@ function transcribeTable(header: Span, row: Span): TranscriptPart[][] | null {
 function transcribeLine(line: Span): TranscriptPart[][] {
   const properties = findMatches(line, JSON_PROPERTY);
   if (properties.length > 0) {
-    return properties.map(({ span }) => splitSpan(span, /"/).flatMap(part => [part, ' ']));
+    return properties.map(({ span }) =>
+      splitSpan(span, /"/).flatMap(part => [part, ' ']),
+    );
   }
   // Labels beside their values, as copied from a two-column table.
   const cells = splitSpan(line, /[\t|]|\s{3,}/);
   const isLabelledRow =
     cells.length % 2 === 0 &&
-    cells.every((cell, index) => index % 2 === 1 || (!cell.text.includes(':') && classifyLabel(cell.text)));
+    cells.every(
+      (cell, index) =>
+        index % 2 === 1 ||
+        (!cell.text.includes(':') && classifyLabel(cell.text)),
+    );
   return isLabelledRow
-    ? cells.flatMap((cell, index) => (index % 2 === 0 ? [[cell, ': ', cells[index + 1]!]] : []))
+    ? cells.flatMap((cell, index) =>
+        index % 2 === 0 ? [[cell, ': ', cells[index + 1]!]] : [],
+      )
     : [[line]];
 }
 

@@ -25,8 +25,12 @@ export function buildTranscript(
   const sourceOffsets: (number | null)[] = [];
 
   function appendPart(part: TranscriptPart): void {
-    const { text, start } = typeof part === 'string' ? { text: part, start: null } : part;
-    const plainText = text.replace(/[^\S\ufeff]|\p{Cc}/gu, ' ').replace(/[‐‑]/g, '-').replaceAll('：', ':');
+    const { text, start } =
+      typeof part === 'string' ? { text: part, start: null } : part;
+    const plainText = text
+      .replace(/[^\S\ufeff]|\p{Cc}/gu, ' ')
+      .replace(/[‐‑]/g, '-')
+      .replaceAll('：', ':');
     plainText.split('').forEach((character, index) => {
       const isRepeatedSpace = character === ' ' && characters.at(-1) === ' ';
       if (!isRepeatedSpace && !IGNORED_CHARACTER.test(character)) {
@@ -45,6 +49,10 @@ export function buildTranscript(
   return {
     text: characters.join(''),
     locateSpan: ({ start, text }) =>
-      locateOffsets(sourceOffsets.slice(start, start + text.length).filter(offset => offset !== null)),
+      locateOffsets(
+        sourceOffsets
+          .slice(start, start + text.length)
+          .filter(offset => offset !== null),
+      ),
   };
 }

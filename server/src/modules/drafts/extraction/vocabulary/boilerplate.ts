@@ -12,7 +12,8 @@ export const genericHeadingWords = new Set(
 );
 
 /** Starts a line that a mail program or a company adds to every message. */
-export const FOOTER_START = buildAlternation(`sent from (?:my|mail|outlook|yahoo), get outlook,
+export const FOOTER_START =
+  buildAlternation(`sent from (?:my|mail|outlook|yahoo), get outlook,
   this (?:e-?mail|message|communication|transmission)(?: and any [a-z ]+?)? (?:is|are|may|was|contains),
   this is an automat, confidentiality, disclaimer, if you (?:are not the|received this),
   (?:please )?do not reply, (?:to )?unsubscribe, you are receiving, you received this,
@@ -20,4 +21,4 @@ export const FOOTER_START = buildAlternation(`sent from (?:my|mail|outlook|yahoo
   powered by, copyright, ©`);
 
 /** Captions a list of other tickets. */
-export const RELATED_LIST_CAPTION = String.raw`(?:(?:my|your|other|related|recent|similar|previous|past|linked|more|upcoming|also) ){1,2}(?:open |closed )?(?:queue|open|work orders|orders|tickets|requests|tasks|jobs|issues|items|repairs)|up next|next up|queue|related`;
+export const RELATED_LIST_CAPTION = String.raw`(?:(?:my|your|other|related|recent|similar|previous|past|linked|more|upcoming|also) ){1,2}(?:open |closed )?(?:queue|open|work orders|orders|tickets|requests|tasks|jobs|issues|items|repairs)|also at|more from|up next|next up|queue|related`;

@@ -10,14 +10,18 @@ interface CategoryTerms {
   weak: string;
 }
 
-export const termsByCategory: Record<Exclude<TaskCategory, 'other'>, CategoryTerms> = {
+export const termsByCategory: Record<
+  Exclude<TaskCategory, 'other'>,
+  CategoryTerms
+> = {
   plumbing: {
-    decisive: 'plumbing, plumber, water heater, hot water, water pressure, sewage, sewer, burst pipe',
+    decisive:
+      'plumbing, plumber, water heater, hot water, water pressure, sewage, sewer, burst pipe',
     typical: `toilet, loo, urinal, bidet, cistern, flush, flapper, sink, basin, washbasin, faucet, tap,
       spigot, hose bib, shower, showerhead, tub, bathtub, drain, drainage, plughole, pipe, pipework, p trap,
       u bend, sump, sump pump, septic, stopcock, shutoff valve, water main, water line, supply line,
       water softener, water meter, water tank, no water, immersion, clog, unclog, unblock, backflow,
-      water leak, drinking fountain, water fountain, grease trap, mixer, diverter`,
+      water leak, drinking fountain, water fountain, grease trap, mixer, diverter, lavatory, commode, wc, aerator, ballcock, waste pipe, hot tub, jacuzzi, gully, water pump, cold water, brown water`,
     weak: 'leak, leaky, drip, flood, water, valve, overflow, puddle, bath, pump, backing up, backed up',
   },
   electrical: {
@@ -26,15 +30,16 @@ export const termsByCategory: Record<Exclude<TaskCategory, 'other'>, CategoryTer
       circuit, switch, dimmer, light, light fixture, light fitting, lamp, downlight, spotlight,
       floodlight, sconce, chandelier, pendant, ballast, bulb, lightbulb, ceiling fan, no power, power out,
       power cut, power outage, lost power, electricity, spark, flicker, wire, junction box, conduit,
-      doorbell, intercom, buzzer, entry phone, generator, ev charger, cover plate, faceplate`,
+      doorbell, intercom, buzzer, entry phone, generator, ev charger, cover plate, faceplate, no lights, tube light, pull cord, isolator, extension lead, extension cord, power strip, power drop, wifi, wi fi, ethernet, motion sensor`,
     weak: 'power, plug, cable, electric, voltage, fan, panel, sensor',
   },
   hvac: {
-    decisive: 'hvac, air conditioning, air conditioner, air con, aircon, no heat, central heating',
+    decisive:
+      'hvac, air conditioning, air conditioner, air con, aircon, no heat, central heating',
     typical: `ac, a c, furnace, boiler, radiator, thermostat, heater, heat pump, mini split, ptac, ahu,
-      rtu, vav, fcu, air handler, air handling, fan coil, condenser, condensate, compressor, chiller,
+      rtu, rooftop unit, short cycling, vav, fcu, air handler, air handling, fan coil, condenser, condensate, compressor, chiller,
       cooling tower, duct, ductwork, vent, ventilation, diffuser, damper, air filter, extractor,
-      extractor fan, exhaust fan, refrigerant, freon, baseboard heater, warm air, cold air, airflow`,
+      extractor fan, exhaust fan, refrigerant, freon, baseboard heater, warm air, cold air, airflow, hot air, heat not, heat is, heat isnt, heat wont, trv, flue, humidifier, mvhr, window unit, bathroom fan`,
     weak: 'heat, cooling, cold, too hot, too warm, freezing, filter, temperature, stuffy, pilot light',
   },
   appliance: {
@@ -42,52 +47,58 @@ export const termsByCategory: Record<Exclude<TaskCategory, 'other'>, CategoryTer
       microwave, ice maker, icemaker, ice machine, garbage disposal`,
     typical: `washer, stove, stovetop, cooktop, cooker, hob, range, burner, range hood, cooker hood,
       disposal, kettle, toaster, coffee machine, coffee maker, espresso machine, minibar, tv,
-      television, hairdryer, fryer, cooler, dehumidifier, treadmill, vending machine`,
+      television, hairdryer, fryer, cooler, dehumidifier, treadmill, vending machine, grill, griddle, steamer, warmer, glasswasher, garburator, waste disposal, water dispenser, hood`,
     weak: 'spin, defrost, iron',
   },
   cleaning: {
     decisive: `clean, cleanup, mop, vacuum, hoover, scrub, sanitize, sanitise, disinfect, shampoo carpet,
-      pressure wash, power wash, jet wash, janitorial, degrease, wipe`,
-    typical: `dirty, filthy, grime, spill, spilt, vomit, urine, trash, garbage, rubbish, litter,
+      pressure wash, power wash, jet wash, janitorial, degrease, wipe, spill, spilt`,
+    typical: `dirty, filthy, grime, vomit, urine, trash, garbage, rubbish, litter,
       dumpster, recycling, bin, junk, graffiti, mold, mould, moldy, mouldy, mildew, sweep, dust, dusty,
-      tidy, mess, cobweb, fly tipping, soiled, limescale`,
+      tidy, mess, cobweb, fly tipping, soiled, limescale, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, turnover, bulky waste`,
     weak: 'stain, smell, odor, odour, debris, sticky, grease, wash, polish, dumped, waste',
   },
   pest: {
     decisive: `pest, exterminator, infestation, infested, fumigate, mouse, mice, rat, rodent, roach,
       cockroach, ant, termite, bed bug, bedbug, flea, wasp, hornet, bee, beehive, silverfish, vermin,
       raccoon, squirrel, possum, skunk, pigeon, gnat, maggot, yellow jacket, scorpion`,
-    typical: 'bug, insect, spider, moth, flies, bat, nest, mosquito, bird, gopher',
+    typical:
+      'bug, insect, spider, moth, flies, bat, nest, mosquito, bird, gopher',
     weak: 'trap, bait, gnawed, chewed',
   },
   repair: {
-    decisive: 'carpentry, carpenter, joinery, joiner, handyman, glazier, roofer',
+    decisive:
+      'carpentry, carpenter, joinery, joiner, handyman, glazier, roofer',
     typical: `drywall, sheetrock, plasterboard, plaster, hinge, cabinet, cupboard, drawer, wardrobe,
       countertop, worktop, shelf, shelves, tile, grout, regrout, caulk, recaulk, sealant, reseal, silicone,
       mastic, window, pane, glazing, sash, blind, curtain, towel bar, towel rail, towel rack, mirror,
       baseboard, skirting, architrave, floorboard, laminate, handrail, railing, banister, shingle, roof,
       flashing, siding, soffit, fascia, chimney, brickwork, masonry, garage door, door closer, shower door,
-      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold`,
+      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold, shower curtain, curtain rod, shower rod, shower screen, skylight, closet door, sliding door, screen door, door handle, door frame, doorknob, door stop, grab bar, vinyl, hardwood, stucco, render, mortar, repoint, balustrade, tread, shutter, awning, ceiling tile, paper holder, backsplash, splashback, loft hatch, mailbox, letterbox`,
     weak: `door, wall, ceiling, floor, carpet, frame, handle, knob, screen, glass, stair, step, deck,
       gate, trim, track, lift, furniture, desk, bed, sofa, concrete, crack, broken, loose, stuck, torn,
       damage, dent, chipped, warped, wobbly, squeak, rotten, scratch, gap, sagging`,
   },
   painting: {
-    decisive: 'paint, repaint, painter, paintwork, redecorate, decorator, touch up, touchup',
-    typical: 'primer, prime, emulsion, varnish, restain, wallpaper, scuff, second coat, overspray, undercoat',
+    decisive:
+      'paint, repaint, painter, paintwork, redecorate, decorator, touch up, touchup',
+    typical:
+      'primer, prime, emulsion, varnish, restain, wallpaper, scuff, second coat, overspray, undercoat, restripe, parking line, line marking, brush mark, roller mark, mist coat',
     weak: 'peeling, flaking, gloss, eggshell, coat',
   },
   locks: {
-    decisive: 'locksmith, rekey, re key, locked out, lockout, deadbolt, deadlock',
+    decisive:
+      'locksmith, rekey, re key, locked out, lockout, deadbolt, deadlock',
     typical: `lock, unlock, key, keycard, key card, fob, keypad, padlock, lockbox, card reader,
-      access card, strike plate, mortice, mortise`,
+      access card, the safe, room safe, strike plate, mortice, mortise, door entry, access control, key safe, door code, badge reader`,
     weak: 'latch, cylinder',
   },
   grounds: {
-    decisive: 'landscaping, landscaper, groundskeeping, gardener, mow, irrigation, prune',
+    decisive:
+      'landscaping, landscaper, groundskeeping, gardener, mow, irrigation, prune',
     typical: `lawn, grass, hedge, tree, branch, limb, shrub, bush, weed, mulch, flower bed, flowerbed, leaf,
       snow, plow, plough, shovel, icy, de ice, grit, gutter, downspout, downpipe, fence, pothole,
-      sprinkler, overgrown, ivy, moss, paver, paving, rake, planter, turf`,
+      sprinkler, overgrown, ivy, moss, paver, paving, rake, planter, turf, stump, sod, hedgerow, bramble, flower, gravel, playground, ice melt, black ice, dead leaves, wet leaves, fallen leaves, pool pump, pool chemical`,
     weak: `grounds, garden, yard, leaves, ice, salt, pool, driveway, sidewalk, pavement, walkway, path,
       parking lot, car park`,
   },
@@ -97,7 +108,7 @@ export const termsByCategory: Record<Exclude<TaskCategory, 'other'>, CategoryTer
       exit sign, exit light, emergency light, gas leak, smell gas, gas smell, smell of gas, smell like gas,
       gas odor, asbestos, firestop, fire stopping`,
     typical: `unsafe, dangerous, detector, first aid, defibrillator, aed, guardrail, guard rail, egress,
-      evacuation, slippery, cctv, security camera, legionella, radon, scaffold, edge protection`,
+      evacuation, slippery, cctv, security camera, legionella, radon, scaffold, edge protection, sprinkler head, fire blanket, fire panel, pull station, panic bar, ppe, hard hat, toe board, rebar, unguarded, eyewash, syringe, needle, rotten egg`,
     weak: 'fire, smoke, alarm, gas, exit',
   },
   supplies: {
@@ -105,16 +116,17 @@ export const termsByCategory: Record<Exclude<TaskCategory, 'other'>, CategoryTer
       run out of, are out of, almost out of, need more, order more, buy, purchase, stock up, out of stock`,
     typical: `order, stock, refill, toilet paper, toilet roll, loo roll, paper towel, towel, linen, pillow,
       blanket, duvet, soap, shampoo, toiletries, amenities, sanitizer, detergent, trash bag, bin bag,
-      bin liner, coffee pod, napkin, toner, printer paper, glove, tissue, dishwasher tablet, cleaning supplies`,
+      bin liner, coffee pod, napkin, toner, printer paper, glove, tissue, dishwasher tablet, cleaning supplies, lanyard, name badge, wristband, stationery, bottled water, water bottle, tea bag, paper cup, bleach, bathrobe, hanger, cutlery, ink`,
     weak: 'battery, extra, cup, sheet, coffee',
   },
   setup: {
-    decisive: 'set up, setup, tear down, teardown, load in, load out, derig, de rig',
+    decisive:
+      'set up, setup, tear down, teardown, load in, load out, derig, de rig',
     typical: `stage, podium, lectern, dance floor, banner, signage, backdrop, pipe and drape, bunting,
       centerpiece, centrepiece, tablecloth, seating, projector, microphone, mic, av, pa system, sound check,
       marquee, gazebo, tent, truss, rig, uplight, stanchion, easel, flip chart, assemble, rollaway, crib,
-      cot, registration desk, buffet, theater style, theatre style, classroom style, round table, trestle`,
-    weak: 'table, chair, install, mount, hang, arrange, put up, lay out, booth, speaker, barrier, erect, place',
+      cot, registration desk, buffet, theater style, theatre style, classroom style, round table, trestle, place card, place setting, photo booth, coat check, red carpet, barricade, whiteboard, decoration, balloon, floral, head table, top table, cocktail table, banquet, u shape, dj, string light, fairy light, festoon`,
+    weak: 'table, chair, install, mount, hang, put up, lay out, booth, speaker, barrier, erect',
   },
 };
 
@@ -130,7 +142,9 @@ export const FAULT_TERMS = `broken, broke, crack, damage, leak, leaky, drip, clo
   smell, stain, dirty, torn, ripped, worn, bent, chipped, peeling, rust, rotten, slow, low, weak,
   overflow, flood, frozen, icy, expired, fell, fallen, hanging, wobble, wobbly, burnt, burned, blown,
   shattered, smashed, snapped, hole, damp, empty, blank, error, cold, hot, warm, running, exposed,
-  overgrown, scuff, scratch, droppings, everywhere, down, spill, sagging, uneven, incomplete`;
+  overgrown, scuff, scratch, droppings, everywhere, down, spill, sagging, uneven, incomplete, mold, mould, mildew,
+  problem, trouble, packed in, playing up, acting up, barely, never, quit, died, losing, stiff, leaning,
+  burst, collapsed, cycling, pooling, gurgle, scrape, catches, draft, draught, freezing, busted`;
 
 /** Asks for work, whatever the trade. */
 export const ACTION_TERMS = `fix, repair, replace, install, remove, clean, clear, check, inspect, test,

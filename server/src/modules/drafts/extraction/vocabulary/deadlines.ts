@@ -1,27 +1,35 @@
 import { buildAlternation } from './terms';
 
-export const MONTH = buildAlternation(`jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?,
+export const MONTH =
+  buildAlternation(`jan(?:uary)?, feb(?:ruary)?, mar(?:ch)?, apr(?:il)?, may, june?,
   july?, aug(?:ust)?, sep(?:t|tember)?, oct(?:ober)?, nov(?:ember)?, dec(?:ember)?`);
 
-export const WEEKDAY = buildAlternation(`mon(?:day)?, tue(?:s|sday)?, wed(?:s|nesday)?,
+export const WEEKDAY =
+  buildAlternation(`mon(?:day)?, tue(?:s|sday)?, wed(?:s|nesday)?,
   thu(?:r|rs|rsday)?, fri(?:day)?, sat(?:urday)?, sun(?:day)?`);
 
-export const numberWords = 'zero one two three four five six seven eight nine ten'.split(' ');
+export const numberWords =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty'.split(
+    ' ',
+  );
 
 /** Directly before a date, makes it a deadline. */
-export const DEADLINE_CUE = buildAlternation(`by, before, b4, due(?: date| by| on| for)?, deadline,
+export const DEADLINE_CUE =
+  buildAlternation(`by, before, b4, due(?: date| by| on| for)?, deadline,
   not? later than, nlt, prior to, ahead of, in time for, target(?: date| completion)?,
   (?:you|we|they) have (?:until|till), (?:needed|required|ready|done|fixed|finished|sorted) (?:for|on),
   make (?:it|that), (?:moved|pushed|extended|changed|brought forward)(?: back| up)? to`);
 
 /** Earlier in a clause, makes a plain "today" or "on Friday" a deadline. */
-export const REQUEST_CUE = buildAlternation(`please, pls, plz, needs?, needed, must, has to, have to,
+export const REQUEST_CUE =
+  buildAlternation(`please, pls, plz, needs?, needed, must, has to, have to,
   (?:can|could|would|will) (?:you|u|someone|somebody|anyone|we|it|this|maintenance), fix, send, asap,
   urgent, urgently, any chance, want`);
 
 /** In the same clause, shows that the date belongs to something other than the work. */
-export const UNRELATED_DATE_CUE = buildAlternation(`rent, invoice, payment, pay, bill, balance,
+export const UNRELATED_DATE_CUE =
+  buildAlternation(`rent, invoice, payment, pay, bill, balance,
   deposit, lease (?:is|ends), warranty, baby, reply, respond, rsvp, delete, get back to you, since,
-  started, began, noticed, happened, worked, was (?:fine|working|ok|due), originally, stopped by,
-  came by, dropped by, (?:be|am|m|are|re) (?:back|home|away|out|in|around|available|at work),
+  started, began, noticed, happened, worked, was (?:fine|working|ok|due), originally, (?:was|were) (?:told|promised|supposed|meant), should have, stopped by,
+  came by, dropped by, (?<!must |to )(?:be|am|m|are|re) (?:back|home|away|out|in|around|available|at work),
   (?:not|never|n['’]?t) (?:come|enter|call|knock|arrive|start), not(?= before)`);

@@ -29,10 +29,14 @@ export const informalWords = new Set(
 );
 
 const commonWords = new Set(
-  DIALECTS.flatMap(dialect => FREQUENCY_LEVELS.flatMap(level => wordLists[`${dialect}/${level}`] ?? [])),
+  DIALECTS.flatMap(dialect =>
+    FREQUENCY_LEVELS.flatMap(level => wordLists[`${dialect}/${level}`] ?? []),
+  ),
 );
 
 /** `word` must be in lower case. */
 export function isEnglishWord(word: string): boolean {
-  return commonWords.has(word) || functionWords.has(word) || informalWords.has(word);
+  return (
+    commonWords.has(word) || functionWords.has(word) || informalWords.has(word)
+  );
 }

@@ -39,23 +39,31 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'dueDate',
     prefixes: `${WORK}, date, target, required, requested, expected, estimated, planned, desired,
-      preferred, must, be, to, response, resolution, completion, sla, new, revised, final, setup, fix`,
+      preferred, must, be, to, resolution, completion, sla, new, revised, final, setup, fix`,
     heads: `due, deadline, target, sla, no later than, not later than, completion, cutoff,
-      (?:complete|finish|fix|resolve|repair|rectify|remedy|correct|close|do|need|needed|required|ready|done|wanted|deliver|install|action|attend|comply|set|set up|setup|close out|promised|expected) (?:by|before|no later than|within),
+      (?:complete|finish|fix|resolve|repair|rectify|remedy|correct|close|do|need|needed|required|ready|done|wanted|deliver|install|action|comply|abate|cure|set|set up|setup|close out|promised|expected) (?:by|before|no later than|within),
       be (?:completed|finished|fixed|resolved|repaired|rectified|corrected) (?:by|before),
       (?:date|when) (?:needed|required|wanted|promised), by when,
-      (?:needed|required|finish|promised|rectification|correction) date, target (?:resolution|finish|fix)`,
+      (?:needed|required|finish|promised|rectification|correction) date, (?:target|expected|required|planned) (?:resolution|finish|fix)`,
     suffixes: 'date, by, on, time, and, for, completion, is',
   },
   {
     kind: 'reporter',
     prefixes: `${WORK}, name, of, first`,
     heads: `${RAISED_VERB} by, reporter, requester, requestor, originator, submitter, complainant,
-      caller, initiator, person reporting, who reported(?: it)?, on behalf of, request from, requested for`,
+      caller, initiator, person reporting, who reported(?: it)?, on behalf of, request from, (?:requested|logged|raised|opened) for`,
     suffixes: 'name, s, details',
   },
-  { kind: 'author', prefixes: WORK, heads: `${RECORDED_VERB} by, author, creator, inspector` },
-  { kind: 'sender', prefixes: 'message, voicemail, call, text', heads: 'from, sender' },
+  {
+    kind: 'author',
+    prefixes: WORK,
+    heads: `${RECORDED_VERB} by, author, creator, inspector`,
+  },
+  {
+    kind: 'sender',
+    prefixes: 'message, voicemail, call, text',
+    heads: 'from, sender',
+  },
   {
     kind: 'occupant',
     prefixes: 'primary, main, site, on, name, of, current, lead, event',
@@ -66,8 +74,9 @@ export const labelRules: LabelRule[] = [
   },
   {
     kind: 'unit',
-    prefixes: 'building, bldg, block, property, rental, tenant, resident, your, apt, apartment, unit, suite, flat, house, room, address, and, or, affected, location',
-    heads: `${UNIT_WORD}, (?:guest|hotel) ${NUMBERED_ROOM_WORD}, guestroom, premises, residence, door (?:no|number)`,
+    prefixes:
+      'building, bldg, block, property, rental, tenant, resident, your, apt, apartment, unit, suite, flat, house, room, address, and, or, affected, location',
+    heads: `${UNIT_WORD}, (?:guest|hotel) ${NUMBERED_ROOM_WORD}, guestroom, premises, residence, home, house (?:no|number), door (?:no|number)`,
     suffixes: `${NUMBER}, name, room, space, area, location, or`,
   },
   {
@@ -85,7 +94,8 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'address',
     prefixes: `${WORK}, property, site, street, tenant, unit, rental`,
-    heads: 'address, property, site, building, bldg, block, community, development, listing',
+    heads:
+      'address, property, site, building, bldg, block, community, development, listing',
     suffixes: 'name',
   },
   {
@@ -97,7 +107,7 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'title',
     prefixes: `${WORK}, reported, nature, of, the, brief, main`,
-    heads: `title, summary, headline, issue, problem, fault, defect, snag, deficiency, complaint,
+    heads: `title, prob, summary, headline, issue, problem, fault, defect, snag, deficiency, complaint,
       concern, task, to do, todo, (?:short|brief) description, what(?: is| s)? wrong, what is the (?:issue|problem),
       what needs (?:doing|fixing|attention), (?:work|works|repair|repairs|service) (?:requested|required|needed),
       work to be (?:done|performed)`,
@@ -106,7 +116,8 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'subject',
     prefixes: `${WORK}, new`,
-    heads: 'subject, subj, re, regarding, topic, request, job, work, order, wo, ticket, item, case, repair, what',
+    heads:
+      'subject, subj, re, regarding, topic, request, job, work, order, wo, ticket, item, case, repair, what',
     suffixes: 'name',
   },
   {
@@ -121,7 +132,7 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'other',
     prefixes: `${WORK}, date, time, last, tenant, resident, contact, home, cell, mobile, reply, start,
-      end, event, project, preferred, estimated, total, special, entry, access, parts, next, emergency`,
+      end, event, project, preferred, estimated, total, special, entry, access, parts, next, emergency, first`,
     heads: `${NUMBER}, assigned, assignee, assign, allocated, technician, tech, engineer, vendor,
       contractor, subcontractor, sub, supplier, operative, crew, team, owner, manager, supervisor,
       responsible, landlord, agent, company, department, dept, ball in court, watchers, status, state,
@@ -133,7 +144,7 @@ export const labelRules: LabelRule[] = [
       payment, warranty, sprint, event, project, floor, level, asset, equipment, model, serial, parts,
       materials, labor, labour, hours, quantity, qty, permission, access, instructions, availability,
       pets, attachments, photos, tags, labels, source, channel, filters, arrival, departure,
-      (?:check|move) (?:in|out), checkout, po, reservation`,
+      (?:check|move) (?:in|out), checkout, po, response, respond, attend, visit, members, resource, who, reservation`,
     suffixes: `${NUMBER}, to, by, on, at, for, date, time, name, due, ends, end, start, used, enter,
       party, contact, phone, address, contractor, via`,
   },

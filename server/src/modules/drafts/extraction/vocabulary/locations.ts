@@ -1,6 +1,7 @@
 import { buildAlternation } from './terms';
 
-export const UNIT_WORD = buildAlternation(`unit, apt, apartment, appartment, flat, suite, ste, condo,
+export const UNIT_WORD =
+  buildAlternation(`unit, apt, apartment, appartment, flat, suite, ste, condo,
   townhouse, townhome, villa, cabin, chalet, cottage, bungalow, lodge, studio, loft, penthouse,
   maisonette, duplex, lot, plot, pitch, booth, stand, stall, shop, kiosk, dwelling, casita, caravan`);
 
@@ -8,28 +9,33 @@ export const UNIT_WORD = buildAlternation(`unit, apt, apartment, appartment, fla
 export const NUMBERED_ROOM_WORD = buildAlternation('guest ?room, room, rm');
 
 /** Before "unit", these words make it a machine or furniture. */
-export const EQUIPMENT_WORD = buildAlternation(`ac, a/c, hvac, air ?con, conditioning, conditioner,
+export const EQUIPMENT_WORD =
+  buildAlternation(`ac, a/c, hvac, air ?con, conditioning, conditioner,
   handling, condenser, condensing, compressor, rooftop, outdoor, indoor, ptac, split, cooling,
   coil, refrigeration, consumer, control, vanity, shelving, base, glazed, per`);
 
 /** After a number, these words make it a quantity or a time. */
-export const MEASURE_WORD = buildAlternation(`years?, yrs?, months?, weeks?, days?, nights?, hours?,
+export const MEASURE_WORD =
+  buildAlternation(`years?, yrs?, months?, weeks?, days?, nights?, hours?,
   hrs?, minutes?, mins?, seconds?, times, inch(?:es)?, feet, foot, ft, met(?:er|re)s, mm, cm, degrees,
   percent, am, pm, o['’]?clock, gallons?, lit(?:er|re)s?, amps?, volts?, watts?, people, units,
   places, spots, pieces, business, working`);
 
-export const STREET_WORD = buildAlternation(`street, st, avenue, ave, road, rd, boulevard, blvd,
+export const STREET_WORD =
+  buildAlternation(`street, st, avenue, ave, road, rd, boulevard, blvd,
   lane, ln, drive, dr, way, court, ct, place, pl, parkway, pkwy, plaza, square, highway, hwy, row,
   terrace, crescent, close, circle, gardens, broadway`);
 
-export const REFERENCE_WORD = buildAlternation(`order, ticket, request, req, case, job, task, item,
+export const REFERENCE_WORD =
+  buildAlternation(`order, ticket, request, req, case, job, task, item,
   issue, wo, w/o, po, sr, ref, reference, invoice, confirmation, account, model, serial, part, asset,
   tag, permit, snag, defect, punch, list, report, incident, booking, reservation, id, form, rfi, beo,
   phone, call, elevator, lift, washer, dryer, machine, pump, boiler, table, door, gate, light, pole,
   space, spot, bay, dock, building, bldg, floor, stair, key, locker, zone, maintenance, repair, bin`);
 
 /** Names a room wherever it appears. */
-export const ROOM_NOUN = buildAlternation(`kitchen, kitchenette, bathroom, bedroom, restroom,
+export const ROOM_NOUN =
+  buildAlternation(`kitchen, kitchenette, bathroom, bedroom, restroom,
   washroom, cloakroom, en[- ]?suite, lounge, hallway, corridor, lobby, foyer, vestibule, atrium,
   stairwell, stairway, staircase, basement, cellar, attic, garage, pantry, closet, nursery, sunroom,
   mudroom, playroom, storeroom, stockroom, mailroom, boardroom, ballroom, classroom, showroom,
@@ -43,12 +49,14 @@ export const ROOM_NOUN = buildAlternation(`kitchen, kitchenette, bathroom, bedro
   (?:ladies|gents|men['’]?s|women['’]?s|staff|disabled) toilets`);
 
 /** Names a room only in a location field or after "in the": "call the office" names none. */
-export const AMBIGUOUS_ROOM_NOUN = buildAlternation(`office, hall, study, den, loft, library, landing,
+export const AMBIGUOUS_ROOM_NOUN =
+  buildAlternation(`office, hall, study, den, loft, library, landing,
   laundry, utility, reception, restaurant, bar, spa, lab, gallery, studio, salon, theat(?:er|re),
   porch, patio, terrace, wc, cafe, tent`);
 
 /** Forms a room's name with "room". */
-export const ROOM_PURPOSE = buildAlternation(`living, dining, sitting, family, front, drawing,
+export const ROOM_PURPOSE =
+  buildAlternation(`living, dining, sitting, child(?:ren)?['’]?s, kid['’]?s['’]?, baby['’]?s, family, front, drawing,
   laundry, utility, storage, store, stock, supply, linen, boiler, furnace, plant, pump, machine,
   mechanical, electrical, meter, riser, sprinkler, server, comms, telecom, trash, garbage, refuse,
   bin, recycling, compactor, mail, package, parcel, bike, fitness, exercise, weight, yoga, steam,
@@ -58,7 +66,8 @@ export const ROOM_PURPOSE = buildAlternation(`living, dining, sitting, family, f
   play, media, tv, music, reading, study, sun, garden, mud, boot, box, spare, bonus, great, green,
   press, control, waiting, reception, exam, treatment, copy, print, coat, luggage, pool, equipment`);
 
-export const ROOM_MODIFIER = buildAlternation(`master, primary, main, guest, spare, second, third,
+export const ROOM_MODIFIER =
+  buildAlternation(`master, primary, main, guest, spare, second, third,
   2nd, 3rd, small, large, front, back, rear, upstairs, downstairs, upper, lower, north, south, east,
   west, grand, junior, communal, shared, staff, kids['’]?, men['’]?s, women['’]?s, ladies['’]?,
   en[- ]?suite, family, executive, vip, private, outdoor, roof, rooftop, service, parking,

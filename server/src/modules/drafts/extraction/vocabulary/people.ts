@@ -30,40 +30,51 @@ export const ambiguousSurnames = new Set(
 );
 
 export const nameParticles = new Set(
-  parseTerms('al, bin, da, de, del, della, den, der, di, dos, du, el, la, le, st, van, von'),
+  parseTerms(
+    'al, bin, da, de, del, della, den, der, di, dos, du, el, la, le, st, van, von',
+  ),
 );
 
-export const honorifics = new Set(parseTerms('mr, mrs, ms, miss, mx, dr, prof, rev'));
+export const honorifics = new Set(
+  parseTerms('mr, mrs, ms, miss, mx, dr, prof, rev'),
+);
 
-export const ROLE = buildAlternation(`tenants?, residents?, guests?, occupant, occupier, renter,
+export const ROLE =
+  buildAlternation(`tenants?, residents?, guests?, occupant, occupier, renter,
   lessee, leaseholder, owner, homeowner, landlord, client, customer, caller, neighbou?r, staff,
   manager, supervisor, superintendent, inspector, foreman, planner, organi[sz]er, exhibitor,
   housekeeper, cleaner, caretaker, chef, student, buyer, purchaser, architect, coordinator`);
 
 /** Marks a sender or heading as a company, a department or a system. */
-export const ORGANIZATION = buildAlternation(`inc, llc, llp, ltd, plc, corp, co, company, group,
+export const ORGANIZATION =
+  buildAlternation(`inc, llc, llp, ltd, plc, corp, co, company, group,
   management, properties, property, realty, lettings, estates, homes, housing, apartments, residences,
   hotel, resort, inn, events, services, solutions, construction, contractors, builders, team,
   support, portal, system, notifications?, alerts?, bot, automated, automation, help ?desk,
   no-?reply, do-?not-?reply, mailer, online, web, website, app, api, scheduler, sensor, form`);
 
-export const REPORTING_VERB = buildAlternation(`called, rang, phoned, texted, e-?mailed, messaged,
+export const REPORTING_VERB =
+  buildAlternation(`called, rang, phoned, texted, e-?mailed, messaged,
   wrote, writes, reports, reported, is reporting, says, said, states, stated, advises, advised,
   complained, complains, is complaining, mentioned, noticed, spotted, found, flagged, asked, asks,
   is asking, requests, requested, is requesting, would like, wants, stopped by, came by, came in,
   told (?:me|us), tells (?:me|us), let (?:me|us) know, left a (?:message|voicemail|note)`);
 
-export const RAISED_VERB = buildAlternation(`reported, requested, raised, submitted, called in,
+export const RAISED_VERB =
+  buildAlternation(`reported, requested, raised, submitted, called in,
   phoned in, sent in, filed, flagged, noted, found, identified, observed, spotted, discovered,
-  originated, initiated, lodged, notified, req['’]?d, req, rptd`);
+  asked, originated, initiated, lodged, notified, req['’]?d, req, rptd`);
 
-export const RECORDED_VERB = buildAlternation(`created, logged, opened, entered, added, posted,
+export const RECORDED_VERB =
+  buildAlternation(`created, logged, opened, entered, added, posted,
   issued, written, recorded, inspected, ordered, sent, prepared`);
 
-export const GREETING = buildAlternation(`hi there, hi, hiya, hello, hey there, hey, yo, dear,
+export const GREETING =
+  buildAlternation(`hi there, hi, hiya, hello, hey there, hey, yo, dear,
   good (?:morning|afternoon|evening), morning, afternoon, greetings`);
 
-export const SIGN_OFF = buildAlternation(`thanks(?: again| so much| a lot| in advance)?,
+export const SIGN_OFF =
+  buildAlternation(`thanks(?: again| so much| a lot| in advance)?,
   thank you(?: so much| very much| in advance)?, many thanks, thx, tks, ty, ta, cheers, best,
   (?:thanks (?:and|&) |kind |kindest |best |warm )?regards, rgds, best wishes, all the best, warmly,
   (?:yours )?sincerely, yours(?: faithfully| truly)?, respectfully, much appreciated, take care,
