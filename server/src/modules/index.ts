@@ -1,5 +1,6 @@
 import { authModule } from './auth';
 import { homeModule } from './home';
+import { photosModule } from './photos';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
 import { systemModule } from './system';
@@ -7,6 +8,7 @@ import { systemModule } from './system';
 export const serverModules: readonly ServerModule[] = [
   authModule,
   homeModule,
+  photosModule,
   sitesModule,
   systemModule,
 ];

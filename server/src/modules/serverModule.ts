@@ -1,5 +1,6 @@
 import type { ModuleKey } from '@siteroll/core/access/modules';
 import type { AttentionItem, TileSummary } from '@siteroll/core/contracts/home';
+import type { RecordType } from '@siteroll/core/contracts/recordLink';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type {
   AccountContext,
@@ -31,8 +32,14 @@ export interface ServerModule {
     sites: AuthorizedSite[],
     limit: number,
   ): Promise<AttentionResult>;
-  /** Tables whose rows link a record to a photo. */
+  /** Tables whose rows link a record to a photo. They also follow a photo's replacement by a redacted copy. */
   photoLinkTables?: SiteTable<'photoId'>[];
+  /** The records that the photo viewer lists under a photo. */
+  photoRecordSource?: {
+    type: RecordType;
+    table: SiteTable<'id' | 'title'>;
+    linkTable: SiteTable<'recordId' | 'photoId'>;
+  };
   /** Tables whose rows follow the rename of a unit. */
   unitTables?: SiteTable<'unit'>[];
   /** Indexed columns that hold storage keys. A stored file that is in none of them is deleted as an orphan. */

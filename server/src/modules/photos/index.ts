@@ -1,0 +1,47 @@
+import { photoRoutes } from '@siteroll/core/contracts/photos';
+import { eq } from 'drizzle-orm';
+import { photos } from '../../db/schema/photos';
+import { requireRow } from '../../http/errors';
+import { handleRoute } from '../../http/routeHandler';
+import type { ServerModule } from '../serverModule';
+import { deletePhotos } from './deletePhotos';
+import { getRelations } from './getRelations';
+import { listBatches } from './listBatches';
+import { openImageStream, readThumbnail } from './photoFiles';
+import { countLogPhotos, getPhoto, listMonths, listPhotos } from './queries';
+import { replacePhoto } from './replacePhoto';
+import { setPhotosUnit, updatePhoto } from './updatePhotos';
+import { uploadPhoto } from './uploadPhoto';
+
+export const photosModule: ServerModule = {
+  key: 'photos',
+  routes: [
+    handleRoute(photoRoutes.upload, uploadPhoto),
+    handleRoute(photoRoutes.list, context =>
+      listPhotos(context, context.query),
+    ),
+    handleRoute(photoRoutes.listMonths, context =>
+      listMonths(context, context.query),
+    ),
+    handleRoute(photoRoutes.listBatches, listBatches),
+    handleRoute(photoRoutes.setUnit, setPhotosUnit),
+    handleRoute(photoRoutes.get, context =>
+      getPhoto(context, context.params.photoId),
+    ),
+    handleRoute(photoRoutes.getRelations, context =>
+      getRelations(context, context.params.photoId),
+    ),
+    handleRoute(photoRoutes.getThumbnail, context => readThumbnail(context)),
+    handleRoute(photoRoutes.getImage, openImageStream),
+    handleRoute(photoRoutes.update, updatePhoto),
+    handleRoute(photoRoutes.replace, replacePhoto),
+    handleRoute(photoRoutes.delete, async context => {
+      requireRow(
+        await deletePhotos(context, eq(photos.id, context.params.photoId)),
+      );
+    }),
+  ],
+  getTileSummary: async context => ({ count: await countLogPhotos(context) }),
+  unitTables: [photos],
+  fileKeyColumns: [photos.fileKey, photos.thumbnailKey],
+};

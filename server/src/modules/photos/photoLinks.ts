@@ -1,0 +1,116 @@
+import {
+  isLogModule,
+  type PhotoModule,
+} from '@siteroll/core/photos/photoModules';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { PhotoLinkTable } from '../../db/photoLinkTable';
+import { photos } from '../../db/schema/photos';
+import { createFieldError, createNotFoundError } from '../../http/errors';
+import type { SiteContext } from '../../http/routeHandler';
+import { buildPhotoVisibility } from './visibility';
+
+/**
+ * Rejects a link that would widen access: the user must see each photo, a log photo links only to the
+ * records of log modules, and a record-owned photo only to those of its own module. Null ids are ignored.
+ */
+export async function requireLinkablePhotos(
+  context: SiteContext,
+  module: PhotoModule,
+  photoIds: readonly (string | null | undefined)[],
+): Promise<void> {
+  const uniqueIds = [...new Set(photoIds)].filter(id => typeof id === 'string');
+  if (uniqueIds.length === 0) {
+    return;
+  }
+  const rows = await context.db
+    .select({ module: photos.module, isInLog: photos.isInLog })
+    .from(photos)
+    .where(
+      and(
+        eq(photos.siteId, context.site.id),
+        inArray(photos.id, uniqueIds),
+        buildPhotoVisibility(context),
+      ),
+    );
+  if (rows.length < uniqueIds.length) {
+    throw createNotFoundError();
+  }
+  const canLink = rows.every(row =>
+    row.isInLog ? isLogModule(module) : row.module === module,
+  );
+  if (!canLink) {
+    throw createFieldError(
+      'photoIds',
+      'This photo belongs to another part of the site and can’t be attached here.',
+    );
+  }
+}
+
+/** Reads and writes the `photoIds` of the records in `recordTable`. */
+export function createPhotoLinks(
+  module: PhotoModule,
+  linkTable: PhotoLinkTable,
+  recordTable: { siteId: AnyPgColumn; id: AnyPgColumn },
+) {
+  // Drizzle drops the table name from the top-level columns of a selected expression, so subqueries are nested.
+  const matchesRecord = and(
+    eq(linkTable.siteId, recordTable.siteId),
+    eq(linkTable.recordId, recordTable.id),
+  );
+  const photoIdsQuery = sql`
+    select ${linkTable.photoId} from ${linkTable} where ${matchesRecord} order by ${linkTable.sequence}`;
+  const markupIdsQuery = sql`
+    select jsonb_object_agg(${linkTable.photoId}, markup.id)
+    from ${linkTable}, lateral (
+      select ${photos.id} from ${photos}
+      where ${photos.siteId} = ${linkTable.siteId} and ${photos.ancestorIds} @> array[${linkTable.photoId}]
+      order by ${photos.uploadedAt} desc limit 1
+    ) as markup
+    where ${matchesRecord}`;
+
+  /** Appends the photos that the record does not link to yet. */
+  async function addPhotos(
+    context: SiteContext,
+    recordId: string,
+    photoIds: readonly string[],
+  ): Promise<void> {
+    if (photoIds.length === 0) {
+      return;
+    }
+    await requireLinkablePhotos(context, module, photoIds);
+    await context.db
+      .insert(linkTable)
+      .values(
+        photoIds.map(photoId => ({
+          siteId: context.site.id,
+          recordId,
+          photoId,
+        })),
+      )
+      .onConflictDoNothing();
+  }
+
+  async function removePhotos(
+    { db, site }: SiteContext,
+    recordId: string,
+    photoIds: readonly string[],
+  ): Promise<void> {
+    await db
+      .delete(linkTable)
+      .where(
+        and(
+          eq(linkTable.siteId, site.id),
+          eq(linkTable.recordId, recordId),
+          inArray(linkTable.photoId, photoIds),
+        ),
+      );
+  }
+
+  const photoIdsColumn: SQL<string[]> = sql`array(${photoIdsQuery})`;
+  /** Maps each linked photo that has markup copies to the latest one. */
+  const markupIdsColumn: SQL<Record<string, string>> =
+    sql`coalesce((${markupIdsQuery}), '{}')`;
+
+  return { photoIdsColumn, markupIdsColumn, addPhotos, removePhotos };
+}

@@ -1,0 +1,125 @@
+import {
+  detectImageFormat,
+  type ImageFormat,
+} from '@siteroll/core/images/imageFormat';
+import { parseImageMetadata } from '@siteroll/core/images/imageMetadata';
+import {
+  JPEG_QUALITY_PERCENT,
+  MAX_PHOTO_EDGE,
+  type ImageSize,
+} from '@siteroll/core/images/imageSize';
+import { getTakenAt } from '@siteroll/core/images/takenAt';
+import { limits } from '@siteroll/core/limits';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { HttpError } from '../../http/errors';
+import { stripJpegMetadata } from './stripJpegMetadata';
+
+export interface ProcessedImage extends ImageSize {
+  /** Upright and without metadata. */
+  jpeg: Buffer;
+  thumbnail: Buffer;
+  thumbhash: string;
+  exifTakenAt: string | null;
+}
+
+const THUMBNAIL_EDGE = 480;
+const THUMBHASH_EDGE = 24;
+
+/** The prebuilt libvips has no decoder for these. */
+const unsupportedFormats: ImageFormat[] = ['HEIC', 'BMP'];
+
+function resizeWithin(image: Sharp, maxEdge: number): Sharp {
+  return image.resize(maxEdge, maxEdge, {
+    fit: 'inside',
+    withoutEnlargement: true,
+  });
+}
+
+function openImage(bytes: Buffer): Sharp {
+  // The default also fails on decoder warnings, which intact photos from some cameras produce.
+  return sharp(bytes, { failOn: 'error' });
+}
+
+async function normalizeImage(
+  bytes: Buffer,
+  { format, orientation = 1, space, width, height }: Metadata,
+) {
+  const canKeepPixels =
+    format === 'jpeg' && orientation === 1 && space !== 'cmyk';
+  const strippedJpeg = canKeepPixels ? stripJpegMetadata(bytes) : null;
+  if (strippedJpeg) {
+    return { jpeg: strippedJpeg, width, height };
+  }
+  const { data, info } = await resizeWithin(
+    openImage(bytes).autoOrient(),
+    MAX_PHOTO_EDGE,
+  )
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY_PERCENT })
+    .toBuffer({ resolveWithObject: true });
+  return { jpeg: data, width: info.width, height: info.height };
+}
+
+async function createPreviews(jpeg: Buffer) {
+  const thumbnail = await resizeWithin(openImage(jpeg), THUMBNAIL_EDGE)
+    .jpeg({ quality: JPEG_QUALITY_PERCENT })
+    .toBuffer();
+  const { data, info } = await resizeWithin(sharp(thumbnail), THUMBHASH_EDGE)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const thumbhash = Buffer.from(
+    rgbaToThumbHash(info.width, info.height, data),
+  ).toString('base64');
+  return { thumbnail, thumbhash };
+}
+
+function requireSupportedFormat(bytes: Buffer): void {
+  const format = detectImageFormat(bytes);
+  if (!format) {
+    throw new HttpError(415, 'not_an_image', 'This file isn’t a photo.');
+  }
+  if (unsupportedFormats.includes(format)) {
+    throw new HttpError(
+      415,
+      'unsupported_image',
+      `${format} photos can’t be opened here. Save it as a JPEG and try again.`,
+    );
+  }
+}
+
+function rejectCorruptImage(): never {
+  throw new HttpError(
+    400,
+    'corrupt_image',
+    'This photo is damaged or incomplete. Try the original file.',
+  );
+}
+
+/** Validates an upload by its content. An EXIF time with no offset is wall time in `timeZone`. */
+export async function processImage(
+  bytes: Buffer,
+  timeZone: string,
+): Promise<ProcessedImage> {
+  requireSupportedFormat(bytes);
+  const metadata = await sharp(bytes, {
+    failOn: 'error',
+    limitInputPixels: false,
+  })
+    .metadata()
+    .catch(rejectCorruptImage);
+  if (metadata.width * metadata.height > limits.photoPixels) {
+    throw new HttpError(
+      413,
+      'too_large',
+      `This photo is over the limit of ${limits.photoPixels / 1_000_000} megapixels.`,
+    );
+  }
+  const image = await normalizeImage(bytes, metadata).catch(rejectCorruptImage);
+  const previews = await createPreviews(image.jpeg).catch(rejectCorruptImage);
+  const exifTakenAt = metadata.exif
+    ? getTakenAt(parseImageMetadata(bytes), timeZone)
+    : null;
+  return { ...image, ...previews, exifTakenAt };
+}
