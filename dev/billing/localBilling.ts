@@ -1,10 +1,10 @@
-import uuid from 'react-native-uuid';
 import type {
   Billing,
   BillingProduct,
   StoreReceipt,
 } from '../../src/device/billing';
 import type { KeyValueStore } from '../../src/device/keyValueStore';
+import { createId } from '../../src/services/createId';
 
 const RECEIPT_KEY_PREFIX = 'localBilling/';
 
@@ -25,7 +25,7 @@ export function createLocalBilling(keyValueStore: KeyValueStore): Billing {
         store: 'local',
         productId: `app.siteroll.site${slot}.${plan}`,
         // A real store reports the site id to the server. Here the token carries it.
-        token: `${siteId}:${uuid.v4()}`,
+        token: `${siteId}:${createId()}`,
       };
       await keyValueStore.setItem(
         RECEIPT_KEY_PREFIX + slot,

@@ -1,4 +1,4 @@
-import uuid from 'react-native-uuid';
+import { createId } from '../services/createId';
 import type { LocalFile } from './files';
 
 /** File systems allow 255 bytes in a name, and a character takes up to four. */
@@ -6,7 +6,7 @@ const MAX_STEM_LENGTH = 60;
 
 /** A unique location in the temporary area, for a file or a directory. Nothing is written. */
 export function createTemporaryPath(suffix = ''): LocalFile {
-  return { area: 'temporary', path: `${uuid.v4()}${suffix}` };
+  return { area: 'temporary', path: `${createId()}${suffix}` };
 }
 
 /** Makes user text valid as a single path segment, also inside a `file://` URI, and keeps its extension. */

@@ -8,7 +8,7 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import uuid from 'react-native-uuid';
+import { createId } from '../../services/createId';
 import { createTemporaryPath } from '../fileNames';
 import type { LocalFile } from '../files';
 
@@ -16,7 +16,7 @@ import type { LocalFile } from '../files';
 const TEMPORARY_ROOT = `${CachesDirectoryPath}/temporary`;
 
 // Each launch has its own temporary directory, so earlier ones can be deleted while the app starts.
-const launchId = uuid.v4();
+const launchId = createId();
 
 const directoriesByArea: Record<LocalFile['area'], string> = {
   persistent: `${DocumentDirectoryPath}/persistent`,
