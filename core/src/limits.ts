@@ -13,6 +13,7 @@ export const limits = {
   jsonBytes: MEGABYTE,
   unitsPerSite: 2_000,
   unitCharacters: 60,
+  addressesPerInvite: 50,
   titleCharacters: 200,
   noteCharacters: 20_000,
   pageSize: 200,

@@ -29,3 +29,9 @@ export const moduleKeys = Object.keys(modulePolicies) as ModuleKey[];
 export const defaultModuleKeys = moduleKeys.filter(
   key => modulePolicies[key].isDefault,
 );
+
+export function isDefaultAccess(modules: readonly ModuleKey[]): boolean {
+  return moduleKeys.every(
+    key => modules.includes(key) === modulePolicies[key].isDefault,
+  );
+}

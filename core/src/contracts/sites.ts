@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { createPageSchema } from '../api/pagination';
 import { defineRoute } from '../api/route';
-import { idSchema, moduleKeySchema, timestampSchema } from './fields';
+import { isTimeZone } from '../dates/calendarDate';
+import { limits } from '../limits';
+import { deduplicateUnits } from '../sites/unitList';
+import {
+  createPatchSchema,
+  createTextSchema,
+  idSchema,
+  moduleKeySchema,
+  noteSchema,
+  timestampSchema,
+  unitSchema,
+} from './fields';
 
 export const siteKindSchema = z.enum(['property', 'event', 'project']);
 
@@ -35,6 +46,51 @@ export const personSchema = z.object({
   canOpenTasks: z.boolean(),
 });
 
+export const unitListSchema = z
+  .array(unitSchema)
+  .overwrite(deduplicateUnits)
+  .max(
+    limits.unitsPerSite,
+    `A site can have at most ${limits.unitsPerSite.toLocaleString('en-US')} units.`,
+  );
+
+export const siteFieldsSchema = z.object({
+  name: createTextSchema(80).min(1, 'Enter a name for the site.'),
+  kind: siteKindSchema,
+  units: unitListSchema,
+  // Node accepts an offset such as +01:00 as a time zone; Hermes does not.
+  timeZone: z
+    .string()
+    .refine(
+      timeZone => /^[A-Z]/.test(timeZone) && isTimeZone(timeZone),
+      'Choose another time zone.',
+    ),
+  currency: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Choose a currency.'),
+  dateOrder: dateOrderSchema,
+});
+
+const unitRenameSchema = z.object({
+  formerName: unitSchema,
+  currentName: unitSchema,
+});
+
+const newSiteSchema = siteFieldsSchema.extend({
+  id: idSchema.optional(),
+  kind: siteKindSchema.default('property'),
+  units: unitListSchema.default([]),
+  timeZone: siteFieldsSchema.shape.timeZone.default('UTC'),
+  currency: siteFieldsSchema.shape.currency.default('USD'),
+  dateOrder: dateOrderSchema.default('mdy'),
+  secretNotes: noteSchema.default(''),
+});
+
+export const secretNotesSchema = z.object({ secretNotes: noteSchema });
+
+export type UnitRename = z.infer<typeof unitRenameSchema>;
+export type SiteKind = z.infer<typeof siteKindSchema>;
 export type Site = z.infer<typeof siteSchema>;
 export type DateOrder = z.infer<typeof dateOrderSchema>;
 export type Person = z.infer<typeof personSchema>;
@@ -46,6 +102,47 @@ export const siteRoutes = {
     summary: 'List all sites of the user, in one page',
     access: 'account',
     response: createPageSchema(siteSchema),
+  }),
+  create: defineRoute({
+    method: 'POST',
+    path: '/sites',
+    summary: 'Create a site and start its trial',
+    access: 'account',
+    body: newSiteSchema,
+    response: siteSchema,
+  }),
+  get: defineRoute({
+    method: 'GET',
+    path: '/sites/:siteId',
+    summary: 'Get a site',
+    access: { module: 'site', action: 'read' },
+    response: siteSchema,
+  }),
+  update: defineRoute({
+    method: 'PATCH',
+    path: '/sites/:siteId',
+    summary: 'Edit a site; records follow the entries of `unitRenames`',
+    access: { module: 'site', action: 'manage' },
+    body: createPatchSchema(
+      siteFieldsSchema.extend({
+        unitRenames: z.array(unitRenameSchema).max(limits.unitsPerSite),
+      }),
+    ),
+    response: siteSchema,
+  }),
+  getSecretNotes: defineRoute({
+    method: 'GET',
+    path: '/sites/:siteId/secret-notes',
+    summary: 'Get the decrypted protected notes',
+    access: { module: 'secretNotes', action: 'read' },
+    response: secretNotesSchema,
+  }),
+  setSecretNotes: defineRoute({
+    method: 'PUT',
+    path: '/sites/:siteId/secret-notes',
+    summary: 'Replace the protected notes',
+    access: { module: 'secretNotes', action: 'write' },
+    body: secretNotesSchema,
   }),
   listPeople: defineRoute({
     method: 'GET',

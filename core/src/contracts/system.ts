@@ -9,6 +9,13 @@ export const systemRoutes = {
     access: 'public',
     response: z.object({ status: z.literal('ok') }),
   }),
+  getBrandMark: defineRoute({
+    method: 'GET',
+    path: '/brand-mark.png',
+    summary: 'Get the logo that e-mails show',
+    access: 'public',
+    response: 'stream',
+  }),
   getOpenApi: defineRoute({
     method: 'GET',
     path: '/openapi.json',

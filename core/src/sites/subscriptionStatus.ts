@@ -11,3 +11,13 @@ export function getSubscriptionStatus(
   }
   return new Date(site.trialEndsAt) > now ? 'trial' : 'lapsed';
 }
+
+const DAY_MS = 86_400_000;
+
+/** A started day counts. The upper bound absorbs a phone clock that is behind the server's. */
+export function countTrialDaysLeft(trialEndsAt: string, now: Date): number {
+  const dayCount = Math.ceil(
+    (Date.parse(trialEndsAt) - now.getTime()) / DAY_MS,
+  );
+  return Math.min(Math.max(dayCount, 0), TRIAL_DAYS);
+}

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { getOnlyRow } from '../db/database';
 import { rateLimits } from '../db/schema/requests';
@@ -11,6 +11,17 @@ export interface RateLimitRule {
 }
 
 const MINUTE_MS = 60_000;
+
+function hashKey(key: string): string {
+  return createHash('sha256').update(key).digest('base64');
+}
+
+export async function resetRateLimit(
+  { db }: ServerServices,
+  key: string,
+): Promise<void> {
+  await db.delete(rateLimits).where(eq(rateLimits.key, hashKey(key)));
+}
 
 /** Counts in PostgreSQL, so all instances share the limit. It takes its own connection: call it outside a transaction. */
 export async function enforceRateLimit(
@@ -28,7 +39,7 @@ export async function enforceRateLimit(
     await db
       .insert(rateLimits)
       .values({
-        key: createHash('sha256').update(key).digest('base64'),
+        key: hashKey(key),
         requestCount,
         resetsAt,
       })

@@ -4,6 +4,7 @@ import { photosModule } from './photos';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
 import { systemModule } from './system';
+import { teamModule } from './team';
 
 export const serverModules: readonly ServerModule[] = [
   authModule,
@@ -11,4 +12,5 @@ export const serverModules: readonly ServerModule[] = [
   photosModule,
   sitesModule,
   systemModule,
+  teamModule,
 ];

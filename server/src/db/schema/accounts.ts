@@ -1,4 +1,12 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Profile } from '@siteroll/core/contracts/auth';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
 
 /** A row exists only for a verified address. Records keep referring to it, so it is anonymized and never deleted. */
@@ -24,3 +32,12 @@ export const sessions = pgTable(
   },
   table => [index('sessions_user_index').on(table.userId)],
 );
+
+export const oneTimeCodes = pgTable('one_time_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: isoTimestamp().notNull(),
+  /** From an unverified sign-up. Its password is never stored, so it cannot end up on the account. */
+  pendingProfile: jsonb().$type<Profile>(),
+});

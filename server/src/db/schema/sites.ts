@@ -1,4 +1,5 @@
 import type { ModuleKey } from '@siteroll/core/access/modules';
+import type { UnitRename } from '@siteroll/core/contracts/sites';
 import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
 import { users } from './accounts';
@@ -12,10 +13,7 @@ export const sites = pgTable('sites', {
   kind: text({ enum: ['property', 'event', 'project'] }).notNull(),
   units: text().array().notNull(),
   /** Changes queued before a rename still carry the former name. */
-  unitRenames: jsonb()
-    .$type<{ formerName: string; currentName: string }[]>()
-    .notNull()
-    .default([]),
+  unitRenames: jsonb().$type<UnitRename[]>().notNull().default([]),
   timeZone: text().notNull(),
   currency: text().notNull(),
   dateOrder: text({ enum: ['mdy', 'dmy'] }).notNull(),

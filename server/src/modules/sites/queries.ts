@@ -4,6 +4,7 @@ import { getSubscriptionStatus } from '@siteroll/core/sites/subscriptionStatus';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { users } from '../../db/schema/accounts';
 import { memberships, sites } from '../../db/schema/sites';
+import { requireRow } from '../../http/errors';
 import type { AccountContext, SiteContext } from '../../http/routeHandler';
 
 /** All sites of the user, or only the one with `siteId`. */
@@ -51,4 +52,11 @@ export async function listPeople({ db, site }: SiteContext): Promise<Person[]> {
       { module: 'tasks', action: 'read' },
     ),
   }));
+}
+
+export async function getSite(
+  context: AccountContext,
+  siteId: string,
+): Promise<Site> {
+  return requireRow(await listSites(context, siteId));
 }

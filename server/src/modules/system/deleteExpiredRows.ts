@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { and, isNotNull, lt } from 'drizzle-orm';
-import { sessions } from '../../db/schema/accounts';
+import { oneTimeCodes, sessions } from '../../db/schema/accounts';
 import { idempotencyKeys, rateLimits } from '../../db/schema/requests';
 import type { BaseContext } from '../../http/routeHandler';
 
@@ -9,6 +9,7 @@ export async function deleteExpiredRows({
   now,
 }: BaseContext): Promise<void> {
   await db.delete(sessions).where(lt(sessions.expiresAt, now));
+  await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, now));
   await db.delete(rateLimits).where(lt(rateLimits.resetsAt, now));
   // The key stays, because a phone can retry months later. The response goes, because it copies a record.
   await db

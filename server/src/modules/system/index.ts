@@ -1,6 +1,7 @@
 import { systemRoutes } from '@siteroll/core/contracts/system';
 import { sql } from 'drizzle-orm';
 import { handleRoute } from '../../http/routeHandler';
+import { getBrandMarkPng } from '../../services/mail/brandMark';
 import type { ServerModule } from '../serverModule';
 import { deleteExpiredRows } from './deleteExpiredRows';
 import { deleteOrphanFiles } from './deleteOrphanFiles';
@@ -10,6 +11,10 @@ export const systemModule: ServerModule = {
     handleRoute(systemRoutes.getHealth, async ({ db }) => {
       await db.execute(sql`select 1`);
       return { status: 'ok' as const };
+    }),
+    handleRoute(systemRoutes.getBrandMark, ({ reply }) => {
+      reply.type('image/png').header('cache-control', 'public, max-age=86400');
+      return getBrandMarkPng();
     }),
     handleRoute(systemRoutes.getOpenApi, async ({ request }) =>
       request.server.swagger(),

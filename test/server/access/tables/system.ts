@@ -4,4 +4,5 @@ import type { AccessRow } from '../accessRow';
 export const accessRows: AccessRow[] = [
   { route: systemRoutes.getHealth, audience: 'public' },
   { route: systemRoutes.getOpenApi, audience: 'public' },
+  { route: systemRoutes.getBrandMark, audience: 'public' },
 ];
