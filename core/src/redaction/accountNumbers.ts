@@ -16,7 +16,7 @@ const PREFIX = '[a-z]{0,3}$';
 
 const accountLabelRules: LabelRule[] = [
   [
-    /phone|call|fax|meter|invoice|routing|bank|checking|savings|autopay|date|address/,
+    /(phone|call|fax|tel|meter|invoice|routing)(number|no|#)?$|(checking|savings)acc|question|help/,
     0,
   ],
   [new RegExp(`(account|acct|acc)${NUMBER_WORD}${ENDING}${PREFIX}`), 10],

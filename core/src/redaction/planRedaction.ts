@@ -27,7 +27,7 @@ const MIN_NUMBER_CONFIDENCE = 0.85;
 /** Typical print has about two characters per line height. */
 const CHARACTERS_PER_LINE_HEIGHT = 2;
 const MIN_RECOGNIZED_FRACTION = 0.3;
-const PADDING_IN_LINE_HEIGHTS = { x: 0.12, y: 0.1 };
+const PADDING_IN_LINE_HEIGHTS = { x: 0.14, y: 0.06 };
 const CHECK_WORDING = /^pay ?to ?the|order ?of$|deposit ?(ticket|slip)/i;
 
 export interface RedactionPlan {

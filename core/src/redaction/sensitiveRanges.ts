@@ -6,6 +6,8 @@ const MIN_CERTAIN_DIGIT_COUNT = 6;
 const MASK = '\n';
 const DIGIT_OR_LOOKALIKE = /[\dOoIilSBZ]/g;
 const FRACTIONAL_ROUTING_NUMBER = /\d ?[-—] ?\d{1,4} ?\/ ?\d{3}/;
+/** Skips the punctuation that ends a label, but not the symbol that starts a check's number line. */
+const UNMASKED_STRETCH = /(?:^\S|[^\s:#.,])[^\n]*/g;
 const LETTER_RUN = /[a-zÀ-ÿ]{2,}/gi;
 
 export interface TextRange {
@@ -67,7 +69,7 @@ function isSensitiveNumber(text: string): boolean {
  * No checksum applies, because one misrecognized digit would expose the number.
  */
 export function findSensitiveRanges(text: string): TextRange[] {
-  return [...maskLegibleText(text).matchAll(/\S[^\n]*/g)]
+  return [...maskLegibleText(text).matchAll(UNMASKED_STRETCH)]
     .filter(([stretch]) => isSensitiveNumber(stretch))
     .map(match => ({
       start: match.index,

@@ -5,14 +5,24 @@ import {
   findLabelledValues,
   type LabelledValue,
 } from '@siteroll/core/ocr/labelledValues';
-import { buildLayout, getLayoutText } from '@siteroll/core/ocr/layout';
+import {
+  buildLayout,
+  findBoxesBelow,
+  getLayoutText,
+  type TextBox,
+} from '@siteroll/core/ocr/layout';
 import type { OcrLine } from '@siteroll/core/ocr/types';
 import { AMOUNT_PATTERN, DATE_PATTERN } from '@siteroll/core/ocr/valuePatterns';
 import { en as englishDates } from 'chrono-node';
 import { format, parseISO } from 'date-fns';
 import { extractPayee } from './extractPayee';
 import { extractPayUrl } from './extractPayUrl';
-import { amountLabelRules, dueDateLabelRules, kindSignals } from './vocabulary';
+import {
+  amountLabelRules,
+  COLUMN_HEADING_WEIGHT,
+  dueDateLabelRules,
+  kindSignals,
+} from './vocabulary';
 
 const MIN_LINE_CONFIDENCE = 0.6;
 const MIN_VALUE_CONFIDENCE = 0.75;
@@ -66,6 +76,20 @@ function isCredit({ box, text, startIndex }: LabelledValue): boolean {
   );
 }
 
+function extractAmount(boxes: TextBox[]): string | null {
+  const isLineItem = ({ box, weight }: LabelledValue) =>
+    weight <= COLUMN_HEADING_WEIGHT &&
+    findBoxesBelow(box, boxes).some(below => below.text.match(AMOUNT_PATTERN));
+  const amounts = findLabelledValues(
+    boxes,
+    AMOUNT_PATTERN,
+    amountLabelRules,
+  ).filter(amount => !isLineItem(amount));
+  return amounts[0] && isCredit(amounts[0])
+    ? null
+    : pickValue(amounts, parsePrintedAmount);
+}
+
 function parsePrintedDate(
   text: string,
   { today, dateOrder }: DateContext,
@@ -104,11 +128,6 @@ export function extractBillFields(
   const layout = buildLayout(
     lines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE),
   );
-  const amounts = findLabelledValues(
-    layout.boxes,
-    AMOUNT_PATTERN,
-    amountLabelRules,
-  );
   const dates = findLabelledValues(
     layout.boxes,
     DATE_PATTERN,
@@ -117,10 +136,7 @@ export function extractBillFields(
   return {
     kind: classifyBill(getLayoutText(layout)),
     payee: extractPayee(layout),
-    amount:
-      amounts[0] && isCredit(amounts[0])
-        ? null
-        : pickValue(amounts, parsePrintedAmount),
+    amount: extractAmount(layout.boxes),
     dueDate: pickValue(dates, text => parsePrintedDate(text, dateContext)),
     payUrl: extractPayUrl(layout.boxes),
   };

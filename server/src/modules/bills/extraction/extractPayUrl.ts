@@ -9,8 +9,10 @@ const WEB_ADDRESS = new RegExp(
   String.raw`(?<![\w@.-])((?:[a-z\d][a-z\d-]{0,62}\.){1,5}${TOP_LEVEL_DOMAIN})(?![\w@-]|\.\w)(/[\w/.?=&#-]{0,200})?`,
   'i',
 );
+/** Tells a host name's first labels from the last word of a sentence. */
+const ADDRESS_START = String.raw`www|(?:\bat |[Vv]isit |: |[/.])[a-z\d-]{1,63}`;
 const SPACE_BEFORE_DOMAIN = new RegExp(
-  String.raw`\. (?=(?:[a-z\d-]{1,63}\.){0,4}${TOP_LEVEL_DOMAIN}\b)`,
+  String.raw`(?<=${ADDRESS_START})\. (?=[a-z\d-]{1,63}\.)|\. (?=(?:com|org|net|gov)\b)`,
   'g',
 );
 

@@ -3,9 +3,12 @@ import type { LabelRule } from '@siteroll/core/ocr/labelledValues';
 
 // Label rules match normalized labels, which have no spaces. The first match wins.
 
+/** For a label that can also head a column of line items. */
+export const COLUMN_HEADING_WEIGHT = 2;
+
 export const amountLabelRules: LabelRule[] = [
   [
-    /after(?!credit|payment|deposit|discount)|late|penalty|previous|prior|last|pastdue|overdue|forward/,
+    /after(?!credit|payment|deposit|discount)|(?<!avoida?)(late(?!st)|penalty)|previous|prior|last|pastdue|overdue|forward/,
     0,
   ],
   [
@@ -17,14 +20,21 @@ export const amountLabelRules: LabelRule[] = [
     /(amount|amt|total|balance|payment|premium|instal+ment)(is)?(now)?(due|owed|owing|payable|outstanding)/,
     10,
   ],
-  [/pleasepay|pleaseremit|paythis|(amount|total|left)topay|youowe|duenow/, 10],
+  [
+    /pleasepay|pleaseremit|paythis|(amount|total|left)topay|youowe|duenow|^topay/,
+    10,
+  ],
   [
     /(monthly|regular|scheduled|next|total)(payment|instal+ment)|(payment|instal+ment|autopay)(amount|of)|billis/,
     8,
   ],
   [/newbalance|^balance$|(receiv|pa[iy])e?d?(by|onorbefore)|^due(by|on)/, 7],
-  [/^(grand|invoice|bill)?total(amount|usd|cad)?$|invoiceamount/, 6],
+  [
+    /^(grand|invoice|bill)?total(amount|bill|usd|cad|inc\w{0,9})?$|invoiceamount/,
+    6,
+  ],
   [/total(current|new)?charges|accountbalance/, 3],
+  [/^(amount|premium|payment|instal+ment)$/, COLUMN_HEADING_WEIGHT],
   [/tax|fee|discount|deposit|charge|balance|credit/, 0],
 ];
 
@@ -36,10 +46,10 @@ export const dueDateLabelRules: LabelRule[] = [
   ],
   [/duedate|datedue/, 10],
   [
-    /(due|pay|payable|paid|payment|received|remit|infull)(on)?(or)?(by|before|nolaterthan)$|due(on)?$|paybydate|deadline/,
+    /(due|pay|payable|paid|payment|received|remit|infull)(on)?(or)?(by|before|nolaterthan)(\w{3,6}day)?$|due(on)?(\w{3,6}day)?$|paybydate|deadline/,
     9,
   ],
-  [/autopay|draft|withdraw|debit|deducted/, 7],
+  [/nextpayment|autopay|draft|withdraw|debit|deducted/, 7],
   [/date|issued|statement|invoice|billed|printed|asof|from|through/, 0],
 ];
 
@@ -67,7 +77,7 @@ export const kindSignals: Record<
     [/\bqty\b|quantity|sub ?total|\bnet ?\d\d\b|bill ?to/i, 1],
   ],
   vehicle_payment: [
-    [/\b(loan|lease|lessee)\b/i, 3],
+    [/\b(loan|lease|lessee)\b/i, 4],
     [/principal|payoff|\bapr\b(?![ .-]*\d)|maturity|payments ?remaining/i, 3],
     [/financ(e|ial|ing)\b|motor ?credit|credit ?union/i, 1],
     [/\b(auto|vehicle|vin|truck|car)\b/i, 1],
