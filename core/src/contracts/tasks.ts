@@ -14,17 +14,11 @@ import {
   timestampSchema,
   unitSchema,
 } from './fields';
+import { photoIdsSchema } from './photos';
 
 const optionalTextSchema = createTextSchema(limits.titleCharacters)
   .nullable()
   .overwrite(text => text || null);
-
-const photoIdsSchema = z
-  .array(idSchema)
-  .max(
-    limits.photosPerBatch,
-    `Choose at most ${limits.photosPerBatch} photos at a time.`,
-  );
 
 /** The fields that a user edits. */
 export const taskFieldsSchema = z.object({

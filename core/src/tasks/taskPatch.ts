@@ -1,39 +1,52 @@
-import type { Task, TaskPatch } from '../contracts/tasks';
+import {
+  taskFieldsSchema,
+  type Task,
+  type TaskFields,
+  type TaskPatch,
+} from '../contracts/tasks';
 
-function getEarlierInstant(left: string, right: string): string {
-  return new Date(Math.min(Date.parse(left), Date.parse(right))).toISOString();
+const partialFieldsSchema = taskFieldsSchema.partial();
+
+type FieldChanges = Partial<
+  TaskFields & Pick<Task, 'updatedAt' | 'completedAt'>
+>;
+
+function resolveCompletedAt(
+  task: Task,
+  { state, completedAt }: TaskPatch,
+  now: string,
+): string | null {
+  if (state !== 'complete') {
+    return null;
+  }
+  const isBackdated = completedAt && Date.parse(completedAt) < Date.parse(now);
+  return task.completedAt ?? (isBackdated ? completedAt : now);
 }
 
 /** The values that `patch` gives `task`. The server stores them, and the app shows them until it has. */
-export function resolveTaskPatch(
+export function resolveFieldChanges(
   task: Task,
   patch: TaskPatch,
   now: string,
-): Partial<Task> {
-  const {
-    addPhotoIds = [],
-    addAfterPhotoIds = [],
-    removePhotoIds = [],
-    completedAt = now,
-    ...fields
-  } = patch;
-  const values: Partial<Task> = { ...fields, updatedAt: now };
-  if (patch.state === 'complete') {
-    values.completedAt =
-      task.completedAt ?? getEarlierInstant(completedAt, now);
-  } else if (patch.state) {
-    values.completedAt = null;
-  }
+): FieldChanges {
+  return {
+    ...partialFieldsSchema.parse(patch),
+    ...(patch.state && { completedAt: resolveCompletedAt(task, patch, now) }),
+    updatedAt: now,
+  };
+}
 
+export function resolvePhotoChanges(
+  task: Task,
+  { addPhotoIds = [], addAfterPhotoIds = [], removePhotoIds = [] }: TaskPatch,
+): Partial<Pick<Task, 'photoIds' | 'afterPhotoIds'>> {
+  if ([...addPhotoIds, ...addAfterPhotoIds, ...removePhotoIds].length === 0) {
+    return {};
+  }
   const mergePhotoIds = (...idLists: string[][]) =>
     [...new Set(idLists.flat())].filter(id => !removePhotoIds.includes(id));
-  if (patch.addPhotoIds || patch.addAfterPhotoIds || patch.removePhotoIds) {
-    values.photoIds = mergePhotoIds(
-      task.photoIds,
-      addPhotoIds,
-      addAfterPhotoIds,
-    );
-    values.afterPhotoIds = mergePhotoIds(task.afterPhotoIds, addAfterPhotoIds);
-  }
-  return values;
+  return {
+    photoIds: mergePhotoIds(task.photoIds, addPhotoIds, addAfterPhotoIds),
+    afterPhotoIds: mergePhotoIds(task.afterPhotoIds, addAfterPhotoIds),
+  };
 }

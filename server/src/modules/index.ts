@@ -4,6 +4,7 @@ import { photosModule } from './photos';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
 import { systemModule } from './system';
+import { tasksModule } from './tasks';
 import { teamModule } from './team';
 
 export const serverModules: readonly ServerModule[] = [
@@ -12,5 +13,6 @@ export const serverModules: readonly ServerModule[] = [
   photosModule,
   sitesModule,
   systemModule,
+  tasksModule,
   teamModule,
 ];

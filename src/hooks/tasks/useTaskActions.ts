@@ -5,7 +5,10 @@ import {
   type Task,
   type TaskPatch,
 } from '@siteroll/core/contracts/tasks';
-import { resolveTaskPatch } from '@siteroll/core/tasks/taskPatch';
+import {
+  resolveFieldChanges,
+  resolvePhotoChanges,
+} from '@siteroll/core/tasks/taskPatch';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../services/createId';
 import { useAccount } from '../app/useAccount';
@@ -44,7 +47,10 @@ export function useTaskActions() {
   }
 
   async function updateTask(task: Task, patch: TaskPatch): Promise<Task> {
-    const values = resolveTaskPatch(task, patch, new Date().toISOString());
+    const values = {
+      ...resolveFieldChanges(task, patch, new Date().toISOString()),
+      ...resolvePhotoChanges(task, patch),
+    };
     await submitChange(taskRoutes.update, {
       params: { taskId: task.id },
       body: patch,
