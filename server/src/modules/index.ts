@@ -1,5 +1,6 @@
 import { authModule } from './auth';
 import { homeModule } from './home';
+import { ledgerModule } from './ledger';
 import { photosModule } from './photos';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
@@ -10,6 +11,7 @@ import { teamModule } from './team';
 export const serverModules: readonly ServerModule[] = [
   authModule,
   homeModule,
+  ledgerModule,
   photosModule,
   sitesModule,
   systemModule,

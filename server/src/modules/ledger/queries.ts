@@ -1,0 +1,78 @@
+import type { Page } from '@siteroll/core/api/pagination';
+import type { Ledger } from '@siteroll/core/contracts/ledgerRecords';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { createKeyset } from '../../db/keyset';
+import { ledgerPayments, ledgers } from '../../db/schema/ledger';
+import { matchSiteRecord } from '../../db/siteRecords';
+import { requireRow } from '../../http/errors';
+import type { SiteContext } from '../../http/routeHandler';
+
+// The cast to text keeps the amount out of a JSON number.
+const paymentsQuery = sql`
+  select json_agg(json_build_object(
+    'id', ${ledgerPayments.id},
+    'ledgerId', ${ledgerPayments.ledgerId},
+    'kind', ${ledgerPayments.kind},
+    'date', ${ledgerPayments.date},
+    'amount', ${ledgerPayments.amount}::text,
+    'allocations', ${ledgerPayments.allocations},
+    'photoId', ${ledgerPayments.photoId}
+  ) order by ${ledgerPayments.createdAt}, ${ledgerPayments.id})
+  from ${ledgerPayments}
+  where ${ledgerPayments.siteId} = ${ledgers.siteId} and ${ledgerPayments.ledgerId} = ${ledgers.id}`;
+
+const keyset = createKeyset<Ledger>('asc', [[ledgers.id, ledger => ledger.id]]);
+
+function selectLedgers(db: Database) {
+  return db
+    .select({
+      ...getTableColumns(ledgers),
+      oldRecordPhotoId: ledgers.photoId,
+      payments: sql<Ledger['payments']>`coalesce((${paymentsQuery}), '[]')`,
+    })
+    .from(ledgers);
+}
+
+export async function listLedgers(
+  { db, site }: SiteContext,
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<Ledger>> {
+  const rows = await selectLedgers(db)
+    .where(and(eq(ledgers.siteId, site.id), keyset.getCondition(cursor)))
+    .orderBy(...keyset.orderBy)
+    .limit(limit + 1);
+  return keyset.buildPage(rows, limit);
+}
+
+export async function listLedgersOfSites(
+  db: Database,
+  siteIds: string[],
+): Promise<(Ledger & { siteId: string })[]> {
+  return selectLedgers(db).where(inArray(ledgers.siteId, siteIds));
+}
+
+export async function getLedger(
+  { db, site }: SiteContext,
+  ledgerId: string,
+): Promise<Ledger> {
+  return requireRow(
+    await selectLedgers(db).where(matchSiteRecord(ledgers, site.id, ledgerId)),
+  );
+}
+
+/**
+ * Serializes the writes to one ledger until the transaction ends. The read is a second
+ * statement, so that it sees the payments committed while the first waited for the lock.
+ */
+export async function lockLedger(
+  context: SiteContext,
+  ledgerId: string,
+): Promise<Ledger> {
+  await context.db
+    .select({ id: ledgers.id })
+    .from(ledgers)
+    .where(matchSiteRecord(ledgers, context.site.id, ledgerId))
+    .for('update');
+  return getLedger(context, ledgerId);
+}
