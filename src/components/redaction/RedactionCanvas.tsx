@@ -59,9 +59,9 @@ export function RedactionCanvas({
     return [x / scale, y / scale];
   }
 
-  const gestureOptions = { enabled: plan !== null, disableReanimated: true };
   const dragGesture = usePanGesture({
-    ...gestureOptions,
+    enabled: plan !== null,
+    disableReanimated: true,
     maxPointers: 1,
     onBegin: event => {
       dragStart.current = getPhotoPoint(event);
@@ -78,7 +78,8 @@ export function RedactionCanvas({
     onFinalize: () => setDraggedBox(null),
   });
   const tapGesture = useTapGesture({
-    ...gestureOptions,
+    enabled: plan !== null,
+    disableReanimated: true,
     onActivate: event =>
       onChange(
         toggleBoxAt(
