@@ -48,6 +48,17 @@ export function addCalendarDays(
     .slice(0, 10);
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
+export function getLaterDate(
+  left: CalendarDate,
+  right: CalendarDate,
+): CalendarDate {
+  return left > right ? left : right;
+}
+
 /** Negative when `end` is before `start`. */
 export function countDaysBetween(
   start: CalendarDate,

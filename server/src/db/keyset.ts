@@ -1,5 +1,5 @@
 import type { Page } from '@siteroll/core/api/pagination';
-import { asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, asc, desc, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 
@@ -7,6 +7,12 @@ type SortKey<Row> = [
   expression: SQLWrapper,
   getValue: (row: Row) => string | number | boolean,
 ];
+
+interface DynamicSelect<Row> extends PromiseLike<Row[]> {
+  where(condition: SQL | undefined): this;
+  orderBy(...expressions: SQL[]): this;
+  limit(rowCount: number): this;
+}
 
 /** Keyset pagination. No key may be null, and the last key must be unique. */
 export function createKeyset<Row>(
@@ -38,7 +44,7 @@ export function createKeyset<Row>(
     ).toString('base64url');
   }
 
-  return {
+  const keyset = {
     orderBy: expressions.map(expression =>
       direction === 'asc' ? asc(expression) : desc(expression),
     ),
@@ -62,4 +68,19 @@ export function createKeyset<Row>(
       };
     },
   };
+
+  /** Runs `select`, a `$dynamic()` query with no condition, order or limit of its own. */
+  async function fetchPage<Item extends Row>(
+    select: DynamicSelect<Item>,
+    condition: SQL | undefined,
+    { cursor, limit }: { cursor?: string; limit: number },
+  ): Promise<Page<Item>> {
+    const rows = await select
+      .where(and(condition, keyset.getCondition(cursor)))
+      .orderBy(...keyset.orderBy)
+      .limit(limit + 1);
+    return keyset.buildPage(rows, limit);
+  }
+
+  return { ...keyset, fetchPage };
 }

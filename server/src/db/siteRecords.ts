@@ -19,7 +19,7 @@ export function matchSiteRecord(
   return sql`(${table.siteId} = ${siteId} and ${table.id} = ${id})`;
 }
 
-/** Rejects with a 404 error if the site has no row `id`, as do the two functions below. */
+/** Rejects with a 404 error if the site has no row `id`, as do the functions below. */
 export async function getSiteRecord<Table extends RecordTable>(
   { db, site }: SiteScope,
   table: Table,
@@ -30,6 +30,21 @@ export async function getSiteRecord<Table extends RecordTable>(
       .select()
       .from<PgTable>(table)
       .where(matchSiteRecord(table, site.id, id)),
+  );
+}
+
+/** Other writers of the row wait until the request's transaction ends. */
+export async function lockSiteRecord<Table extends RecordTable>(
+  { db, site }: SiteScope,
+  table: Table,
+  id: string,
+): Promise<Table['$inferSelect']> {
+  return requireRow(
+    await db
+      .select()
+      .from<PgTable>(table)
+      .where(matchSiteRecord(table, site.id, id))
+      .for('no key update'),
   );
 }
 

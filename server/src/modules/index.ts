@@ -7,6 +7,12 @@ import { sitesModule } from './sites';
 import { systemModule } from './system';
 import { tasksModule } from './tasks';
 import { teamModule } from './team';
+import { inventoryModule } from './inventory';
+import { maintenanceModule } from './maintenance';
+import type { ServerModule } from './serverModule';
+import { sitesModule } from './sites';
+import { systemModule } from './system';
+import { todosModule } from './todos';
 
 export const serverModules: readonly ServerModule[] = [
   authModule,
@@ -17,4 +23,7 @@ export const serverModules: readonly ServerModule[] = [
   systemModule,
   tasksModule,
   teamModule,
+  inventoryModule,
+  maintenanceModule,
+  todosModule,
 ];
