@@ -3,6 +3,7 @@ import {
   getCalendarDate,
   type CalendarDate,
 } from '@siteroll/core/dates/calendarDate';
+import { isUnitCode } from '@siteroll/core/sites/unitNames';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
@@ -96,6 +97,14 @@ export function formatDayAndTime(
 ): string {
   const day = formatDay(getCalendarDate(instant, timeZone), today);
   return `${day}, ${formatTime(instant, timeZone)}`;
+}
+
+/** "Unit 4B", "Main stage" or "No unit". */
+export function formatUnit(t: TFunction<'site'>, unit: string | null): string {
+  if (unit === null) {
+    return t('units.none');
+  }
+  return isUnitCode(unit) ? t('units.named', { unit }) : unit;
 }
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];

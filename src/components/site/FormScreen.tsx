@@ -13,6 +13,8 @@ interface FormScreenProps<
   Output,
 > extends SubmitProps<Values, Output> {
   title: string;
+  /** True when the screen holds unsaved input outside `form`, such as picked photos. */
+  hasOtherEdits?: boolean;
   /** Navigates after a successful submit. The default goes back. */
   onSubmitted?(): void;
   children: ReactNode;
@@ -24,11 +26,12 @@ export function FormScreen<Values extends FieldValues, Output>({
   submitLabel,
   onSubmit,
   onSubmitted,
+  hasOtherEdits = false,
   ...screenProps
 }: FormScreenProps<Values, Output>) {
   const navigation = useAppNavigation();
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeave } = useDiscardConfirmation(isDirty);
+  const { allowLeave } = useDiscardConfirmation(isDirty || hasOtherEdits);
   const leaveScreen = onSubmitted ?? navigation.goBack;
 
   async function handleSubmit(values: Output) {

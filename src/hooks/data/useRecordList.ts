@@ -71,5 +71,10 @@ export function useRecordList<
     }
   }, [needsNextPage, fetchNextPage, data]);
 
-  return { ...getQueryStatus(result), items, hasMore: hasNextPage, loadMore };
+  // A list that must be whole is still loading, or has failed, while a page is missing.
+  const isIncomplete = loadsAllPages && hasNextPage;
+  const status = getQueryStatus(
+    isIncomplete ? { ...result, data: undefined } : result,
+  );
+  return { ...status, items, hasMore: hasNextPage, loadMore };
 }
