@@ -4,7 +4,7 @@ import type { LocalRecord } from '../../services/outbox/applyEffects';
 import { QueryFallback } from './QueryFallback';
 import { SiteScreen } from './SiteScreen';
 
-interface RecordLoaderProps<Item> {
+export interface RecordLoaderProps<Item> {
   query: RecordQuery<Item>;
   /** The title of the loading, failed and missing states. */
   title: string;

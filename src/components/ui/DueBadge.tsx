@@ -13,7 +13,7 @@ interface DueBadgeProps {
   today: CalendarDate;
 }
 
-function getDueTone(daysUntilDue: number): Tone {
+export function getDueTone(daysUntilDue: number): Tone {
   if (daysUntilDue < 0) {
     return 'danger';
   }

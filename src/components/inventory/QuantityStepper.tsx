@@ -1,0 +1,24 @@
+import { MAX_QUANTITY, type InventoryItem } from '@siteroll/core/contracts/inventory';
+import { useErrorToast } from '../../hooks/app/useErrorToast';
+import { useInventoryActions } from '../../hooks/inventory/useInventoryActions';
+import { Stepper } from '../ui';
+
+interface QuantityStepperProps {
+  item: InventoryItem;
+  onStep?(): void;
+  onPressValue(): void;
+}
+
+export function QuantityStepper({ item, onStep, onPressValue }: QuantityStepperProps) {
+  const { adjustQuantity } = useInventoryActions();
+  const showError = useErrorToast();
+
+  function handleStep(delta: number) {
+    onStep?.();
+    adjustQuantity(item, delta).catch(showError);
+  }
+
+  return (
+    <Stepper label={item.name} value={item.qty} maximum={MAX_QUANTITY} onStep={handleStep} onPressValue={onPressValue} />
+  );
+}

@@ -1,0 +1,20 @@
+export const todos = {
+  title: 'To-do',
+  privacy: 'Only you can see this list',
+  remaining: '{{count, number}} left',
+  done: 'Done',
+  showDone: 'Show done',
+  hideDone: 'Hide done',
+  allDone: 'All done',
+  completed: 'Done: {{text}}',
+  newTodo: 'New to-do',
+  placeholder: 'Add a to-do',
+  add: 'Add to-do',
+  editTitle: 'Edit to-do',
+  editLabel: 'Edit {{text}}',
+  text: 'To-do',
+  empty: {
+    title: 'Nothing on your list',
+    message: 'Jot down your own one-off jobs. Nobody else can see them.',
+  },
+} as const;
