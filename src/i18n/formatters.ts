@@ -107,6 +107,13 @@ export function formatUnit(t: TFunction<'site'>, unit: string | null): string {
   return isUnitCode(unit) ? t('units.named', { unit }) : unit;
 }
 
+/** "Unit 4B · Jan 12". Omits blank entries. */
+export function joinDetails(
+  details: readonly (string | false | null | undefined)[],
+): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 const BYTES_PER_KILOBYTE = 1024;
 

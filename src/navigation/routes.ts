@@ -56,15 +56,21 @@ export type RootStackParamList = {
   // Issues
   Issues: undefined;
   IssueDetail: RecordParams;
+  IssueCreate: undefined;
+  IssueEdit: RecordParams;
 
   // Maintenance
   Maintenance: undefined;
   ScheduleDetail: RecordParams;
+  ScheduleCreate: undefined;
+  ScheduleEdit: RecordParams;
   ServiceDetail: RecordParams;
 
   // Inventory
   Inventory: undefined;
   InventoryItemDetail: RecordParams;
+  InventoryItemCreate: undefined;
+  InventoryItemEdit: RecordParams;
 
   // To-do
   Todos: undefined;

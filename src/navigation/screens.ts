@@ -1,9 +1,15 @@
 import { homeScreens } from '../screens/home/screens';
+import { inventoryScreens } from '../screens/inventory/screens';
+import { maintenanceScreens } from '../screens/maintenance/screens';
 import { redactionScreens } from '../screens/redaction/screens';
+import { todoScreens } from '../screens/todos/screens';
 import type { ScreenDefinition } from './defineScreen';
 
 // prettier-ignore
 export const screens: ScreenDefinition[] = [
   ...homeScreens,
   ...redactionScreens,
+  ...inventoryScreens,
+  ...maintenanceScreens,
+  ...todoScreens,
 ];

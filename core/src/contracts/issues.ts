@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../api/pagination';
 import { defineRoute } from '../api/route';
-import { calendarDateSchema, createPatchSchema, createTitleSchema, idSchema, noteSchema, timestampSchema, unitSchema } from './fields';
+import {
+  calendarDateSchema,
+  createPatchSchema,
+  createTitleSchema,
+  idSchema,
+  noteSchema,
+  timestampSchema,
+  unitSchema,
+} from './fields';
 import { photoIdsSchema } from './photos';
 
 const issueStatusSchema = z.enum(['open', 'resolved']);
@@ -22,7 +30,9 @@ export const resolutionFormSchema = z.object({
 const pastResolutionSchema = z.object({
   actionTaken: z.string(),
   resolvedAt: timestampSchema,
-  reopenedAt: timestampSchema.nullable().describe('Null if another resolution replaced this one directly.'),
+  reopenedAt: timestampSchema
+    .nullable()
+    .describe('Null if another resolution replaced this one directly.'),
 });
 
 const issueSchema = issueFieldsSchema.extend({

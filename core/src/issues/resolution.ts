@@ -1,6 +1,9 @@
 import type { Issue } from '../contracts/issues';
 
-export type ResolutionState = Pick<Issue, 'status' | 'actionTaken' | 'resolvedAt' | 'pastResolutions'>;
+export type ResolutionState = Pick<
+  Issue,
+  'status' | 'actionTaken' | 'resolvedAt' | 'pastResolutions'
+>;
 
 export interface ResolutionPatch {
   status?: Issue['status'];
@@ -9,7 +12,10 @@ export interface ResolutionPatch {
 }
 
 /** Moves the current resolution, if there is one, to `pastResolutions`. */
-function archiveResolution(state: ResolutionState, reopenedAt: string | null): ResolutionState {
+function archiveResolution(
+  state: ResolutionState,
+  reopenedAt: string | null,
+): ResolutionState {
   const { actionTaken, resolvedAt, pastResolutions } = state;
   if (resolvedAt === null) {
     return state;
@@ -18,11 +24,18 @@ function archiveResolution(state: ResolutionState, reopenedAt: string | null): R
     status: 'open',
     actionTaken: '',
     resolvedAt: null,
-    pastResolutions: [...pastResolutions, { actionTaken, resolvedAt, reopenedAt }],
+    pastResolutions: [
+      ...pastResolutions,
+      { actionTaken, resolvedAt, reopenedAt },
+    ],
   };
 }
 
-function mergeFields(state: ResolutionState, patch: ResolutionPatch, now: string): ResolutionState {
+function mergeFields(
+  state: ResolutionState,
+  patch: ResolutionPatch,
+  now: string,
+): ResolutionState {
   const status = patch.status ?? state.status;
   const resolvedAt = patch.resolvedAt ?? state.resolvedAt ?? now;
   return {
@@ -37,10 +50,19 @@ function mergeFields(state: ResolutionState, patch: ResolutionPatch, now: string
  * Reopening archives the resolution, and so does resolving again, as when two users resolve offline.
  * A patch with no `status` corrects the resolution in place.
  */
-export function applyResolutionPatch(state: ResolutionState, patch: ResolutionPatch, now: string): ResolutionState {
+export function applyResolutionPatch(
+  state: ResolutionState,
+  patch: ResolutionPatch,
+  now: string,
+): ResolutionState {
   if (patch.status === 'open') {
     return mergeFields(archiveResolution(state, now), patch, now);
   }
-  const isNewResolution = patch.status === 'resolved' && patch.actionTaken !== undefined;
-  return mergeFields(isNewResolution ? archiveResolution(state, null) : state, patch, now);
+  const isNewResolution =
+    patch.status === 'resolved' && patch.actionTaken !== undefined;
+  return mergeFields(
+    isNewResolution ? archiveResolution(state, null) : state,
+    patch,
+    now,
+  );
 }

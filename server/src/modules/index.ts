@@ -1,17 +1,15 @@
 import { authModule } from './auth';
 import { homeModule } from './home';
+import { inventoryModule } from './inventory';
+import { issuesModule } from './issues';
 import { ledgerModule } from './ledger';
+import { maintenanceModule } from './maintenance';
 import { photosModule } from './photos';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
 import { systemModule } from './system';
 import { tasksModule } from './tasks';
 import { teamModule } from './team';
-import { inventoryModule } from './inventory';
-import { maintenanceModule } from './maintenance';
-import type { ServerModule } from './serverModule';
-import { sitesModule } from './sites';
-import { systemModule } from './system';
 import { todosModule } from './todos';
 
 export const serverModules: readonly ServerModule[] = [
@@ -26,4 +24,5 @@ export const serverModules: readonly ServerModule[] = [
   inventoryModule,
   maintenanceModule,
   todosModule,
+  issuesModule,
 ];

@@ -11,15 +11,35 @@ interface InventoryEmptyStateProps {
   addAction: Action | undefined;
 }
 
-export function InventoryEmptyState({ hasItems, searchText, addAction }: InventoryEmptyStateProps) {
+export function InventoryEmptyState({
+  hasItems,
+  searchText,
+  addAction,
+}: InventoryEmptyStateProps) {
   const { t } = useTranslation(['inventory', 'common']);
   const query = searchText.trim();
   if (!hasItems) {
-    return <EmptyState icon={Package} title={t('empty.title')} message={t('empty.message')} action={addAction} />;
+    return (
+      <EmptyState
+        icon={Package}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={addAction}
+      />
+    );
   }
   return query ? (
-    <EmptyState icon={SearchX} title={t('noMatches')} message={t('common:states.noMatches', { query })} />
+    <EmptyState
+      icon={SearchX}
+      title={t('noMatches')}
+      message={t('common:states.noMatches', { query })}
+    />
   ) : (
-    <EmptyState icon={PackageCheck} tone="brand" title={t('emptyReorder.title')} message={t('emptyReorder.message')} />
+    <EmptyState
+      icon={PackageCheck}
+      tone="brand"
+      title={t('emptyReorder.title')}
+      message={t('emptyReorder.message')}
+    />
   );
 }

@@ -28,9 +28,19 @@ export function InventoryRow({ item, ...stepperProps }: InventoryRowProps) {
         item.location,
         item.reorderAt !== null && t('reorderLevel', { count: item.reorderAt }),
       ])}
-      onPress={() => navigation.navigate('InventoryItemDetail', { id: item.id })}
-      trailing={!canEdit && <Text variant="heading" isTabular>{item.qty}</Text>}
-      trailingControl={canEdit && <QuantityStepper item={item} {...stepperProps} />}
+      onPress={() =>
+        navigation.navigate('InventoryItemDetail', { id: item.id })
+      }
+      trailing={
+        !canEdit && (
+          <Text variant="heading" isTabular>
+            {item.qty}
+          </Text>
+        )
+      }
+      trailingControl={
+        canEdit && <QuantityStepper item={item} {...stepperProps} />
+      }
     >
       <BadgeRow>
         {reorderReason && <StockBadge status={reorderReason} />}

@@ -1,4 +1,7 @@
-import { MAX_QUANTITY, type InventoryItem } from '@siteroll/core/contracts/inventory';
+import {
+  MAX_QUANTITY,
+  type InventoryItem,
+} from '@siteroll/core/contracts/inventory';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import { useInventoryActions } from '../../hooks/inventory/useInventoryActions';
 import { Stepper } from '../ui';
@@ -9,7 +12,11 @@ interface QuantityStepperProps {
   onPressValue(): void;
 }
 
-export function QuantityStepper({ item, onStep, onPressValue }: QuantityStepperProps) {
+export function QuantityStepper({
+  item,
+  onStep,
+  onPressValue,
+}: QuantityStepperProps) {
   const { adjustQuantity } = useInventoryActions();
   const showError = useErrorToast();
 
@@ -19,6 +26,12 @@ export function QuantityStepper({ item, onStep, onPressValue }: QuantityStepperP
   }
 
   return (
-    <Stepper label={item.name} value={item.qty} maximum={MAX_QUANTITY} onStep={handleStep} onPressValue={onPressValue} />
+    <Stepper
+      label={item.name}
+      value={item.qty}
+      maximum={MAX_QUANTITY}
+      onStep={handleStep}
+      onPressValue={onPressValue}
+    />
   );
 }

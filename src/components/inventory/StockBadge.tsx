@@ -15,5 +15,7 @@ const appearanceByStatus = {
 
 export function StockBadge({ status }: { status: ReorderReason | 'inStock' }) {
   const { t } = useTranslation('inventory');
-  return <Badge label={t(`status.${status}`)} {...appearanceByStatus[status]} />;
+  return (
+    <Badge label={t(`status.${status}`)} {...appearanceByStatus[status]} />
+  );
 }

@@ -15,16 +15,32 @@ export function StockCard({ item }: { item: InventoryItem }) {
   return (
     <Card style={styles.card}>
       <View style={styles.quantity}>
-        <Text variant="caption" tone="secondary">{t('fields.qty')}</Text>
-        <Text variant="display" isTabular>{t('quantity', { count: item.qty })}</Text>
+        <Text variant="caption" tone="secondary">
+          {t('fields.qty')}
+        </Text>
+        <Text variant="display" isTabular>
+          {t('quantity', { count: item.qty })}
+        </Text>
       </View>
-      {canEdit && <QuantityStepper item={item} onPressValue={() => setIsSheetOpen(true)} />}
-      {isSheetOpen && <QuantitySheet item={item} onClose={() => setIsSheetOpen(false)} />}
+      {canEdit && (
+        <QuantityStepper
+          item={item}
+          onPressValue={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <QuantitySheet item={item} onClose={() => setIsSheetOpen(false)} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingVertical: spacing.lg },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: spacing.lg,
+  },
   quantity: { flexGrow: 1 },
 });

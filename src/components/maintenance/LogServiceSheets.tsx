@@ -16,7 +16,11 @@ interface LogServiceSheetsProps {
   onChangeTarget(target: ServiceTarget | null): void;
 }
 
-export function LogServiceSheets({ schedules, target, onChangeTarget }: LogServiceSheetsProps) {
+export function LogServiceSheets({
+  schedules,
+  target,
+  onChangeTarget,
+}: LogServiceSheetsProps) {
   const { t } = useTranslation('maintenance');
   const describeSchedule = useDescribeSchedule();
   const handleClose = () => onChangeTarget(null);

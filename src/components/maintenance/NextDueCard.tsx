@@ -1,6 +1,9 @@
 import type { Schedule } from '@siteroll/core/contracts/schedules';
 import { countDaysBetween } from '@siteroll/core/dates/calendarDate';
-import { isCalendarBased, listLaterDueDates } from '@siteroll/core/maintenance/recurrence';
+import {
+  isCalendarBased,
+  listLaterDueDates,
+} from '@siteroll/core/maintenance/recurrence';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/sites/useSite';
@@ -18,7 +21,9 @@ export function NextDueCard({ schedule }: { schedule: Schedule }) {
     <Card>
       <View style={styles.line}>
         <View style={styles.label}>
-          <Text variant="caption" tone="secondary">{t('nextDue')}</Text>
+          <Text variant="caption" tone="secondary">
+            {t('nextDue')}
+          </Text>
           <Text variant="display">{formatDay(schedule.nextDue, today)}</Text>
         </View>
         {daysUntilDue > 1 ? (
@@ -30,7 +35,9 @@ export function NextDueCard({ schedule }: { schedule: Schedule }) {
       <Separator />
       <View style={styles.line}>
         <Text variant="caption" tone="secondary" style={styles.label}>
-          {isCalendarBased(schedule) ? t('laterDates') : t('laterDatesIfOnTime')}
+          {isCalendarBased(schedule)
+            ? t('laterDates')
+            : t('laterDatesIfOnTime')}
         </Text>
         <View style={styles.dates}>
           {listLaterDueDates(schedule, LATER_DATE_COUNT).map(date => (
@@ -43,7 +50,12 @@ export function NextDueCard({ schedule }: { schedule: Schedule }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   label: { flexGrow: 1, flexShrink: 1 },
   dates: { flexDirection: 'row', gap: spacing.sm },
 });

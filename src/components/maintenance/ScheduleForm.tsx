@@ -1,10 +1,19 @@
-import { scheduleFormSchema, type Schedule } from '@siteroll/core/contracts/schedules';
+import {
+  scheduleFormSchema,
+  type Schedule,
+} from '@siteroll/core/contracts/schedules';
 import { getInterval } from '@siteroll/core/maintenance/interval';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useScheduleActions } from '../../hooks/maintenance/useScheduleActions';
 import { useToday } from '../../hooks/sites/useSite';
-import { ControlledChipField, ControlledDateField, ControlledIntegerField, ControlledTextField, useZodForm } from '../form';
+import {
+  ControlledChipField,
+  ControlledDateField,
+  ControlledIntegerField,
+  ControlledTextField,
+  useZodForm,
+} from '../form';
 import { ControlledUnitField } from '../site/ControlledUnitField';
 import { FormScreen } from '../site/FormScreen';
 
@@ -19,7 +28,13 @@ export function ScheduleForm({ schedule }: { schedule?: Schedule }) {
     scheduleFormSchema,
     schedule
       ? { ...schedule, interval: getInterval(schedule) }
-      : { title: '', notes: '', unit: null, nextDue: today, interval: { unit: 'months', count: 1 } },
+      : {
+          title: '',
+          notes: '',
+          unit: null,
+          nextDue: today,
+          interval: { unit: 'months', count: 1 },
+        },
   );
   const { control } = form;
   const interval = useWatch({ control, name: 'interval' });
@@ -28,26 +43,50 @@ export function ScheduleForm({ schedule }: { schedule?: Schedule }) {
     <FormScreen
       form={form}
       title={schedule ? t('editTitle') : t('createTitle')}
-      onSubmit={values => (schedule ? updateSchedule(schedule, values) : createSchedule(values))}
+      onSubmit={values =>
+        schedule ? updateSchedule(schedule, values) : createSchedule(values)
+      }
     >
-      <ControlledTextField control={control} name="title" label={t('name')} placeholder={t('namePlaceholder')} autoFocus={!schedule} />
+      <ControlledTextField
+        control={control}
+        name="title"
+        label={t('name')}
+        placeholder={t('namePlaceholder')}
+        autoFocus={!schedule}
+      />
       <ControlledChipField
         control={control}
         name="interval.unit"
         label={t('repeats')}
-        options={repeatOptions.map(unit => ({ value: unit, label: t(`repeatOptions.${unit}`) }))}
+        options={repeatOptions.map(unit => ({
+          value: unit,
+          label: t(`repeatOptions.${unit}`),
+        }))}
       />
       <ControlledIntegerField
         control={control}
         name="interval.count"
         label={t('every')}
-        suffix={t(`intervalUnits.${interval.unit}`, { count: interval.count || 0 })}
+        suffix={t(`intervalUnits.${interval.unit}`, {
+          count: interval.count || 0,
+        })}
         hint={interval.unit === 'days' ? t('daysHint') : t('calendarHint')}
         selectTextOnFocus
       />
-      <ControlledDateField control={control} name="nextDue" label={t('nextDue')} today={today} />
+      <ControlledDateField
+        control={control}
+        name="nextDue"
+        label={t('nextDue')}
+        today={today}
+      />
       <ControlledUnitField control={control} name="unit" />
-      <ControlledTextField control={control} name="notes" label={t('notes')} placeholder={t('notesPlaceholder')} multiline />
+      <ControlledTextField
+        control={control}
+        name="notes"
+        label={t('notes')}
+        placeholder={t('notesPlaceholder')}
+        multiline
+      />
     </FormScreen>
   );
 }

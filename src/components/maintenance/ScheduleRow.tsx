@@ -8,7 +8,14 @@ import { useToday } from '../../hooks/sites/useSite';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
 import { SyncBadge } from '../site/SyncBadge';
-import { BadgeRow, DateTile, DueBadge, getDueTone, IconButton, Row } from '../ui';
+import {
+  BadgeRow,
+  DateTile,
+  DueBadge,
+  getDueTone,
+  IconButton,
+  Row,
+} from '../ui';
 
 interface ScheduleRowProps {
   schedule: LocalRecord<Schedule>;
@@ -30,8 +37,15 @@ export function ScheduleRow({ schedule, onLogService }: ScheduleRowProps) {
       leading={<DateTile date={nextDue} today={today} tone={tone} />}
       onPress={() => navigation.navigate('ScheduleDetail', { id: schedule.id })}
       trailingControl={
-        canLog && nextDue <= today && (
-          <IconButton icon={Check} variant="secondary" tone="brand" label={t('service.logFor', { title })} onPress={onLogService} />
+        canLog &&
+        nextDue <= today && (
+          <IconButton
+            icon={Check}
+            variant="secondary"
+            tone="brand"
+            label={t('service.logFor', { title })}
+            onPress={onLogService}
+          />
         )
       }
     >

@@ -1,6 +1,13 @@
 import type { Schedule } from '@siteroll/core/contracts/schedules';
-import { serviceFieldsSchema, type ServiceFields } from '@siteroll/core/contracts/serviceEntries';
-import { advanceNextDue, inferFulfilledDueDate, isCalendarBased } from '@siteroll/core/maintenance/recurrence';
+import {
+  serviceFieldsSchema,
+  type ServiceFields,
+} from '@siteroll/core/contracts/serviceEntries';
+import {
+  advanceNextDue,
+  inferFulfilledDueDate,
+  isCalendarBased,
+} from '@siteroll/core/maintenance/recurrence';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -18,7 +25,10 @@ interface ScheduledServiceSheetProps {
 }
 
 /** Logs a service for `schedule`, and previews the resulting due date. */
-export function ScheduledServiceSheet({ schedule, onClose }: ScheduledServiceSheetProps) {
+export function ScheduledServiceSheet({
+  schedule,
+  onClose,
+}: ScheduledServiceSheetProps) {
   const { t } = useTranslation('maintenance');
   const today = useToday();
   const showToast = useToast();
@@ -31,10 +41,16 @@ export function ScheduledServiceSheet({ schedule, onClose }: ScheduledServiceShe
     fulfilledDueDate: inferFulfilledDueDate(schedule, today, today),
   });
   const { control, setValue } = form;
-  const [servicedAt, fulfilledDueDate] = useWatch({ control, name: ['servicedAt', 'fulfilledDueDate'] });
+  const [servicedAt, fulfilledDueDate] = useWatch({
+    control,
+    name: ['servicedAt', 'fulfilledDueDate'],
+  });
 
   const inferredDueDate = inferFulfilledDueDate(schedule, servicedAt, today);
-  useEffect(() => setValue('fulfilledDueDate', inferredDueDate), [setValue, inferredDueDate]);
+  useEffect(
+    () => setValue('fulfilledDueDate', inferredDueDate),
+    [setValue, inferredDueDate],
+  );
 
   const nextDue = advanceNextDue(schedule, [{ servicedAt, fulfilledDueDate }]);
   const isAdvanced = nextDue > schedule.nextDue;
@@ -46,13 +62,25 @@ export function ScheduledServiceSheet({ schedule, onClose }: ScheduledServiceShe
   }
 
   return (
-    <FormSheet form={form} title={schedule.title} submitLabel={t('service.log')} onSubmit={handleSubmit} onClose={onClose}>
-      <ServiceInputs control={control} dueDate={isCalendarBased(schedule) ? schedule.nextDue : null} />
+    <FormSheet
+      form={form}
+      title={schedule.title}
+      submitLabel={t('service.log')}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <ServiceInputs
+        control={control}
+        dueDate={isCalendarBased(schedule) ? schedule.nextDue : null}
+      />
       <Banner
         isInline
         icon={CalendarSync}
         tone={isAdvanced ? 'brand' : 'neutral'}
-        message={t(isAdvanced ? 'service.nextDueMoves' : 'service.nextDueStays', { date })}
+        message={t(
+          isAdvanced ? 'service.nextDueMoves' : 'service.nextDueStays',
+          { date },
+        )}
       />
     </FormSheet>
   );

@@ -1,4 +1,8 @@
-import { serviceFieldsSchema, type ServiceEntry, type ServiceFields } from '@siteroll/core/contracts/serviceEntries';
+import {
+  serviceFieldsSchema,
+  type ServiceEntry,
+  type ServiceFields,
+} from '@siteroll/core/contracts/serviceEntries';
 import { useTranslation } from 'react-i18next';
 import { useServiceActions } from '../../hooks/maintenance/useServiceActions';
 import { useToday } from '../../hooks/sites/useSite';
@@ -20,7 +24,13 @@ export function ServiceEntrySheet({ entry, onClose }: ServiceEntrySheetProps) {
   const { logService, updateService } = useServiceActions();
   const form = useZodForm(
     serviceFieldsSchema,
-    entry ?? { title: '', notes: '', unit: null, servicedAt: today, fulfilledDueDate: null },
+    entry ?? {
+      title: '',
+      notes: '',
+      unit: null,
+      servicedAt: today,
+      fulfilledDueDate: null,
+    },
   );
   const { control } = form;
 
@@ -34,10 +44,23 @@ export function ServiceEntrySheet({ entry, onClose }: ServiceEntrySheetProps) {
   }
 
   return (
-    <FormSheet form={form} title={entry ? t('service.editTitle') : t('service.unscheduled')} onSubmit={handleSubmit} onClose={onClose}>
-      <ControlledTextField control={control} name="title" label={t('service.name')} placeholder={t('service.namePlaceholder')} />
+    <FormSheet
+      form={form}
+      title={entry ? t('service.editTitle') : t('service.unscheduled')}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <ControlledTextField
+        control={control}
+        name="title"
+        label={t('service.name')}
+        placeholder={t('service.namePlaceholder')}
+      />
       <ControlledUnitField control={control} name="unit" />
-      <ServiceInputs control={control} dueDate={entry?.scheduleId ? entry.fulfilledDueDate : null} />
+      <ServiceInputs
+        control={control}
+        dueDate={entry?.scheduleId ? entry.fulfilledDueDate : null}
+      />
     </FormSheet>
   );
 }

@@ -25,13 +25,19 @@ export function ServiceHistory({ schedule }: { schedule: Schedule }) {
       </Card>
     );
     // A schedule that was never serviced is known to have no entries, also offline.
-    return schedule.lastServicedAt ? <QueryFallback query={log}>{emptyState}</QueryFallback> : emptyState;
+    return schedule.lastServicedAt ? (
+      <QueryFallback query={log}>{emptyState}</QueryFallback>
+    ) : (
+      emptyState
+    );
   }
 
   return (
     <Section title={t('history')}>
       {renderEntries()}
-      {log.hasMore && <TextButton label={t('showEarlier')} onPress={log.loadMore} />}
+      {log.hasMore && (
+        <TextButton label={t('showEarlier')} onPress={log.loadMore} />
+      )}
     </Section>
   );
 }

@@ -17,21 +17,40 @@ export function ServiceInputs({ control, dueDate }: ServiceInputsProps) {
   const { t } = useTranslation('maintenance');
   const today = useToday();
   const servicedAt = useWatch({ control, name: 'servicedAt' });
-  const { field: fulfilledField } = useController({ control, name: 'fulfilledDueDate' });
+  const { field: fulfilledField } = useController({
+    control,
+    name: 'fulfilledDueDate',
+  });
   return (
     <>
-      <ControlledDateField control={control} name="servicedAt" label={t('service.servicedAt')} today={today} maximumDate={today} />
+      <ControlledDateField
+        control={control}
+        name="servicedAt"
+        label={t('service.servicedAt')}
+        today={today}
+        maximumDate={today}
+      />
       {dueDate !== null && servicedAt < dueDate && (
         <RowGroup>
           <SwitchRow
-            title={t('service.fulfillsDueDate', { date: formatShortDay(dueDate, today) })}
+            title={t('service.fulfillsDueDate', {
+              date: formatShortDay(dueDate, today),
+            })}
             subtitle={t('service.fulfillsDueDateHint')}
             value={fulfilledField.value !== null}
-            onChange={isFulfilled => fulfilledField.onChange(isFulfilled ? dueDate : null)}
+            onChange={isFulfilled =>
+              fulfilledField.onChange(isFulfilled ? dueDate : null)
+            }
           />
         </RowGroup>
       )}
-      <ControlledTextField control={control} name="notes" label={t('service.notes')} placeholder={t('service.notesPlaceholder')} multiline />
+      <ControlledTextField
+        control={control}
+        name="notes"
+        label={t('service.notes')}
+        placeholder={t('service.notesPlaceholder')}
+        multiline
+      />
     </>
   );
 }

@@ -22,7 +22,11 @@ export function ServiceRow({ entry, isTitledByDate }: ServiceRowProps) {
     ? { title: formatDay(servicedAt, today), subtitle: servicedByName }
     : {
         title: entry.title,
-        subtitle: joinDetails([formatShortDay(servicedAt, today), servicedByName, unit && formatUnit(unit)]),
+        subtitle: joinDetails([
+          formatShortDay(servicedAt, today),
+          servicedByName,
+          unit && formatUnit(unit),
+        ]),
       };
   return (
     <Row
@@ -30,7 +34,11 @@ export function ServiceRow({ entry, isTitledByDate }: ServiceRowProps) {
       leading={<Avatar name={servicedByName} />}
       onPress={() => navigation.navigate('ServiceDetail', { id: entry.id })}
     >
-      {entry.notes ? <Text variant="caption" numberOfLines={2}>{entry.notes}</Text> : null}
+      {entry.notes ? (
+        <Text variant="caption" numberOfLines={2}>
+          {entry.notes}
+        </Text>
+      ) : null}
       <BadgeRow>
         <SyncBadge syncState={entry.syncState} />
       </BadgeRow>

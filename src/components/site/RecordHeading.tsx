@@ -12,10 +12,17 @@ interface RecordHeadingProps extends LocalRecord<unknown> {
 }
 
 /** The full title of a record, at the top of its detail screen. */
-export function RecordHeading({ title, subtitle, syncState, children }: RecordHeadingProps) {
+export function RecordHeading({
+  title,
+  subtitle,
+  syncState,
+  children,
+}: RecordHeadingProps) {
   return (
     <View>
-      <Text role="heading" aria-level={2} variant="title" selectable>{title}</Text>
+      <Text role="heading" aria-level={2} variant="title" selectable>
+        {title}
+      </Text>
       {subtitle ? <Text tone="secondary">{subtitle}</Text> : null}
       <BadgeRow>
         {children}

@@ -10,12 +10,15 @@ export interface RecordListViewProps<Row> extends FlashListProps<Row> {
   /** The list's items, or rows built from them, such as section headers. */
   data: readonly Row[];
   emptyState: ReactNode;
+  /** Reduces the top padding, because a `ChipGroup` has its own. */
+  isBelowFilters?: boolean;
 }
 
 /** A virtualized list with paging, pull to refresh, and the loading, failed and empty states. */
 export function RecordListView<Row extends { id: string }>({
   list,
   emptyState,
+  isBelowFilters,
   ...listProps
 }: RecordListViewProps<Row>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -32,7 +35,9 @@ export function RecordListView<Row extends { id: string }>({
   return (
     <FlashList
       keyExtractor={row => row.id}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={
+        isBelowFilters ? styles.contentBelowFilters : styles.content
+      }
       keyboardShouldPersistTaps="handled"
       // Otherwise a record added at the top appears above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -47,4 +52,5 @@ export function RecordListView<Row extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
+  contentBelowFilters: { padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -43,7 +43,13 @@ export function TodoComposer() {
         enterKeyHint="done"
         style={styles.input}
       />
-      <IconButton icon={Plus} variant="primary" label={t('add')} isDisabled={isBlank} onPress={handleSubmit} />
+      <IconButton
+        icon={Plus}
+        variant="primary"
+        label={t('add')}
+        isDisabled={isBlank}
+        onPress={handleSubmit}
+      />
     </View>
   );
 }

@@ -20,17 +20,34 @@ export function TodoEditSheet({ todo, onClose }: TodoEditSheetProps) {
   const form = useZodForm(todoFieldsSchema, todo);
 
   async function handleDelete() {
-    const isDeleted = await confirmDelete({ name: todo.text, onDelete: () => deleteTodo(todo) });
+    const isDeleted = await confirmDelete({
+      name: todo.text,
+      onDelete: () => deleteTodo(todo),
+    });
     if (isDeleted) {
       onClose();
     }
   }
 
   return (
-    <FormSheet form={form} title={t('editTitle')} onSubmit={values => updateTodo(todo, values)} onClose={onClose}>
-      <ControlledTextField control={form.control} name="text" label={t('text')} />
+    <FormSheet
+      form={form}
+      title={t('editTitle')}
+      onSubmit={values => updateTodo(todo, values)}
+      onClose={onClose}
+    >
+      <ControlledTextField
+        control={form.control}
+        name="text"
+        label={t('text')}
+      />
       {canDelete && (
-        <TextButton icon={Trash} tone="danger" label={t('common:actions.delete')} onPress={handleDelete} />
+        <TextButton
+          icon={Trash}
+          tone="danger"
+          label={t('common:actions.delete')}
+          onPress={handleDelete}
+        />
       )}
     </FormSheet>
   );

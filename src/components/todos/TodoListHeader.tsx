@@ -10,7 +10,9 @@ export function TodoListHeader({ openCount }: { openCount: number }) {
   return (
     <View style={styles.header}>
       <View style={styles.line}>
-        <Text variant="display">{openCount > 0 ? t('remaining', { count: openCount }) : t('allDone')}</Text>
+        <Text variant="display">
+          {openCount > 0 ? t('remaining', { count: openCount }) : t('allDone')}
+        </Text>
         {openCount === 0 && <Icon icon={CircleCheck} size="lg" tone="brand" />}
       </View>
       <View style={styles.line}>

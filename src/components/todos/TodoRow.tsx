@@ -18,7 +18,10 @@ export function TodoRow({ todo, onToggle, onEdit }: TodoRowProps) {
   const canEdit = usePermission('todos', 'write');
   const content = (
     <>
-      <Text tone={todo.done ? 'secondary' : undefined} style={[styles.text, todo.done && styles.doneText]}>
+      <Text
+        tone={todo.done ? 'secondary' : undefined}
+        style={[styles.text, todo.done && styles.doneText]}
+      >
         {todo.text}
       </Text>
       <SyncBadge syncState={todo.syncState} />
@@ -26,7 +29,12 @@ export function TodoRow({ todo, onToggle, onEdit }: TodoRowProps) {
   );
   return (
     <View style={styles.row}>
-      <Checkbox label={todo.text} isChecked={todo.done} isDisabled={!canEdit} onChange={onToggle} />
+      <Checkbox
+        label={todo.text}
+        isChecked={todo.done}
+        isDisabled={!canEdit}
+        onChange={onToggle}
+      />
       {canEdit ? (
         <Pressable
           role="button"

@@ -4,6 +4,8 @@ import { Sheet, type SheetProps } from './Sheet';
 import type { Action } from './types';
 
 export interface SheetAction extends Action {
+  /** Required when labels can repeat. */
+  id?: string;
   description?: string;
   isDestructive?: boolean;
 }
@@ -29,7 +31,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
           .filter(action => action !== false)
           .map(action => (
             <Row
-              key={action.label}
+              key={action.id ?? action.label}
               title={action.label}
               subtitle={action.description}
               icon={action.icon}

@@ -9,5 +9,10 @@ export function BadgeRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   // An offset instead of a margin, so that a line with no badges takes no space.
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, top: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    top: spacing.xs,
+  },
 });

@@ -1,9 +1,18 @@
-import { getDayOfMonth, type CalendarDate } from '@siteroll/core/dates/calendarDate';
+import {
+  getDayOfMonth,
+  type CalendarDate,
+} from '@siteroll/core/dates/calendarDate';
 import { getCalendarYear } from '@siteroll/core/dates/calendarMonth';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
-import { maxFontScales, radii, spacing, useTheme, type Tone } from '../../theme';
+import {
+  maxFontScales,
+  radii,
+  spacing,
+  useTheme,
+  type Tone,
+} from '../../theme';
 import { Text } from './Text';
 
 interface DateTileProps {
@@ -20,11 +29,22 @@ export function DateTile({ date, today, tone = 'neutral' }: DateTileProps) {
   const textProps = { tone, maxFontSizeMultiplier: maxFontScales.compact };
   return (
     <View style={[styles.tile, { backgroundColor: tints[tone] }]}>
-      <Text {...textProps} variant="overline">{format(parseISO(date), 'MMM')}</Text>
-      <Text {...textProps} variant="heading" tone={tone === 'neutral' ? undefined : tone} isTabular>
+      <Text {...textProps} variant="overline">
+        {format(parseISO(date), 'MMM')}
+      </Text>
+      <Text
+        {...textProps}
+        variant="heading"
+        tone={tone === 'neutral' ? undefined : tone}
+        isTabular
+      >
         {getDayOfMonth(date)}
       </Text>
-      {year !== getCalendarYear(today) && <Text {...textProps} variant="small">{year}</Text>}
+      {year !== getCalendarYear(today) && (
+        <Text {...textProps} variant="small">
+          {year}
+        </Text>
+      )}
     </View>
   );
 }

@@ -12,7 +12,9 @@ export function ValueRow({ label, value }: ValueRowProps) {
   return (
     <View accessible style={styles.row}>
       <Text tone="secondary">{label}</Text>
-      <Text variant="bodyStrong" style={styles.value}>{value}</Text>
+      <Text variant="bodyStrong" style={styles.value}>
+        {value}
+      </Text>
     </View>
   );
 }

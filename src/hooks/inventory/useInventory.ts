@@ -1,4 +1,7 @@
-import { inventoryRoutes, type InventoryItem } from '@siteroll/core/contracts/inventory';
+import {
+  inventoryRoutes,
+  type InventoryItem,
+} from '@siteroll/core/contracts/inventory';
 import { limits } from '@siteroll/core/limits';
 import { compareNames } from '@siteroll/core/lists/comparators';
 import { defineCollection } from '../../services/outbox/collection';

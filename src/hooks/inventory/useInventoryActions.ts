@@ -1,4 +1,8 @@
-import { inventoryRoutes, type InventoryFields, type InventoryItem } from '@siteroll/core/contracts/inventory';
+import {
+  inventoryRoutes,
+  type InventoryFields,
+  type InventoryItem,
+} from '@siteroll/core/contracts/inventory';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../services/createId';
 import { useRecordActions } from '../data/useRecordActions';
@@ -7,7 +11,9 @@ import { useSite } from '../sites/useSite';
 import { inventoryCollection } from './useInventory';
 
 function buildCountedEffect(item: InventoryItem) {
-  return inventoryCollection.update(item, { countedAt: new Date().toISOString() });
+  return inventoryCollection.update(item, {
+    countedAt: new Date().toISOString(),
+  });
 }
 
 export function useInventoryActions() {
@@ -23,7 +29,10 @@ export function useInventoryActions() {
 
   function createItem(fields: InventoryFields) {
     const countedAt = new Date().toISOString();
-    return createRecord({ ...fields, id: createId(), siteId: site.id, countedAt }, fields);
+    return createRecord(
+      { ...fields, id: createId(), siteId: site.id, countedAt },
+      fields,
+    );
   }
 
   function setQuantity(item: InventoryItem, qty: number) {
@@ -35,10 +44,22 @@ export function useInventoryActions() {
     return submitChange(inventoryRoutes.adjust, {
       params: { itemId: item.id },
       body: { delta },
-      label: t(delta > 0 ? 'changes.increase' : 'changes.decrease', { count: Math.abs(delta), name: item.name }),
-      effects: [inventoryCollection.increment(item, 'qty', delta), buildCountedEffect(item)],
+      label: t(delta > 0 ? 'changes.increase' : 'changes.decrease', {
+        count: Math.abs(delta),
+        name: item.name,
+      }),
+      effects: [
+        inventoryCollection.increment(item, 'qty', delta),
+        buildCountedEffect(item),
+      ],
     });
   }
 
-  return { createItem, setQuantity, adjustQuantity, updateItem: updateRecord, deleteItem: deleteRecord };
+  return {
+    createItem,
+    setQuantity,
+    adjustQuantity,
+    updateItem: updateRecord,
+    deleteItem: deleteRecord,
+  };
 }

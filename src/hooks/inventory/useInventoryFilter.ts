@@ -21,9 +21,20 @@ export function useInventoryFilter() {
   }
 
   function isItemVisible(item: InventoryItem): boolean {
-    const matchesStock = stockFilter === 'all' || isOnShoppingList(item) || pinnedIds.has(item.id);
-    return matchesStock && `${item.name} ${item.location}`.toLowerCase().includes(searchQuery);
+    const matchesStock =
+      stockFilter === 'all' || isOnShoppingList(item) || pinnedIds.has(item.id);
+    return (
+      matchesStock &&
+      `${item.name} ${item.location}`.toLowerCase().includes(searchQuery)
+    );
   }
 
-  return { stockFilter, selectStockFilter, searchText, setSearchText, pinItem, isItemVisible };
+  return {
+    stockFilter,
+    selectStockFilter,
+    searchText,
+    setSearchText,
+    pinItem,
+    isItemVisible,
+  };
 }

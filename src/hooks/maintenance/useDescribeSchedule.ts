@@ -9,18 +9,29 @@ import { useFormatUnit } from '../sites/useFormatUnit';
 
 const MONTHS_PER_YEAR = 12;
 
-function formatRecurrence(t: TFunction<'maintenance'>, schedule: Schedule): string {
+function formatRecurrence(
+  t: TFunction<'maintenance'>,
+  schedule: Schedule,
+): string {
   const anchor = parseISO(schedule.anchorDate);
   if (schedule.intervalMonths === MONTHS_PER_YEAR) {
     return t('recurrence.yearly', { date: format(anchor, 'MMM d') });
   }
   const { unit, count } = getInterval(schedule);
-  return t(`recurrence.${unit}`, { count, weekday: format(anchor, 'EEEE'), dayOfMonth: format(anchor, 'do') });
+  return t(`recurrence.${unit}`, {
+    count,
+    weekday: format(anchor, 'EEEE'),
+    dayOfMonth: format(anchor, 'do'),
+  });
 }
 
 /** "Unit 4B · Every Monday". */
 export function useDescribeSchedule(): (schedule: Schedule) => string {
   const { t } = useTranslation('maintenance');
   const formatUnit = useFormatUnit();
-  return schedule => joinDetails([schedule.unit && formatUnit(schedule.unit), formatRecurrence(t, schedule)]);
+  return schedule =>
+    joinDetails([
+      schedule.unit && formatUnit(schedule.unit),
+      formatRecurrence(t, schedule),
+    ]);
 }

@@ -1,5 +1,11 @@
-import { scheduleRoutes, type Schedule } from '@siteroll/core/contracts/schedules';
-import { serviceEntryRoutes, type ServiceEntry } from '@siteroll/core/contracts/serviceEntries';
+import {
+  scheduleRoutes,
+  type Schedule,
+} from '@siteroll/core/contracts/schedules';
+import {
+  serviceEntryRoutes,
+  type ServiceEntry,
+} from '@siteroll/core/contracts/serviceEntries';
 import { limits } from '@siteroll/core/limits';
 import { createKeyComparator } from '@siteroll/core/lists/comparators';
 import { useCallback } from 'react';
@@ -8,9 +14,13 @@ import { useRecord } from '../data/useRecord';
 import { useRecordList } from '../data/useRecordList';
 
 export const scheduleCollection = defineCollection<Schedule>('schedules');
-export const serviceCollection = defineCollection<ServiceEntry>('serviceEntries');
+export const serviceCollection =
+  defineCollection<ServiceEntry>('serviceEntries');
 
-const compareSchedules = createKeyComparator<Schedule>('asc', schedule => `${schedule.nextDue} ${schedule.id}`);
+const compareSchedules = createKeyComparator<Schedule>(
+  'asc',
+  schedule => `${schedule.nextDue} ${schedule.id}`,
+);
 
 const compareEntries = createKeyComparator<ServiceEntry>(
   'desc',

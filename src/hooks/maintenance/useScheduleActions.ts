@@ -1,4 +1,8 @@
-import { scheduleRoutes, type Schedule, type ScheduleFormValues } from '@siteroll/core/contracts/schedules';
+import {
+  scheduleRoutes,
+  type Schedule,
+  type ScheduleFormValues,
+} from '@siteroll/core/contracts/schedules';
 import { buildIntervalFields } from '@siteroll/core/maintenance/interval';
 import { restartRecurrence } from '@siteroll/core/maintenance/recurrence';
 import { createId } from '../../services/createId';
@@ -22,7 +26,13 @@ export function useScheduleActions() {
   function createSchedule(values: ScheduleFormValues) {
     const fields = buildScheduleFields(values);
     return createRecord(
-      { ...fields, id: createId(), siteId: site.id, anchorDate: fields.nextDue, lastServicedAt: null },
+      {
+        ...fields,
+        id: createId(),
+        siteId: site.id,
+        anchorDate: fields.nextDue,
+        lastServicedAt: null,
+      },
       fields,
     );
   }
@@ -30,7 +40,11 @@ export function useScheduleActions() {
   function updateSchedule(schedule: Schedule, values: ScheduleFormValues) {
     const fields = buildScheduleFields(values);
     const newRecurrence = restartRecurrence(schedule, fields);
-    return updateRecord(schedule, fields, newRecurrence ? [scheduleCollection.update(schedule, newRecurrence)] : []);
+    return updateRecord(
+      schedule,
+      fields,
+      newRecurrence ? [scheduleCollection.update(schedule, newRecurrence)] : [],
+    );
   }
 
   return { createSchedule, updateSchedule, deleteSchedule: deleteRecord };

@@ -1,5 +1,8 @@
 import type { Schedule } from '@siteroll/core/contracts/schedules';
-import { serviceEntryRoutes, type ServiceFields } from '@siteroll/core/contracts/serviceEntries';
+import {
+  serviceEntryRoutes,
+  type ServiceFields,
+} from '@siteroll/core/contracts/serviceEntries';
 import { getLaterDate } from '@siteroll/core/dates/calendarDate';
 import { advanceNextDue } from '@siteroll/core/maintenance/recurrence';
 import { createId } from '../../services/createId';
@@ -12,7 +15,10 @@ function buildScheduleEffect(schedule: Schedule, service: ServiceFields) {
   const { servicedAt } = service;
   return scheduleCollection.update(schedule, {
     nextDue: advanceNextDue(schedule, [service]),
-    lastServicedAt: getLaterDate(servicedAt, schedule.lastServicedAt ?? servicedAt),
+    lastServicedAt: getLaterDate(
+      servicedAt,
+      schedule.lastServicedAt ?? servicedAt,
+    ),
   });
 }
 
@@ -36,8 +42,16 @@ export function useServiceActions() {
       servicedByName: user.displayName,
       createdAt: new Date().toISOString(),
     };
-    return createRecord(entry, body, schedule ? [buildScheduleEffect(schedule, fields)] : []);
+    return createRecord(
+      entry,
+      body,
+      schedule ? [buildScheduleEffect(schedule, fields)] : [],
+    );
   }
 
-  return { logService, updateService: updateRecord, deleteService: deleteRecord };
+  return {
+    logService,
+    updateService: updateRecord,
+    deleteService: deleteRecord,
+  };
 }

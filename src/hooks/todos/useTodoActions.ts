@@ -18,15 +18,29 @@ export function useTodoActions() {
   function createTodo(text: string) {
     const body = { text, createdAt: new Date().toISOString() };
     return createRecord(
-      { ...body, id: createId(), siteId: site.id, ownerUserId: userId, done: false, completedAt: null },
+      {
+        ...body,
+        id: createId(),
+        siteId: site.id,
+        ownerUserId: userId,
+        done: false,
+        completedAt: null,
+      },
       body,
     );
   }
 
   function setTodoDone(todo: Todo, done: boolean) {
     const completedAt = done ? new Date().toISOString() : null;
-    return updateRecord(todo, { done }, [todoCollection.update(todo, { completedAt })]);
+    return updateRecord(todo, { done }, [
+      todoCollection.update(todo, { completedAt }),
+    ]);
   }
 
-  return { createTodo, setTodoDone, updateTodo: updateRecord, deleteTodo: deleteRecord };
+  return {
+    createTodo,
+    setTodoDone,
+    updateTodo: updateRecord,
+    deleteTodo: deleteRecord,
+  };
 }

@@ -9,13 +9,19 @@ const listOptions = {
   open: {
     query: { done: 'false' },
     filter: (todo: Todo) => !todo.done,
-    compare: createKeyComparator<Todo>('desc', todo => `${todo.createdAt} ${todo.id}`),
+    compare: createKeyComparator<Todo>(
+      'desc',
+      todo => `${todo.createdAt} ${todo.id}`,
+    ),
     loadsAllPages: true,
   },
   done: {
     query: { done: 'true' },
     filter: (todo: Todo) => todo.done,
-    compare: createKeyComparator<Todo>('desc', todo => `${todo.completedAt} ${todo.id}`),
+    compare: createKeyComparator<Todo>(
+      'desc',
+      todo => `${todo.completedAt} ${todo.id}`,
+    ),
   },
 };
 

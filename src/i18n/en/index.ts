@@ -1,9 +1,12 @@
 // Each export is one namespace.
 export { common } from './common';
 export { device } from './device';
+export { inventory } from './inventory';
+export { maintenance } from './maintenance';
 export { records } from './records';
+export { redaction } from './redaction';
 export { site } from './site';
 export { sync } from './sync';
 export { tasks } from './tasks';
 export { tiles } from './tiles';
-export { redaction } from './redaction';
+export { todos } from './todos';

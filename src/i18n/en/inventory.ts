@@ -17,7 +17,8 @@ export const inventory = {
     locationPlaceholder: 'Basement shelf',
     qty: 'On hand',
     reorderAt: 'Reorder at',
-    reorderAtHint: 'It joins the shopping list at this count or lower. Leave blank if you don’t restock it.',
+    reorderAtHint:
+      'It joins the shopping list at this count or lower. Leave blank if you don’t restock it.',
     needsReorder: 'Flag to reorder',
     needsReorderHint: 'Keeps it on the shopping list, whatever the count',
   },

@@ -1,7 +1,11 @@
 export const maintenance = {
   title: 'Maintenance',
   tabs: { label: 'Show', schedules: 'Schedules', log: 'Service log' },
-  sections: { due: 'Due now', soon: 'Next {{count, number}} days', later: 'Later' },
+  sections: {
+    due: 'Due now',
+    soon: 'Next {{count, number}} days',
+    later: 'Later',
+  },
   recurrence: {
     days_one: '1 day after each service',
     days_other: '{{count, number}} days after each service',
@@ -19,7 +23,11 @@ export const maintenance = {
     name: 'What needs doing',
     namePlaceholder: 'Change furnace filters',
     repeats: 'Repeats',
-    repeatOptions: { weeks: 'By week', months: 'By month', days: 'After each service' },
+    repeatOptions: {
+      weeks: 'By week',
+      months: 'By month',
+      days: 'After each service',
+    },
     every: 'Every',
     intervalUnits: {
       days_one: 'day',
@@ -29,7 +37,8 @@ export const maintenance = {
       months_one: 'month',
       months_other: 'months',
     },
-    calendarHint: 'Stays on the calendar, even when a service is early or late.',
+    calendarHint:
+      'Stays on the calendar, even when a service is early or late.',
     daysHint: 'Counts again from the day each service is done.',
     nextDue: 'Next due',
     dueInDays: 'In {{count, number}} days',
@@ -68,7 +77,8 @@ export const maintenance = {
     logged: 'Service logged',
     loggedWithDue: 'Logged. Next due {{date}}.',
     openSchedule: 'Open its schedule',
-    deleteMessage: 'Its schedule’s next due date is worked out again without it.',
+    deleteMessage:
+      'Its schedule’s next due date is worked out again without it.',
     empty: {
       title: 'No service logged yet',
       message: 'Each service you log is kept here, with who did it and when.',

@@ -8,7 +8,9 @@ export function InventoryItemCreateScreen() {
   return <InventoryForm />;
 }
 
-export function InventoryItemEditScreen({ route }: ScreenProps<'InventoryItemEdit'>) {
+export function InventoryItemEditScreen({
+  route,
+}: ScreenProps<'InventoryItemEdit'>) {
   const { t } = useTranslation('inventory');
   const query = useInventoryItem(route.params.id);
   return (

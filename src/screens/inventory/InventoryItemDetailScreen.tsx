@@ -35,7 +35,9 @@ function InventoryItemDetail({ item }: { item: LocalRecord<InventoryItem> }) {
         <RecordHeaderActions
           module="inventory"
           name={item.name}
-          onEdit={() => navigation.navigate('InventoryItemEdit', { id: item.id })}
+          onEdit={() =>
+            navigation.navigate('InventoryItemEdit', { id: item.id })
+          }
           onDelete={() => deleteItem(item)}
         />
       }
@@ -47,10 +49,20 @@ function InventoryItemDetail({ item }: { item: LocalRecord<InventoryItem> }) {
       <RowGroup>
         <ValueRow
           label={t('fields.reorderAt')}
-          value={item.reorderAt === null ? t('notSet') : t('quantity', { count: item.reorderAt })}
+          value={
+            item.reorderAt === null
+              ? t('notSet')
+              : t('quantity', { count: item.reorderAt })
+          }
         />
-        <ValueRow label={t('fields.location')} value={item.location || t('notSet')} />
-        <ValueRow label={t('lastCounted')} value={formatDayAndTime(item.countedAt, timeZone, today)} />
+        <ValueRow
+          label={t('fields.location')}
+          value={item.location || t('notSet')}
+        />
+        <ValueRow
+          label={t('lastCounted')}
+          value={formatDayAndTime(item.countedAt, timeZone, today)}
+        />
       </RowGroup>
       <RowGroup>
         <SwitchRow
@@ -60,14 +72,18 @@ function InventoryItemDetail({ item }: { item: LocalRecord<InventoryItem> }) {
           subtitle={t('fields.needsReorderHint')}
           value={item.needsReorder}
           isDisabled={!canEdit}
-          onChange={needsReorder => updateItem(item, { needsReorder }).catch(showError)}
+          onChange={needsReorder =>
+            updateItem(item, { needsReorder }).catch(showError)
+          }
         />
       </RowGroup>
     </SiteScreen>
   );
 }
 
-export function InventoryItemDetailScreen({ route }: ScreenProps<'InventoryItemDetail'>) {
+export function InventoryItemDetailScreen({
+  route,
+}: ScreenProps<'InventoryItemDetail'>) {
   const { t } = useTranslation('inventory');
   const query = useInventoryItem(route.params.id);
   return (

@@ -12,6 +12,7 @@ import { SiteScreen } from '../../components/site/SiteScreen';
 import { Button, ButtonRow, ChipGroup, SearchField } from '../../components/ui';
 import { useInventoryList } from '../../hooks/inventory/useInventory';
 import { useInventoryFilter } from '../../hooks/inventory/useInventoryFilter';
+import { useShareShoppingList } from '../../hooks/inventory/useShareShoppingList';
 import { useAddAction } from '../../hooks/sites/useAddAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
@@ -23,12 +24,15 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
   const list = useInventoryList();
   const filter = useInventoryFilter();
   const shareShoppingList = useShareShoppingList();
-  const addAction = useAddAction('inventory', t('add'), () => navigation.navigate('InventoryItemCreate'));
+  const addAction = useAddAction('inventory', t('add'), () =>
+    navigation.navigate('InventoryItemCreate'),
+  );
   const [countedItem, setCountedItem] = useState<InventoryItem | null>(null);
 
   const shoppingList = list.items.filter(isOnShoppingList);
   const hasItems = list.items.length > 0;
-  const isSearchable = list.items.length > MAX_ITEMS_WITHOUT_SEARCH || filter.searchText !== '';
+  const isSearchable =
+    list.items.length > MAX_ITEMS_WITHOUT_SEARCH || filter.searchText !== '';
 
   return (
     <SiteScreen
@@ -50,14 +54,25 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
       }
     >
       {isSearchable && (
-        <SearchField label={t('search')} value={filter.searchText} onChangeText={filter.setSearchText} style={styles.search} />
+        <SearchField
+          label={t('search')}
+          value={filter.searchText}
+          onChangeText={filter.setSearchText}
+          style={styles.search}
+        />
       )}
       {hasItems && (
         <ChipGroup
           label={t('filters.label')}
           options={[
-            { value: 'all', label: t('filters.all', { count: list.items.length }) },
-            { value: 'reorder', label: t('filters.reorder', { count: shoppingList.length }) },
+            {
+              value: 'all',
+              label: t('filters.all', { count: list.items.length }),
+            },
+            {
+              value: 'reorder',
+              label: t('filters.reorder', { count: shoppingList.length }),
+            },
           ]}
           value={filter.stockFilter}
           onChange={filter.selectStockFilter}
@@ -69,11 +84,26 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
         list={list}
         sections={[{ items: list.items.filter(filter.isItemVisible) }]}
         renderRow={item => (
-          <InventoryRow item={item} onStep={() => filter.pinItem(item)} onPressValue={() => setCountedItem(item)} />
+          <InventoryRow
+            item={item}
+            onStep={() => filter.pinItem(item)}
+            onPressValue={() => setCountedItem(item)}
+          />
         )}
-        emptyState={<InventoryEmptyState hasItems={hasItems} searchText={filter.searchText} addAction={addAction} />}
+        emptyState={
+          <InventoryEmptyState
+            hasItems={hasItems}
+            searchText={filter.searchText}
+            addAction={addAction}
+          />
+        }
       />
-      {countedItem && <QuantitySheet item={countedItem} onClose={() => setCountedItem(null)} />}
+      {countedItem && (
+        <QuantitySheet
+          item={countedItem}
+          onClose={() => setCountedItem(null)}
+        />
+      )}
     </SiteScreen>
   );
 }

@@ -1,5 +1,8 @@
 import { defineScreen } from '../../navigation/defineScreen';
-import { InventoryItemCreateScreen, InventoryItemEditScreen } from './InventoryFormScreens';
+import {
+  InventoryItemCreateScreen,
+  InventoryItemEditScreen,
+} from './InventoryFormScreens';
 import { InventoryItemDetailScreen } from './InventoryItemDetailScreen';
 import { InventoryScreen } from './InventoryScreen';
 

@@ -17,14 +17,19 @@ import { useScheduleActions } from '../../hooks/maintenance/useScheduleActions';
 import { usePermission } from '../../hooks/sites/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function ScheduleDetailScreen({ route, navigation }: ScreenProps<'ScheduleDetail'>) {
+export function ScheduleDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ScheduleDetail'>) {
   const { t } = useTranslation('maintenance');
   const query = useSchedule(route.params.id);
   const describeSchedule = useDescribeSchedule();
   const { deleteSchedule } = useScheduleActions();
   const canLog = usePermission('maintenance', 'write');
   // A snapshot: if a refetch advanced the schedule under the open sheet, the service would fulfill a later date.
-  const [servicedSchedule, setServicedSchedule] = useState<Schedule | null>(null);
+  const [servicedSchedule, setServicedSchedule] = useState<Schedule | null>(
+    null,
+  );
 
   return (
     <RecordLoader query={query} title={t('schedule.title')}>
@@ -40,14 +45,29 @@ export function ScheduleDetailScreen({ route, navigation }: ScreenProps<'Schedul
               onDelete={() => deleteSchedule(schedule)}
             />
           }
-          footer={canLog && <Button icon={Wrench} label={t('service.log')} onPress={() => setServicedSchedule(schedule)} />}
+          footer={
+            canLog && (
+              <Button
+                icon={Wrench}
+                label={t('service.log')}
+                onPress={() => setServicedSchedule(schedule)}
+              />
+            )
+          }
         >
-          <RecordHeading title={schedule.title} subtitle={describeSchedule(schedule)} syncState={schedule.syncState} />
+          <RecordHeading
+            title={schedule.title}
+            subtitle={describeSchedule(schedule)}
+            syncState={schedule.syncState}
+          />
           <NextDueCard schedule={schedule} />
           <NoteSection title={t('schedule.notes')} text={schedule.notes} />
           <ServiceHistory schedule={schedule} />
           {servicedSchedule && (
-            <ScheduledServiceSheet schedule={servicedSchedule} onClose={() => setServicedSchedule(null)} />
+            <ScheduledServiceSheet
+              schedule={servicedSchedule}
+              onClose={() => setServicedSchedule(null)}
+            />
           )}
         </SiteScreen>
       )}

@@ -16,7 +16,10 @@ import { useToday } from '../../hooks/sites/useSite';
 import { formatDay } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function ServiceDetailScreen({ route, navigation }: ScreenProps<'ServiceDetail'>) {
+export function ServiceDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ServiceDetail'>) {
   const { t } = useTranslation('maintenance', { keyPrefix: 'service' });
   const today = useToday();
   const formatUnit = useFormatUnit();
@@ -40,11 +43,21 @@ export function ServiceDetailScreen({ route, navigation }: ScreenProps<'ServiceD
             />
           }
         >
-          <RecordHeading title={entry.title} subtitle={entry.unit ? formatUnit(entry.unit) : undefined} syncState={entry.syncState} />
+          <RecordHeading
+            title={entry.title}
+            subtitle={entry.unit ? formatUnit(entry.unit) : undefined}
+            syncState={entry.syncState}
+          />
           <RowGroup>
-            <ValueRow label={t('servicedAt')} value={formatDay(entry.servicedAt, today)} />
+            <ValueRow
+              label={t('servicedAt')}
+              value={formatDay(entry.servicedAt, today)}
+            />
             {entry.fulfilledDueDate !== null && (
-              <ValueRow label={t('dueDate')} value={formatDay(entry.fulfilledDueDate, today)} />
+              <ValueRow
+                label={t('dueDate')}
+                value={formatDay(entry.fulfilledDueDate, today)}
+              />
             )}
             <ValueRow label={t('servicedBy')} value={entry.servicedByName} />
           </RowGroup>
@@ -54,11 +67,22 @@ export function ServiceDetailScreen({ route, navigation }: ScreenProps<'ServiceD
               <Row
                 icon={CalendarSync}
                 title={t('openSchedule')}
-                onPress={() => navigation.navigate('ScheduleDetail', { id: scheduleId }, { pop: true })}
+                onPress={() =>
+                  navigation.navigate(
+                    'ScheduleDetail',
+                    { id: scheduleId },
+                    { pop: true },
+                  )
+                }
               />
             </RowGroup>
           ) : null}
-          {editedEntry && <ServiceEntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />}
+          {editedEntry && (
+            <ServiceEntrySheet
+              entry={editedEntry}
+              onClose={() => setEditedEntry(null)}
+            />
+          )}
         </SiteScreen>
       )}
     </RecordLoader>

@@ -1,7 +1,10 @@
 import { defineScreen } from '../../navigation/defineScreen';
 import { MaintenanceScreen } from './MaintenanceScreen';
 import { ScheduleDetailScreen } from './ScheduleDetailScreen';
-import { ScheduleCreateScreen, ScheduleEditScreen } from './ScheduleFormScreens';
+import {
+  ScheduleCreateScreen,
+  ScheduleEditScreen,
+} from './ScheduleFormScreens';
 import { ServiceDetailScreen } from './ServiceDetailScreen';
 
 const readAccess = { module: 'maintenance', action: 'read' } as const;

@@ -37,7 +37,11 @@ export function TodosScreen() {
   }
 
   return (
-    <SiteScreen title={t('title')} layout="fixed" footer={canEdit && <TodoComposer />}>
+    <SiteScreen
+      title={t('title')}
+      layout="fixed"
+      footer={canEdit && <TodoComposer />}
+    >
       <SectionListView
         list={{
           ...openList,
@@ -56,7 +60,11 @@ export function TodosScreen() {
             },
           },
         ]}
-        ListHeaderComponent={isOpenListLoaded ? <TodoListHeader openCount={openList.items.length} /> : null}
+        ListHeaderComponent={
+          isOpenListLoaded ? (
+            <TodoListHeader openCount={openList.items.length} />
+          ) : null
+        }
         renderRow={todo => (
           <TodoRow
             todo={todo}
@@ -64,9 +72,17 @@ export function TodosScreen() {
             onEdit={() => setEditedTodo(todo)}
           />
         )}
-        emptyState={<EmptyState icon={ListChecks} title={t('empty.title')} message={t('empty.message')} />}
+        emptyState={
+          <EmptyState
+            icon={ListChecks}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        }
       />
-      {editedTodo && <TodoEditSheet todo={editedTodo} onClose={() => setEditedTodo(null)} />}
+      {editedTodo && (
+        <TodoEditSheet todo={editedTodo} onClose={() => setEditedTodo(null)} />
+      )}
     </SiteScreen>
   );
 }

@@ -1,4 +1,6 @@
 import { defineScreen } from '../../navigation/defineScreen';
 import { TodosScreen } from './TodosScreen';
 
-export const todoScreens = [defineScreen('Todos', TodosScreen, { module: 'todos', action: 'read' })];
+export const todoScreens = [
+  defineScreen('Todos', TodosScreen, { module: 'todos', action: 'read' }),
+];

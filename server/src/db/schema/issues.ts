@@ -16,14 +16,30 @@ export const issues = pgTable(
     status: text().$type<Issue['status']>().notNull().default('open'),
     actionTaken: text().notNull(),
     resolvedAt: isoTimestamp(),
-    pastResolutions: jsonb().$type<Issue['pastResolutions']>().notNull().default([]),
-    createdBy: uuid().notNull().references(() => users.id),
+    pastResolutions: jsonb()
+      .$type<Issue['pastResolutions']>()
+      .notNull()
+      .default([]),
+    createdBy: uuid()
+      .notNull()
+      .references(() => users.id),
     createdAt: isoTimestamp().notNull(),
   },
   table => [
     createSitePrimaryKey(table),
-    index('issues_occurred_index').on(table.siteId, table.status, table.occurredOn, table.createdAt, table.id),
-    index('issues_resolved_index').on(table.siteId, table.status, table.resolvedAt, table.id),
+    index('issues_occurred_index').on(
+      table.siteId,
+      table.status,
+      table.occurredOn,
+      table.createdAt,
+      table.id,
+    ),
+    index('issues_resolved_index').on(
+      table.siteId,
+      table.status,
+      table.resolvedAt,
+      table.id,
+    ),
   ],
 );
 

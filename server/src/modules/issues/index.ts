@@ -14,7 +14,9 @@ export const issuesModule: ServerModule = {
   photoLinkTables: [issuePhotos],
   photoRecordSource: { type: 'issue', table: issues, linkTable: issuePhotos },
 
-  getTileSummary: async ({ db, site }) => ({ count: await db.$count(issues, matchOpenIssues([site.id])) }),
+  getTileSummary: async ({ db, site }) => ({
+    count: await db.$count(issues, matchOpenIssues([site.id])),
+  }),
 
   async listAttentionItems({ db }, sites, limit) {
     const condition = matchOpenIssues(sites.map(site => site.id));
@@ -31,7 +33,12 @@ export const issuesModule: ServerModule = {
       .orderBy(issues.occurredOn, issues.createdAt)
       .limit(limit);
     return {
-      items: rows.map(({ photoIds, ...row }) => ({ ...row, type: 'issue', dueDate: null, photoId: photoIds[0] })),
+      items: rows.map(({ photoIds, ...row }) => ({
+        ...row,
+        type: 'issue',
+        dueDate: null,
+        photoId: photoIds[0],
+      })),
       totalCount: await db.$count(issues, condition),
     };
   },
