@@ -1,16 +1,28 @@
 import { getCalendarDate } from './calendarDate';
 
-/** Hermes does not support `timeZoneName: 'longOffset'`, so the offset is derived from the local clock time. */
-function getUtcOffsetMs(instantMs: number, timeZone: string): number {
-  const clockTime = new Intl.DateTimeFormat('en-GB', {
+/** The time since midnight that clocks in `timeZone` show. */
+function getClockTimeMs(instantMs: number, timeZone: string): number {
+  const clockTime = new Intl.DateTimeFormat('en-US', {
     timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    second: '2-digit',
-    hourCycle: 'h23',
+    hour: 'numeric',
+    minute: 'numeric',
+    second: 'numeric',
   }).format(instantMs);
-  const date = getCalendarDate(instantMs, timeZone);
-  return Date.parse(`${date}T${clockTime}Z`) - instantMs;
+  const [hour = 0, minute = 0, second = 0] = clockTime
+    .split(':')
+    .map(part => parseInt(part, 10));
+  // On iOS the user's 12- or 24-hour setting can override the format, so both are handled.
+  const dayPeriod = /[AP]M/.exec(clockTime)?.[0];
+  const hourOfDay = dayPeriod
+    ? (hour % 12) + (dayPeriod === 'PM' ? 12 : 0)
+    : hour;
+  return ((hourOfDay * 60 + minute) * 60 + second) * 1000;
+}
+
+/** Hermes does not support `timeZoneName: 'longOffset'`, so the offset is derived from the clock time. */
+function getUtcOffsetMs(instantMs: number, timeZone: string): number {
+  const dateMs = Date.parse(getCalendarDate(instantMs, timeZone));
+  return dateMs + getClockTimeMs(instantMs, timeZone) - instantMs;
 }
 
 /** The instant at which clocks in `timeZone` show `wallTime`, given as `YYYY-MM-DDTHH:mm:ss`. */

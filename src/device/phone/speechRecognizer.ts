@@ -13,7 +13,11 @@ export function createSpeechRecognizer(): SpeechRecognizer {
     ...createVoiceSessions(Voice, Platform.OS, languageTag),
 
     async requestPermission() {
-      if (!(await VisionCamera.requestMicrophonePermission())) {
+      // Android pauses the activity for each request, even for a granted permission.
+      const canRecord =
+        VisionCamera.microphonePermissionStatus === 'authorized' ||
+        (await VisionCamera.requestMicrophonePermission());
+      if (!canRecord) {
         return 'denied';
       }
       // On iOS this call shows the speech recognition prompt and returns the user's answer.
