@@ -1,6 +1,8 @@
 import type { DemoContext } from './demoContext';
+import { seedPhotos } from './seedPhotos';
 
 /** Photos come first, because other records link to them. */
 // prettier-ignore
 export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
+  seedPhotos,
 ];

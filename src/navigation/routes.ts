@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
 import type { JpegFile } from '../device/imageCodec';
+import type { PhotoFilter } from '../services/photos/photoFilter';
 
 type RecordParams = { id: string };
 
@@ -28,7 +29,16 @@ export type RootStackParamList = {
 
   // Photos
   Photos: undefined;
-  PhotoViewer: RecordParams;
+  /** The viewer swipes through `photoIds`, or through the log under `filter`. */
+  PhotoViewer: RecordParams & {
+    photoIds?: readonly string[];
+    filter?: PhotoFilter;
+  };
+  PhotoBatches: undefined;
+  PhotoBatch: RecordParams;
+  PhotoUpload: undefined;
+  LogCamera: undefined;
+  Camera: { requestId: string; maxCount: number; overlayPhotoId?: string };
 
   // Markup, comparison and reports
   Markup: { photoId: string };

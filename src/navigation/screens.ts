@@ -3,11 +3,13 @@ import { inventoryScreens } from '../screens/inventory/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
 import { redactionScreens } from '../screens/redaction/screens';
 import { todoScreens } from '../screens/todos/screens';
+import { photoScreens } from '../screens/photos/screens';
 import type { ScreenDefinition } from './defineScreen';
 
 // prettier-ignore
 export const screens: ScreenDefinition[] = [
   ...homeScreens,
+  ...photoScreens,
   ...redactionScreens,
   ...inventoryScreens,
   ...maintenanceScreens,

@@ -6,6 +6,8 @@ export interface ImageSize {
 /** The longer edge of a stored photo, in pixels. */
 export const MAX_PHOTO_EDGE = 2048;
 
+export const THUMBNAIL_EDGE = 480;
+
 export const JPEG_QUALITY_PERCENT = 70;
 
 /** Scales `size` down, never up, so that its longer edge is at most `maxEdge`. */

@@ -17,7 +17,8 @@ export interface ConfirmOptions {
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null omits the button, for a notice that needs no decision. */
+  cancelLabel?: string | null;
   isDestructive?: boolean;
 }
 
@@ -58,11 +59,13 @@ export function ConfirmProvider({ children }: ConfirmProviderProps) {
           onClose={() => handleAnswer(false)}
           footer={
             <ButtonRow>
-              <Button
-                variant="secondary"
-                label={options.cancelLabel ?? t('actions.cancel')}
-                onPress={() => handleAnswer(false)}
-              />
+              {options.cancelLabel !== null && (
+                <Button
+                  variant="secondary"
+                  label={options.cancelLabel ?? t('actions.cancel')}
+                  onPress={() => handleAnswer(false)}
+                />
+              )}
               <Button
                 variant={options.isDestructive ? 'danger' : 'primary'}
                 label={options.confirmLabel}

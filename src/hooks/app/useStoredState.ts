@@ -9,6 +9,8 @@ import { useAppServices } from './useAppServices';
 type StoredState<Value> = [
   value: Value,
   saveValue: (value: Value) => Promise<void>,
+  /** The latest value, for asynchronous code that outlives its render. */
+  getValue: () => Value,
 ];
 
 function useStoredState<Value>(
@@ -22,7 +24,9 @@ function useStoredState<Value>(
     (value: Value) => store.getState().saveValue(key, value),
     [store, key],
   );
-  return [storedValue ?? defaultValue, saveValue];
+  const getValue = () =>
+    (store.getState().values[key] as Value | undefined) ?? defaultValue;
+  return [storedValue ?? defaultValue, saveValue, getValue];
 }
 
 /** A value that belongs to the phone, whoever is signed in. */

@@ -10,3 +10,5 @@ export { sync } from './sync';
 export { tasks } from './tasks';
 export { tiles } from './tiles';
 export { todos } from './todos';
+export { redaction } from './redaction';
+export { photos } from './photos';

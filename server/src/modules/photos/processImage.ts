@@ -6,6 +6,7 @@ import { parseImageMetadata } from '@siteroll/core/images/imageMetadata';
 import {
   JPEG_QUALITY_PERCENT,
   MAX_PHOTO_EDGE,
+  THUMBNAIL_EDGE,
   type ImageSize,
 } from '@siteroll/core/images/imageSize';
 import { getTakenAt } from '@siteroll/core/images/takenAt';
@@ -23,7 +24,6 @@ export interface ProcessedImage extends ImageSize {
   exifTakenAt: string | null;
 }
 
-const THUMBNAIL_EDGE = 480;
 const THUMBHASH_EDGE = 24;
 
 /** The prebuilt libvips has no decoder for these. */

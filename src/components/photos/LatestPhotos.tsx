@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useOpenPhoto } from '../../hooks/photos/useOpenPhoto';
+import { usePhotoList } from '../../hooks/photos/usePhotoList';
+import { usePermission } from '../../hooks/sites/usePermission';
+import { useAppNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { Section } from '../ui';
+import { PhotoThumbnail } from './PhotoThumbnail';
+import { StagedUploadBanner } from './StagedUploadBanner';
+
+const PHOTO_COUNT = 10;
+
+/** Home's section. It shares its query with the photo log, which therefore opens from the cache. */
+export function LatestPhotos() {
+  const { t } = useTranslation('photos');
+  const navigation = useAppNavigation();
+  const openPhoto = useOpenPhoto();
+  const canRead = usePermission('photos', 'read');
+  const photos = usePhotoList().items.slice(0, PHOTO_COUNT);
+  const photoIds = photos.map(photo => photo.id);
+
+  return (
+    <>
+      <StagedUploadBanner isInline />
+      {canRead && photos.length > 0 && (
+        <Section
+          title={t('latest')}
+          action={{
+            label: t('title'),
+            onPress: () => navigation.navigate('Photos'),
+          }}
+        >
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.scrollView}
+            contentContainerStyle={styles.row}
+          >
+            {photos.map(({ id, thumbhash, caption, unit }, index) => (
+              <PhotoThumbnail
+                key={id}
+                photoId={id}
+                thumbhash={thumbhash}
+                label={caption || t('numberedPhoto', { number: index + 1 })}
+                badge={unit === null ? undefined : { label: unit }}
+                onPress={() => openPhoto(id, photoIds)}
+                style={styles.thumbnail}
+              />
+            ))}
+          </ScrollView>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row scrolls from edge to edge of a padded screen.
+  scrollView: { marginHorizontal: -spacing.lg },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  thumbnail: { width: 100, height: 84 },
+});
