@@ -1,4 +1,5 @@
-import type { FloatTensor, OcrModels } from '@siteroll/core/ocr/types';
+import { createModelRunner } from '@siteroll/core/ocr/createModelRunner';
+import type { OcrModels } from '@siteroll/core/ocr/types';
 import wasmUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import detectionUrl from '../../../generated/ocr/detection.onnx?url';
@@ -13,13 +14,7 @@ async function loadModel(modelUrl: string) {
   const session = await InferenceSession.create(modelUrl, {
     logSeverityLevel: 3,
   });
-  return async function runModel({
-    data,
-    dims,
-  }: FloatTensor): Promise<FloatTensor> {
-    const outputs = await session.run({ x: new Tensor('float32', data, dims) });
-    return Object.values(outputs)[0] as FloatTensor;
-  };
+  return createModelRunner(session, Tensor);
 }
 
 export async function createOcrModels(): Promise<OcrModels> {

@@ -1,5 +1,6 @@
 import { readFile } from '@dr.pogodin/react-native-fs';
-import type { FloatTensor, OcrModels } from '@siteroll/core/ocr/types';
+import { createModelRunner } from '@siteroll/core/ocr/createModelRunner';
+import type { OcrModels } from '@siteroll/core/ocr/types';
 import { assetPaths } from '../assetPaths';
 import { resolveAssetFile } from './assets';
 
@@ -12,13 +13,7 @@ async function loadModel(assetPath: string) {
     enableCpuMemArena: false,
     enableMemPattern: false,
   });
-  return async function runModel({
-    data,
-    dims,
-  }: FloatTensor): Promise<FloatTensor> {
-    const outputs = await session.run({ x: new Tensor('float32', data, dims) });
-    return Object.values(outputs)[0] as FloatTensor;
-  };
+  return createModelRunner(session, Tensor);
 }
 
 export async function createOcrModels(): Promise<OcrModels> {
