@@ -5,6 +5,7 @@ import type {
   QueryKey,
 } from '@tanstack/react-query';
 import type { KeyValueStore } from '../../device/keyValueStore';
+import type { ApiQueryKey } from './queryKeys';
 
 /** Increment when a response shape changes incompatibly; entries of other versions are dropped and fetched again. */
 const CACHE_VERSION = 1;
@@ -90,7 +91,8 @@ export function persistQueries(
     ) {
       return;
     }
-    const key = `${directory}/${event.query.queryHash}`;
+    const [, scope] = event.query.queryKey as ApiQueryKey;
+    const key = `${directory}/${scope}/${event.query.queryHash}`;
     const json = serializeQuery(event.query);
     const write =
       json === null
