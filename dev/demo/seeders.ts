@@ -1,8 +1,10 @@
 import type { DemoContext } from './demoContext';
 import { seedPhotos } from './seedPhotos';
+import { seedTeam } from './seedTeam';
 
 /** Photos come first, because other records link to them. */
 // prettier-ignore
 export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedPhotos,
+  seedTeam,
 ];

@@ -128,3 +128,7 @@ export function formatByteSize(byteCount: number): string {
   const roundedValue = Number(value.toFixed(value < 10 ? 1 : 0));
   return `${roundedValue} ${BYTE_UNITS[unitIndex]}`;
 }
+
+export function getFirstName(displayName: string): string {
+  return displayName.split(' ')[0] ?? displayName;
+}

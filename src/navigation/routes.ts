@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { SignUp } from '@siteroll/core/contracts/auth';
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
 import type { JpegFile } from '../device/imageCodec';
 import type { PhotoFilter } from '../services/photos/photoFilter';
@@ -11,8 +12,10 @@ type RecordParams = { id: string };
 
 export type RootStackParamList = {
   // Accounts
-  SignIn: undefined;
+  SignIn: { email?: string } | undefined;
   SignUp: { email?: string } | undefined;
+  EnterCode: { email: string; signUpValues?: SignUp };
+  ResetPassword: { email: string };
 
   // Home
   Home: undefined;

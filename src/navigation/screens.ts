@@ -1,13 +1,19 @@
+import { authScreens } from '../screens/auth/screens';
 import { homeScreens } from '../screens/home/screens';
 import { inventoryScreens } from '../screens/inventory/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
 import { redactionScreens } from '../screens/redaction/screens';
 import { todoScreens } from '../screens/todos/screens';
 import { photoScreens } from '../screens/photos/screens';
+import { siteScreens } from '../screens/sites/screens';
+import { teamScreens } from '../screens/team/screens';
 import type { ScreenDefinition } from './defineScreen';
 
 // prettier-ignore
 export const screens: ScreenDefinition[] = [
+  ...authScreens,
+  ...siteScreens,
+  ...teamScreens,
   ...homeScreens,
   ...photoScreens,
   ...redactionScreens,

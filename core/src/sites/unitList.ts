@@ -4,8 +4,9 @@ import { getUnitKey } from './unitNames';
 const CELL =
   /"([^"\r\n]*)"(?= *(?:[,;\t\r\n]|$))|[^\s,;•|][^,;•|\t\r\n\u2028]*/g;
 const LIST_MARKER = /^(?:[-–—*](?: |$)|[·◦▪●] ?|\d{1,4}[.)](?: |$))/;
+/** A column heading, a CSV preamble or a Markdown fence. */
 const HEADER =
-  /^(?:(?:unit|apartment|flat)s?(?: (?:name|number|no\.?|#))?:?|sep=)$/i;
+  /^(?:(?:unit|apartment|flat)s?(?: (?:name|number|no\.?|#))?:?|sep=|```.*|# \w+: .*)$/i;
 
 /** Keeps the first spelling of each unit. */
 export function deduplicateUnits(units: readonly string[]): string[] {

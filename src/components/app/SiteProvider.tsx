@@ -8,6 +8,7 @@ import { useAccount } from '../../hooks/app/useAccount';
 import { useAccountState } from '../../hooks/app/useStoredState';
 import { getQueryStatus } from '../../hooks/data/queryStatus';
 import { useRouteQuery } from '../../hooks/data/useRouteQuery';
+import { useEditedSites } from '../../hooks/sites/useEditedSites';
 import { CurrentSiteContext, SiteListContext } from '../../hooks/sites/useSite';
 import { reconcileSites } from '../../services/reconcileSites';
 
@@ -38,7 +39,7 @@ export function SiteProvider({ children }: { children: ReactNode }) {
     },
   });
 
-  const sites = result.data?.body.items;
+  const sites = useEditedSites(result.data);
   const site =
     sites?.find(({ id }) => id === selectedSiteId) ?? sites?.[0] ?? null;
   const today = useSyncExternalStore(subscribeToClock, () =>

@@ -4,10 +4,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDescribeError } from '../../hooks/app/useErrorToast';
 import { Button } from '../ui';
 import { FormError } from './FormError';
-import { setSubmitError } from './setSubmitError';
+import { useSubmitHandler } from './useSubmitHandler';
 
 export interface SubmitProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -23,15 +22,8 @@ export function SubmitButton<Values extends FieldValues, Output>({
   onSubmit,
 }: SubmitProps<Values, Output>) {
   const { t } = useTranslation();
-  const describeError = useDescribeError();
   const { isSubmitting } = useFormState({ control: form.control });
-  const handlePress = form.handleSubmit(async values => {
-    try {
-      await onSubmit(values);
-    } catch (error) {
-      setSubmitError(form, describeError(error));
-    }
-  });
+  const handlePress = useSubmitHandler(form, onSubmit);
   return (
     <>
       <FormError control={form.control} />

@@ -14,4 +14,5 @@ export {
   useDiscardConfirmation,
   useDiscardPrompt,
 } from './useDiscardConfirmation';
+export { useSubmitHandler } from './useSubmitHandler';
 export { useZodForm } from './useZodForm';

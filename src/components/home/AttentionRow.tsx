@@ -1,0 +1,58 @@
+import {
+  recordModules,
+  type RecordType,
+} from '@siteroll/core/contracts/recordLink';
+import { formatAmount } from '@siteroll/core/money/formatAmount';
+import { useTranslation } from 'react-i18next';
+import type { AttentionEntry } from '../../hooks/home/useAttentionList';
+import { useFormatUnit } from '../../hooks/sites/useFormatUnit';
+import { tiles } from '../../modules/tiles';
+import { useOpenRecord } from '../../navigation/useOpenRecord';
+import { sizes, type Tone } from '../../theme';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { DueBadge, Row } from '../ui';
+
+const tones: Partial<Record<RecordType, Tone>> = {
+  issue: 'danger',
+  schedule: 'caution',
+  ledger: 'violet',
+};
+
+export function AttentionRow({ entry }: { entry: AttentionEntry }) {
+  const { t } = useTranslation('home');
+  const formatUnit = useFormatUnit();
+  const openRecord = useOpenRecord();
+  const { item, site, today } = entry;
+  const tile = tiles[recordModules[item.type]];
+  const title = item.amount
+    ? t('attention.titleWithAmount', {
+        title: item.title,
+        amount: formatAmount(item.amount, site.currency),
+      })
+    : item.title;
+
+  return (
+    <Row
+      testID="attention-row"
+      title={title}
+      subtitle={
+        item.unit ? `${site.name} · ${formatUnit(item.unit)}` : site.name
+      }
+      icon={tile.icon}
+      tone={tones[item.type] ?? tile.tone}
+      leading={
+        item.photoId ? (
+          <PhotoThumbnail
+            siteId={site.id}
+            photoId={item.photoId}
+            size={sizes.iconWell}
+          />
+        ) : undefined
+      }
+      trailing={
+        item.dueDate && <DueBadge dueDate={item.dueDate} today={today} />
+      }
+      onPress={() => openRecord(item)}
+    />
+  );
+}

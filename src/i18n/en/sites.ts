@@ -1,0 +1,58 @@
+export const sites = {
+  kinds: { property: 'Property', event: 'Event', project: 'Project' },
+  unitCount_one: '{{count, number}} unit',
+  unitCount_other: '{{count, number}} units',
+  form: {
+    createTitle: 'New site',
+    editTitle: 'Edit site',
+    create: 'Create site',
+    trial: 'Free for 30 days, with everything included.',
+    change: 'Edit site “{{name}}”',
+    name: 'Name',
+    namePlaceholders: {
+      property: 'e.g. 14 Elm Street',
+      event: 'e.g. Summer fair',
+      project: 'e.g. Kitchen remodel',
+    },
+    kind: 'Type',
+    region: 'Dates and money',
+    timeZone: 'Time zone',
+    currency: 'Currency',
+    currencyHint: 'Amounts you’ve already entered aren’t converted.',
+    dateOrder: 'On work orders and bills, 03/04 means',
+    dateOrders: { mdy: 'March 4', dmy: '3 April' },
+  },
+  units: {
+    title: 'Units',
+    titleWithCount: 'Units · {{count, number}}',
+    input: 'Units to add',
+    placeholders: {
+      property: '1A, 1B, 2A',
+      event: 'Main stage, North gate',
+      project: 'Ground floor, Roof',
+    },
+    hint: 'Optional. Type or paste a list.',
+    add: 'Add units',
+    allListed: 'Already in the list.',
+    search: 'Find a unit',
+    editHint: 'Tap a unit to rename or remove it.',
+    hidden: '{{count, number}} more. Search to find them.',
+    name: 'Unit name',
+    renameHint:
+      'Its photos and records follow the new name. If you remove it, they keep the name they have.',
+  },
+  notes: {
+    title: 'Protected notes',
+    label: 'Access codes and Wi-Fi',
+    placeholder: 'Gate code, lockbox, alarm, Wi-Fi password…',
+    privacy:
+      'Stored encrypted, never kept on this phone, and never sent to the assistant.',
+    audience:
+      'Members see these only if you turn on Protected notes for them in Team.',
+    reveal: 'Show notes',
+    hide: 'Hide',
+    add: 'Add notes',
+    emptyTitle: 'No protected notes yet',
+    emptyMessage: 'This is the place for the site’s access codes and Wi-Fi.',
+  },
+} as const;

@@ -1,0 +1,6 @@
+import { defineScreen } from '../../navigation/defineScreen';
+import { TeamScreen } from './TeamScreen';
+
+export const teamScreens = [
+  defineScreen('Team', TeamScreen, { module: 'site', action: 'manage' }),
+];
