@@ -85,7 +85,8 @@ export const photos = {
     emptyMessage: 'Take photos, or add some from your library.',
   },
   log: {
-    moreUnits: 'More units',
+    findUnit: 'Find a unit',
+ unsentSummary: '{{name}} · waiting to upload',
     uploadSummary: '{{name}} · uploaded {{time}}',
     compareUnit: 'Compare {{unit}} over time',
     emptyTitle: 'No photos yet',
@@ -93,7 +94,7 @@ export const photos = {
     emptyFilterTitle: 'No photos here',
     emptyFilterMessage: 'Try another unit or month.',
     jumpToMonth: 'Jump to a month',
-    latestMonth: 'Latest',
+    showLatest: 'Show latest',
     fromMonth: '{{month}} and earlier',
     report: 'Photo report',
   },
@@ -111,7 +112,7 @@ export const photos = {
   },
   batches: {
     title: 'Past uploads',
-    batchTitle: 'Upload',
+    batchTitle: 'Past upload', deletedMessage: 'The photos of this upload were deleted.',
     emptyTitle: 'No uploads yet',
     emptyMessage: 'Each upload is listed here once it reaches the server.',
   },
@@ -122,9 +123,8 @@ export const photos = {
     taken: 'Taken {{time}}',
     noCaptureTime:
       'This photo has no date of its own, so it’s filed by upload time',
-    uploaded: 'Uploaded by {{name}}, {{time}}',
-    unsent: 'Added by {{name}}, not uploaded yet',
-    edit: 'Edit caption and unit',
+    uploaded: 'Uploaded {{time}} by {{name}}',
+noCaption: 'No caption', markupCopy: 'Marked-up copy',    edit: 'Edit caption and unit',
     markUp: 'Mark up',
     makeTask: 'Make a task',
     original: 'Original',
@@ -142,6 +142,6 @@ export const photos = {
     discard: 'Discard upload',
     discardTitle: 'Discard this photo?',
     discardMessage: 'It hasn’t been uploaded, so it will be gone.',
-    unavailable: 'This photo isn’t on this phone yet',
+    unavailable: 'This photo’s details didn’t load.',
   },
 } as const;
