@@ -1,5 +1,6 @@
 import { homeRoutes } from '@siteroll/core/contracts/home';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
+import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { limits } from '@siteroll/core/limits';
 import { createHash, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
@@ -429,4 +430,82 @@ describe('visibility', () => {
       expect((await memberClient.sendUpload({ module })).status).toBe(403);
     },
   );
+});
+
+describe('links from records', () => {
+  const buildTaskInput = photo => ({
+    body: { title: 'Damp patch', photoIds: [photo.id] },
+  });
+  const createTask = photo =>
+    client.callRoute(taskRoutes.create, null, buildTaskInput(photo));
+
+  test('a reader of the record sees its photo and the copies of its copies', async () => {
+    const photo = await client.uploadPhoto();
+    const copy = await client.uploadPhoto({ originalId: photo.id });
+    const secondCopy = await client.uploadPhoto({ originalId: copy.id });
+    await createTask(photo);
+    const memberClient = await createMemberClient(['tasks']);
+
+    expect(await memberClient.getStatus(photoRoutes.getImage, photo)).toBe(200);
+    expect(await memberClient.getStatus(photoRoutes.getImage, secondCopy)).toBe(
+      200,
+    );
+  });
+
+  test('a link grants nothing to a member who cannot read the record', async () => {
+    const photo = await client.uploadPhoto();
+    await createTask(photo);
+    const memberClient = await createMemberClient(['issues']);
+
+    expect(await memberClient.getStatus(photoRoutes.getThumbnail, photo)).toBe(
+      404,
+    );
+  });
+
+  test('a member cannot link a photo that they cannot see', async () => {
+    const memberClient = await createMemberClient(['tasks']);
+
+    expect(
+      await memberClient.getStatus(
+        taskRoutes.create,
+        null,
+        buildTaskInput(await client.uploadPhoto()),
+      ),
+    ).toBe(404);
+  });
+
+  test('a ledger photo cannot be linked to a task', async () => {
+    const photo = await client.uploadPhoto({ module: 'ledger' });
+
+    expect(
+      await client.getStatus(taskRoutes.create, null, buildTaskInput(photo)),
+    ).toBe(400);
+  });
+
+  test('the relations of a photo name only the records that the user may open', async () => {
+    const photo = await client.uploadPhoto();
+    const { id, title } = await createTask(photo);
+    const memberClient = await createMemberClient(['photos']);
+
+    expect(
+      (await client.callRoute(photoRoutes.getRelations, photo)).records,
+    ).toEqual([{ type: 'task', id, title }]);
+    expect(
+      (await memberClient.callRoute(photoRoutes.getRelations, photo)).records,
+    ).toEqual([]);
+  });
+
+  test('a record follows the replacement of its photo', async () => {
+    const photo = await client.uploadPhoto();
+    const task = await createTask(photo);
+    const replacement = await client.callRoute(photoRoutes.replace, photo, {
+      file: await createPlainJpeg(),
+    });
+
+    expect(
+      listIds(
+        (await client.callRoute(photoRoutes.getRelations, replacement)).records,
+      ),
+    ).toEqual([task.id]);
+  });
 });

@@ -1,5 +1,11 @@
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
-import { iconSizes, maxFontScales, sizes, spacing, useTheme } from '../../theme';
+import {
+  iconSizes,
+  maxFontScales,
+  sizes,
+  spacing,
+  useTheme,
+} from '../../theme';
 import { getFeedbackStyle, Icon, Text, type Action } from '../ui';
 
 interface ActionBarProps {
@@ -23,10 +29,26 @@ export function ActionBar({ actions, isDisabled }: ActionBarProps) {
             aria-busy={isLoading}
             disabled={isDisabled || isLoading}
             onPress={() => onPress()}
-            style={({ pressed }) => [styles.action, getFeedbackStyle(pressed, isDisabled)]}
+            style={({ pressed }) => [
+              styles.action,
+              getFeedbackStyle(pressed, isDisabled),
+            ]}
           >
-            {isLoading ? <ActivityIndicator aria-hidden color={colors.brand} style={styles.spinner} /> : <Icon icon={icon} size="lg" tone="brand" />}
-            <Text variant="small" weight="semibold" align="center" maxFontSizeMultiplier={maxFontScales.compact}>
+            {isLoading ? (
+              <ActivityIndicator
+                aria-hidden
+                color={colors.brand}
+                style={styles.spinner}
+              />
+            ) : (
+              <Icon icon={icon} size="lg" tone="brand" />
+            )}
+            <Text
+              variant="small"
+              weight="semibold"
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {label}
             </Text>
           </Pressable>
@@ -37,6 +59,12 @@ export function ActionBar({ actions, isDisabled }: ActionBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
-  action: { flex: 1, minHeight: sizes.control, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  action: {
+    flex: 1,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   spinner: { height: iconSizes.lg },
 });

@@ -1,9 +1,19 @@
 import type { ImageSize } from '@siteroll/core/images/imageSize';
 import { useEffect, useState } from 'react';
-import { usePanGesture, usePinchGesture, useSimultaneousGestures, useTapGesture } from 'react-native-gesture-handler';
+import {
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampZoom, NO_ZOOM, scaleZoom, type Offset } from '../../services/photos/zoomGeometry';
+import {
+  clampZoom,
+  NO_ZOOM,
+  scaleZoom,
+  type Offset,
+} from '../../services/photos/zoomGeometry';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 24;
@@ -20,7 +30,11 @@ export interface Paging {
 }
 
 /** Pinch and double tap zoom the photo. A drag pans it while it is zoomed, and otherwise changes the page. */
-export function usePhotoGestures(photoSize: ImageSize, viewport: ImageSize, { pageOffset, hasPrevious, hasNext, onStep }: Paging) {
+export function usePhotoGestures(
+  photoSize: ImageSize,
+  viewport: ImageSize,
+  { pageOffset, hasPrevious, hasNext, onStep }: Paging,
+) {
   const zoom = useSharedValue(NO_ZOOM);
   /** The scroll position, in pages. */
   const scrollOffset = useSharedValue(pageOffset);
@@ -34,7 +48,10 @@ export function usePhotoGestures(photoSize: ImageSize, viewport: ImageSize, { pa
 
   function getScaledZoom(scale: number, point: Offset) {
     'worklet';
-    const focus = { x: point.x - viewport.width / 2, y: point.y - viewport.height / 2 };
+    const focus = {
+      x: point.x - viewport.width / 2,
+      y: point.y - viewport.height / 2,
+    };
     return clampZoom(scaleZoom(zoom.get(), scale, focus), photoSize, viewport);
   }
 
@@ -48,7 +65,12 @@ export function usePhotoGestures(photoSize: ImageSize, viewport: ImageSize, { pa
   const pinchGesture = usePinchGesture({
     onUpdate: event => {
       'worklet';
-      zoom.set(getScaledZoom(zoom.get().scale * event.scaleChange, { x: event.focalX, y: event.focalY }));
+      zoom.set(
+        getScaledZoom(zoom.get().scale * event.scaleChange, {
+          x: event.focalX,
+          y: event.focalY,
+        }),
+      );
     },
     onDeactivate: () => {
       'worklet';
@@ -62,7 +84,13 @@ export function usePhotoGestures(photoSize: ImageSize, viewport: ImageSize, { pa
       'worklet';
       const { scale, x, y } = zoom.get();
       if (scale > 1) {
-        zoom.set(clampZoom({ scale, x: x + event.changeX, y: y + event.changeY }, photoSize, viewport));
+        zoom.set(
+          clampZoom(
+            { scale, x: x + event.changeX, y: y + event.changeY },
+            photoSize,
+            viewport,
+          ),
+        );
       } else if (event.numberOfPointers === 1) {
         scrollOffset.set(scrollOffset.get() - event.changeX / viewport.width);
       }
@@ -70,9 +98,16 @@ export function usePhotoGestures(photoSize: ImageSize, viewport: ImageSize, { pa
     onDeactivate: event => {
       'worklet';
       const distance = scrollOffset.get() - pageOffset;
-      const projection = distance - (event.velocityX * PROJECTION_SECONDS) / viewport.width;
-      const isSwipe = zoom.get().scale === 1 && distance !== 0 && Math.abs(projection) > SWIPE_FRACTION;
-      const step = isSwipe && (projection > 0 ? hasNext : hasPrevious) ? Math.sign(projection) : 0;
+      const projection =
+        distance - (event.velocityX * PROJECTION_SECONDS) / viewport.width;
+      const isSwipe =
+        zoom.get().scale === 1 &&
+        distance !== 0 &&
+        Math.abs(projection) > SWIPE_FRACTION;
+      const step =
+        isSwipe && (projection > 0 ? hasNext : hasPrevious)
+          ? Math.sign(projection)
+          : 0;
       scrollOffset.set(withTiming(pageOffset + step));
       if (step !== 0) {
         scheduleOnRN(onStep, step);
@@ -90,10 +125,15 @@ export function usePhotoGestures(photoSize: ImageSize, viewport: ImageSize, { pa
   });
 
   return {
-    gesture: useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture),
+    gesture: useSimultaneousGestures(
+      pinchGesture,
+      panGesture,
+      doubleTapGesture,
+    ),
     zoom,
     scrollOffset,
     isZoomed,
-    toggleZoom: () => toggleZoomAt({ x: viewport.width / 2, y: viewport.height / 2 }),
+    toggleZoom: () =>
+      toggleZoomAt({ x: viewport.width / 2, y: viewport.height / 2 }),
   };
 }

@@ -15,16 +15,22 @@ export interface PhotoSelection {
 export function usePhotoSelection(): PhotoSelection {
   const { t } = useTranslation('photos');
   const showToast = useToast();
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
+    null,
+  );
   const endSelection = useCallback(() => setSelectedIds(null), []);
   useBackButton(selectedIds !== null, endSelection);
 
   return useMemo(() => {
     function setSelected(photos: readonly Photo[], isSelected: boolean) {
       const nextIds = new Set(selectedIds);
-      photos.forEach(({ id }) => (isSelected ? nextIds.add(id) : nextIds.delete(id)));
+      photos.forEach(({ id }) =>
+        isSelected ? nextIds.add(id) : nextIds.delete(id),
+      );
       if (nextIds.size > limits.photosPerBatch) {
-        showToast({ message: t('selection.limit', { count: limits.photosPerBatch }) });
+        showToast({
+          message: t('selection.limit', { count: limits.photosPerBatch }),
+        });
       }
       setSelectedIds(new Set([...nextIds].slice(0, limits.photosPerBatch)));
     }

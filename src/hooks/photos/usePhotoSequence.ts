@@ -7,20 +7,37 @@ import { usePhotoList } from './usePhotoList';
 const PRELOAD_DISTANCE = 5;
 
 /** The viewer's current photo and its neighbours. */
-export function usePhotoSequence({ id, photoIds, filter }: RootStackParamList['PhotoViewer']) {
+export function usePhotoSequence({
+  id,
+  photoIds,
+  filter,
+}: RootStackParamList['PhotoViewer']) {
   const { timeZone } = useSite();
-  const [{ photoId, pageOffset }, setPage] = useState({ photoId: id, pageOffset: 0 });
+  const [{ photoId, pageOffset }, setPage] = useState({
+    photoId: id,
+    pageOffset: 0,
+  });
   // Disabled, so that it reads the pages that the log has loaded without refetching them.
-  const { items, hasMore, loadMore } = usePhotoList(filter, { isEnabled: false });
+  const { items, hasMore, loadMore } = usePhotoList(filter, {
+    isEnabled: false,
+  });
   const sequenceIds = useMemo(
-    () => (filter ? groupPhotos(items, timeZone).flatMap(group => group.photos.map(photo => photo.id)) : (photoIds ?? [])),
+    () =>
+      filter
+        ? groupPhotos(items, timeZone).flatMap(group =>
+            group.photos.map(photo => photo.id),
+          )
+        : (photoIds ?? []),
     [filter, items, timeZone, photoIds],
   );
   const ids = sequenceIds.includes(photoId) ? sequenceIds : [photoId];
   const index = ids.indexOf(photoId);
   const isComplete = !filter || !hasMore;
 
-  const needsNextPage = !isComplete && ids === sequenceIds && ids.length - index <= PRELOAD_DISTANCE;
+  const needsNextPage =
+    !isComplete &&
+    ids === sequenceIds &&
+    ids.length - index <= PRELOAD_DISTANCE;
   const loadNextPage = useEffectEvent(loadMore);
   useEffect(() => {
     if (needsNextPage) {
@@ -42,7 +59,8 @@ export function usePhotoSequence({ id, photoIds, filter }: RootStackParamList['P
         setPage({ photoId: nextPhotoId, pageOffset: pageOffset + step });
       }
     },
-    showPhoto: (nextPhotoId: string) => setPage({ photoId: nextPhotoId, pageOffset }),
+    showPhoto: (nextPhotoId: string) =>
+      setPage({ photoId: nextPhotoId, pageOffset }),
   };
 }
 

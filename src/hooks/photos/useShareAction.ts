@@ -8,6 +8,14 @@ import { useSharePhotos } from './useSharePhotos';
 /** The Share entry of an action bar, which shows a spinner while the images download. */
 export function useShareAction(photos: readonly Photo[]) {
   const { t } = useTranslation();
-  const sharing = useMutation({ mutationFn: useSharePhotos(), onError: useErrorToast() });
-  return { label: t('actions.share'), icon: Share, isLoading: sharing.isPending, onPress: () => sharing.mutate(photos) };
+  const sharing = useMutation({
+    mutationFn: useSharePhotos(),
+    onError: useErrorToast(),
+  });
+  return {
+    label: t('actions.share'),
+    icon: Share,
+    isLoading: sharing.isPending,
+    onPress: () => sharing.mutate(photos),
+  };
 }

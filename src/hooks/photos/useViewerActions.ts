@@ -15,7 +15,10 @@ import { usePhotoActions } from './usePhotoActions';
 import { usePhotoLoader } from './usePhotoLoader';
 
 /** The viewer's destructive actions, each with its confirmation. */
-export function useViewerActions(photo: Photo, onReplace: (photoId: string) => void) {
+export function useViewerActions(
+  photo: Photo,
+  onReplace: (photoId: string) => void,
+) {
   const { t } = useTranslation(['photos', 'common']);
   const { files } = useDevice();
   const { outbox } = useAccount();
@@ -28,11 +31,19 @@ export function useViewerActions(photo: Photo, onReplace: (photoId: string) => v
   const requestRedaction = useRedactPhoto();
 
   async function redactPhoto() {
-    const image = await loader.loadPhoto({ siteId: photo.siteId, photoId: photo.id, variant: 'image' });
+    const image = await loader.loadPhoto({
+      siteId: photo.siteId,
+      photoId: photo.id,
+      variant: 'image',
+    });
     // Redaction deletes its input, which must not be the cache's file.
     const file = createTemporaryPath('.jpg');
     await files.copyFile(image.file, file);
-    const result = await requestRedaction({ file, width: photo.width, height: photo.height });
+    const result = await requestRedaction({
+      file,
+      width: photo.width,
+      height: photo.height,
+    });
     if (!result) {
       return;
     }

@@ -86,7 +86,7 @@ export const photos = {
   },
   log: {
     findUnit: 'Find a unit',
- unsentSummary: '{{name}} · waiting to upload',
+    unsentSummary: '{{name}} · waiting to upload',
     uploadSummary: '{{name}} · uploaded {{time}}',
     compareUnit: 'Compare {{unit}} over time',
     emptyTitle: 'No photos yet',
@@ -112,7 +112,8 @@ export const photos = {
   },
   batches: {
     title: 'Past uploads',
-    batchTitle: 'Past upload', deletedMessage: 'The photos of this upload were deleted.',
+    batchTitle: 'Past upload',
+    deletedMessage: 'The photos of this upload were deleted.',
     emptyTitle: 'No uploads yet',
     emptyMessage: 'Each upload is listed here once it reaches the server.',
   },
@@ -124,7 +125,9 @@ export const photos = {
     noCaptureTime:
       'This photo has no date of its own, so it’s filed by upload time',
     uploaded: 'Uploaded {{time}} by {{name}}',
-noCaption: 'No caption', markupCopy: 'Marked-up copy',    edit: 'Edit caption and unit',
+    noCaption: 'No caption',
+    markupCopy: 'Marked-up copy',
+    edit: 'Edit caption and unit',
     markUp: 'Mark up',
     makeTask: 'Make a task',
     original: 'Original',

@@ -10,7 +10,13 @@ export function PhotoBatchScreen({ route }: ScreenProps<'PhotoBatch'>) {
     <PhotoLogLayout
       title={t('batches.batchTitle')}
       filter={{ batchId: route.params.id }}
-      emptyState={<EmptyState icon={Images} title={t('log.emptyFilterTitle')} message={t('batches.deletedMessage')} />}
+      emptyState={
+        <EmptyState
+          icon={Images}
+          title={t('log.emptyFilterTitle')}
+          message={t('batches.deletedMessage')}
+        />
+      }
     />
   );
 }

@@ -18,14 +18,23 @@ function compareBatches(left: PhotoBatch, right: PhotoBatch): number {
 
 export function PhotoBatchesScreen() {
   const { t } = useTranslation('photos');
-  const list = useRecordList(batchCollection, photoRoutes.listBatches, { query: { limit: PAGE_SIZE }, compare: compareBatches });
+  const list = useRecordList(batchCollection, photoRoutes.listBatches, {
+    query: { limit: PAGE_SIZE },
+    compare: compareBatches,
+  });
   return (
     <SiteScreen title={t('batches.title')} layout="fixed">
       <RecordListView
         list={list}
         data={list.items}
         renderItem={({ item }) => <BatchCard batch={item} />}
-        emptyState={<EmptyState icon={CloudUpload} title={t('batches.emptyTitle')} message={t('batches.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon={CloudUpload}
+            title={t('batches.emptyTitle')}
+            message={t('batches.emptyMessage')}
+          />
+        }
       />
     </SiteScreen>
   );

@@ -13,7 +13,12 @@ import { MonthSheet } from '../../components/photos/log/MonthSheet';
 import { PhotoLogLayout } from '../../components/photos/log/PhotoLogLayout';
 import { UnitFilter } from '../../components/photos/log/UnitFilter';
 import { StagedUploadBanner } from '../../components/photos/StagedUploadBanner';
-import { ActionSheet, Banner, EmptyState, IconButton } from '../../components/ui';
+import {
+  ActionSheet,
+  Banner,
+  EmptyState,
+  IconButton,
+} from '../../components/ui';
 import { usePermission } from '../../hooks/sites/usePermission';
 import { formatMonth } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,7 +30,15 @@ export function PhotoLogScreen({ navigation }: ScreenProps<'Photos'>) {
   const [unit, setUnit] = useState<PhotoFilter['unit']>();
   const [month, setMonth] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<'menu' | 'month' | null>(null);
-  const filter = useMemo(() => ({ unit, endDate: month ? format(endOfMonth(parseISO(month)), 'yyyy-MM-dd') : undefined }), [unit, month]);
+  const filter = useMemo(
+    () => ({
+      unit,
+      endDate: month
+        ? format(endOfMonth(parseISO(month)), 'yyyy-MM-dd')
+        : undefined,
+    }),
+    [unit, month],
+  );
   const isFiltered = unit !== undefined || month !== null;
   const closeSheet = () => setOpenSheet(null);
 
@@ -33,14 +46,22 @@ export function PhotoLogScreen({ navigation }: ScreenProps<'Photos'>) {
     <PhotoLogLayout
       title={t('title')}
       filter={filter}
-      menuButton={<IconButton icon={Ellipsis} label={t('common:actions.more')} onPress={() => setOpenSheet('menu')} />}
+      menuButton={
+        <IconButton
+          icon={Ellipsis}
+          label={t('common:actions.more')}
+          onPress={() => setOpenSheet('menu')}
+        />
+      }
       banner={<StagedUploadBanner />}
       footer={canAdd && <AddPhotosButtons defaultUnit={unit} />}
       emptyState={
         <EmptyState
           icon={Images}
           title={t(isFiltered ? 'log.emptyFilterTitle' : 'log.emptyTitle')}
-          message={t(isFiltered ? 'log.emptyFilterMessage' : 'log.emptyMessage')}
+          message={t(
+            isFiltered ? 'log.emptyFilterMessage' : 'log.emptyMessage',
+          )}
         />
       }
     >
@@ -58,12 +79,31 @@ export function PhotoLogScreen({ navigation }: ScreenProps<'Photos'>) {
         onClose={closeSheet}
         title={t('title')}
         actions={[
-          { label: t('log.jumpToMonth'), icon: CalendarDays, onPress: () => setOpenSheet('month') },
-          { label: t('batches.title'), icon: CloudUpload, onPress: () => navigation.navigate('PhotoBatches') },
-          { label: t('log.report'), icon: FileText, onPress: () => navigation.navigate('PhotoReport', { unit }) },
+          {
+            label: t('log.jumpToMonth'),
+            icon: CalendarDays,
+            onPress: () => setOpenSheet('month'),
+          },
+          {
+            label: t('batches.title'),
+            icon: CloudUpload,
+            onPress: () => navigation.navigate('PhotoBatches'),
+          },
+          {
+            label: t('log.report'),
+            icon: FileText,
+            onPress: () => navigation.navigate('PhotoReport', { unit }),
+          },
         ]}
       />
-      {openSheet === 'month' && <MonthSheet unit={unit} value={month} onSelect={setMonth} onClose={closeSheet} />}
+      {openSheet === 'month' && (
+        <MonthSheet
+          unit={unit}
+          value={month}
+          onSelect={setMonth}
+          onClose={closeSheet}
+        />
+      )}
     </PhotoLogLayout>
   );
 }

@@ -30,17 +30,35 @@ export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
         layout="fixed"
         isFullWidth
         title={photo?.unit ? formatUnit(photo.unit) : t('photo')}
-        headerRight={photo && <ViewerMenu photo={photo} onReplace={sequence.showPhoto} />}
+        headerRight={
+          photo && <ViewerMenu photo={photo} onReplace={sequence.showPhoto} />
+        }
         footer={photo && <ViewerActionBar photo={photo} />}
       >
         {isMissing ? (
           <QueryFallback query={query} />
         ) : (
           <>
-            <PhotoPager sequence={sequence} label={photo?.caption || t('photo')} photoSize={photo && { width: photo.width, height: photo.height }} />
-            <ScrollView tabIndex={0} alwaysBounceVertical={false} style={styles.details}>
+            <PhotoPager
+              sequence={sequence}
+              label={photo?.caption || t('photo')}
+              photoSize={photo && { width: photo.width, height: photo.height }}
+            />
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              style={styles.details}
+            >
               {photo && <PhotoDetailsPanel key={photo.id} photo={photo} />}
-              {isUnreachable && <Banner message={t('viewer.unavailable')} action={{ label: t('common:actions.retry'), onPress: query.refetch }} />}
+              {isUnreachable && (
+                <Banner
+                  message={t('viewer.unavailable')}
+                  action={{
+                    label: t('common:actions.retry'),
+                    onPress: query.refetch,
+                  }}
+                />
+              )}
             </ScrollView>
           </>
         )}

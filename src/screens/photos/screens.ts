@@ -16,9 +16,13 @@ export const photoScreens = [
   defineScreen('Photos', PhotoLogScreen, readAccess),
   defineScreen('PhotoBatches', PhotoBatchesScreen, readAccess),
   defineScreen('PhotoBatch', PhotoBatchScreen, readAccess),
-  defineScreen('PhotoViewer', PhotoViewerScreen, { module: photoModules, action: 'read' },
-  // The full-screen back swipe of iOS would compete with swiping to the previous photo.
-  { fullScreenGestureEnabled: false }),
+  defineScreen(
+    'PhotoViewer',
+    PhotoViewerScreen,
+    { module: photoModules, action: 'read' },
+    // The full-screen back swipe of iOS would compete with swiping to the previous photo.
+    { fullScreenGestureEnabled: false },
+  ),
   defineScreen(
     'Camera',
     CameraScreen,

@@ -1,5 +1,8 @@
 import type { Photo } from '@siteroll/core/contracts/photos';
-import { getCalendarDate, type CalendarDate } from '@siteroll/core/dates/calendarDate';
+import {
+  getCalendarDate,
+  type CalendarDate,
+} from '@siteroll/core/dates/calendarDate';
 import type { LocalRecord } from '../outbox/applyEffects';
 
 /** The photos of one unit that were taken on one day. */
@@ -26,12 +29,19 @@ function getCachedDate(instant: string, timeZone: string): CalendarDate {
 }
 
 /** `photos` are sorted by taken time. Groups are ordered by their first photo. */
-export function groupPhotos(photos: readonly LocalRecord<Photo>[], timeZone: string): PhotoGroup[] {
+export function groupPhotos(
+  photos: readonly LocalRecord<Photo>[],
+  timeZone: string,
+): PhotoGroup[] {
   const groupsByKey = new Map<string, PhotoGroup>();
   for (const photo of photos) {
     const date = getCachedDate(photo.takenAt, timeZone);
     const key = `${date} ${photo.unit ?? ''}`;
-    const group = groupsByKey.get(key) ?? { date, unit: photo.unit, photos: [] };
+    const group = groupsByKey.get(key) ?? {
+      date,
+      unit: photo.unit,
+      photos: [],
+    };
     group.photos.push(photo);
     groupsByKey.set(key, group);
   }
@@ -39,7 +49,10 @@ export function groupPhotos(photos: readonly LocalRecord<Photo>[], timeZone: str
 }
 
 /** Flattens groups into the rows of a virtualized list. */
-export function buildGridRows(groups: readonly PhotoGroup[], columnCount: number): PhotoGridRow[] {
+export function buildGridRows(
+  groups: readonly PhotoGroup[],
+  columnCount: number,
+): PhotoGridRow[] {
   const rows: PhotoGridRow[] = [];
   for (const [groupIndex, group] of groups.entries()) {
     const { date, unit, photos } = group;
@@ -49,7 +62,11 @@ export function buildGridRows(groups: readonly PhotoGroup[], columnCount: number
     }
     rows.push({ type: 'group', id: groupId, group });
     for (let offset = 0; offset < photos.length; offset += columnCount) {
-      rows.push({ type: 'photos', id: `${offset} ${groupId}`, photos: photos.slice(offset, offset + columnCount) });
+      rows.push({
+        type: 'photos',
+        id: `${offset} ${groupId}`,
+        photos: photos.slice(offset, offset + columnCount),
+      });
     }
   }
   return rows;
@@ -61,10 +78,22 @@ export function isUnsentPhoto(photo: LocalRecord<Photo>): boolean {
 }
 
 /** The last upload of each uploader on each day, oldest first. Unsent photos are left out. */
-export function listLatestUploads(photos: readonly LocalRecord<Photo>[], timeZone: string): Photo[] {
+export function listLatestUploads(
+  photos: readonly LocalRecord<Photo>[],
+  timeZone: string,
+): Photo[] {
   const entries = photos
     .filter(photo => !isUnsentPhoto(photo))
-    .sort((left, right) => Date.parse(left.uploadedAt) - Date.parse(right.uploadedAt))
-    .map(photo => [`${photo.uploadedBy} ${getCachedDate(photo.uploadedAt, timeZone)}`, photo] as const);
+    .sort(
+      (left, right) =>
+        Date.parse(left.uploadedAt) - Date.parse(right.uploadedAt),
+    )
+    .map(
+      photo =>
+        [
+          `${photo.uploadedBy} ${getCachedDate(photo.uploadedAt, timeZone)}`,
+          photo,
+        ] as const,
+    );
   return [...new Map(entries).values()];
 }

@@ -3,6 +3,7 @@ import { getEditPermission } from '@siteroll/core/photos/photoModules';
 import { and, inArray } from 'drizzle-orm';
 import { photos } from '../../db/schema/photos';
 import { matchSiteRecord } from '../../db/siteRecords';
+import { requireRow } from '../../http/errors';
 import type { RouteContext } from '../../http/routeHandler';
 import { requirePermission } from '../sites/authorizedSite';
 import { resolveUnit } from '../sites/resolveUnit';
@@ -26,8 +27,11 @@ export async function setPhotosUnit(
   context: RouteContext<typeof photoRoutes.setUnit>,
 ): Promise<void> {
   const { db, site, body } = context;
-  await db
+  const updatedRows = await db
     .update(photos)
     .set({ unit: await resolveUnit(context, body.unit) })
-    .where(and(matchLogPhotos(site.id), inArray(photos.id, body.photoIds)));
+    .where(and(matchLogPhotos(site.id), inArray(photos.id, body.photoIds)))
+    .returning({ id: photos.id });
+  // A photo that was deleted while the change was queued does not fail the others.
+  requireRow(updatedRows);
 }

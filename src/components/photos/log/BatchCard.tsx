@@ -1,4 +1,7 @@
-import { BATCH_PREVIEW_COUNT, type PhotoBatch } from '@siteroll/core/contracts/photos';
+import {
+  BATCH_PREVIEW_COUNT,
+  type PhotoBatch,
+} from '@siteroll/core/contracts/photos';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatUnit } from '../../../hooks/sites/useFormatUnit';
@@ -13,10 +16,17 @@ export function BatchCard({ batch }: { batch: PhotoBatch }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const formatUnit = useFormatUnit();
-  const uploadTime = formatDayAndTime(batch.uploadedAt, useSite().timeZone, useToday());
+  const uploadTime = formatDayAndTime(
+    batch.uploadedAt,
+    useSite().timeZone,
+    useToday(),
+  );
 
   return (
-    <Card onPress={() => navigation.navigate('PhotoBatch', { id: batch.id })} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('PhotoBatch', { id: batch.id })}
+      style={styles.card}
+    >
       <View style={styles.header}>
         <Avatar name={batch.uploaderName} size="md" />
         <View style={styles.fill}>
@@ -32,7 +42,9 @@ export function BatchCard({ batch }: { batch: PhotoBatch }) {
           const photoId = batch.previewPhotoIds[index];
           return (
             <View key={index} style={styles.fill}>
-              {photoId && <PhotoThumbnail photoId={photoId} style={styles.thumbnail} />}
+              {photoId && (
+                <PhotoThumbnail photoId={photoId} style={styles.thumbnail} />
+              )}
             </View>
           );
         })}

@@ -1,4 +1,7 @@
-import { countDaysBetween, type CalendarDate } from '@siteroll/core/dates/calendarDate';
+import {
+  countDaysBetween,
+  type CalendarDate,
+} from '@siteroll/core/dates/calendarDate';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../hooks/sites/useSite';
@@ -11,7 +14,14 @@ export function DayHeader({ date }: { date: CalendarDate }) {
   const today = useToday();
   const day = formatDay(date, today);
   const hasRelativeName = Math.abs(countDaysBetween(today, date)) <= 1;
-  return <Section title={hasRelativeName ? `${formatRelativeDay(t, date, today)} · ${day}` : day} style={styles.header} />;
+  return (
+    <Section
+      title={
+        hasRelativeName ? `${formatRelativeDay(t, date, today)} · ${day}` : day
+      }
+      style={styles.header}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });

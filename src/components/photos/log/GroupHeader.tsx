@@ -7,11 +7,21 @@ import { useFormatUnit } from '../../../hooks/sites/useFormatUnit';
 import { useSite, useToday } from '../../../hooks/sites/useSite';
 import { formatShortDay, formatTime } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../navigation/routes';
-import { isUnsentPhoto, listLatestUploads, type PhotoGroup } from '../../../services/photos/photoGroups';
+import {
+  isUnsentPhoto,
+  listLatestUploads,
+  type PhotoGroup,
+} from '../../../services/photos/photoGroups';
 import { spacing } from '../../../theme';
 import { Button, Text } from '../../ui';
 
-export function GroupHeader({ group, selection }: { group: PhotoGroup; selection: PhotoSelection }) {
+export function GroupHeader({
+  group,
+  selection,
+}: {
+  group: PhotoGroup;
+  selection: PhotoSelection;
+}) {
   const { t } = useTranslation('photos');
   const navigation = useAppNavigation();
   const { timeZone } = useSite();
@@ -19,23 +29,32 @@ export function GroupHeader({ group, selection }: { group: PhotoGroup; selection
   const { unit, photos } = group;
   const unitName = useFormatUnit()(unit);
   const unsentPhoto = photos.find(isUnsentPhoto);
-  const isAllSelected = photos.every(photo => selection.selectedIds?.has(photo.id));
+  const isAllSelected = photos.every(photo =>
+    selection.selectedIds?.has(photo.id),
+  );
 
   function formatUploadTime(uploadedAt: string): string {
     const date = getCalendarDate(uploadedAt, timeZone);
     const time = formatTime(uploadedAt, timeZone);
-    return date === group.date ? time : `${formatShortDay(date, today)}, ${time}`;
+    return date === group.date
+      ? time
+      : `${formatShortDay(date, today)}, ${time}`;
   }
 
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         <Text variant="bodyStrong">{unitName}</Text>
-        {listLatestUploads(photos, timeZone).map(({ uploaderName, uploadedAt }, index) => (
-          <Text key={index} variant="caption" tone="secondary">
-            {t('log.uploadSummary', { name: uploaderName, time: formatUploadTime(uploadedAt) })}
-          </Text>
-        ))}
+        {listLatestUploads(photos, timeZone).map(
+          ({ uploaderName, uploadedAt }, index) => (
+            <Text key={index} variant="caption" tone="secondary">
+              {t('log.uploadSummary', {
+                name: uploaderName,
+                time: formatUploadTime(uploadedAt),
+              })}
+            </Text>
+          ),
+        )}
         {unsentPhoto && (
           <Text variant="caption" tone="secondary">
             {t('log.unsentSummary', { name: unsentPhoto.uploaderName })}
@@ -46,7 +65,9 @@ export function GroupHeader({ group, selection }: { group: PhotoGroup; selection
         <Button
           isCompact
           variant="secondary"
-          label={t(isAllSelected ? 'selection.clearGroup' : 'selection.selectGroup')}
+          label={t(
+            isAllSelected ? 'selection.clearGroup' : 'selection.selectGroup',
+          )}
           onPress={() => selection.setSelected(photos, !isAllSelected)}
         />
       ) : (
@@ -56,7 +77,9 @@ export function GroupHeader({ group, selection }: { group: PhotoGroup; selection
           icon={Columns2}
           label={t('compare')}
           aria-label={t('log.compareUnit', { unit: unitName })}
-          onPress={() => navigation.navigate('Compare', { unit, photoId: photos[0]?.id })}
+          onPress={() =>
+            navigation.navigate('Compare', { unit, photoId: photos[0]?.id })
+          }
         />
       )}
     </View>
@@ -64,6 +87,11 @@ export function GroupHeader({ group, selection }: { group: PhotoGroup; selection
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 6 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 6,
+  },
   titles: { flex: 1 },
 });

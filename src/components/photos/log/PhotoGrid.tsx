@@ -6,7 +6,11 @@ import type { PhotoSelection } from '../../../hooks/photos/usePhotoSelection';
 import { useSite } from '../../../hooks/sites/useSite';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { PhotoFilter } from '../../../services/photos/photoFilter';
-import { buildGridRows, groupPhotos, type PhotoGridRow } from '../../../services/photos/photoGroups';
+import {
+  buildGridRows,
+  groupPhotos,
+  type PhotoGridRow,
+} from '../../../services/photos/photoGroups';
 import { spacing } from '../../../theme';
 import { RecordListView } from '../../site/RecordListView';
 import { DayHeader } from './DayHeader';
@@ -27,11 +31,22 @@ function getRowType(row: PhotoGridRow) {
   return row.type;
 }
 
-export function PhotoGrid({ list, filter, selection, emptyState }: PhotoGridProps) {
+export function PhotoGrid({
+  list,
+  filter,
+  selection,
+  emptyState,
+}: PhotoGridProps) {
   const navigation = useAppNavigation();
   const { timeZone } = useSite();
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.round(useWindowDimensions().width / TARGET_TILE_SIZE));
-  const rows = useMemo(() => buildGridRows(groupPhotos(list.items, timeZone), columnCount), [list.items, timeZone, columnCount]);
+  const columnCount = Math.max(
+    MIN_COLUMN_COUNT,
+    Math.round(useWindowDimensions().width / TARGET_TILE_SIZE),
+  );
+  const rows = useMemo(
+    () => buildGridRows(groupPhotos(list.items, timeZone), columnCount),
+    [list.items, timeZone, columnCount],
+  );
 
   const renderRow = useCallback(
     ({ item: row }: { item: PhotoGridRow }) => {
@@ -46,7 +61,9 @@ export function PhotoGrid({ list, filter, selection, emptyState }: PhotoGridProp
               photos={row.photos}
               columnCount={columnCount}
               selection={selection}
-              onOpen={({ id }) => navigation.navigate('PhotoViewer', { id, filter })}
+              onOpen={({ id }) =>
+                navigation.navigate('PhotoViewer', { id, filter })
+              }
             />
           );
       }

@@ -20,20 +20,37 @@ interface PhotoLogLayoutProps {
 }
 
 /** A screen with the grid of the photos under `filter`, and its selection mode. */
-export function PhotoLogLayout({ title, filter, emptyState, menuButton, banner, footer, children }: PhotoLogLayoutProps) {
+export function PhotoLogLayout({
+  title,
+  filter,
+  emptyState,
+  menuButton,
+  banner,
+  footer,
+  children,
+}: PhotoLogLayoutProps) {
   const { t } = useTranslation(['photos', 'common']);
   const list = usePhotoList(filter);
   const selection = usePhotoSelection();
   const { selectedIds, endSelection } = selection;
-  const selectedPhotos = selectedIds && list.items.filter(photo => selectedIds.has(photo.id));
+  const selectedPhotos =
+    selectedIds && list.items.filter(photo => selectedIds.has(photo.id));
 
   const selectButton = list.items.length > 0 && (
-    <TextButton label={t('common:actions.select')} onPress={() => selection.setSelected([], true)} />
+    <TextButton
+      label={t('common:actions.select')}
+      onPress={() => selection.setSelected([], true)}
+    />
   );
   const selectionProps = selectedPhotos && {
-    title: selectedPhotos.length > 0 ? t('selection.count', { count: selectedPhotos.length }) : t('selection.title'),
+    title:
+      selectedPhotos.length > 0
+        ? t('selection.count', { count: selectedPhotos.length })
+        : t('selection.title'),
     headerLeft: null,
-    headerRight: <TextButton label={t('common:actions.cancel')} onPress={endSelection} />,
+    headerRight: (
+      <TextButton label={t('common:actions.cancel')} onPress={endSelection} />
+    ),
     footer: <SelectionActions photos={selectedPhotos} onDone={endSelection} />,
   };
 
@@ -42,13 +59,23 @@ export function PhotoLogLayout({ title, filter, emptyState, menuButton, banner, 
       layout="fixed"
       isFullWidth
       title={title}
-      headerRight={<>{selectButton}{menuButton}</>}
+      headerRight={
+        <>
+          {selectButton}
+          {menuButton}
+        </>
+      }
       banner={banner}
       footer={footer}
       {...selectionProps}
     >
       {children}
-      <PhotoGrid list={list} filter={filter} selection={selection} emptyState={emptyState} />
+      <PhotoGrid
+        list={list}
+        filter={filter}
+        selection={selection}
+        emptyState={emptyState}
+      />
     </SiteScreen>
   );
 }

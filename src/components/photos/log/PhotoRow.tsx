@@ -15,7 +15,12 @@ interface PhotoRowProps {
   onOpen(photo: Photo): void;
 }
 
-export function PhotoRow({ photos, columnCount, selection, onOpen }: PhotoRowProps) {
+export function PhotoRow({
+  photos,
+  columnCount,
+  selection,
+  onOpen,
+}: PhotoRowProps) {
   const { t } = useTranslation('photos');
 
   function renderTile(photo: Photo) {
@@ -26,7 +31,11 @@ export function PhotoRow({ photos, columnCount, selection, onOpen }: PhotoRowPro
         photoId={photo.id}
         thumbhash={photo.thumbhash}
         label={photo.caption || t('photo')}
-        badge={photo.isMarkup ? { label: t('badges.markup'), icon: PenLine } : undefined}
+        badge={
+          photo.isMarkup
+            ? { label: t('badges.markup'), icon: PenLine }
+            : undefined
+        }
         isChecked={isChecked}
         onPress={isChecked === undefined ? () => onOpen(photo) : toggleSelected}
         onLongPress={toggleSelected}
@@ -47,7 +56,11 @@ export function PhotoRow({ photos, columnCount, selection, onOpen }: PhotoRowPro
       {Array.from({ length: columnCount }, (_cell, columnIndex) => {
         const photo = photos[columnIndex];
         return (
-          <View key={columnIndex} style={styles.cell} testID={photo && 'photo-tile'}>
+          <View
+            key={columnIndex}
+            style={styles.cell}
+            testID={photo && 'photo-tile'}
+          >
             {photo && renderTile(photo)}
           </View>
         );

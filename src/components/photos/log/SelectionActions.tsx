@@ -1,11 +1,9 @@
 import type { Photo } from '@siteroll/core/contracts/photos';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileText from 'lucide-react-native/icons/file-text';
-import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../../../hooks/app/useErrorToast';
-import { useStartDrafts } from '../../../hooks/drafts/useStartDrafts';
 import { usePhotoActions } from '../../../hooks/photos/usePhotoActions';
 import { useShareAction } from '../../../hooks/photos/useShareAction';
 import { useFormatUnit } from '../../../hooks/sites/useFormatUnit';
@@ -15,7 +13,13 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { OptionSheet, useToast } from '../../ui';
 import { ActionBar } from '../ActionBar';
 
-export function SelectionActions({ photos, onDone }: { photos: Photo[]; onDone(): void }) {
+export function SelectionActions({
+  photos,
+  onDone,
+}: {
+  photos: Photo[];
+  onDone(): void;
+}) {
   const { t } = useTranslation('photos');
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -23,22 +27,20 @@ export function SelectionActions({ photos, onDone }: { photos: Photo[]; onDone()
   const formatUnit = useFormatUnit();
   const unitOptions = useUnitOptions();
   const canSetUnit = usePermission('photos', 'write') && unitOptions.length > 1;
-  const canDraftTasks = usePermission('tasks', 'write');
   const shareAction = useShareAction(photos);
   const { setPhotosUnit } = usePhotoActions();
-  const { startFromPhotos } = useStartDrafts();
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const photoIds = photos.map(photo => photo.id);
 
   async function applyUnit(unit: string | null) {
     await setPhotosUnit(photos, unit);
     onDone();
-    showToast({ message: t('selection.unitSet', { count: photos.length, unit: formatUnit(unit) }) });
-  }
-
-  function draftTasks() {
-    onDone();
-    startFromPhotos(photoIds);
+    showToast({
+      message: t('selection.unitSet', {
+        count: photos.length,
+        unit: formatUnit(unit),
+      }),
+    });
   }
 
   return (
@@ -47,9 +49,16 @@ export function SelectionActions({ photos, onDone }: { photos: Photo[]; onDone()
         isDisabled={photos.length === 0}
         actions={[
           shareAction,
-          canSetUnit && { label: t('selection.setUnit'), icon: DoorOpen, onPress: () => setIsUnitSheetOpen(true) },
-          canDraftTasks && { label: t('selection.draftTasks'), icon: ScanText, onPress: draftTasks },
-          { label: t('selection.report'), icon: FileText, onPress: () => navigation.navigate('PhotoReport', { photoIds }) },
+          canSetUnit && {
+            label: t('selection.setUnit'),
+            icon: DoorOpen,
+            onPress: () => setIsUnitSheetOpen(true),
+          },
+          {
+            label: t('selection.report'),
+            icon: FileText,
+            onPress: () => navigation.navigate('PhotoReport', { photoIds }),
+          },
         ]}
       />
       <OptionSheet

@@ -26,12 +26,23 @@ export function UnitFilter({ value, onChange }: UnitFilterProps) {
   const { items: latestPhotos } = usePhotoList({}, { isEnabled: false });
   const sheetOptions = useUnitOptions(value);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const units = useMemo(() => [...new Set([...latestPhotos.flatMap(photo => photo.unit ?? []), ...site.units])], [latestPhotos, site.units]);
+  const units = useMemo(
+    () => [
+      ...new Set([
+        ...latestPhotos.flatMap(photo => photo.unit ?? []),
+        ...site.units,
+      ]),
+    ],
+    [latestPhotos, site.units],
+  );
   if (units.length === 0) {
     return null;
   }
 
-  const chipUnits = new Set([...units.slice(0, MAX_UNIT_CHIPS), ...(value ? [value] : [])]);
+  const chipUnits = new Set([
+    ...units.slice(0, MAX_UNIT_CHIPS),
+    ...(value ? [value] : []),
+  ]);
   const chipOptions: Option<string | null>[] = [
     { value: ALL_UNITS, label: t('site:units.all') },
     ...[...chipUnits].map(unit => ({ value: unit, label: unit })),
@@ -49,9 +60,21 @@ export function UnitFilter({ value, onChange }: UnitFilterProps) {
         />
       </View>
       {units.length > MAX_UNIT_CHIPS && (
-        <IconButton icon={Search} label={t('log.findUnit')} onPress={() => setIsSheetOpen(true)} style={styles.searchButton} />
+        <IconButton
+          icon={Search}
+          label={t('log.findUnit')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.searchButton}
+        />
       )}
-      <OptionSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title={t('log.findUnit')} options={sheetOptions} value={value} onSelect={onChange} />
+      <OptionSheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('log.findUnit')}
+        options={sheetOptions}
+        value={value}
+        onSelect={onChange}
+      />
     </View>
   );
 }

@@ -22,7 +22,9 @@ function DetailLine({ icon, text }: { icon: IconComponent; text: string }) {
   return (
     <View style={styles.line}>
       <Icon icon={icon} size="sm" tone="neutral" />
-      <Text variant="caption" tone="secondary" style={styles.fill}>{text}</Text>
+      <Text variant="caption" tone="secondary" style={styles.fill}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -33,27 +35,48 @@ export function PhotoDetailsPanel({ photo }: { photo: LocalRecord<Photo> }) {
   const { module, action } = getEditPermission(photo, useAccount().userId);
   const canEdit = usePermission(module, action);
   const [isEditing, setIsEditing] = useState(false);
-  const takenText = photo.hasCaptureTime ? t('viewer.taken', { time: formatDayAndTime(photo.takenAt, timeZone) }) : t('viewer.noCaptureTime');
+  const takenText = photo.hasCaptureTime
+    ? t('viewer.taken', { time: formatDayAndTime(photo.takenAt, timeZone) })
+    : t('viewer.noCaptureTime');
   const uploadText = isUnsentPhoto(photo)
     ? t('log.unsentSummary', { name: photo.uploaderName })
-    : t('viewer.uploaded', { name: photo.uploaderName, time: formatDayAndTime(photo.uploadedAt, timeZone) });
+    : t('viewer.uploaded', {
+        name: photo.uploaderName,
+        time: formatDayAndTime(photo.uploadedAt, timeZone),
+      });
 
   return (
     <View style={styles.panel}>
       <View style={[styles.line, styles.captionLine]}>
-        <Text variant="bodyStrong" tone={photo.caption ? undefined : 'secondary'} style={styles.fill}>
+        <Text
+          variant="bodyStrong"
+          tone={photo.caption ? undefined : 'secondary'}
+          style={styles.fill}
+        >
           {photo.caption || t('viewer.noCaption')}
         </Text>
         {canEdit && (
-          <TextButton isCompact label={t('common:actions.edit')} aria-label={t('viewer.edit')} onPress={() => setIsEditing(true)} style={styles.editButton} />
+          <TextButton
+            isCompact
+            label={t('common:actions.edit')}
+            aria-label={t('viewer.edit')}
+            onPress={() => setIsEditing(true)}
+            style={styles.editButton}
+          />
         )}
       </View>
       <DetailLine icon={Camera} text={takenText} />
       <DetailLine icon={CloudUpload} text={uploadText} />
-      {photo.isMarkup && <DetailLine icon={PenLine} text={t('viewer.markupCopy')} />}
-      {photo.redacted && <DetailLine icon={ShieldCheck} text={t('badges.redacted')} />}
+      {photo.isMarkup && (
+        <DetailLine icon={PenLine} text={t('viewer.markupCopy')} />
+      )}
+      {photo.redacted && (
+        <DetailLine icon={ShieldCheck} text={t('badges.redacted')} />
+      )}
       <PhotoLinks photo={photo} />
-      {isEditing && <PhotoDetailsSheet photo={photo} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <PhotoDetailsSheet photo={photo} onClose={() => setIsEditing(false)} />
+      )}
     </View>
   );
 }

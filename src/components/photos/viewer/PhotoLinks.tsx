@@ -30,21 +30,40 @@ export function PhotoLinks({ photo }: { photo: Photo }) {
       {records.map(record => (
         <Chip
           key={record.id}
-          icon={tiles.find(tile => tile.key === recordModules[record.type])?.icon}
+          icon={tiles[recordModules[record.type]].icon}
           label={record.title}
           onPress={() => openRecord(record)}
         />
       ))}
-      {originalId && <Chip icon={ImageIcon} label={t('viewer.original')} onPress={() => openPhoto(originalId)} />}
+      {originalId && (
+        <Chip
+          icon={ImageIcon}
+          label={t('viewer.original')}
+          onPress={() => openPhoto(originalId)}
+        />
+      )}
       {copies.map(({ id, uploaderName }) => (
-        <Chip key={id} icon={PenLine} label={t('viewer.copy', { name: uploaderName })} onPress={() => openPhoto(id)} />
+        <Chip
+          key={id}
+          icon={PenLine}
+          label={t('viewer.copy', { name: uploaderName })}
+          onPress={() => openPhoto(id)}
+        />
       ))}
-      {retakeOfId && <Chip icon={Columns2} label={t('viewer.earlierPhoto')} onPress={() => openPhoto(retakeOfId)} />}
+      {retakeOfId && (
+        <Chip
+          icon={Columns2}
+          label={t('viewer.earlierPhoto')}
+          onPress={() => openPhoto(retakeOfId)}
+        />
+      )}
       {retakes.map(({ id, takenAt }) => (
         <Chip
           key={id}
           icon={Columns2}
-          label={t('viewer.retake', { day: formatShortDay(getCalendarDate(takenAt, timeZone), today) })}
+          label={t('viewer.retake', {
+            day: formatShortDay(getCalendarDate(takenAt, timeZone), today),
+          })}
           onPress={() => openPhoto(id)}
         />
       ))}

@@ -7,7 +7,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { usePhotoGestures } from '../../../hooks/photos/usePhotoGestures';
 import type { PhotoSequence } from '../../../hooks/photos/usePhotoSequence';
 import { NO_ZOOM, type Zoom } from '../../../services/photos/zoomGeometry';
@@ -24,15 +27,32 @@ interface PageProps {
   scrollOffset: SharedValue<number>;
 }
 
-function Page({ photoId, pageOffset, pageWidth, isCurrent, zoom, scrollOffset }: PageProps) {
+function Page({
+  photoId,
+  pageOffset,
+  pageWidth,
+  isCurrent,
+  zoom,
+  scrollOffset,
+}: PageProps) {
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, x, y } = isCurrent ? zoom.get() : NO_ZOOM;
     const pageX = (pageOffset - scrollOffset.get()) * pageWidth;
-    return { transform: [{ translateX: pageX + x }, { translateY: y }, { scale }] };
+    return {
+      transform: [{ translateX: pageX + x }, { translateY: y }, { scale }],
+    };
   });
   return (
-    <Animated.View testID={isCurrent ? 'current-photo' : undefined} style={[StyleSheet.absoluteFill, animatedStyle]}>
-      <PhotoImage photoId={photoId} variant="image" resizeMode="contain" style={styles.fill} />
+    <Animated.View
+      testID={isCurrent ? 'current-photo' : undefined}
+      style={[StyleSheet.absoluteFill, animatedStyle]}
+    >
+      <PhotoImage
+        photoId={photoId}
+        variant="image"
+        resizeMode="contain"
+        style={styles.fill}
+      />
     </Animated.View>
   );
 }
@@ -46,17 +66,29 @@ interface PhotoPagerProps {
 
 export function PhotoPager({ sequence, label, photoSize }: PhotoPagerProps) {
   const { t } = useTranslation(['photos', 'device']);
-  const { photoId, previousId, nextId, pageOffset, index, totalCount, stepPage } = sequence;
-  const [viewport, setViewport] = useState<ImageSize>({ width: 0, height: 0 });
-  const { gesture, zoom, scrollOffset, isZoomed, toggleZoom } = usePhotoGestures(photoSize ?? viewport, viewport, {
+  const {
+    photoId,
+    previousId,
+    nextId,
     pageOffset,
-    hasPrevious: previousId !== undefined,
-    hasNext: nextId !== undefined,
-    onStep: stepPage,
-  });
+    index,
+    totalCount,
+    stepPage,
+  } = sequence;
+  const [viewport, setViewport] = useState<ImageSize>({ width: 0, height: 0 });
+  const { gesture, zoom, scrollOffset, isZoomed, toggleZoom } =
+    usePhotoGestures(photoSize ?? viewport, viewport, {
+      pageOffset,
+      hasPrevious: previousId !== undefined,
+      hasNext: nextId !== undefined,
+      onStep: stepPage,
+    });
 
   return (
-    <View style={styles.container} onLayout={event => setViewport(event.nativeEvent.layout)}>
+    <View
+      style={styles.container}
+      onLayout={event => setViewport(event.nativeEvent.layout)}
+    >
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} style={styles.fill}>
           {viewport.width > 0 &&
@@ -78,9 +110,29 @@ export function PhotoPager({ sequence, label, photoSize }: PhotoPagerProps) {
       </GestureDetector>
       {totalCount !== 1 && (
         <View style={styles.pageControls}>
-          <IconButton variant="overlay" icon={ChevronLeft} label={t('viewer.previous')} isDisabled={!previousId} onPress={() => stepPage(-1)} />
-          {totalCount !== undefined && <Badge tone="overlay" label={t('viewer.position', { number: index + 1, total: totalCount })} />}
-          <IconButton variant="overlay" icon={ChevronRight} label={t('viewer.next')} isDisabled={!nextId} onPress={() => stepPage(1)} />
+          <IconButton
+            variant="overlay"
+            icon={ChevronLeft}
+            label={t('viewer.previous')}
+            isDisabled={!previousId}
+            onPress={() => stepPage(-1)}
+          />
+          {totalCount !== undefined && (
+            <Badge
+              tone="overlay"
+              label={t('viewer.position', {
+                number: index + 1,
+                total: totalCount,
+              })}
+            />
+          )}
+          <IconButton
+            variant="overlay"
+            icon={ChevronRight}
+            label={t('viewer.next')}
+            isDisabled={!nextId}
+            onPress={() => stepPage(1)}
+          />
         </View>
       )}
       <IconButton
@@ -97,6 +149,13 @@ export function PhotoPager({ sequence, label, photoSize }: PhotoPagerProps) {
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  pageControls: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  pageControls: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   zoomButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

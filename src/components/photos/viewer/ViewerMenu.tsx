@@ -20,24 +20,39 @@ export function ViewerMenu({ photo, onReplace }: ViewerMenuProps) {
   const showError = useErrorToast();
   const canManage = usePermission(photo.module, 'manage');
   const isUnsent = useUploadState(photo.id) !== undefined;
-  const { redactPhoto, deletePhoto, discardUpload } = useViewerActions(photo, onReplace);
+  const { redactPhoto, deletePhoto, discardUpload } = useViewerActions(
+    photo,
+    onReplace,
+  );
   const [isOpen, setIsOpen] = useState(false);
   if (!canManage && !isUnsent) {
     return null;
   }
 
   const removal = isUnsent
-    ? { label: t('viewer.discard'), onPress: () => discardUpload().catch(showError) }
+    ? {
+        label: t('viewer.discard'),
+        onPress: () => discardUpload().catch(showError),
+      }
     : { label: t('common:actions.delete'), onPress: deletePhoto };
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('common:actions.more')} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={Ellipsis}
+        label={t('common:actions.more')}
+        onPress={() => setIsOpen(true)}
+      />
       <ActionSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={t('photo')}
         actions={[
-          canManage && { label: t('redact'), description: t('viewer.redactDescription'), icon: CreditCard, onPress: () => redactPhoto().catch(showError) },
+          canManage && {
+            label: t('redact'),
+            description: t('viewer.redactDescription'),
+            icon: CreditCard,
+            onPress: () => redactPhoto().catch(showError),
+          },
           { ...removal, icon: Trash, isDestructive: true },
         ]}
       />
