@@ -1,6 +1,10 @@
 import { homedir } from 'node:os';
 import path from 'node:path';
 import { users } from '../server/src/db/schema/accounts';
+import {
+  createModelClient,
+  modelConfigSchema,
+} from '../server/src/services/model/modelConfig';
 import { createBaseContext, startServer } from '../server/src/startServer';
 import { seedDemo } from './demo/seedDemo';
 import logins from './logins.json';
@@ -15,6 +19,7 @@ import {
 } from './server/databases';
 import { createFactories } from './server/factories';
 import { startMailbox } from './server/mailbox';
+import { StubModel } from './server/stubModel';
 
 const API_PORT = Number(process.env.API_PORT ?? 4000);
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
@@ -39,12 +44,17 @@ async function runDevServer(): Promise<void> {
     '.siteroll',
     getDatabaseName(devDatabaseUrl),
   );
-  const services = await createDevServices({
-    databaseUrl: devDatabaseUrl,
-    storageDirectory,
-    smtpUrl: mailbox.smtpUrl,
-    clock,
-  });
+  const model =
+    createModelClient(modelConfigSchema.parse(process.env)) ?? new StubModel();
+  const services = await createDevServices(
+    {
+      databaseUrl: devDatabaseUrl,
+      storageDirectory,
+      smtpUrl: mailbox.smtpUrl,
+      clock,
+    },
+    { model },
+  );
   const server = await startServer(services, {
     host: '127.0.0.1',
     port: API_PORT,

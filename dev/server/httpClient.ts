@@ -14,6 +14,7 @@ interface RequestInput<Route extends RouteContract> {
   file?: Uint8Array;
   fileName?: string;
   headers?: Record<string, string>;
+  signal?: AbortSignal;
 }
 
 function listTextEntries(values: unknown): [string, string][] {
@@ -58,6 +59,7 @@ export function createHttpClient(
         ...input.headers,
       },
       body: encodeBody(route, input),
+      signal: input.signal,
     });
   }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { modelConfigSchema } from './services/model/modelConfig';
 
 const MIN_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 10;
@@ -30,6 +31,7 @@ const configSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   TRUSTED_PROXIES: z.string().default('loopback'),
+  ...modelConfigSchema.shape,
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -5,6 +5,7 @@ import { systemClock } from './services/clock';
 import { deriveServerKeys } from './services/crypto/serverKeys';
 import { createJobQueue } from './services/jobs/jobQueue';
 import { createSmtpMailer } from './services/mail/mailer';
+import { createModelClient } from './services/model/modelConfig';
 import { createOcrPool } from './services/ocr/ocrPool';
 import type { ServerServices } from './services/serverServices';
 import { createDirectoryStorage } from './services/storage/directoryStorage';
@@ -22,6 +23,7 @@ async function createServices(config: Config): Promise<ServerServices> {
     keys: await deriveServerKeys(config.SECRET_KEY),
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    model: createModelClient(config),
     storage: await createDirectoryStorage(config.STORAGE_DIRECTORY),
     textRecognizer: createOcrPool(),
   };

@@ -9,6 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { taskCategories } from '@siteroll/core/tasks/categories';
+import { requestProposal } from '../../server/src/modules/drafts/requestProposal';
 import { FilteredPrompt } from '../../server/src/services/model/filteredPrompt';
 import { OpenAiCompatibleClient } from '../../server/src/services/model/openAiCompatibleClient';
 import { buildRandomModel } from './randomModel';
@@ -79,8 +80,12 @@ afterAll(async () => {
   await rm(directory, { recursive: true });
 });
 
-test('llama.cpp enforces the JSON schema', async () => {
-  const reply = await client.completeJson(request);
+test('llama.cpp enforces the schema of a draft proposal', async () => {
+  const reply = await requestProposal(client, {
+    input: { type: 'text', text: 'The sink is leaking' },
+    today: '2027-01-07',
+    protectedNotes: '',
+  });
   expect(taskCategories).toContain(reply.category);
 });
 

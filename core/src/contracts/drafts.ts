@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../api/route';
 import { limits } from '../limits';
 import { taskCategories } from '../tasks/categories';
-import { calendarDateSchema, createTextSchema, idSchema } from './fields';
+import { calendarDateSchema, createTextSchema } from './fields';
 
 const pointSchema = z.tuple([z.number(), z.number()]);
 
@@ -10,7 +10,9 @@ const pointSchema = z.tuple([z.number(), z.number()]);
 const draftSourceSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('photo'),
-    /** Corners as fractions of the upright photo's width and height. */
+    /** The size of the upright photo, in whose pixels `quads` are given. */
+    width: z.int(),
+    height: z.int(),
     quads: z.array(
       z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]),
     ),
@@ -61,12 +63,10 @@ export const draftRoutes = {
   create: defineRoute({
     method: 'POST',
     path: '/sites/:siteId/drafts',
-    summary:
-      'Draft a task from a photo, a photo in the log or ticket text. Stores nothing.',
+    summary: 'Draft a task from a photo or ticket text. Stores nothing.',
     access: { module: 'tasks', action: 'write' },
     body: z.object({
       text: ticketTextSchema.optional(),
-      photoId: idSchema.optional(),
     }),
     upload: { field: 'photo', maxBytes: limits.photoBytes, isOptional: true },
     response: draftSchema,

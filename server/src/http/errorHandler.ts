@@ -54,7 +54,8 @@ export function handleError(
   reply: FastifyReply,
 ): FastifyReply {
   const { statusCode, code, message, fields } = convertToHttpError(error);
-  if (statusCode === 500) {
+  const isClientAbort = error.name === 'AbortError' && reply.raw.destroyed;
+  if (statusCode === 500 && !isClientAbort) {
     request.log.error({ err: error }, 'Request failed');
   }
   return reply

@@ -1,4 +1,5 @@
 import { authModule } from './auth';
+import { draftsModule } from './drafts';
 import { homeModule } from './home';
 import { inventoryModule } from './inventory';
 import { issuesModule } from './issues';
@@ -14,6 +15,7 @@ import { todosModule } from './todos';
 
 export const serverModules: readonly ServerModule[] = [
   authModule,
+  draftsModule,
   homeModule,
   ledgerModule,
   photosModule,

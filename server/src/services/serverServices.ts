@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { ServerKeys } from './crypto/serverKeys';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
+import type { ModelClient } from './model/modelClient';
 import type { TextRecognizer } from './ocr/textRecognizer';
 import type { FileStorage } from './storage/fileStorage';
 
@@ -19,6 +20,8 @@ export interface ServerServices {
   keys: ServerKeys;
   logger: FastifyBaseLogger;
   mailer: Mailer;
+  /** Absent when no model server is configured. */
+  model?: ModelClient;
   storage: FileStorage;
   textRecognizer: TextRecognizer;
 }

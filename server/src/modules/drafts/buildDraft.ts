@@ -7,17 +7,17 @@ const fallbackTitles = {
 };
 
 export function buildDraft(
-  { fields, category, transcript }: Extraction,
+  { fields, category, transcript, sceneTitle }: Extraction,
   sourceType: keyof typeof fallbackTitles,
 ): DraftContent {
   return {
-    title: fields.title?.value ?? fallbackTitles[sourceType],
+    title: fields.title?.value ?? sceneTitle ?? fallbackTitles[sourceType],
     category,
     unit: fields.unit?.value ?? null,
     room: fields.room?.value ?? null,
     reporter: fields.reporter?.value ?? null,
     dueDate: fields.dueDate?.value ?? null,
-    isFallbackTitle: fields.title === null,
+    isFallbackTitle: !fields.title && !sceneTitle,
     sources: Object.fromEntries(
       Object.entries(fields).flatMap(([name, field]) =>
         field ? [[name, transcript.locateSpan(field.span)]] : [],

@@ -1,7 +1,3 @@
-import {
-  detectImageFormat,
-  type ImageFormat,
-} from '@siteroll/core/images/imageFormat';
 import { parseImageMetadata } from '@siteroll/core/images/imageMetadata';
 import {
   JPEG_QUALITY_PERCENT,
@@ -10,11 +6,10 @@ import {
   type ImageSize,
 } from '@siteroll/core/images/imageSize';
 import { getTakenAt } from '@siteroll/core/images/takenAt';
-import { limits } from '@siteroll/core/limits';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { HttpError } from '../../http/errors';
 import { stripJpegMetadata } from './stripJpegMetadata';
+import { rejectCorruptImage, validateImage } from './validateImage';
 
 export interface ProcessedImage extends ImageSize {
   /** Upright and without metadata. */
@@ -25,9 +20,6 @@ export interface ProcessedImage extends ImageSize {
 }
 
 const THUMBHASH_EDGE = 24;
-
-/** The prebuilt libvips has no decoder for these. */
-const unsupportedFormats: ImageFormat[] = ['HEIC', 'BMP'];
 
 function resizeWithin(image: Sharp, maxEdge: number): Sharp {
   return image.resize(maxEdge, maxEdge, {
@@ -75,47 +67,12 @@ async function createPreviews(jpeg: Buffer) {
   return { thumbnail, thumbhash };
 }
 
-function requireSupportedFormat(bytes: Buffer): void {
-  const format = detectImageFormat(bytes);
-  if (!format) {
-    throw new HttpError(415, 'not_an_image', 'This file isn’t a photo.');
-  }
-  if (unsupportedFormats.includes(format)) {
-    throw new HttpError(
-      415,
-      'unsupported_image',
-      `${format} photos can’t be opened here. Save it as a JPEG and try again.`,
-    );
-  }
-}
-
-function rejectCorruptImage(): never {
-  throw new HttpError(
-    400,
-    'corrupt_image',
-    'This photo is damaged or incomplete. Try the original file.',
-  );
-}
-
 /** Validates an upload by its content. An EXIF time with no offset is wall time in `timeZone`. */
 export async function processImage(
   bytes: Buffer,
   timeZone: string,
 ): Promise<ProcessedImage> {
-  requireSupportedFormat(bytes);
-  const metadata = await sharp(bytes, {
-    failOn: 'error',
-    limitInputPixels: false,
-  })
-    .metadata()
-    .catch(rejectCorruptImage);
-  if (metadata.width * metadata.height > limits.photoPixels) {
-    throw new HttpError(
-      413,
-      'too_large',
-      `This photo is over the limit of ${limits.photoPixels / 1_000_000} megapixels.`,
-    );
-  }
+  const metadata = await validateImage(bytes);
   const image = await normalizeImage(bytes, metadata).catch(rejectCorruptImage);
   const previews = await createPreviews(image.jpeg).catch(rejectCorruptImage);
   const exifTakenAt = metadata.exif

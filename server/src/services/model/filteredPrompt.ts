@@ -1,12 +1,13 @@
-import type { OcrResult } from '@siteroll/core/ocr/types';
-import { redactSecretLines } from '../secrets/redactSecretLines';
+import { redactPhoto, type RecognizedPhoto } from '../secrets/redactPhoto';
 import { createSecretFilter } from '../secrets/secretFilter';
 
 export interface PromptMessage {
   role: 'system' | 'user' | 'assistant';
   text: string;
-  /** `ocrResult` locates the secrets in `bytes`, so a photo cannot be sent without it. */
-  photo?: { bytes: Buffer; ocrResult: OcrResult };
+  /** Its recognized text locates the secrets in it, and is appended to `text`. */
+  photo?: RecognizedPhoto;
+  /** Applied after masking, because the filter would not match half of a secret. */
+  maxLength?: number;
 }
 
 export interface FilteredMessage {
@@ -28,13 +29,15 @@ export class FilteredPrompt {
   ): Promise<FilteredPrompt> {
     const filter = createSecretFilter(protectedNotes);
     const filteredMessages = await Promise.all(
-      messages.map(async ({ role, text, photo }) => ({
-        role,
-        text: filter.maskText(text),
-        jpeg:
-          photo &&
-          (await redactSecretLines(photo.bytes, photo.ocrResult, filter)),
-      })),
+      messages.map(async ({ role, text, photo, maxLength }) => {
+        const redacted = photo && (await redactPhoto(photo, filter));
+        const fullText = redacted ? `${text}\n${redacted.text}` : text;
+        return {
+          role,
+          text: filter.maskText(fullText).slice(0, maxLength),
+          jpeg: redacted?.jpeg,
+        };
+      }),
     );
     return new FilteredPrompt(filteredMessages);
   }

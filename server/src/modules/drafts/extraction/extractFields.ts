@@ -29,6 +29,8 @@ export interface Extraction {
   ticket: Ticket;
   fields: ExtractedFields;
   category: DraftFields['category'];
+  /** A model's title for a photo whose text holds no request. */
+  sceneTitle?: string;
 }
 
 /** Packaging and signs have words too. A photo holds a request only if it states one or is a form. */

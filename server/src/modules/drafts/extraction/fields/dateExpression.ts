@@ -1,6 +1,6 @@
 import type { DateOrder } from '@siteroll/core/contracts/sites';
 import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
-import * as chrono from 'chrono-node/en';
+import { en as chrono } from 'chrono-node';
 import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';

@@ -99,3 +99,17 @@ export function extractDueDate(
     span && parseDateExpression(span.text, { ...context, dateOrder });
   return value ? { value, span } : null;
 }
+
+/** Coming days that a sentence names without tying them to something other than the work. */
+export function findPossibleDueDates(
+  ticket: Ticket,
+  context: DateContext,
+): Extracted[] {
+  return ticket.sentences
+    .flatMap(sentence => findMatches(sentence, REQUESTED_DAY))
+    .filter(match => isAboutWork(match) && /\b(?:for|on) $/i.test(match.before))
+    .flatMap(({ span }) => {
+      const value = parseDateExpression(span.text, context);
+      return value && value > context.today ? [{ value, span }] : [];
+    });
+}

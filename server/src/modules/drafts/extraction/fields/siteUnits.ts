@@ -1,16 +1,16 @@
+import { getUnitKey } from '@siteroll/core/sites/unitNames';
 import { findMatches, sliceSpan, type Extracted, type Span } from '../span';
 import { NUMBERED_ROOM_WORD, UNIT_WORD } from '../vocabulary/locations';
 import { compilePattern } from '../vocabulary/terms';
 
 const MAX_NAME_WORD_COUNT = 5;
-const UNIT_WORD_PREFIX = compilePattern`^(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\b(?=.*\w)`;
+const UNIT_WORD_PREFIX = compilePattern`^(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\b\.?(?=.*\w)`;
 
 function createKey(unit: string): string {
-  return unit
-    .replace(UNIT_WORD_PREFIX, '')
-    .toLowerCase()
-    .replace(/[^\p{L}\d]/gu, '')
-    .replace(/^0+(?=\d)/, '');
+  return getUnitKey(unit.replace(UNIT_WORD_PREFIX, '')).replace(
+    /^0+(?=\d)/,
+    '',
+  );
 }
 
 /** Looks up a site's units whatever their case, punctuation and leading "Unit" or "Apt". */

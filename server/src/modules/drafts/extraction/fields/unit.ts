@@ -17,7 +17,7 @@ import {
   STREET_WORD,
   UNIT_WORD,
 } from '../vocabulary/locations';
-import { numberWords } from '../vocabulary/deadlines';
+import { MONTH, numberWords } from '../vocabulary/deadlines';
 import { compilePattern } from '../vocabulary/terms';
 import { scoreRequest } from './requestTerms';
 import type { SiteUnits } from './siteUnits';
@@ -52,6 +52,8 @@ const EQUIPMENT = compilePattern`(?<!\bno )\b${EQUIPMENT_WORD} $`;
 const NAMED_ROOM = compilePattern`\b(?:${ROOM_PURPOSE}|parking|a) $`;
 const NUMBERED_ROOM = compilePattern`^${NUMBERED_ROOM_WORD}$`;
 const STREET_ADDRESS = compilePattern`\d (?:[\w.]{1,20} ){0,3}${STREET_WORD}\b`;
+const OTHER_NUMBER_PREFIX = compilePattern`(?:\b(?:${REFERENCE_WORD}|${MONTH}|${UNIT_WORD}(?: to| as)?)\W{1,3}|[/:.$-])$`;
+const OTHER_NUMBER_SUFFIX = compilePattern`^(?:[/:.-]\d|(?: \w+){1,2} ${STREET_WORD}\b)`;
 const BUSINESS_ADDRESS =
   /\b(?:suite|ste|(?:business|industrial|trading|retail) (?:park|estate|centre))\b/i;
 const OWN_UNIT_PREFIX =
@@ -70,6 +72,16 @@ function isUnitMention({ groups, before, after }: SpanMatch): boolean {
   return !(
     (NUMBERED_ROOM.test(word) || word === 'lot') &&
     NAMED_ROOM.test(before)
+  );
+}
+
+/** False for a quantity, a house or reference number, and part of a date or phone number. */
+export function canBeUnit({ before, after }: SpanMatch): boolean {
+  return (
+    !QUANTITY.test(after) &&
+    !OTHER_UNIT_PREFIX.test(before) &&
+    !OTHER_NUMBER_PREFIX.test(before) &&
+    !OTHER_NUMBER_SUFFIX.test(after)
   );
 }
 

@@ -1,4 +1,3 @@
-import { scaleQuad } from '@siteroll/core/ocr/geometry';
 import { buildLayout, type TextBox } from '@siteroll/core/ocr/layout';
 import { getTextRangeQuad } from '@siteroll/core/ocr/textRange';
 import type { OcrResult } from '@siteroll/core/ocr/types';
@@ -81,6 +80,8 @@ export function transcribePhoto({
     transcribeBlocks(joinWrappedLines(joinWords(boxes)), spansByBox),
     sourceOffsets => ({
       type: 'photo',
+      width,
+      height,
       quads: [...spansByBox].flatMap(([box, { start, text }]) => {
         const indexes = sourceOffsets
           .map(sourceOffset => sourceOffset - start)
@@ -93,7 +94,7 @@ export function transcribePhoto({
           Math.min(...indexes),
           Math.max(...indexes) + 1,
         );
-        return [scaleQuad(quad, 1 / width, 1 / height)];
+        return [quad];
       }),
     }),
   );
