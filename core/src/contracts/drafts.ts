@@ -3,6 +3,7 @@ import { defineRoute } from '../api/route';
 import { limits } from '../limits';
 import { taskCategories } from '../tasks/categories';
 import { calendarDateSchema, createTextSchema } from './fields';
+import { taskFieldsSchema } from './tasks';
 
 const pointSchema = z.tuple([z.number(), z.number()]);
 
@@ -48,10 +49,17 @@ export const draftSchema = draftContentSchema.extend({
   modelStatus: z.enum(['notConfigured', 'succeeded', 'failed']),
 });
 
-export const ticketTextSchema = createTextSchema(limits.ticketCharacters).min(
+/** The fields of a card as the user edits them. */
+export const draftFormSchema = taskFieldsSchema
+  .pick({ title: true, category: true, room: true, reporter: true, dueDate: true })
+  .extend({ unit: createTextSchema(limits.unitCharacters).nullable().overwrite(unit => unit || null) });
+
+const ticketTextSchema = createTextSchema(limits.ticketCharacters).min(
   1,
   'Paste the text of a ticket first.',
 );
+
+export const ticketSchema = z.object({ text: ticketTextSchema });
 
 export type DraftFields = z.infer<typeof draftFieldsSchema>;
 export type DraftContent = z.infer<typeof draftContentSchema>;
@@ -65,9 +73,7 @@ export const draftRoutes = {
     path: '/sites/:siteId/drafts',
     summary: 'Draft a task from a photo or ticket text. Stores nothing.',
     access: { module: 'tasks', action: 'write' },
-    body: z.object({
-      text: ticketTextSchema.optional(),
-    }),
+    body: ticketSchema.partial(),
     upload: { field: 'photo', maxBytes: limits.photoBytes, isOptional: true },
     response: draftSchema,
   }),
