@@ -4,6 +4,7 @@ import { limits } from '@siteroll/core/limits';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
+import { closeUnusedConnectionsOnShutdown } from './http/closeUnusedConnections';
 import { handleError } from './http/errorHandler';
 import { createNotFoundError } from './http/errors';
 import { registerRoutes } from './http/registerRoutes';
@@ -53,5 +54,6 @@ export async function buildApp(
     transform: jsonSchemaTransform,
   });
   registerRoutes(app, services, serverModules);
+  closeUnusedConnectionsOnShutdown(app);
   return app;
 }

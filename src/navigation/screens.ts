@@ -1,4 +1,5 @@
 import { authScreens } from '../screens/auth/screens';
+import { draftScreens } from '../screens/drafts/screens';
 import { homeScreens } from '../screens/home/screens';
 import { inventoryScreens } from '../screens/inventory/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
@@ -15,6 +16,7 @@ export const screens: ScreenDefinition[] = [
   ...siteScreens,
   ...teamScreens,
   ...homeScreens,
+  ...draftScreens,
   ...photoScreens,
   ...redactionScreens,
   ...inventoryScreens,

@@ -51,8 +51,18 @@ export const draftSchema = draftContentSchema.extend({
 
 /** The fields of a card as the user edits them. */
 export const draftFormSchema = taskFieldsSchema
-  .pick({ title: true, category: true, room: true, reporter: true, dueDate: true })
-  .extend({ unit: createTextSchema(limits.unitCharacters).nullable().overwrite(unit => unit || null) });
+  .pick({
+    title: true,
+    category: true,
+    room: true,
+    reporter: true,
+    dueDate: true,
+  })
+  .extend({
+    unit: createTextSchema(limits.unitCharacters)
+      .nullable()
+      .overwrite(unit => unit || null),
+  });
 
 const ticketTextSchema = createTextSchema(limits.ticketCharacters).min(
   1,

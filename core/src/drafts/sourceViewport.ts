@@ -1,5 +1,10 @@
 import type { ImageSize } from '../images/imageSize';
-import { getBounds, getQuadAngle, getQuadHeight, rotatePoint } from '../ocr/geometry';
+import {
+  getBounds,
+  getQuadAngle,
+  getQuadHeight,
+  rotatePoint,
+} from '../ocr/geometry';
 import type { Quad } from '../ocr/types';
 
 /** On screen, in points. */
@@ -17,10 +22,19 @@ export interface SourceViewport {
 }
 
 /** Centers `quads` in the view, upright and at a legible size. `quads` must not be empty. */
-export function getSourceViewport(quads: Quad[], photo: ImageSize, view: ImageSize): SourceViewport {
+export function getSourceViewport(
+  quads: Quad[],
+  photo: ImageSize,
+  view: ImageSize,
+): SourceViewport {
   const angle = getQuadAngle(quads[0]!);
-  const { left, top, right, bottom } = getBounds(quads.flat().map(point => rotatePoint(point, -angle)));
-  const [centerX, centerY] = rotatePoint([(left + right) / 2, (top + bottom) / 2], angle);
+  const { left, top, right, bottom } = getBounds(
+    quads.flat().map(point => rotatePoint(point, -angle)),
+  );
+  const [centerX, centerY] = rotatePoint(
+    [(left + right) / 2, (top + bottom) / 2],
+    angle,
+  );
   const scale = Math.min(
     LINE_HEIGHT / getQuadHeight(quads[0]!),
     (MAX_FILLED_FRACTION * view.width) / (right - left),
@@ -34,6 +48,9 @@ export function getSourceViewport(quads: Quad[], photo: ImageSize, view: ImageSi
       top: view.height / 2 - centerY * scale,
     },
     rotation: -angle,
-    outline: { width: (right - left) * scale + 2 * OUTLINE_PADDING, height: (bottom - top) * scale + 2 * OUTLINE_PADDING },
+    outline: {
+      width: (right - left) * scale + 2 * OUTLINE_PADDING,
+      height: (bottom - top) * scale + 2 * OUTLINE_PADDING,
+    },
   };
 }

@@ -15,7 +15,8 @@ export function AssignButton({ assigneeId, onChange }: AssignButtonProps) {
   const { t } = useTranslation('drafts');
   const options = useAssigneeOptions();
   const [isOpen, setIsOpen] = useState(false);
-  const name = assigneeId && options.find(option => option.value === assigneeId)?.label;
+  const name =
+    assigneeId && options.find(option => option.value === assigneeId)?.label;
 
   return (
     <>

@@ -6,7 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDraftActions } from '../../hooks/drafts/useDraftActions';
 import { useToday } from '../../hooks/sites/useSite';
 import { formatDay } from '../../i18n/formatters';
-import { getDraftValues, type DraftItem } from '../../services/drafts/draftItem';
+import {
+  getDraftValues,
+  type DraftItem,
+} from '../../services/drafts/draftItem';
 import { spacing } from '../../theme';
 import { Button, ButtonRow, Card } from '../ui';
 import { AssignButton } from './AssignButton';
@@ -20,22 +23,46 @@ const TILE_FIELDS = ['unit', 'room', 'reporter', 'dueDate'] as const;
 export function DraftCard({ item }: { item: DraftItem }) {
   const { t } = useTranslation(['drafts', 'common']);
   const today = useToday();
-  const values = getDraftValues(item, t(item.text ? 'card.fallbackTitle.text' : 'card.fallbackTitle.photo'));
-  const { pendingAction, saveDraft, discardDraft, retryDraft, editDraft } = useDraftActions(item, values);
+  const values = getDraftValues(
+    item,
+    t(item.text ? 'card.fallbackTitle.text' : 'card.fallbackTitle.photo'),
+  );
+  const { pendingAction, saveDraft, discardDraft, retryDraft, editDraft } =
+    useDraftActions(item, values);
   const [openField, setOpenField] = useState<keyof DraftSources | null>(null);
-  const tileValues = { ...values, dueDate: values.dueDate && formatDay(values.dueDate, today) };
+  const tileValues = {
+    ...values,
+    dueDate: values.dueDate && formatDay(values.dueDate, today),
+  };
 
   return (
     <Card role="article" aria-label={values.title}>
-      <DraftCardHeader item={item} values={values} onPress={() => setOpenField('title')} />
+      <DraftCardHeader
+        item={item}
+        values={values}
+        onPress={() => setOpenField('title')}
+      />
       <View style={styles.fields}>
         {TILE_FIELDS.map(field => (
-          <DraftFieldTile key={field} label={t(`fields.${field}`)} value={tileValues[field]} onPress={() => setOpenField(field)} />
+          <DraftFieldTile
+            key={field}
+            label={t(`fields.${field}`)}
+            value={tileValues[field]}
+            onPress={() => setOpenField(field)}
+          />
         ))}
       </View>
-      <DraftNotices item={item} values={values} isRetrying={pendingAction === 'retry'} onRetry={retryDraft} />
+      <DraftNotices
+        item={item}
+        values={values}
+        isRetrying={pendingAction === 'retry'}
+        onRetry={retryDraft}
+      />
       <ButtonRow>
-        <AssignButton assigneeId={values.assigneeId} onChange={assigneeId => editDraft({ assigneeId })} />
+        <AssignButton
+          assigneeId={values.assigneeId}
+          onChange={assigneeId => editDraft({ assigneeId })}
+        />
         <Button
           variant="secondary"
           label={t('card.discard')}
@@ -52,7 +79,13 @@ export function DraftCard({ item }: { item: DraftItem }) {
         />
       </ButtonRow>
       {openField && (
-        <DraftFieldSheet item={item} field={openField} values={values} onSubmit={editDraft} onClose={() => setOpenField(null)} />
+        <DraftFieldSheet
+          item={item}
+          field={openField}
+          values={values}
+          onSubmit={editDraft}
+          onClose={() => setOpenField(null)}
+        />
       )}
     </Card>
   );

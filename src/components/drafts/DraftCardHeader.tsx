@@ -2,7 +2,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { hasFallbackTitle, type DraftItem, type DraftValues } from '../../services/drafts/draftItem';
+import {
+  hasFallbackTitle,
+  type DraftItem,
+  type DraftValues,
+} from '../../services/drafts/draftItem';
 import { radii, spacing, useTheme } from '../../theme';
 import { AttachmentThumbnail } from '../photos/AttachmentThumbnail';
 import { categoryAppearances } from '../tasks/appearance';
@@ -16,7 +20,11 @@ interface DraftCardHeaderProps {
   onPress(): void;
 }
 
-export function DraftCardHeader({ item, values, onPress }: DraftCardHeaderProps) {
+export function DraftCardHeader({
+  item,
+  values,
+  onPress,
+}: DraftCardHeaderProps) {
   const { t } = useTranslation(['drafts', 'tasks']);
   const { colors } = useTheme();
   const category = t(`tasks:categories.${values.category}`);
@@ -37,12 +45,21 @@ export function DraftCardHeader({ item, values, onPress }: DraftCardHeaderProps)
         </View>
       )}
       <View style={styles.summary}>
-        <Text variant="heading" numberOfLines={3}>{values.title}</Text>
-        <Badge label={category} tone={categoryAppearances[values.category].tone} />
+        <Text variant="heading" numberOfLines={3}>
+          {values.title}
+        </Text>
+        <Badge
+          label={category}
+          tone={categoryAppearances[values.category].tone}
+        />
         {hasFallbackTitle(item) ? (
-          <Text variant="small" tone="caution">{t('hints.fallbackTitle')}</Text>
+          <Text variant="small" tone="caution">
+            {t('hints.fallbackTitle')}
+          </Text>
         ) : (
-          <Text variant="small" tone="secondary">{t(hasSources ? 'hints.hasSources' : 'hints.noSources')}</Text>
+          <Text variant="small" tone="secondary">
+            {t(hasSources ? 'hints.hasSources' : 'hints.noSources')}
+          </Text>
         )}
       </View>
       <Icon icon={Pencil} size="sm" tone="neutral" />
@@ -59,5 +76,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.field,
   },
-  summary: { flex: 1, gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.xs },
+  summary: {
+    flex: 1,
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+  },
 });

@@ -1,9 +1,20 @@
-import { draftFormSchema, type DraftFields, type DraftSources } from '@siteroll/core/contracts/drafts';
+import {
+  draftFormSchema,
+  type DraftFields,
+  type DraftSources,
+} from '@siteroll/core/contracts/drafts';
 import { useTranslation } from 'react-i18next';
 import { useSite, useToday } from '../../hooks/sites/useSite';
 import { useCategoryOptions } from '../../hooks/tasks/useTaskOptions';
 import type { DraftItem } from '../../services/drafts/draftItem';
-import { ControlledDateField, ControlledSelectField, ControlledTextField, FormSheet, getChangedFields, useZodForm } from '../form';
+import {
+  ControlledDateField,
+  ControlledSelectField,
+  ControlledTextField,
+  FormSheet,
+  getChangedFields,
+  useZodForm,
+} from '../form';
 import { ControlledUnitField } from '../site/ControlledUnitField';
 import { PhotoSource } from './PhotoSource';
 import { TextSource } from './TextSource';
@@ -17,7 +28,13 @@ interface DraftFieldSheetProps {
 }
 
 /** Shows where one field was found, and edits it. */
-export function DraftFieldSheet({ item, field, values, onSubmit, onClose }: DraftFieldSheetProps) {
+export function DraftFieldSheet({
+  item,
+  field,
+  values,
+  onSubmit,
+  onClose,
+}: DraftFieldSheetProps) {
   const { t } = useTranslation(['drafts', 'common']);
   const today = useToday();
   const hasUnits = useSite().units.length > 0;
@@ -29,7 +46,15 @@ export function DraftFieldSheet({ item, field, values, onSubmit, onClose }: Draf
 
   function renderInput() {
     if (field === 'dueDate') {
-      return <ControlledDateField control={control} name={field} label={label} today={today} isClearable />;
+      return (
+        <ControlledDateField
+          control={control}
+          name={field}
+          label={label}
+          today={today}
+          isClearable
+        />
+      );
     }
     if (field === 'unit' && hasUnits) {
       return <ControlledUnitField control={control} name={field} />;
@@ -54,13 +79,26 @@ export function DraftFieldSheet({ item, field, values, onSubmit, onClose }: Draf
       onClose={onClose}
     >
       {item.text !== undefined ? (
-        <TextSource text={item.text} range={source?.type === 'text' ? source : undefined} />
+        <TextSource
+          text={item.text}
+          range={source?.type === 'text' ? source : undefined}
+        />
       ) : (
-        item.photo && <PhotoSource photo={item.photo} region={source?.type === 'photo' ? source : undefined} />
+        item.photo && (
+          <PhotoSource
+            photo={item.photo}
+            region={source?.type === 'photo' ? source : undefined}
+          />
+        )
       )}
       {renderInput()}
       {field === 'title' && (
-        <ControlledSelectField control={control} name="category" label={t('fields.category')} options={categoryOptions} />
+        <ControlledSelectField
+          control={control}
+          name="category"
+          label={t('fields.category')}
+          options={categoryOptions}
+        />
       )}
     </FormSheet>
   );

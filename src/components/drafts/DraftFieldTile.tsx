@@ -23,8 +23,16 @@ export function DraftFieldTile({ label, value, onPress }: DraftFieldTileProps) {
     >
       <InputFrame isHighlighted={isBlank} hasError={false}>
         <View style={styles.content}>
-          <Text variant="small" tone="secondary">{label}</Text>
-          <Text variant="bodyStrong" tone={isBlank ? 'caution' : undefined} numberOfLines={1}>{text}</Text>
+          <Text variant="small" tone="secondary">
+            {label}
+          </Text>
+          <Text
+            variant="bodyStrong"
+            tone={isBlank ? 'caution' : undefined}
+            numberOfLines={1}
+          >
+            {text}
+          </Text>
         </View>
       </InputFrame>
     </Pressable>
@@ -33,5 +41,9 @@ export function DraftFieldTile({ label, value, onPress }: DraftFieldTileProps) {
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1 },
-  content: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  content: {
+    flex: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

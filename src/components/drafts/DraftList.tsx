@@ -44,9 +44,19 @@ export function DraftList({ cards, isRunning }: DraftListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xxl },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxl,
+  },
   skeleton: { flexDirection: 'row', alignItems: 'center' },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, justifyContent: 'center', borderRadius: radii.field },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    justifyContent: 'center',
+    borderRadius: radii.field,
+  },
   lines: { flex: 1, gap: spacing.md },
   line: { height: spacing.lg, borderRadius: radii.round },
   shortLine: { width: '40%' },

@@ -4,7 +4,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useDuplicateTask } from '../../hooks/drafts/useDuplicateTask';
 import { useAppNavigation } from '../../navigation/routes';
-import { hasFallbackTitle, type DraftItem, type DraftValues } from '../../services/drafts/draftItem';
+import {
+  hasFallbackTitle,
+  type DraftItem,
+  type DraftValues,
+} from '../../services/drafts/draftItem';
 import { Banner } from '../ui';
 
 interface DraftNoticesProps {
@@ -14,15 +18,28 @@ interface DraftNoticesProps {
   onRetry(): void;
 }
 
-export function DraftNotices({ item, values, isRetrying, onRetry }: DraftNoticesProps) {
+export function DraftNotices({
+  item,
+  values,
+  isRetrying,
+  onRetry,
+}: DraftNoticesProps) {
   const { t } = useTranslation(['drafts', 'common']);
   const navigation = useAppNavigation();
   const duplicate = useDuplicateTask(item.id, values);
-  const hasFailed = item.errorMessage !== undefined || item.draft?.modelStatus === 'failed';
+  const hasFailed =
+    item.errorMessage !== undefined || item.draft?.modelStatus === 'failed';
 
   return (
     <>
-      {isRetrying && <Banner isInline tone="info" icon={RefreshCw} message={t('card.retrying')} />}
+      {isRetrying && (
+        <Banner
+          isInline
+          tone="info"
+          icon={RefreshCw}
+          message={t('card.retrying')}
+        />
+      )}
       {hasFailed && !isRetrying && (
         <Banner
           isInline
@@ -37,7 +54,9 @@ export function DraftNotices({ item, values, isRetrying, onRetry }: DraftNotices
           isInline
           icon={Copy}
           message={t('card.duplicate', { title: duplicate.title })}
-          onPress={() => navigation.navigate('TaskDetail', { id: duplicate.id })}
+          onPress={() =>
+            navigation.navigate('TaskDetail', { id: duplicate.id })
+          }
         />
       )}
     </>

@@ -8,7 +8,11 @@ import type { DraftProgress } from '../../hooks/drafts/useDrafts';
 import { spacing } from '../../theme';
 import { Button, Card, ProgressBar, Text, TextButton, useConfirm } from '../ui';
 
-export function DraftProgressCard({ phase, finishedCount, queuedCount }: DraftProgress) {
+export function DraftProgressCard({
+  phase,
+  finishedCount,
+  queuedCount,
+}: DraftProgress) {
   const { t } = useTranslation('drafts');
   const { store, stopQueue, resumeQueue } = useDraftQueue();
   const confirm = useConfirm();
@@ -34,14 +38,28 @@ export function DraftProgressCard({ phase, finishedCount, queuedCount }: DraftPr
           <Text variant="bodyStrong" isTabular>
             {t('progress.count', { finishedCount, totalCount })}
           </Text>
-          <Text variant="caption" tone={phase === 'waiting' ? 'caution' : 'secondary'}>
+          <Text
+            variant="caption"
+            tone={phase === 'waiting' ? 'caution' : 'secondary'}
+          >
             {t(`progress.${phase}`)}
           </Text>
         </View>
         {phase === 'stopped' ? (
-          <Button isCompact icon={Play} label={t('progress.resume')} onPress={() => resumeQueue().catch(showError)} />
+          <Button
+            isCompact
+            icon={Play}
+            label={t('progress.resume')}
+            onPress={() => resumeQueue().catch(showError)}
+          />
         ) : (
-          <Button isCompact variant="danger" icon={Square} label={t('progress.stop')} onPress={() => stopQueue().catch(showError)} />
+          <Button
+            isCompact
+            variant="danger"
+            icon={Square}
+            label={t('progress.stop')}
+            onPress={() => stopQueue().catch(showError)}
+          />
         )}
       </View>
       <ProgressBar
@@ -64,8 +82,17 @@ export function DraftProgressCard({ phase, finishedCount, queuedCount }: DraftPr
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, marginHorizontal: spacing.lg, marginTop: spacing.md, paddingHorizontal: spacing.lg },
+  card: {
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
-  discard: { alignSelf: 'center', marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  discard: {
+    alignSelf: 'center',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
 });

@@ -2,11 +2,10 @@ import type { DraftSource } from '@siteroll/core/contracts/drafts';
 import { getSourceViewport } from '@siteroll/core/drafts/sourceViewport';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
-import type { LocalFile } from '../../device/files';
-import { useFileUri } from '../../hooks/app/useFileUri';
+import { StyleSheet, View } from 'react-native';
 import type { PhotoAttachment } from '../../services/photos/photoAttachment';
 import { radii, spacing, useTheme } from '../../theme';
+import { LocalImage } from '../photos/AttachmentThumbnail';
 import { PhotoImage } from '../photos/PhotoImage';
 import { Text } from '../ui';
 
@@ -20,25 +19,37 @@ interface PhotoSourceProps {
   region?: PhotoRegion;
 }
 
-function FileImage({ file }: { file: LocalFile }) {
-  const uri = useFileUri(file);
-  return uri && <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />;
-}
-
 function SourceImage({ photo }: PhotoSourceProps) {
   return typeof photo === 'string' ? (
-    <PhotoImage photoId={photo} variant="image" resizeMode="contain" style={StyleSheet.absoluteFill} />
+    <PhotoImage
+      photoId={photo}
+      variant="image"
+      resizeMode="contain"
+      style={StyleSheet.absoluteFill}
+    />
   ) : (
-    <FileImage file={photo.file} />
+    <LocalImage file={photo.file} resizeMode="contain" />
   );
 }
 
-function ZoomedRegion({ photo, region, viewWidth }: Required<PhotoSourceProps> & { viewWidth: number }) {
+function ZoomedRegion({
+  photo,
+  region,
+  viewWidth,
+}: Required<PhotoSourceProps> & { viewWidth: number }) {
   const { colors } = useTheme();
-  const { frame, rotation, outline } = getSourceViewport(region.quads, region, { width: viewWidth, height: VIEW_HEIGHT });
+  const { frame, rotation, outline } = getSourceViewport(region.quads, region, {
+    width: viewWidth,
+    height: VIEW_HEIGHT,
+  });
   return (
     <>
-      <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${rotation.toFixed(3)}rad` }] }]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { transform: [{ rotate: `${rotation.toFixed(3)}rad` }] },
+        ]}
+      >
         <View style={[styles.photo, frame]}>
           <SourceImage photo={photo} />
         </View>
@@ -60,16 +71,32 @@ export function PhotoSource({ photo, region }: PhotoSourceProps) {
         onLayout={event => setViewWidth(event.nativeEvent.layout.width)}
         style={[styles.view, { backgroundColor: colors.field }]}
       >
-        {region ? viewWidth > 0 && <ZoomedRegion photo={photo} region={region} viewWidth={viewWidth} /> : <SourceImage photo={photo} />}
+        {region ? (
+          viewWidth > 0 && (
+            <ZoomedRegion photo={photo} region={region} viewWidth={viewWidth} />
+          )
+        ) : (
+          <SourceImage photo={photo} />
+        )}
       </View>
-      {region && <Text variant="caption" tone="secondary">{t('source.photo')}</Text>}
+      {region && (
+        <Text variant="caption" tone="secondary">
+          {t('source.photo')}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  view: { height: VIEW_HEIGHT, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.card },
+  view: {
+    height: VIEW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.card,
+  },
   outline: { borderWidth: 3, borderRadius: radii.field },
   photo: { position: 'absolute' },
 });

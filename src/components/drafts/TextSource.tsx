@@ -19,7 +19,9 @@ export function TextSource({ text, range }: TextSourceProps) {
   if (!range) {
     return (
       <View style={frameStyle}>
-        <Text tone="secondary" numberOfLines={MAX_LINE_COUNT}>{text}</Text>
+        <Text tone="secondary" numberOfLines={MAX_LINE_COUNT}>
+          {text}
+        </Text>
       </View>
     );
   }
@@ -32,19 +34,29 @@ export function TextSource({ text, range }: TextSourceProps) {
         <Text tone="secondary">
           {start > 0 && '…'}
           {text.slice(start, range.start)}
-          <Text variant="bodyStrong" tone="brand" style={{ backgroundColor: tints.brand }}>
+          <Text
+            variant="bodyStrong"
+            tone="brand"
+            style={{ backgroundColor: tints.brand }}
+          >
             {text.slice(range.start, range.end)}
           </Text>
           {text.slice(range.end, end)}
           {end < text.length && '…'}
         </Text>
       </View>
-      <Text variant="caption" tone="secondary">{t('source.text')}</Text>
+      <Text variant="caption" tone="secondary">
+        {t('source.text')}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  frame: { padding: spacing.md, borderWidth: sizes.separator, borderRadius: radii.card },
+  frame: {
+    padding: spacing.md,
+    borderWidth: sizes.separator,
+    borderRadius: radii.card,
+  },
 });

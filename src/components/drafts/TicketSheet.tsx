@@ -16,7 +16,10 @@ export function TicketSheet({ onClose }: { onClose(): void }) {
       form.setError('text', { message: t('ticket.emptyClipboard') });
     } else {
       const fullText = `${form.getValues('text')}\n${text}`.trim();
-      form.setValue('text', fullText, { shouldDirty: true, shouldValidate: true });
+      form.setValue('text', fullText, {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
     }
   }
 

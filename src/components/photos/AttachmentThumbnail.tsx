@@ -5,13 +5,20 @@ import type { PhotoAttachment } from '../../services/photos/photoAttachment';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { ThumbnailFrame, type ThumbnailFrameProps } from './ThumbnailFrame';
 
-function LocalImage({ file }: { file: LocalFile }) {
+export function LocalImage({
+  file,
+  resizeMode,
+}: {
+  file: LocalFile;
+  resizeMode?: 'contain';
+}) {
   const uri = useFileUri(file);
   // `resize` makes Android decode the file at the view's size.
   return uri ? (
     <Image
       source={{ uri }}
       resizeMethod="resize"
+      resizeMode={resizeMode}
       style={StyleSheet.absoluteFill}
     />
   ) : null;

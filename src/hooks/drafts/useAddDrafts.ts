@@ -10,7 +10,14 @@ export function useAddDrafts(): (inputs: DraftInput[]) => Promise<void> {
 
   return async inputs => {
     if (inputs.length > 0) {
-      await store.addItems(inputs.map(input => ({ ...input, id: createId(), isQueued: true, edits: {} })));
+      await store.addItems(
+        inputs.map(input => ({
+          ...input,
+          id: createId(),
+          isQueued: true,
+          edits: {},
+        })),
+      );
       resumeQueue().catch(showError);
     }
   };

@@ -40,20 +40,34 @@ export function useDraftActions(item: DraftItem, values: DraftValues) {
   async function saveDraft(): Promise<void> {
     const { id, text } = item;
     const photoId = await storePhoto();
-    await createTask({ ...values, id, description: text, photoIds: photoId ? [photoId] : [] });
+    await createTask({
+      ...values,
+      id,
+      description: text,
+      photoIds: photoId ? [photoId] : [],
+    });
     await store.removeItems([item]);
     showToast({
       message: t('saved'),
-      action: { label: t('openTask'), onPress: () => navigation.navigate('TaskDetail', { id }) },
+      action: {
+        label: t('openTask'),
+        onPress: () => navigation.navigate('TaskDetail', { id }),
+      },
     });
   }
 
   async function discardDraft(): Promise<void> {
     const restoreItem = await store.discardItem(item);
-    showToast({ message: t('discarded'), onUndo: () => restoreItem().catch(showError) });
+    showToast({
+      message: t('discarded'),
+      onUndo: () => restoreItem().catch(showError),
+    });
   }
 
-  async function runAction(name: ActionName, action: () => Promise<void>): Promise<void> {
+  async function runAction(
+    name: ActionName,
+    action: () => Promise<void>,
+  ): Promise<void> {
     setPendingAction(name);
     await action().catch(showError);
     setPendingAction(null);
@@ -64,6 +78,7 @@ export function useDraftActions(item: DraftItem, values: DraftValues) {
     saveDraft: () => runAction('save', saveDraft),
     discardDraft: () => runAction('discard', discardDraft),
     retryDraft: () => runAction('retry', () => retryItem(item)),
-    editDraft: (edits: Partial<DraftValues>) => store.updateItem(item.id, { edits }).catch(showError),
+    editDraft: (edits: Partial<DraftValues>) =>
+      store.updateItem(item.id, { edits }).catch(showError),
   };
 }

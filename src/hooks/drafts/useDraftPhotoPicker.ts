@@ -16,7 +16,9 @@ export function useDraftPhotoPicker() {
   const [isPaymentBatch, setIsPaymentBatch] = useState(false);
 
   /** A photo whose redaction is cancelled is left out. */
-  async function redactPhotos(photos: PreparedPhoto[]): Promise<PreparedPhoto[]> {
+  async function redactPhotos(
+    photos: PreparedPhoto[],
+  ): Promise<PreparedPhoto[]> {
     const redactedPhotos: PreparedPhoto[] = [];
     for (const [index, photo] of photos.entries()) {
       const result = await redactPhoto(photo, { index, count: photos.length });
@@ -28,7 +30,9 @@ export function useDraftPhotoPicker() {
   }
 
   async function addPhotos(pickedPhotos: PreparedPhoto[]): Promise<void> {
-    const photos = isPaymentBatch ? await redactPhotos(pickedPhotos) : pickedPhotos;
+    const photos = isPaymentBatch
+      ? await redactPhotos(pickedPhotos)
+      : pickedPhotos;
     const batch = { batchId: createId(), isRedacted: isPaymentBatch };
     await addDrafts(photos.map(photo => ({ photo: { ...photo, ...batch } })));
     await Promise.all(photos.map(photo => files.removePath(photo.file)));
@@ -38,7 +42,8 @@ export function useDraftPhotoPicker() {
     isPaymentBatch,
     setIsPaymentBatch,
     progress: picker.progress,
-    pickFromLibrary: () => picker.pickFromLibrary().then(addPhotos).catch(showError),
+    pickFromLibrary: () =>
+      picker.pickFromLibrary().then(addPhotos).catch(showError),
     takePhotos: () => picker.takePhotos().then(addPhotos).catch(showError),
   };
 }

@@ -1,12 +1,16 @@
 import { draftRoutes } from '@siteroll/core/contracts/drafts';
 import { useDevice } from '../../device/DeviceContext';
 import type { DraftItem } from '../../services/drafts/draftItem';
-import { createDraftQueue, type DraftQueue } from '../../services/drafts/draftQueue';
+import {
+  createDraftQueue,
+  type DraftQueue,
+} from '../../services/drafts/draftQueue';
 import { createDraftStore } from '../../services/drafts/draftStore';
 import type { StateStore } from '../../services/storage/stateStore';
 import { useAccount } from '../app/useAccount';
 import { useDescribeError } from '../app/useErrorToast';
 import { usePhotoLoader } from '../photos/usePhotoLoader';
+import { createJpegUpload } from '../photos/useUploadPhoto';
 import { useSite } from '../sites/useSite';
 
 /** Longer than OCR and the server's default model timeout together. */
@@ -22,23 +26,40 @@ export function useDraftQueue(): DraftQueue {
   const photoLoader = usePhotoLoader();
   const describeError = useDescribeError();
 
-  async function requestDraft({ text, photo }: DraftItem, signal?: AbortSignal) {
+  async function requestDraft(
+    { text, photo }: DraftItem,
+    signal?: AbortSignal,
+  ) {
     const options = { params: { siteId }, signal, timeoutMs: DRAFT_TIMEOUT_MS };
     if (text !== undefined || photo === undefined) {
-      return account.api.callRoute(draftRoutes.create, { ...options, body: { text } });
+      return account.api.callRoute(draftRoutes.create, {
+        ...options,
+        body: { text },
+      });
     }
     const { file } =
-      typeof photo === 'string' ? await photoLoader.loadPhoto({ siteId, photoId: photo, variant: 'image' }) : photo;
+      typeof photo === 'string'
+        ? await photoLoader.loadPhoto({
+            siteId,
+            photoId: photo,
+            variant: 'image',
+          })
+        : photo;
     return account.api.callRoute(draftRoutes.create, {
       ...options,
-      file: { file, name: 'photo.jpg', mimeType: 'image/jpeg' },
+      file: createJpegUpload(file),
     });
   }
 
-  const queues = queuesByAccount.get(account.state) ?? new Map<string, DraftQueue>();
+  const queues =
+    queuesByAccount.get(account.state) ?? new Map<string, DraftQueue>();
   const queue =
     queues.get(siteId) ??
-    createDraftQueue({ store: createDraftStore(account, files, siteId), requestDraft, describeError });
+    createDraftQueue({
+      store: createDraftStore(account, files, siteId),
+      requestDraft,
+      describeError,
+    });
   queuesByAccount.set(account.state, queues.set(siteId, queue));
   return queue;
 }

@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { DRAFT_STATE_NAME, emptyDraftState } from '../../services/drafts/draftStore';
+import {
+  DRAFT_STATE_NAME,
+  emptyDraftState,
+} from '../../services/drafts/draftStore';
 import { useAccount } from '../app/useAccount';
 import { useErrorToast } from '../app/useErrorToast';
 import { useSiteState } from '../app/useStoredState';
@@ -18,7 +21,10 @@ export interface DraftProgress {
 export function useDrafts() {
   const queue = useDraftQueue();
   const showError = useErrorToast();
-  const [{ items, finishedCount, isStopped }] = useSiteState(DRAFT_STATE_NAME, emptyDraftState);
+  const [{ items, finishedCount, isStopped }] = useSiteState(
+    DRAFT_STATE_NAME,
+    emptyDraftState,
+  );
   const isOnline = useStore(useAccount().sender.store, state => state.isOnline);
   const isWaiting = useStore(queue.status, state => state.isWaiting);
 
@@ -30,7 +36,10 @@ export function useDrafts() {
     if (!isWaiting) {
       return;
     }
-    const timer = setInterval(() => queue.runQueue().catch(showError), RETRY_INTERVAL_MS);
+    const timer = setInterval(
+      () => queue.runQueue().catch(showError),
+      RETRY_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [queue, isWaiting, showError]);
 

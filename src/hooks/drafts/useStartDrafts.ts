@@ -16,16 +16,25 @@ export function useStartDrafts() {
 
   async function startDrafts(inputs: DraftInput[]): Promise<void> {
     if (inputs.length > limits.photosPerBatch) {
-      showToast({ message: t('tooManyPhotos', { limit: limits.photosPerBatch }), isError: true });
+      showToast({
+        message: t('tooManyPhotos', { limit: limits.photosPerBatch }),
+        isError: true,
+      });
       return;
     }
-    await addDrafts(inputs).then(() => navigation.navigate('Drafts'), showError);
+    await addDrafts(inputs).then(
+      () => navigation.navigate('Drafts'),
+      showError,
+    );
   }
 
   return {
-    startFromPhotos: (photoIds: readonly string[]) => startDrafts(photoIds.map(photo => ({ photo }))),
+    startFromPhotos: (photoIds: readonly string[]) =>
+      startDrafts(photoIds.map(photo => ({ photo }))),
     /** With blank `text`, the draft is made from the photo. */
     startFromText: (text: string, photoId?: string | null) =>
-      startDrafts([{ text: text.trim() || undefined, photo: photoId ?? undefined }]),
+      startDrafts([
+        { text: text.trim() || undefined, photo: photoId ?? undefined },
+      ]),
   };
 }

@@ -2,7 +2,12 @@ export const drafts = {
   title: 'Tasks from photos',
   empty: {
     title: 'Turn photos into tasks',
-    message: 'Photograph a problem, a work order or another screen. Each photo becomes a draft for you to check.',
+    message:
+      'Photograph a problem, a work order or another screen. Each photo becomes a draft for you to check.',
+  },
+  readOnly: {
+    title: 'No new tasks for now',
+    message: 'Your unsaved drafts are kept until the plan is renewed.',
   },
   add: {
     title: 'Add more',
@@ -15,7 +20,8 @@ export const drafts = {
   },
   ticket: {
     label: 'Ticket text',
-    placeholder: 'The kitchen tap in 4B is dripping. Can someone fix it by Friday?',
+    placeholder:
+      'The kitchen tap in 4B is dripping. Can someone fix it by Friday?',
     paste: 'Paste',
     emptyClipboard: 'There is no text to paste. Copy the ticket first.',
     submit: 'Draft a task',
@@ -34,7 +40,10 @@ export const drafts = {
     discardRestMessage: 'Photos taken here are not kept anywhere else.',
   },
   card: {
-    fallbackTitle: { photo: 'Follow up on this photo', text: 'Follow up on this ticket' },
+    fallbackTitle: {
+      photo: 'Follow up on this photo',
+      text: 'Follow up on this ticket',
+    },
     editTitle: 'Edit title and category: {{title}}, {{category}}',
     field: '{{label}}: {{value}}',
     blank: 'Add',

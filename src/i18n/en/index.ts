@@ -3,6 +3,7 @@ export { auth } from './auth';
 export { common } from './common';
 export { device } from './device';
 export { home } from './home';
+export { drafts } from './drafts';
 export { inventory } from './inventory';
 export { maintenance } from './maintenance';
 export { records } from './records';

@@ -30,7 +30,10 @@ export interface DraftItem extends DraftInput {
   edits: Partial<DraftValues>;
 }
 
-export function getDraftValues({ draft, edits }: DraftItem, fallbackTitle: string): DraftValues {
+export function getDraftValues(
+  { draft, edits }: DraftItem,
+  fallbackTitle: string,
+): DraftValues {
   return {
     title: draft?.title ?? fallbackTitle,
     category: draft?.category ?? 'other',

@@ -14,19 +14,32 @@ interface DraftQueueOptions {
 
 /** True for a failure that every other item would meet too. */
 function isServerUnavailable(error: unknown): boolean {
-  return (error instanceof ApiError && error.code === 'unreachable') || hasStatus(error, 401, 429, 502, 503);
+  return (
+    (error instanceof ApiError && error.code === 'unreachable') ||
+    hasStatus(error, 401, 429, 502, 503)
+  );
 }
 
 /** Requests the drafts of the store's queued items, one chunk at a time. */
-export function createDraftQueue({ store, requestDraft, describeError }: DraftQueueOptions) {
+export function createDraftQueue({
+  store,
+  requestDraft,
+  describeError,
+}: DraftQueueOptions) {
   const status = createStore(() => ({ isWaiting: false }));
   let activeRun: AbortController | null = null;
 
   /** Resolves with false when the item stays queued because the server is unavailable. */
-  async function processItem(item: DraftItem, signal?: AbortSignal): Promise<boolean> {
+  async function processItem(
+    item: DraftItem,
+    signal?: AbortSignal,
+  ): Promise<boolean> {
     let result: Pick<DraftItem, 'draft' | 'errorMessage'>;
     try {
-      result = { draft: await requestDraft(item, signal), errorMessage: undefined };
+      result = {
+        draft: await requestDraft(item, signal),
+        errorMessage: undefined,
+      };
     } catch (error) {
       if (signal?.aborted || (item.isQueued && isServerUnavailable(error))) {
         return false;
@@ -48,9 +61,15 @@ export function createDraftQueue({ store, requestDraft, describeError }: DraftQu
     activeRun = run;
     try {
       let isWaiting = false;
-      while (!isWaiting && !run.signal.aborted && store.listQueuedItems().length > 0) {
+      while (
+        !isWaiting &&
+        !run.signal.aborted &&
+        store.listQueuedItems().length > 0
+      ) {
         const chunk = store.listQueuedItems().slice(0, CHUNK_SIZE);
-        const outcomes = await Promise.all(chunk.map(item => processItem(item, run.signal)));
+        const outcomes = await Promise.all(
+          chunk.map(item => processItem(item, run.signal)),
+        );
         isWaiting = outcomes.includes(false) && !run.signal.aborted;
         status.setState({ isWaiting });
       }

@@ -12,7 +12,11 @@ export interface DraftState {
 }
 
 export const DRAFT_STATE_NAME = 'drafts';
-export const emptyDraftState: DraftState = { items: [], finishedCount: 0, isStopped: false };
+export const emptyDraftState: DraftState = {
+  items: [],
+  finishedCount: 0,
+  isStopped: false,
+};
 
 /** The unsaved drafts of one site and their photo files. Both survive a restart. */
 export function createDraftStore(
@@ -23,7 +27,10 @@ export function createDraftStore(
   const key = `${siteId}/${DRAFT_STATE_NAME}`;
 
   function getState(): DraftState {
-    return (state.getState().values[key] as DraftState | undefined) ?? emptyDraftState;
+    return (
+      (state.getState().values[key] as DraftState | undefined) ??
+      emptyDraftState
+    );
   }
 
   function saveState(changes: Partial<DraftState>): Promise<void> {
@@ -34,7 +41,10 @@ export function createDraftStore(
     return getState().items.filter(item => item.isQueued);
   }
 
-  async function copyPhoto(item: DraftItem, file: LocalFile): Promise<DraftItem> {
+  async function copyPhoto(
+    item: DraftItem,
+    file: LocalFile,
+  ): Promise<DraftItem> {
     if (typeof item.photo !== 'object') {
       return item;
     }
@@ -43,11 +53,16 @@ export function createDraftStore(
   }
 
   function getPhotoFile(item: DraftItem): LocalFile {
-    return { area: 'persistent', path: `${stateDirectory}/${key}/${item.id}.jpg` };
+    return {
+      area: 'persistent',
+      path: `${stateDirectory}/${key}/${item.id}.jpg`,
+    };
   }
 
   async function addItems(newItems: DraftItem[], index = 0): Promise<void> {
-    const storedItems = await Promise.all(newItems.map(item => copyPhoto(item, getPhotoFile(item))));
+    const storedItems = await Promise.all(
+      newItems.map(item => copyPhoto(item, getPhotoFile(item))),
+    );
     const { items, finishedCount } = getState();
     await saveState({
       items: [...items.slice(0, index), ...storedItems, ...items.slice(index)],
@@ -56,33 +71,53 @@ export function createDraftStore(
   }
 
   /** Does nothing when the item has been removed. */
-  async function updateItem(id: string, changes: Partial<DraftItem>): Promise<void> {
+  async function updateItem(
+    id: string,
+    changes: Partial<DraftItem>,
+  ): Promise<void> {
     const { items, finishedCount } = getState();
     const current = items.find(item => item.id === id);
     if (current) {
-      const updated = { ...current, ...changes, edits: { ...current.edits, ...changes.edits } };
+      const updated = {
+        ...current,
+        ...changes,
+        edits: { ...current.edits, ...changes.edits },
+      };
       await saveState({
         items: items.map(item => (item === current ? updated : item)),
-        finishedCount: finishedCount + (current.isQueued && !updated.isQueued ? 1 : 0),
+        finishedCount:
+          finishedCount + (current.isQueued && !updated.isQueued ? 1 : 0),
       });
     }
   }
 
   async function removeItems(removedItems: DraftItem[]): Promise<void> {
     const ids = new Set(removedItems.map(item => item.id));
-    await saveState({ items: getState().items.filter(item => !ids.has(item.id)) });
-    await Promise.all(removedItems.map(item => files.removePath(getPhotoFile(item))));
+    await saveState({
+      items: getState().items.filter(item => !ids.has(item.id)),
+    });
+    await Promise.all(
+      removedItems.map(item => files.removePath(getPhotoFile(item))),
+    );
   }
 
   /** Removes the item, and returns the function that restores it. */
   async function discardItem(item: DraftItem): Promise<() => Promise<void>> {
     const index = getState().items.findIndex(({ id }) => id === item.id);
-    const backup = await copyPhoto(item, { area: 'temporary', path: createTemporaryPath('.jpg') });
+    const backup = await copyPhoto(item, createTemporaryPath('.jpg'));
     await removeItems([item]);
     return () => addItems([backup], index);
   }
 
-  return { getState, saveState, listQueuedItems, addItems, updateItem, removeItems, discardItem };
+  return {
+    getState,
+    saveState,
+    listQueuedItems,
+    addItems,
+    updateItem,
+    removeItems,
+    discardItem,
+  };
 }
 
 export type DraftStore = ReturnType<typeof createDraftStore>;

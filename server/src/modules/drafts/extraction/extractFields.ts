@@ -7,11 +7,11 @@ import { extractCategory } from './fields/category';
 import type { DateContext } from './fields/dateExpression';
 import { extractDueDate } from './fields/dueDate';
 import { extractReporter } from './fields/reporter';
-import { scoreRequest } from './fields/requestTerms';
 import { extractRoom } from './fields/room';
 import { SiteUnits } from './fields/siteUnits';
 import { extractTitle } from './fields/title';
 import { extractUnit } from './fields/unit';
+import { holdsRequest, keepSigns } from './scenes';
 import type { Extracted } from './span';
 import { parseTicket, type Ticket } from './ticket/parseTicket';
 import { transcribePhoto } from './transcript/transcribePhoto';
@@ -31,45 +31,6 @@ export interface Extraction {
   category: DraftFields['category'];
   /** A model's title for a photo whose text holds no request. */
   sceneTitle?: string;
-}
-
-/** Packaging and signs have words too. A photo holds a request only if it states one or is a form. */
-function holdsRequest(
-  { title, reporter, dueDate }: ExtractedFields,
-  ticket: Ticket,
-): boolean {
-  const fieldCount = ticket.fields.filter(
-    field => field.kind !== 'other',
-  ).length;
-  return (
-    fieldCount >= 2 ||
-    Boolean(title && (dueDate || reporter)) ||
-    ticket.sentences.some(({ text }) => scoreRequest(text) === 3)
-  );
-}
-
-/** In a scene, only a sign that shows nothing else names a unit or room: "Apt 4B", "Boiler room". */
-function keepSigns(
-  { unit, room }: ExtractedFields,
-  ticket: Ticket,
-  siteUnits: SiteUnits,
-): ExtractedFields {
-  const lines = ticket.text.toLowerCase().split('\n');
-  const unitText = unit?.span.text.toLowerCase() ?? '';
-  const isUnitSign =
-    siteUnits.findSpelling(unitText) !== null ||
-    lines.some(
-      line =>
-        line.replace(/^(?:unit|apt|apartment|flat|suite|room)\W+/, '#') ===
-          `#${unitText}` && !line.startsWith('#'),
-    );
-  return {
-    title: null,
-    unit: isUnitSign ? unit : null,
-    room: room && lines.includes(room.span.text.toLowerCase()) ? room : null,
-    reporter: null,
-    dueDate: null,
-  };
 }
 
 /** Extracts a task's fields from pasted text or from the OCR result of a photo. */

@@ -39,6 +39,7 @@ export const DATE_EXPRESSION = `(?:${[
   String.raw`(?:(?:this coming|this|next|coming) )?${WEEKDAY}(?: next week)?`,
   'today|tonight|this (?:morning|afternoon|evening)|(?:the )?day after tomorrow|tomorrow|tmrw?',
   String.raw`(?:within|in) (?:the next )?${COUNT} ?(?:business |working |calendar )?(?:days?|weeks?|hours?|hrs?|h)`,
+  `${COUNT} (?:days?|weeks?) from (?:today|now)`,
   '(?:the )?end of (?:the |this |next )?(?:week|month)|month[ -]end|eow|eom',
   `(?:the )?end of ${MONTH}`,
   '(?:the )?end of (?:the )?day|close of (?:business|play)|eod|cob',
@@ -131,9 +132,16 @@ function resolveDate(
   if (/^\d{4}/.test(text)) {
     return chrono.casual.parseDate(text.replace(/t.*/, ''), today);
   }
-  const isRelative = /^(?:within|in|to|tm|this|next|day)|next week/.test(text);
+  const isRelative = /^(?:within|in|to|tm|this|next|day)|next week| from /.test(
+    text,
+  );
   return isRelative
-    ? parseFrom(text.replace(/calendar |(?<=in )next /, ''), today)
+    ? parseFrom(
+        text
+          .replace(/calendar |(?<=in )next /, '')
+          .replace('from today', 'from now'),
+        today,
+      )
     : parseFrom(
         text
           .replace(/ ?([/.-]) ?(?=\d)/g, '$1')

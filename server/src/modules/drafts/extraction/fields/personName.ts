@@ -100,7 +100,10 @@ export function parsePersonName(span: Span, context: NameContext): Span | null {
 
     if (
       word.length === 1 &&
-      (hasPeriod || isLastWord || !functionWords.has(word))
+      (hasPeriod ||
+        isLastWord ||
+        !functionWords.has(word) ||
+        (index === 1 && nameCount === 0))
     ) {
       nameEnd = nameCount === 1 && word !== 'x' ? offset : nameEnd;
     } else if (index > 0 || !honorifics.has(word)) {

@@ -35,7 +35,7 @@ const UNIT_PREFIX = compilePattern`^(?:(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\.?
 const INSIDE_PREFIX = /\b(?:in|into|inside|on) (?:the |my |our |their )?$/i;
 /** The room says where a person, pet or key is, or describes the home. */
 const UNRELATED_PREFIX =
-  /\b(?:(?:dog|cat|pets?|keys?|i|we)(?: (?:is|are|am|will be)|['’]ll be)(?: \w+)? (?:in|at)|(?:left|leave|meet)(?: \w+){1,3} (?:in|at)|call|called|contact|\d|one|two|three)[ -](?:the |my |our )?$/i;
+  /\b(?:(?:dog|cat|pets?|keys?|i|we)(?: (?:is|are|am|will be)|['’]ll be|['’]?m|['’]re)(?: \w+)? (?:in|at)|(?:left|leave|meet)(?: \w+){1,3} (?:in|at)|call|called|contact|\d|one|two|three)[ -](?:the |my |our )?$/i;
 const OBJECT_NAME =
   /^(?:garage (?:door|remote|opener)|closet (?:door|rod)|lounge chair|kitchen (?:roll|towel)|(?:balcony|patio) door)/i;
 

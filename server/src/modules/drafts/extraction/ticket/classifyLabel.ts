@@ -22,7 +22,15 @@ const labelWords = new Set(
 
 const PLACEHOLDER = compilePattern`^[^a-z\d\u00c0-\u1fff\u3040-\ud7ff]*(?:${buildAlternation(PLACEHOLDERS)}\W*)?$`;
 
-/** Repairs one wrong character or one missing space, as OCR and typing produce them. */
+function foldLookalikes(word: string): string {
+  return word.replaceAll('rn', 'm').replaceAll('l', 'i').replaceAll('c', 'e');
+}
+
+const labelWordsByShape = new Map(
+  [...labelWords].map(word => [foldLookalikes(word), word]),
+);
+
+/** Repairs characters that look alike ("Flat" as "Fiat") and a missing space ("dueDate"). */
 function correctWord(word: string): string {
   if (
     word.length < MIN_CORRECTED_LENGTH ||
@@ -31,25 +39,15 @@ function correctWord(word: string): string {
   ) {
     return word;
   }
-  for (const labelWord of labelWords) {
+  for (let index = 2; index < word.length - 1; index++) {
     if (
-      word.startsWith(labelWord) &&
-      labelWords.has(word.slice(labelWord.length))
+      labelWords.has(word.slice(0, index)) &&
+      labelWords.has(word.slice(index))
     ) {
-      return `${labelWord} ${word.slice(labelWord.length)}`;
+      return `${word.slice(0, index)} ${word.slice(index)}`;
     }
   }
-  // A short name is often one edit away from a label word ("Nate", "date"), so short words are
-  // corrected only for characters that look alike.
-  const foldLookalikes = (text: string) =>
-    text.replace(/rn/g, 'm').replace(/l/g, 'i').replace(/c/g, 'e');
-  return (
-    [...labelWords].find(labelWord =>
-      labelWord.length >= 7
-        ? distance(word, labelWord) === 1
-        : foldLookalikes(word) === foldLookalikes(labelWord),
-    ) ?? word
-  );
+  return labelWordsByShape.get(foldLookalikes(word)) ?? word;
 }
 
 /** Returns null when `text` as a whole is not a known label. */
@@ -91,6 +89,7 @@ export function correctLabel(text: string): string | null {
     )
     .flatMap(word =>
       [...labelWords]
+        .filter(labelWord => Math.abs(labelWord.length - word.length) <= 1)
         .filter(
           labelWord =>
             distance(word.toLowerCase(), labelWord) <=

@@ -14,7 +14,7 @@ import {
 
 const LINE = /[^\r\n\u2028\u2029]+/g;
 const TABLE_RULE = /^[\s|:+=-]*$/;
-const CELL_SEPARATORS = [/\t/, /\|/, /;/, /,/, /\s{2,}/, /\s{3,}/];
+const CELL_SEPARATORS = [/\t/, /\|/, /;/, /,/];
 const JSON_PROPERTY =
   /"[\w ]{1,40}"\s{0,8}:\s{0,8}(?:"[^"]{0,2000}"|[\w.-]{1,40})/;
 
@@ -41,8 +41,21 @@ function isHeaderRow(cells: Span[]): boolean {
   return labelCount >= 2 && labelCount > 0.6 * filledCells.length;
 }
 
-function transcribeTable(header: Span, row: Span): TranscriptPart[][] | null {
-  for (const separator of CELL_SEPARATORS) {
+/** Columns aligned with spaces are further apart than the text's words are. */
+function findColumnGap(text: string): RegExp {
+  const gapWidths = new Set(
+    text.match(/(?<=\S)\p{Zs}+(?=\S)/gu)?.map(gap => gap.length),
+  );
+  const wordGapWidth = gapWidths.size > 0 ? Math.min(...gapWidths) : 1;
+  return new RegExp(String.raw`(?<!\p{Zs})\p{Zs}{${wordGapWidth + 1},}`, 'u');
+}
+
+function transcribeTable(
+  header: Span,
+  row: Span,
+  columnGap: RegExp,
+): TranscriptPart[][] | null {
+  for (const separator of [...CELL_SEPARATORS, columnGap]) {
     const labels = splitRow(header, separator);
     if (labels.length > 1 && isHeaderRow(labels) && separator.test(row.text)) {
       const values = splitRow(row, separator);
@@ -56,7 +69,7 @@ function transcribeTable(header: Span, row: Span): TranscriptPart[][] | null {
   return null;
 }
 
-function transcribeLine(line: Span): TranscriptPart[][] {
+function transcribeLine(line: Span, columnGap: RegExp): TranscriptPart[][] {
   const properties = findMatches(line, JSON_PROPERTY);
   if (properties.length > 0) {
     return properties.map(({ span }) =>
@@ -64,7 +77,10 @@ function transcribeLine(line: Span): TranscriptPart[][] {
     );
   }
   // Labels beside their values, as copied from a two-column table.
-  const cells = splitSpan(line, /[\t|]|\s{3,}/);
+  const cells = splitSpan(
+    line,
+    /[\t|]/.test(line.text.trim()) ? /[\t|]/ : columnGap,
+  );
   const isLabelledRow =
     cells.length % 2 === 0 &&
     cells.every(
@@ -84,12 +100,13 @@ export function transcribeText(text: string): Transcript {
     .map(match => ({ text: match[0], start: match.index }))
     .filter(line => line.text.trim() === '--' || !TABLE_RULE.test(line.text));
 
+  const columnGap = findColumnGap(text);
   const lines: TranscriptPart[][] = [];
   for (let index = 0; index < sourceLines.length; index++) {
     const line = sourceLines[index]!;
     const nextLine = sourceLines[index + 1];
-    const table = nextLine && transcribeTable(line, nextLine);
-    lines.push(...(table ?? transcribeLine(line)));
+    const table = nextLine && transcribeTable(line, nextLine, columnGap);
+    lines.push(...(table ?? transcribeLine(line, columnGap)));
     if (table) {
       index++;
     }

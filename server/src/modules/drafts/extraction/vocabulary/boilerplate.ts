@@ -22,3 +22,17 @@ export const FOOTER_START =
 
 /** Captions a list of other tickets. */
 export const RELATED_LIST_CAPTION = String.raw`(?:(?:my|your|other|related|recent|similar|previous|past|linked|more|upcoming|also) ){1,2}(?:open |closed )?(?:queue|open|work orders|orders|tickets|requests|tasks|jobs|issues|items|repairs)|also at|more from|up next|next up|queue|related`;
+
+/** The wording of signs, packaging and printed instructions. */
+export const NOTICE_WORD =
+  buildAlternation(`^do not, ^keep, ^no (?:smoking|parking|entry|frost|dumping),
+  warning, caution, danger, every, each, only, always, if, in case, weekly, monthly, annually, proof,
+  resistant, free, before (?:use|using|servicing)`);
+
+/** Says that something needs work even with no ticket around it, as on a handwritten note. */
+export const EXPLICIT_REQUEST_WORD =
+  buildAlternation(`broken?, leak(?:s|y|ing)?, drip(?:s|ping), clogged,
+  blocked, stuck, jammed, cracked, damaged, missing, loose, dead, faulty, flickering, keeps, stopped,
+  out of order, (?:is|are) out, not [a-z]+ing, (?:will|does|is) not, won['’]?t, doesn['’]?t, isn['’]?t,
+  no (?:heat|heating|power|water|hot water), needs?, fix, repair, replace, repaint, restock, unclog,
+  patch, pls, mice, roaches, ants`);

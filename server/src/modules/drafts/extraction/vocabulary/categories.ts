@@ -55,7 +55,7 @@ export const termsByCategory: Record<
       pressure wash, power wash, jet wash, janitorial, degrease, wipe, spill, spilt`,
     typical: `dirty, filthy, grime, vomit, urine, trash, garbage, rubbish, litter,
       dumpster, recycling, bin, junk, graffiti, mold, mould, moldy, mouldy, mildew, sweep, dust, dusty,
-      tidy, mess, cobweb, fly tipping, soiled, limescale, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, turnover, bulky waste`,
+      tidy, mess, cobweb, fly tipping, soiled, limescale, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, bulky waste`,
     weak: 'stain, smell, odor, odour, debris, sticky, grease, wash, polish, dumped, waste',
   },
   pest: {
@@ -74,7 +74,7 @@ export const termsByCategory: Record<
       mastic, window, pane, glazing, sash, blind, curtain, towel bar, towel rail, towel rack, mirror,
       baseboard, skirting, architrave, floorboard, laminate, handrail, railing, banister, shingle, roof,
       flashing, siding, soffit, fascia, chimney, brickwork, masonry, garage door, door closer, shower door,
-      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold, shower curtain, curtain rod, shower rod, shower screen, skylight, closet door, sliding door, screen door, door handle, door frame, doorknob, door stop, grab bar, vinyl, hardwood, stucco, render, mortar, repoint, balustrade, tread, shutter, awning, ceiling tile, paper holder, backsplash, splashback, loft hatch, mailbox, letterbox`,
+      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold, shower curtain, curtain rod, shower rod, shower screen, skylight, closet door, closet rod, sliding door, screen door, door handle, door frame, doorknob, door stop, door sweep, gap under, grab bar, vinyl, hardwood, stucco, render, mortar, repoint, balustrade, tread, shutter, awning, ceiling tile, paper holder, backsplash, splashback, loft hatch, mailbox, letterbox`,
     weak: `door, wall, ceiling, floor, carpet, frame, handle, knob, screen, glass, stair, step, deck,
       gate, trim, track, lift, furniture, desk, bed, sofa, concrete, crack, broken, loose, stuck, torn,
       damage, dent, chipped, warped, wobbly, squeak, rotten, scratch, gap, sagging`,

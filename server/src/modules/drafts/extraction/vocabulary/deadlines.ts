@@ -29,7 +29,7 @@ export const REQUEST_CUE =
 /** In the same clause, shows that the date belongs to something other than the work. */
 export const UNRELATED_DATE_CUE =
   buildAlternation(`rent, invoice, payment, pay, bill, balance,
-  deposit, lease (?:is|ends), warranty, baby, reply, respond, rsvp, delete, get back to you, since,
-  started, began, noticed, happened, worked, was (?:fine|working|ok|due), originally, (?:was|were) (?:told|promised|supposed|meant), should have, stopped by,
+  deposit, lease (?:is|ends), warranty, (?:best|use|used|sell|freeze|enjoy)(?= $), baby, reply, respond, rsvp, delete, get back to you, since,
+  started, began, noticed, happened, worked, was (?:fine|working|ok|due|done|[a-z]+ed(?= $)), originally, (?:was|were) (?:told|promised|supposed|meant), should have, stopped by,
   came by, dropped by, (?<!must |to )(?:be|am|m|are|re) (?:back|home|away|out|in|around|available|at work),
   (?:not|never|n['’]?t) (?:come|enter|call|knock|arrive|start), not(?= before)`);

@@ -43,7 +43,7 @@ export const labelRules: LabelRule[] = [
     heads: `due, deadline, target, sla, no later than, not later than, completion, cutoff,
       (?:complete|finish|fix|resolve|repair|rectify|remedy|correct|close|do|need|needed|required|ready|done|wanted|deliver|install|action|comply|abate|cure|set|set up|setup|close out|promised|expected) (?:by|before|no later than|within),
       be (?:completed|finished|fixed|resolved|repaired|rectified|corrected) (?:by|before),
-      (?:date|when) (?:needed|required|wanted|promised), by when,
+      (?:date|when) (?:needed|required|wanted|promised), by when, when (?:do you|would you) (?:need|want|like) (?:it|this)(?: done| fixed)?,
       (?:needed|required|finish|promised|rectification|correction) date, (?:target|expected|required|planned) (?:resolution|finish|fix)`,
     suffixes: 'date, by, on, time, and, for, completion, is',
   },
@@ -76,7 +76,7 @@ export const labelRules: LabelRule[] = [
     kind: 'unit',
     prefixes:
       'building, bldg, block, property, rental, tenant, resident, your, apt, apartment, unit, suite, flat, house, room, address, and, or, affected, location',
-    heads: `${UNIT_WORD}, (?:guest|hotel) ${NUMBERED_ROOM_WORD}, guestroom, premises, residence, home, house (?:no|number), door (?:no|number)`,
+    heads: `${UNIT_WORD}, (?:guest|hotel) ${NUMBERED_ROOM_WORD}, guestroom, (?:which|what) ${UNIT_WORD}(?: do you live in| are you in)?, premises, residence, home, house (?:no|number), door (?:no|number)`,
     suffixes: `${NUMBER}, name, room, space, area, location, or`,
   },
   {
@@ -101,14 +101,15 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'category',
     prefixes: `${WORK}, sub`,
-    heads: 'category, subcategory, trade, type, discipline, craft',
+    heads:
+      'category, subcategory, trade, type, discipline, craft, asset, equipment, system',
     suffixes: `${WORK}, of`,
   },
   {
     kind: 'title',
     prefixes: `${WORK}, reported, nature, of, the, brief, main`,
     heads: `title, prob, summary, headline, issue, problem, fault, defect, snag, deficiency, complaint,
-      concern, task, to do, todo, (?:short|brief) description, what(?: is| s)? wrong, what is the (?:issue|problem),
+      concern, task, to do, todo, (?:short|brief) desc(?:ription)?, what(?: is| s)? wrong, what (?:is|s|seems to be) the (?:issue|problem),
       what needs (?:doing|fixing|attention), (?:work|works|repair|repairs|service) (?:requested|required|needed),
       work to be (?:done|performed)`,
     suffixes: 'name, reported, found, summary, title, s',
@@ -141,7 +142,7 @@ export const labelRules: LabelRule[] = [
       approved, authorized, authorised, verified, checked, signed, signature, taken, scheduled,
       appointment, inspection, inspected, sent, to, cc, bcc, phone, tel, telephone, mobile, cell, fax,
       email, e mail, callback, duration, lease, rent, balance, amount, cost, estimate, budget, invoice,
-      payment, warranty, sprint, event, project, floor, level, asset, equipment, model, serial, parts,
+      payment, warranty, sprint, event, project, floor, level, model, serial, parts,
       materials, labor, labour, hours, quantity, qty, permission, access, instructions, availability,
       pets, attachments, photos, tags, labels, source, channel, filters, arrival, departure,
       (?:check|move) (?:in|out), checkout, po, response, respond, attend, visit, members, resource, who, reservation`,

@@ -1,0 +1,265 @@
+import { draftFormSchema, draftSchema } from '@siteroll/core/contracts/drafts';
+import { limits } from '@siteroll/core/limits';
+import { convertBoundsToQuad } from '@siteroll/core/ocr/geometry';
+import { format } from 'date-fns/format';
+import fc from 'fast-check';
+import { draftsKind } from '../../../bench/reading/drafts';
+import { buildDraft } from '../../../server/src/modules/drafts/buildDraft';
+import { extractFields } from '../../../server/src/modules/drafts/extraction/extractFields';
+import variedTickets from '../../fixtures/reading/tickets-varied/cases.json';
+import basicTickets from '../../fixtures/reading/tickets/cases.json';
+
+const tickets = [...basicTickets, ...variedTickets];
+const blankFields = { unit: null, room: null, reporter: null, dueDate: null };
+
+function createDraft(source, context = {}) {
+  const extraction = extractFields(source, {
+    today: '2027-01-07',
+    dateOrder: 'mdy',
+    units: [],
+    ...context,
+  });
+  return buildDraft(extraction, typeof source === 'string' ? 'text' : 'photo');
+}
+
+function getComparableValues(text) {
+  const { title, category, unit, room, reporter, dueDate } = createDraft(text);
+  return [title, category, unit, room, reporter, dueDate]
+    .join('|')
+    .toLowerCase();
+}
+
+/** Each line is `[text, left, top, height?]`. */
+function createOcrResult(...lines) {
+  return {
+    width: 1200,
+    height: 900,
+    lines: lines.map(([text, left, top, height = 30]) => ({
+      text,
+      confidence: 0.95,
+      characterCenters: [],
+      quad: convertBoundsToQuad({
+        left,
+        top,
+        right: left + 0.4 * height * text.length,
+        bottom: top + height,
+      }),
+    })),
+  };
+}
+
+describe('ticket text', () => {
+  test('no field of the tuning cases is wrong', () => {
+    const wrongScores = tickets
+      .flatMap(ticket =>
+        draftsKind.scoreCase(createDraft(ticket.text), ticket.expect),
+      )
+      .filter(score => score.outcome === 'wrong');
+    expect(wrongScores).toEqual([]);
+  });
+
+  test.each([
+    ['CRLF line ends', text => text.replace(/\r?\n/g, '\r\n')],
+    ['CR line ends', text => text.replace(/\r?\n/g, '\r')],
+    ['blank lines', text => text.replace(/\n/g, '\n\n')],
+    ['upper case', text => text.toUpperCase()],
+    ['lower case', text => text.toLowerCase()],
+    ['doubled spaces', text => text.replaceAll(' ', '  ')],
+    ['tripled spaces', text => text.replaceAll(' ', '   ')],
+    ['non-breaking spaces', text => text.replaceAll(' ', '\u00a0')],
+    ['padded lines', text => text.replace(/^.+$/gm, '  $& ')],
+    ['a byte order mark', text => `\ufeff${text}`],
+  ])('gives the same draft with %s', (_description, transformText) => {
+    expect(
+      tickets.map(({ text }) => getComparableValues(transformText(text))),
+    ).toEqual(tickets.map(({ text }) => getComparableValues(text)));
+  });
+
+  test('gives the same draft for any spelling of the due date', () => {
+    const spellings = [
+      'yyyy-MM-dd',
+      'yyyy/MM/dd',
+      'M/d/yyyy',
+      'MM/dd/yy',
+      'MM-dd-yyyy',
+      'M.d.yyyy',
+      'M/d',
+      'MMM d',
+      'MMM. d, yyyy',
+      'MMMM do, yyyy',
+      'd MMMM yyyy',
+      'dd-MMM-yy',
+      'ddMMMyyyy',
+      "'the' do 'of' MMMM",
+      'EEEE, MMMM d',
+      'EEE d MMM',
+      "M/d/yyyy 'at' h:mm a",
+    ];
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 7, max: 300 }),
+        fc.constantFrom(...spellings),
+        fc.constantFrom('Fix the sink by @.', 'Issue: Fix the sink\nDue: @'),
+        (dayOfYear, spelling, template) => {
+          const date = new Date(2027, 0, dayOfYear, 15);
+          expect(
+            createDraft(template.replace('@', format(date, spelling))),
+          ).toMatchObject({
+            ...blankFields,
+            title: 'Fix the sink',
+            dueDate: format(date, 'yyyy-MM-dd'),
+          });
+        },
+      ),
+      { seed: 1, numRuns: 400 },
+    );
+  });
+
+  test.each([
+    ['mdy', '2027-02-03'],
+    ['dmy', '2027-03-02'],
+  ])('parses 02/03/2027 in the date order %s', (dateOrder, expected) => {
+    expect(createDraft('Paint hall by 02/03/2027', { dateOrder }).dueDate).toBe(
+      expected,
+    );
+  });
+
+  test('leaves a due date that does not exist blank', () => {
+    expect(createDraft('Issue: Leak\nDue: 2/30/2027').dueDate).toBeNull();
+  });
+
+  test.each([
+    ['Leak in apt 4b', 'Unit 4-B'],
+    ['Leak in the garden cottage', 'Garden Cottage'],
+    ['Leak in flat 9', '9'],
+    ['Leak for 12 days', null],
+  ])('matches %j against the units of the site', (text, expected) => {
+    expect(
+      createDraft(text, { units: ['Unit 4-B', 'Garden Cottage', '12'] }).unit,
+    ).toBe(expected);
+  });
+
+  test('the source of each room and reporter is its range in the original text', () => {
+    const normalizeText = text => text.replace(/\s+/g, ' ').toLowerCase();
+    for (const { text } of tickets) {
+      const draft = createDraft(text);
+      for (const field of ['room', 'reporter'].filter(name => draft[name])) {
+        const { start, end } = draft.sources[field];
+        expect(normalizeText(text.slice(start, end))).toBe(
+          normalizeText(draft[field]),
+        );
+      }
+    }
+  });
+
+  test('any text gives a draft that can be saved as a task', () => {
+    const fragments = tickets.flatMap(({ text }) => text.split(/(?<=[\s:])/));
+    fc.assert(
+      fc.property(
+        fc.array(
+          fc.oneof(
+            { weight: 9, arbitrary: fc.constantFrom(...new Set(fragments)) },
+            fc.string({ unit: 'binary' }),
+          ),
+          { maxLength: 60, size: 'max' },
+        ),
+        parts => {
+          const draft = createDraft(parts.join(''));
+          expect(draftFormSchema.safeParse(draft).error).toBeUndefined();
+          expect(
+            draftSchema.safeParse({ ...draft, modelStatus: 'failed' }).error,
+          ).toBeUndefined();
+        },
+      ),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+
+  test.each(['a', '1 ', 'by ', 'unit: ', 'Ann: x\n', '"', '(', 'leak, '])(
+    'completes on %j repeated up to the limit',
+    fragment => {
+      const draft = createDraft(''.padEnd(limits.ticketCharacters, fragment));
+      expect(draft.title.length).toBeLessThanOrEqual(100);
+    },
+  );
+});
+
+describe('OCR lines', () => {
+  test('pairs labels with the values under them', () => {
+    const page = createOcrResult(
+      ['Tap drips', 0, 0, 50],
+      ['Assignee', 0, 100],
+      ['Tenant', 400, 100],
+      ['Lou Ferris', 0, 140],
+      ['Ida Marsh', 400, 140],
+    );
+    expect(createDraft(page).reporter).toBe('Ida Marsh');
+  });
+
+  test('the source of a field is the quad of its value', () => {
+    const page = createOcrResult(
+      ['Tap drips', 0, 0, 50],
+      ['Flat', 0, 100],
+      ['14', 300, 100],
+    );
+    expect(createDraft(page).sources.unit.quads).toEqual([page.lines[2].quad]);
+  });
+
+  test('corrects misrecognized labels and digits', () => {
+    const page = createOcrResult(
+      ['Tap drips', 0, 0, 50],
+      ['UNT', 0, 100],
+      ['2O4', 300, 100],
+      ['Turget date', 0, 160],
+      ['l/12/2O27', 300, 160],
+    );
+    expect(createDraft(page)).toMatchObject({
+      unit: '204',
+      dueDate: '2027-01-12',
+    });
+  });
+
+  test('ignores the other tickets of a sidebar', () => {
+    const page = createOcrResult(
+      ['Tap drips', 500, 0, 50],
+      ['Broken blind', 0, 80],
+      ['Unit 4 · Due Jan 12', 0, 115],
+      ['Loose tile', 0, 200],
+    );
+    expect(createDraft(page)).toMatchObject({
+      title: 'Tap drips',
+      ...blankFields,
+    });
+  });
+
+  test.each([
+    [['WHOLE MILK', '2L', 'Keep refrigerated', 'Best before Jan 20']],
+    [['Kitchen towels', '15A 125V', 'Use by 01/12/2027']],
+    [['No Frost Fridge Freezer', 'Cold water']],
+    [['FIRE DOOR', 'Keep closed', 'No smoking']],
+    [
+      [
+        'MODEL: NV-240',
+        'TYPE: GAS BOILER',
+        'ITEM: 4410',
+        'Do not remove this panel',
+      ],
+    ],
+  ])('takes nothing from the packaging or signs %j', texts => {
+    const page = createOcrResult(
+      ...texts.map((text, index) => [text, 0, index * 200]),
+    );
+    expect(createDraft(page)).toMatchObject({
+      title: 'Follow up on this photo',
+      category: 'other',
+      ...blankFields,
+    });
+  });
+
+  test('takes the unit from a door sign', () => {
+    expect(createDraft(createOcrResult(['Apt 4B', 0, 0]))).toMatchObject({
+      unit: '4B',
+      isFallbackTitle: true,
+    });
+  });
+});
