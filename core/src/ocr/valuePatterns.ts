@@ -19,6 +19,8 @@ const NUMERIC_DATES = [
 export const DATE_PATTERN = new RegExp(
   [
     String.raw`(?<!\d[-.]?)(?:${NUMERIC_DATES.join('|')})(?![-.]?\d)`,
+    String.raw`(?<!\d[.-]?)${ORDINAL_DAY}[ -]?${MONTH_NAME}[ ,.-]{0,2}${FULL_YEAR}(?!\d)`,
+    // Without a full year, a day that follows a number may be that number's last group.
     String.raw`(?<!\d[ .-]?)${ORDINAL_DAY}[ -]?${MONTH_NAME}(?:[ ,.-]{0,2}${YEAR})?(?!\d)`,
     String.raw`(?<![a-z])${MONTH_NAME}[ .]{0,2}(?:${ORDINAL_DAY}[ ,.]{0,3}${FULL_YEAR}|${FULL_YEAR}|${ORDINAL_DAY})(?!\d)`,
   ].join('|'),

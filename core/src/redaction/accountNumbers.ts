@@ -29,7 +29,7 @@ const accountLabelRules: LabelRule[] = [
   ],
   [
     new RegExp(
-      `(member|membership)${NUMBER_WORD}${PREFIX}|(loan|policy)${ENDING}$`,
+      `(member|membership|^reference)${NUMBER_WORD}${PREFIX}|(loan|policy)${ENDING}$`,
     ),
     7,
   ],

@@ -78,6 +78,7 @@ test.each([
     ['INVOICE        Hansen Roofing,Inc.', 'Bill to', 'Pat Whitlock'],
     'Hansen Roofing, Inc.',
   ],
+  [['Mail payment to:', 'Evergreen General'], 'Evergreen General'],
   [['Make checks payable to Elm Grove Water.'], 'Elm Grove Water'],
   [
     ['INVOICE', 'Bill to            From', 'Birchwood LLC      Dale Ortiz'],

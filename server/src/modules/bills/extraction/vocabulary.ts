@@ -53,6 +53,8 @@ export const dueDateLabelRules: LabelRule[] = [
   [/date|issued|statement|invoice|billed|printed|asof|from|through/, 0],
 ];
 
+const VEHICLE_WORD = /\b(auto|vehicle|vin|truck|car|bmw|chevrolet|dodge|ford|gmc|honda|hyundai|jeep|kia|mazda|mercedes|nissan|ram|subaru|tesla|toyota|volkswagen)\b/i;
+
 /** Each pattern that occurs in the bill's text adds its weight to the kind. */
 export const kindSignals: Record<
   BillKind,
@@ -79,14 +81,14 @@ export const kindSignals: Record<
   vehicle_payment: [
     [/\b(loan|lease|lessee)\b/i, 4],
     [/principal|payoff|\bapr\b(?![ .-]*\d)|maturity|payments ?remaining/i, 3],
-    [/financ(e|ial|ing)\b|motor ?credit|credit ?union/i, 1],
-    [/\b(auto|vehicle|vin|truck|car)\b/i, 1],
+    [/financ(e|ial|ing)\b|acceptance|motor ?credit|credit ?union/i, 1],
+    [VEHICLE_WORD, 1],
   ],
   vehicle_insurance: [
     [/insurance|\binsured\b|casualty|assurance|indemnity/i, 3],
     [/\bpolicy/i, 2],
     [/premium|coverage|collision|liability|deductible/i, 2],
-    [/\b(auto|vehicle|vin|truck|car)\b/i, 1],
+    [VEHICLE_WORD, 1],
   ],
 };
 
@@ -95,7 +97,7 @@ export const headingWords = new Set(
   `a account amount and auto automobile balance bill billing car charges commercial copy coupon customer date
   details due electric electricity energy final finance for from gas here important information installment
   insurance internet invoice is lease loan monthly natural new no notice now number of original page paid past
-  pay payment personal please policy premium ready receipt reminder renewal residential sales service services
+  pay payment personal please policy premium quarterly ready receipt reminder renewal residential sales service services
   sewer statement summary tax thank the this to total utility vehicle water you your`.split(
     /\s+/,
   ),
@@ -104,7 +106,7 @@ export const headingWords = new Set(
 export const COMPANY_WORD =
   /\b(inc|llc|llp|ltd|co|corp|corporation|company|cooperative|bank|union|mutual|insurance|financial|finance|credit|utilities|district|authority|city of|town of|services|group|sons)\b/i;
 export const PAYEE_LABEL =
-  /(?:payable ?to|remit(?: payments?)? ?to|^pay ?to\b|^from(?=:|$)|^payee|^billed ?by):? ?/i;
+  /(?:payable ?to|(?:remit|mail|send)(?: payments?| checks?) ?to|remit ?to|^pay ?to\b|^from(?=:|$)|^payee|^billed ?by):? ?/i;
 export const CUSTOMER_LABEL =
   /^((bill(ed)?|sold|ship|invoice) ?to|to:|customer|client|(named )?insured|service ?(for|address)|prepared ?for|dear|hello|hi)\b/i;
 export const PAYMENT_WORD = /pay|bill|online/i;
