@@ -1,4 +1,5 @@
 import type { DemoContext } from './demoContext';
+import { seedBills } from './seedBills';
 import { seedPhotos } from './seedPhotos';
 import { seedTeam } from './seedTeam';
 
@@ -7,4 +8,5 @@ import { seedTeam } from './seedTeam';
 export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedPhotos,
   seedTeam,
+  seedBills,
 ];

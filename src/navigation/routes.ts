@@ -110,6 +110,9 @@ export type RootStackParamList = {
   // Bills
   Bills: undefined;
   BillDetail: RecordParams;
+  BillCreate: undefined;
+  BillEdit: RecordParams;
+  BillScan: { scan: JpegFile; accountLast4: string | null };
 
   // Ledger
   Ledger: undefined;

@@ -8,6 +8,7 @@ import { todoScreens } from '../screens/todos/screens';
 import { photoScreens } from '../screens/photos/screens';
 import { siteScreens } from '../screens/sites/screens';
 import { teamScreens } from '../screens/team/screens';
+import { billScreens } from '../screens/bills/screens';
 import type { ScreenDefinition } from './defineScreen';
 
 // prettier-ignore
@@ -22,4 +23,5 @@ export const screens: ScreenDefinition[] = [
   ...inventoryScreens,
   ...maintenanceScreens,
   ...todoScreens,
+  ...billScreens,
 ];

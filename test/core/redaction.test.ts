@@ -88,7 +88,9 @@ describe('planRedaction', () => {
   });
 
   test('leaves a day-first date that follows a number', () => {
-    expect(getRemainingText(createOcrLines('4407 1196 52  18 Apr 2027'))).toBe('18Apr2027');
+    expect(getRemainingText(createOcrLines('4407 1196 52  18 Apr 2027'))).toBe(
+      '18Apr2027',
+    );
   });
 
   test('redacts a labelled account number of fewer than eight digits', () => {

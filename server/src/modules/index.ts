@@ -1,4 +1,5 @@
 import { authModule } from './auth';
+import { billsModule } from './bills';
 import { draftsModule } from './drafts';
 import { homeModule } from './home';
 import { inventoryModule } from './inventory';
@@ -15,6 +16,7 @@ import { todosModule } from './todos';
 
 export const serverModules: readonly ServerModule[] = [
   authModule,
+  billsModule,
   draftsModule,
   homeModule,
   ledgerModule,

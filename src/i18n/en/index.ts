@@ -16,3 +16,4 @@ export { team } from './team';
 export { tiles } from './tiles';
 export { todos } from './todos';
 export { photos } from './photos';
+export { bills } from './bills';

@@ -3,8 +3,7 @@ import { createDisconnectSignal } from '../../http/abortSignal';
 import { createFieldError } from '../../http/errors';
 import type { RouteContext } from '../../http/routeHandler';
 import { ModelError } from '../../services/model/modelClient';
-import { ImageDecodeError } from '../../services/ocr/textRecognizer';
-import { rejectCorruptImage, validateImage } from '../photos/validateImage';
+import { recognizeUpload } from '../photos/recognizeUpload';
 import { getSite } from '../sites/queries';
 import { readSecretNotes } from '../sites/secretNotes';
 import { applyProposal } from './applyProposal';
@@ -24,19 +23,8 @@ async function loadInput(
     }
     return { type: 'text', text: body.text };
   }
-  await validateImage(file.bytes);
-  try {
-    const ocrResult = await services.textRecognizer.recognizeImage(file.bytes, {
-      priority: 'interactive',
-      signal,
-    });
-    return { type: 'photo', bytes: file.bytes, ocrResult };
-  } catch (error) {
-    if (error instanceof ImageDecodeError) {
-      rejectCorruptImage();
-    }
-    throw error;
-  }
+  const ocrResult = await recognizeUpload(services, file.bytes, signal);
+  return { type: 'photo', bytes: file.bytes, ocrResult };
 }
 
 /** Works in memory only. A client that disconnects cancels both OCR and the model request. */

@@ -14,6 +14,7 @@ export interface DecodedImage {
 export async function decodeImage(bytes: Uint8Array): Promise<DecodedImage> {
   const source = sharp(bytes, {
     autoOrient: true,
+    failOn: 'error',
     limitInputPixels: limits.photoPixels,
   });
   const { autoOrient: originalSize } = await source.metadata();

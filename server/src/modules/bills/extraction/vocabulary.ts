@@ -53,7 +53,8 @@ export const dueDateLabelRules: LabelRule[] = [
   [/date|issued|statement|invoice|billed|printed|asof|from|through/, 0],
 ];
 
-const VEHICLE_WORD = /\b(auto|vehicle|vin|truck|car|bmw|chevrolet|dodge|ford|gmc|honda|hyundai|jeep|kia|mazda|mercedes|nissan|ram|subaru|tesla|toyota|volkswagen)\b/i;
+const VEHICLE_WORD =
+  /\b(auto|vehicle|vin|truck|car|bmw|chevrolet|dodge|ford|gmc|honda|hyundai|jeep|kia|mazda|mercedes|nissan|ram|subaru|tesla|toyota|volkswagen)\b/i;
 
 /** Each pattern that occurs in the bill's text adds its weight to the kind. */
 export const kindSignals: Record<
