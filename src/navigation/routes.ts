@@ -46,7 +46,8 @@ export type RootStackParamList = {
   // Markup, comparison and reports
   Markup: { photoId: string };
   Compare: { unit: string | null; photoId?: string };
-  PhotoReport: { unit?: string | null; photoIds?: string[] };
+  /** With `isPair`, the two `photoIds` are a before and after pair. */
+  PhotoReport: { unit?: string | null; photoIds?: string[]; isPair?: boolean };
 
   // Drafts
   Drafts: undefined;

@@ -9,6 +9,9 @@ import { photoScreens } from '../screens/photos/screens';
 import { siteScreens } from '../screens/sites/screens';
 import { teamScreens } from '../screens/team/screens';
 import { billScreens } from '../screens/bills/screens';
+import { compareScreens } from '../screens/compare/screens';
+import { markupScreens } from '../screens/markup/screens';
+import { outboxScreens } from '../screens/outbox/screens';
 import type { ScreenDefinition } from './defineScreen';
 
 // prettier-ignore
@@ -19,6 +22,9 @@ export const screens: ScreenDefinition[] = [
   ...homeScreens,
   ...draftScreens,
   ...photoScreens,
+  ...markupScreens,
+  ...compareScreens,
+  ...outboxScreens,
   ...redactionScreens,
   ...inventoryScreens,
   ...maintenanceScreens,

@@ -17,6 +17,8 @@ export function usePhotoSequence({
     photoId: id,
     pageOffset: 0,
   });
+  // Markup returns to the viewer with the id of the new copy.
+  useEffect(() => setPage(page => ({ ...page, photoId: id })), [id]);
   // Disabled, so that it reads the pages that the log has loaded without refetching them.
   const { items, hasMore, loadMore } = usePhotoList(filter, {
     isEnabled: false,

@@ -1,11 +1,14 @@
 // Each export is one namespace.
 export { auth } from './auth';
 export { common } from './common';
+export { compare } from './compare';
 export { device } from './device';
 export { home } from './home';
 export { drafts } from './drafts';
 export { inventory } from './inventory';
 export { maintenance } from './maintenance';
+export { markup } from './markup';
+export { outbox } from './outbox';
 export { records } from './records';
 export { redaction } from './redaction';
 export { site } from './site';

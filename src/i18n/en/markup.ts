@@ -1,0 +1,35 @@
+export const markup = {
+  title: 'Markup',
+  subtitle: 'The original is kept',
+  save: 'Save copy',
+  saving: 'Saving…',
+  saved: 'Copy saved. The original is unchanged.',
+  redo: 'Redo',
+  canvasLabel_one: 'Photo with {{count}} mark',
+  canvasLabel_other: 'Photo with {{count}} marks',
+  imageUnavailable:
+    'The full-size photo isn’t on this phone. You can mark it up when you reconnect.',
+  tool: 'Tool',
+  tools: { pen: 'Pen', circle: 'Circle', arrow: 'Arrow', text: 'Text' },
+  hints: {
+    pen: 'Draw with one finger',
+    circle: 'Drag across a spot, or tap it',
+    arrow: 'Drag toward a spot, or tap it',
+    text: 'Tap to add or edit text. Drag to move it',
+  },
+  color: 'Color',
+  colors: {
+    red: 'Red',
+    yellow: 'Yellow',
+    green: 'Green',
+    blue: 'Blue',
+    white: 'White',
+    black: 'Black',
+  },
+  label: {
+    addTitle: 'Add text',
+    editTitle: 'Edit text',
+    field: 'Text on the photo',
+    placeholder: 'What should people notice?',
+  },
+} as const;
