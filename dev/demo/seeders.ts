@@ -1,5 +1,6 @@
 import type { DemoContext } from './demoContext';
 import { seedBills } from './seedBills';
+import { seedLedger } from './seedLedger';
 import { seedPhotos } from './seedPhotos';
 import { seedTeam } from './seedTeam';
 
@@ -9,4 +10,5 @@ export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedPhotos,
   seedTeam,
   seedBills,
+  seedLedger,
 ];

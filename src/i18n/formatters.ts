@@ -37,6 +37,11 @@ export function formatMonth(month: string): string {
   return format(parseISO(month), 'MMMM yyyy');
 }
 
+/** "Jan", from `YYYY-MM` or a calendar date. */
+export function formatShortMonth(month: string): string {
+  return format(parseISO(month), 'MMM');
+}
+
 /** "Today", "Yesterday" or "Tomorrow", otherwise the result of `formatDay`. */
 export function formatRelativeDay(
   t: TFunction,

@@ -117,7 +117,11 @@ export type RootStackParamList = {
 
   // Ledger
   Ledger: undefined;
-  LedgerDetail: RecordParams;
+  LedgerDetail: RecordParams & { year?: number };
+  LedgerCreate: undefined;
+  LedgerEdit: RecordParams;
+  LedgerTerms: RecordParams & { fromMonth?: string };
+  LedgerStatement: RecordParams;
 
   // Search and assistant
   Search: undefined;

@@ -2,6 +2,7 @@ import { authScreens } from '../screens/auth/screens';
 import { draftScreens } from '../screens/drafts/screens';
 import { homeScreens } from '../screens/home/screens';
 import { inventoryScreens } from '../screens/inventory/screens';
+import { ledgerScreens } from '../screens/ledger/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
 import { redactionScreens } from '../screens/redaction/screens';
 import { todoScreens } from '../screens/todos/screens';
@@ -27,6 +28,7 @@ export const screens: ScreenDefinition[] = [
   ...outboxScreens,
   ...redactionScreens,
   ...inventoryScreens,
+  ...ledgerScreens,
   ...maintenanceScreens,
   ...todoScreens,
   ...billScreens,

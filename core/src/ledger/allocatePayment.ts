@@ -32,11 +32,11 @@ type PaymentEntry = Pick<NewPayment, 'month' | 'amount' | 'date'>;
 const MAX_PREPAID_MONTHS = 60;
 
 /** `targetMonth`, then the opening balance, then the other months from the oldest. */
-function listMonthsByPriority(
+function listOutstandingCharges(
   ledger: Ledger,
   targetMonth: ChargeMonth,
   today: CalendarDate,
-): ChargeMonth[] {
+): Charge[] {
   const currentMonth = clampMonth(ledger, getCalendarMonth(today));
   const months = listMonths(
     ledger.startMonth,
@@ -44,25 +44,33 @@ function listMonthsByPriority(
   ).filter(
     month => isTrackedMonth(ledger, month) && month <= LAST_LEDGER_MONTH,
   );
-  return [...new Set([targetMonth, null, ...months])];
+  const orderedMonths = [...new Set([targetMonth, null, ...months])];
+  return calculateCharges(ledger, orderedMonths, today).filter(isOutstanding);
 }
 
-/** A payment that completes a month within its grace period removes the fee, so none of it goes to that fee. */
-function calculatePart(
+/** The oldest outstanding charge, which a payment for no particular month goes to. */
+export function findNextChargeMonth(
+  ledger: Ledger,
+  today: CalendarDate,
+): ChargeMonth {
+  const [charge] = listOutstandingCharges(ledger, null, today);
+  return charge ? charge.month : clampMonth(ledger, getCalendarMonth(today));
+}
+
+/** What a payment on `date` needs to complete `charge`. Within the grace period that excludes the fee, which it removes. */
+export function calculatePayoff(
   ledger: Ledger,
   { month, balance }: Charge,
-  available: Amount,
   date: CalendarDate,
 ): Amount {
-  const shortfall =
-    month === null || findFeeOverride(ledger, month)
-      ? undefined
-      : findShortfall(ledger, month, listPaymentParts(ledger.payments, month));
-  const removesFee =
-    shortfall !== undefined &&
-    date <= shortfall.graceEndDate &&
-    compareAmounts(available, shortfall.unpaid) >= 0;
-  return removesFee ? shortfall.unpaid : getMinimumAmount(available, balance);
+  if (month === null || findFeeOverride(ledger, month)) {
+    return balance;
+  }
+  const parts = listPaymentParts(ledger.payments, month);
+  const shortfall = findShortfall(ledger, month, parts);
+  return shortfall && date <= shortfall.graceEndDate
+    ? shortfall.unpaid
+    : balance;
 }
 
 /** Splits a payment over the outstanding charges. What none of them can take stays on `entry.month` as a credit. */
@@ -71,15 +79,17 @@ export function allocatePayment(
   entry: PaymentEntry,
   today: CalendarDate,
 ): Allocation[] {
-  const months = listMonthsByPriority(ledger, entry.month, today);
-  const charges = calculateCharges(ledger, months, today).filter(isOutstanding);
   const amountsByMonth = new Map<ChargeMonth, Amount>();
   let remainder = entry.amount;
-  for (const charge of charges) {
+  for (const charge of listOutstandingCharges(ledger, entry.month, today)) {
     if (!isPositiveAmount(remainder)) {
       break;
     }
-    const part = calculatePart(ledger, charge, remainder, entry.date);
+    const payoff = calculatePayoff(ledger, charge, entry.date);
+    const part =
+      compareAmounts(remainder, payoff) >= 0
+        ? payoff
+        : getMinimumAmount(remainder, charge.balance);
     amountsByMonth.set(charge.month, part);
     remainder = subtractAmount(remainder, part);
   }

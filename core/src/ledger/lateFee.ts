@@ -1,6 +1,11 @@
 import Big from 'big.js';
 import type { FeeChange } from '../contracts/ledgerFields';
-import type { FeeOverride, LateRule, Ledger } from '../contracts/ledgerRecords';
+import type {
+  ChargeMonth,
+  FeeOverride,
+  LateRule,
+  Ledger,
+} from '../contracts/ledgerRecords';
 import { addCalendarDays, type CalendarDate } from '../dates/calendarDate';
 import { getDateInMonth, type CalendarMonth } from '../dates/calendarMonth';
 import {
@@ -31,7 +36,7 @@ export function calculateRuleFee(rule: LateRule, unpaid: Amount): Amount {
 
 export function findFeeOverride(
   ledger: Ledger,
-  month: CalendarMonth,
+  month: ChargeMonth,
 ): FeeOverride | undefined {
   return ledger.feeOverrides.find(override => override.month === month);
 }

@@ -1,4 +1,5 @@
 import type { ChargeMonth, Payment } from '../contracts/ledgerRecords';
+import { createKeyComparator } from '../lists/comparators';
 import type { Amount } from '../money/amount';
 
 /** The part of `payment` that is allocated to one charge. */
@@ -28,14 +29,12 @@ export function listPaymentParts(
   return groupPaymentParts(payments).get(month) ?? [];
 }
 
-function getSortKey({ date, allocations }: Payment): string {
-  return `${date} ${allocations[0]?.month ?? ''}`;
-}
+const comparePayments = createKeyComparator<Payment>(
+  'desc',
+  ({ date, allocations }) => `${date} ${allocations[0]?.month ?? ''}`,
+);
 
 /** Newest first. Months that were marked on the same day are in descending order too. */
 export function sortPayments(payments: readonly Payment[]): Payment[] {
-  return [...payments].sort((left, right) => {
-    const [leftKey, rightKey] = [getSortKey(left), getSortKey(right)];
-    return Number(leftKey < rightKey) - Number(leftKey > rightKey);
-  });
+  return [...payments].sort(comparePayments);
 }

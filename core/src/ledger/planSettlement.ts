@@ -1,6 +1,11 @@
 import type { Settlement } from '../contracts/ledgerFields';
-import type { FeeOverride, Ledger, Payment } from '../contracts/ledgerRecords';
-import { getMinimumAmount, subtractAmount, ZERO_AMOUNT } from '../money/amount';
+import type {
+  Charge,
+  FeeOverride,
+  Ledger,
+  Payment,
+} from '../contracts/ledgerRecords';
+import { getMinimumAmount, subtractAmount, type Amount } from '../money/amount';
 import { calculateCharge, hasLateFee, isOutstanding } from './charges';
 import { applyFeeChange } from './lateFee';
 
@@ -9,6 +14,16 @@ export interface SettlementPlan {
   payments: Payment[];
   /** The ledger's overrides, without the fees that "paid on time" removes. */
   feeOverrides: FeeOverride[];
+}
+
+/** Zero when `isOnTime` and only the fee of an outstanding charge remains. */
+export function calculateSettlementAmount(
+  { balance, lateFee }: Charge,
+  isOnTime: boolean,
+): Amount {
+  return isOnTime
+    ? subtractAmount(balance, getMinimumAmount(lateFee, balance))
+    : balance;
 }
 
 /** Pays what remains of each charge on `markedOn`, so settling again pays nothing. */
@@ -26,10 +41,7 @@ export function planSettlement(
     if (!isOutstanding(charge)) {
       continue;
     }
-    const removedFee = isOnTime
-      ? getMinimumAmount(charge.lateFee, charge.balance)
-      : ZERO_AMOUNT;
-    const amount = subtractAmount(charge.balance, removedFee);
+    const amount = calculateSettlementAmount(charge, isOnTime);
     payments.push({
       id,
       ledgerId: ledger.id,

@@ -17,6 +17,8 @@ export interface RecordList<Item> extends QueryStatus {
   items: LocalRecord<Item>[];
   hasMore: boolean;
   loadMore(): void;
+  /** For `useLocalEffects` on a collection that is nested in the items. */
+  ackSequence: number;
 }
 
 /** A paged list with the outbox applied. `filter` and `compare` should keep their identity between renders. */
@@ -45,7 +47,8 @@ export function useRecordList<
     getNextPageParam: page => page.body.nextCursor,
   });
   const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = result;
-  const effects = useLocalEffects(collection, data?.pages[0]?.ackSequence ?? 0);
+  const ackSequence = data?.pages[0]?.ackSequence ?? 0;
+  const effects = useLocalEffects(collection, ackSequence);
 
   const items = useMemo(() => {
     const records = data?.pages.flatMap(page => page.body.items) ?? [];
@@ -76,5 +79,5 @@ export function useRecordList<
   const status = getQueryStatus(
     isIncomplete ? { ...result, data: undefined } : result,
   );
-  return { ...status, items, hasMore: hasNextPage, loadMore };
+  return { ...status, items, hasMore: hasNextPage, loadMore, ackSequence };
 }

@@ -9,6 +9,7 @@ export { inventory } from './inventory';
 export { maintenance } from './maintenance';
 export { markup } from './markup';
 export { outbox } from './outbox';
+export { ledger } from './ledger';
 export { records } from './records';
 export { redaction } from './redaction';
 export { site } from './site';
