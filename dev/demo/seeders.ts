@@ -3,6 +3,7 @@ import { seedBills } from './seedBills';
 import { seedLedger } from './seedLedger';
 import { seedPhotos } from './seedPhotos';
 import { seedTeam } from './seedTeam';
+import { seedTasks } from './seedTasks';
 
 /** Photos come first, because other records link to them. */
 // prettier-ignore
@@ -11,4 +12,5 @@ export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedTeam,
   seedBills,
   seedLedger,
+  seedTasks,
 ];

@@ -5,6 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 import type { SignUp } from '@siteroll/core/contracts/auth';
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
+import type { Task } from '@siteroll/core/contracts/tasks';
 import type { JpegFile } from '../device/imageCodec';
 import type { PhotoFilter } from '../services/photos/photoFilter';
 
@@ -55,12 +56,13 @@ export type RootStackParamList = {
   // Tasks
   Tasks: { assigneeId?: string } | undefined;
   TaskDetail: RecordParams;
-  TaskCreate: {
-    title?: string;
-    description?: string;
-    unit?: string | null;
-    photoIds?: string[];
-  };
+  TaskEdit: RecordParams;
+  TaskCreate: Partial<
+    Pick<
+      Task,
+      'title' | 'description' | 'unit' | 'assigneeId' | 'state' | 'photoIds'
+    >
+  >;
   SendList: { personId?: string } | undefined;
 
   // Walkthroughs

@@ -5,6 +5,7 @@ import { inventoryScreens } from '../screens/inventory/screens';
 import { ledgerScreens } from '../screens/ledger/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
 import { redactionScreens } from '../screens/redaction/screens';
+import { taskScreens } from '../screens/tasks/screens';
 import { todoScreens } from '../screens/todos/screens';
 import { photoScreens } from '../screens/photos/screens';
 import { siteScreens } from '../screens/sites/screens';
@@ -26,6 +27,7 @@ export const screens: ScreenDefinition[] = [
   ...markupScreens,
   ...compareScreens,
   ...outboxScreens,
+  ...taskScreens,
   ...redactionScreens,
   ...inventoryScreens,
   ...ledgerScreens,

@@ -1,9 +1,9 @@
 import type { TaskCategory } from '@siteroll/core/tasks/categories';
 import type { TaskState } from '@siteroll/core/tasks/states';
 import Bug from 'lucide-react-native/icons/bug';
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
@@ -29,7 +29,7 @@ interface Appearance {
 
 export const stateAppearances: Record<TaskState, Appearance> = {
   request: { icon: CircleDashed, tone: 'violet' },
-  open: { icon: Circle, tone: 'neutral' },
+  open: { icon: CircleDot, tone: 'neutral' },
   in_progress: { icon: CirclePlay, tone: 'info' },
   on_hold: { icon: CirclePause, tone: 'caution' },
   complete: { icon: CircleCheck, tone: 'brand' },

@@ -1,5 +1,6 @@
 import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import {
+  matchesTaskFilter,
   sumTaskCounts,
   type TaskFilter,
 } from '@siteroll/core/tasks/taskFilter';
@@ -8,20 +9,44 @@ import { useApiQuery } from '../data/useApiQuery';
 import { useLocalEffects } from '../data/useLocalEffects';
 import { usePermission } from '../sites/usePermission';
 import { taskCollection } from './collections';
-import { encodeFilterValue } from './useTaskList';
+import { encodeFilterValue, useSharedTaskList } from './useTaskList';
 
-/** Returns undefined until the counts have loaded. */
-type CountTasks = (
-  filter: Pick<TaskFilter, 'state' | 'assigneeId'>,
-) => number | undefined;
+type CountFilter = Required<Pick<TaskFilter, 'state'>> &
+  Pick<TaskFilter, 'assigneeId'>;
 
-/** Counts the tasks of the site, or of one `unit`, including queued changes. */
-export function useTaskCounts(unit?: string | null): CountTasks {
+/**
+ * The returned function counts the tasks of the site, or of one `unit`, including queued changes.
+ * It returns undefined until the count is known.
+ */
+export function useTaskCounts(
+  unit?: string | null,
+): (filter: CountFilter) => number | undefined {
+  const canRead = usePermission('tasks', 'read');
+  const unfinishedList = useSharedTaskList(
+    { state: 'unfinished', unit },
+    canRead,
+  );
+  const completeList = useSharedTaskList({ state: 'complete', unit }, canRead);
   const { data, ackSequence } = useApiQuery(taskRoutes.listCounts, {
     query: { unit: encodeFilterValue(unit) },
-    isEnabled: usePermission('tasks', 'read'),
+    isEnabled: canRead && (unfinishedList.hasMore || completeList.hasMore),
   });
   const effects = useLocalEffects(taskCollection, ackSequence);
-  const counts = data && [...data.items, ...listCountDeltas(effects, unit)];
-  return filter => counts && sumTaskCounts(counts, filter);
+
+  return filter => {
+    const list = filter.state === 'complete' ? completeList : unfinishedList;
+    if (list.isLoading || list.error) {
+      return undefined;
+    }
+    if (list.hasMore) {
+      return (
+        data &&
+        sumTaskCounts(
+          [...data.items, ...listCountDeltas(effects, unit)],
+          filter,
+        )
+      );
+    }
+    return list.items.filter(task => matchesTaskFilter(task, filter)).length;
+  };
 }

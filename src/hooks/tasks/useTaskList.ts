@@ -8,6 +8,7 @@ import {
   compareByDueDate,
 } from '@siteroll/core/tasks/taskOrder';
 import { useCallback } from 'react';
+import type { ListRules } from '../../services/outbox/buildLocalList';
 import { useRecordList, type RecordList } from '../data/useRecordList';
 import { usePermission } from '../sites/usePermission';
 import { taskCollection } from './collections';
@@ -26,45 +27,62 @@ export function encodeFilterValue(
   return value === null ? '' : value;
 }
 
-/**
- * The tasks that match a filter; none for a user without the Tasks module.
- *
- * All lists of unfinished tasks share one cached page, as do all lists of complete tasks. While that
- * page holds every such task, it is filtered on the device, so any filter works at once and offline.
- */
-export function useTaskList(
-  { state, assigneeId, unit, photoId }: TaskFilter,
-  { isEnabled = true, loadsAllPages }: TaskListOptions = {},
-): RecordList<Task> {
-  const canFetch = usePermission('tasks', 'read') && isEnabled;
+function useListRules({
+  state,
+  assigneeId,
+  unit,
+  photoId,
+}: TaskFilter): ListRules<Task> {
   const filter = useCallback(
     (task: Task) =>
       matchesTaskFilter(task, { state, assigneeId, unit, photoId }),
     [state, assigneeId, unit, photoId],
   );
-  const compare = state === 'complete' ? compareByCompletion : compareByDueDate;
+  return {
+    filter,
+    compare: state === 'complete' ? compareByCompletion : compareByDueDate,
+  };
+}
 
-  const sharedList = useRecordList(taskCollection, taskRoutes.list, {
+/**
+ * Filters, on the device, the one cached page that all lists of unfinished tasks share, or the one
+ * that all lists of complete tasks share. The result lacks no task unless `hasMore` is true.
+ */
+export function useSharedTaskList(
+  filter: TaskFilter,
+  isEnabled = true,
+): RecordList<Task> {
+  return useRecordList(taskCollection, taskRoutes.list, {
+    ...useListRules(filter),
     query: {
-      state: state === 'complete' ? 'complete' : 'unfinished',
+      state: filter.state === 'complete' ? 'complete' : 'unfinished',
       limit: SHARED_PAGE_SIZE,
     },
-    isEnabled: canFetch && state !== undefined,
-    filter,
-    compare,
+    isEnabled,
   });
-  const isFilteredByServer = state === undefined || sharedList.hasMore;
+}
+
+/**
+ * The tasks that match `filter`; nothing is fetched for a user without the Tasks module.
+ * While the site's tasks fit in the shared page, any filter works at once and offline.
+ */
+export function useTaskList(
+  filter: TaskFilter,
+  { isEnabled = true, loadsAllPages }: TaskListOptions = {},
+): RecordList<Task> {
+  const canFetch = usePermission('tasks', 'read') && isEnabled;
+  const hasState = filter.state !== undefined;
+  const sharedList = useSharedTaskList(filter, canFetch && hasState);
+  const isFilteredByServer = !hasState || sharedList.hasMore;
   const serverList = useRecordList(taskCollection, taskRoutes.list, {
+    ...useListRules(filter),
     query: {
-      state,
-      assigneeId: encodeFilterValue(assigneeId),
-      unit: encodeFilterValue(unit),
-      photoId,
+      ...filter,
+      assigneeId: encodeFilterValue(filter.assigneeId),
+      unit: encodeFilterValue(filter.unit),
     },
     isEnabled: canFetch && isFilteredByServer,
     loadsAllPages,
-    filter,
-    compare,
   });
   return isFilteredByServer ? serverList : sharedList;
 }

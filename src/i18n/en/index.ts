@@ -12,6 +12,7 @@ export { outbox } from './outbox';
 export { ledger } from './ledger';
 export { records } from './records';
 export { redaction } from './redaction';
+export { sendList } from './sendList';
 export { site } from './site';
 export { sites } from './sites';
 export { sync } from './sync';

@@ -1,0 +1,171 @@
+import { renderScene } from '../../dev/demo/images/renderScene';
+import {
+  getButton,
+  getVisibleText,
+  pressButton,
+  saveScreenshots,
+  setOffline,
+} from './helpers/app';
+import { pickDate, pickFiles } from './helpers/device';
+import { expect } from './helpers/fixtures';
+import { getRadio, openBoard, selectOption, test } from './helpers/tasks';
+
+const MOVE_LEAK_LABEL = 'Move “Leak under bathroom sink”';
+
+function getCards(page, columnName) {
+  return page
+    .getByRole('group', { name: columnName })
+    .getByRole('button', { name: /^(?!Move)/ });
+}
+
+test('tasks: a column lists its tasks most overdue first', async ({
+  page,
+  board,
+}) => {
+  await openBoard(page, board.owner);
+  await expect(getRadio(page, 'Open 3')).toBeChecked();
+  await expect(getCards(page, 'Open')).toHaveText([
+    /Leak.*3 days late/,
+    /Damp.*Due tomorrow/,
+    /Clean.*No due date/,
+  ]);
+  await saveScreenshots(page, 'tasks-board');
+});
+
+test('tasks: a chip pages to its column', async ({ page, board }) => {
+  await openBoard(page, board.owner);
+  await getRadio(page, 'Complete 1').click();
+  await expect(getRadio(page, 'Complete 1')).toBeChecked();
+  await expect(getCards(page, 'Complete')).toBeInViewport({ ratio: 1 });
+  await saveScreenshots(page, 'tasks-board-complete');
+});
+
+test('tasks: a tablet shows all five columns', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 820, height: 1100 });
+  await openBoard(page, demo.owner);
+  for (const name of [
+    'Requests',
+    'Open',
+    'In Progress',
+    'On Hold',
+    'Complete',
+  ]) {
+    await expect(getCards(page, name).first()).toBeInViewport({ ratio: 0.9 });
+  }
+  await saveScreenshots(page, 'tasks-board-tablet');
+});
+
+test('tasks: the board filters by assignee and unit', async ({
+  page,
+  board,
+}) => {
+  await openBoard(page, board.theo);
+  await selectOption(page, 'Assigned to: Anyone', 'Mine');
+  await expect(getCards(page, 'Open')).toHaveText([/Leak/, /Damp/]);
+  await selectOption(page, 'Unit: All units', 'Unit 2A');
+  await expect(getRadio(page, 'Open 0')).toBeVisible();
+  await expect(getCards(page, 'On Hold')).toHaveText([/Garbage/]);
+  await saveScreenshots(page, 'tasks-board-filtered');
+});
+
+test('tasks: a move takes two taps and can be undone', async ({
+  page,
+  board,
+}) => {
+  await openBoard(page, board.theo);
+  await pressButton(page, MOVE_LEAK_LABEL);
+  await saveScreenshots(page, 'tasks-move');
+  await getRadio(page, 'Complete').click();
+  await expect
+    .poll(() => board.getTask(board.leakTask))
+    .toMatchObject({ state: 'complete', completedAt: expect.any(String) });
+  await pressButton(page, 'Undo');
+  await expect
+    .poll(() => board.getTask(board.leakTask))
+    .toMatchObject({ state: 'open', completedAt: null });
+});
+
+for (const extraCount of [0, 110]) {
+  test(`offline: counts follow a move on a board of ${extraCount + 5} tasks`, async ({
+    page,
+    board,
+  }) => {
+    await Promise.all(
+      Array.from({ length: extraCount }, () =>
+        board.createTask({ title: 'Check alarm' }),
+      ),
+    );
+    await openBoard(page, board.theo);
+    await expect(getRadio(page, `Open ${extraCount + 3}`)).toBeVisible();
+    await expect(getButton(page, MOVE_LEAK_LABEL)).toBeVisible();
+    await setOffline(page, true);
+    await selectOption(page, MOVE_LEAK_LABEL, 'In Progress');
+    await expect(getRadio(page, `Open ${extraCount + 2}`)).toBeVisible();
+    await expect(getRadio(page, 'In Progress 1')).toBeVisible();
+    await setOffline(page, false);
+    await expect
+      .poll(() => board.getTask(board.leakTask))
+      .toMatchObject({ state: 'in_progress' });
+    await expect(getRadio(page, 'In Progress 1')).toBeVisible();
+  });
+}
+
+test('tasks: an owner adds the first task by hand, with a photo', async ({
+  page,
+  owner,
+  site,
+  server,
+}) => {
+  await server.createMember(site);
+  await openBoard(page, owner);
+  await expect(getVisibleText(page, 'No open tasks')).toBeInViewport();
+  await saveScreenshots(page, 'tasks-board-empty');
+  await pressButton(page.getByRole('group', { name: 'Open' }), 'Add task');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toHaveText('Say what needs doing.');
+
+  await page.getByLabel('Title', { exact: true }).fill('Empty the fridge');
+  await pressButton(page, 'Add photos');
+  await pickFiles(getButton(page, 'Add from library'), {
+    name: 'fridge.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await renderScene('fridge', { width: 640 }),
+  });
+  await expect(getButton(page, /^Remove photo/)).toBeVisible();
+  await selectOption(page, 'Unit: No unit', 'Unit 1C');
+  await selectOption(page, 'Assigned to: Unassigned', 'Theo Marsh');
+  await pickDate(getButton(page, /^Due date/), '2099-03-01');
+  await saveScreenshots(page, 'tasks-create');
+  await pressButton(page, 'Save');
+
+  await expect(getCards(page, 'Open')).toHaveText([
+    /Empty the fridge.*Unit 1C.*Mar 1, 2099.*TM/,
+  ]);
+  await pressButton(page, 'View');
+  await expect(getButton(page, 'Open photo 1')).toBeVisible();
+});
+
+test('acceptance 11: on a lapsed site, tasks are visible and editing is disabled', async ({
+  page,
+  board,
+  server,
+}) => {
+  await server.expireTrial(board.site);
+  await openBoard(page, board.owner);
+  await expect(getCards(page, 'Open')).toHaveCount(3);
+  await expect(getButton(page, /^Read-only/)).toBeVisible();
+  await expect(getButton(page, /^(Add task|From photos|Move)/)).toHaveCount(0);
+  await saveScreenshots(page, 'tasks-board-lapsed');
+
+  await getCards(page, 'Open').first().click();
+  await expect(
+    getVisibleText(page, 'Jordan Lee added this task'),
+  ).toBeVisible();
+  await expect(page.getByRole('button')).toHaveCount(3);
+  await expect(getButton(page, /^(Back|Read-only|Open photo)/)).toHaveCount(3);
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await saveScreenshots(page, 'tasks-detail-lapsed');
+  await expect(board.createTask({ title: 'New task' })).rejects.toThrow(
+    'site_lapsed',
+  );
+});
