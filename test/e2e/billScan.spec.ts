@@ -127,6 +127,22 @@ function expectNoDeviceFiles(page) {
 /** JPEG ringing lifts black slightly near the edge of a box. */
 const MAX_BLACK_BRIGHTNESS = 32;
 
+async function expectBlackCenter(locator) {
+  const screenshot = await sharp(await locator.screenshot())
+    .resize(100, 100, { fit: 'fill' })
+    .jpeg()
+    .toBuffer();
+  const center = convertBoundsToQuad({
+    left: 48,
+    top: 48,
+    right: 52,
+    bottom: 52,
+  });
+  expect(await getMaxBrightness(screenshot, center)).toBeLessThan(
+    MAX_BLACK_BRIGHTNESS,
+  );
+}
+
 test('acceptance 9: a scanned bill keeps only the last four digits and no image', async ({
   serverRecording,
   page,
@@ -213,6 +229,7 @@ test.describe('a payment photo with no recognized text', () => {
     await saveScreenshots(page, 'redaction-blocked');
     await getRedactionCanvas(page).tap();
     await expect(confirmButton).toBeEnabled();
+    await expectBlackCenter(getRedactionCanvas(page));
     await saveScreenshots(page, 'redaction-manual');
     await getRedactionCanvas(page).tap();
     await expect(confirmButton).toBeDisabled();

@@ -114,6 +114,7 @@ export function RedactionCanvas({
             {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
             <Svg
               {...displaySize}
+              style={StyleSheet.absoluteFill}
               viewBox={`0 0 ${photoSize.width} ${photoSize.height}`}
             >
               {automaticBoxes.map((box, index) => (

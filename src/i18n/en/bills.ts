@@ -7,7 +7,7 @@ export const bills = {
   save: 'Save bill',
   empty: {
     title: 'No bills yet',
-    message: 'Scan a bill to keep its amount and due date in view.',
+    message: 'Scan a bill to track what is due.',
     readOnlyMessage: 'This site’s bills will show here.',
   },
   sections: { late: 'Late', due: 'Due', paid: 'Paid' },
