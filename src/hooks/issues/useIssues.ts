@@ -1,0 +1,26 @@
+import { issueRoutes, type Issue } from '@siteroll/core/contracts/issues';
+import { createKeyComparator } from '@siteroll/core/lists/comparators';
+import { defineCollection } from '../../services/outbox/collection';
+import { useRecord } from '../data/useRecord';
+import { useRecordList } from '../data/useRecordList';
+
+export const issueCollection = defineCollection<Issue>('issues');
+
+const listRules = {
+  open: {
+    filter: (issue: Issue) => issue.status === 'open',
+    compare: createKeyComparator<Issue>('desc', issue => `${issue.occurredOn} ${issue.createdAt} ${issue.id}`),
+  },
+  resolved: {
+    filter: (issue: Issue) => issue.status === 'resolved',
+    compare: createKeyComparator<Issue>('desc', issue => `${issue.resolvedAt} ${issue.id}`),
+  },
+};
+
+export function useIssueList(status: Issue['status']) {
+  return useRecordList(issueCollection, issueRoutes.list, { query: { status }, ...listRules[status] });
+}
+
+export function useIssue(issueId: string) {
+  return useRecord(issueCollection, issueRoutes.get, { issueId });
+}
