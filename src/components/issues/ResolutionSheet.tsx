@@ -28,7 +28,7 @@ export function ResolutionSheet({ issue, onClose }: ResolutionSheetProps) {
 
   async function handleSubmit({ actionTaken, resolvedOn }: ResolutionFormValues) {
     const resolvedAt =
-      resolvedOn === defaultDate ? defaultInstant : convertWallTimeToInstant(`${resolvedOn}T12:00:00`, timeZone);
+      resolvedOn === defaultDate ? defaultInstant : convertWallTimeToInstant(`${resolvedOn}T12:00:00`, timeZone).toISOString();
     if (isOpen) {
       await changeIssueStatus(issue, { status: 'resolved', actionTaken, resolvedAt });
     } else {

@@ -1,0 +1,24 @@
+import { createSiteClient } from './siteClient';
+import { startTestServer } from './testServer';
+
+/** Registers Jest hooks that give the file one server, and each test a new site with clients for its owner and a member. */
+export function setUpSiteFixture(startTime) {
+  const fixture = {};
+
+  beforeAll(async () => {
+    fixture.server = await startTestServer();
+  });
+
+  beforeEach(async () => {
+    const { server } = fixture;
+    server.clock.setTime(new Date(startTime));
+    fixture.owner = await server.createUser();
+    fixture.site = await server.createSite(fixture.owner);
+    fixture.ownerClient = createSiteClient(fixture.owner, fixture.site);
+    fixture.memberClient = createSiteClient(await server.createMember(fixture.site), fixture.site);
+  });
+
+  afterAll(() => fixture.server.stop());
+
+  return fixture;
+}
