@@ -6,10 +6,17 @@ import type { DemoContext } from './demoContext';
 type ItemBody = RouteBodyInput<typeof inventoryRoutes.create>;
 
 export async function seedInventory(demo: DemoContext): Promise<void> {
-  async function createItems(site: SiteRow, location: string, items: ItemBody[]) {
+  async function createItems(
+    site: SiteRow,
+    location: string,
+    items: ItemBody[],
+  ) {
     await Promise.all(
       items.map(item =>
-        demo.owner.callRoute(inventoryRoutes.create, { params: { siteId: site.id }, body: { ...item, location } }),
+        demo.owner.callRoute(inventoryRoutes.create, {
+          params: { siteId: site.id },
+          body: { ...item, location },
+        }),
       ),
     );
   }

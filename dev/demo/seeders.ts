@@ -4,6 +4,10 @@ import { seedLedger } from './seedLedger';
 import { seedPhotos } from './seedPhotos';
 import { seedTeam } from './seedTeam';
 import { seedTasks } from './seedTasks';
+import { seedInventory } from './seedInventory';
+import { seedIssues } from './seedIssues';
+import { seedMaintenance } from './seedMaintenance';
+import { seedTodos } from './seedTodos';
 
 /** Photos come first, because other records link to them. */
 // prettier-ignore
@@ -13,4 +17,8 @@ export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedBills,
   seedLedger,
   seedTasks,
+  seedInventory,
+  seedIssues,
+  seedMaintenance,
+  seedTodos,
 ];

@@ -3,6 +3,7 @@ import { draftScreens } from '../screens/drafts/screens';
 import { homeScreens } from '../screens/home/screens';
 import { inventoryScreens } from '../screens/inventory/screens';
 import { ledgerScreens } from '../screens/ledger/screens';
+import { issueScreens } from '../screens/issues/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
 import { redactionScreens } from '../screens/redaction/screens';
 import { taskScreens } from '../screens/tasks/screens';
@@ -31,6 +32,7 @@ export const screens: ScreenDefinition[] = [
   ...redactionScreens,
   ...inventoryScreens,
   ...ledgerScreens,
+  ...issueScreens,
   ...maintenanceScreens,
   ...todoScreens,
   ...billScreens,

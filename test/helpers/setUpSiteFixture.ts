@@ -15,7 +15,10 @@ export function setUpSiteFixture(startTime) {
     fixture.owner = await server.createUser();
     fixture.site = await server.createSite(fixture.owner);
     fixture.ownerClient = createSiteClient(fixture.owner, fixture.site);
-    fixture.memberClient = createSiteClient(await server.createMember(fixture.site), fixture.site);
+    fixture.memberClient = createSiteClient(
+      await server.createMember(fixture.site),
+      fixture.site,
+    );
   });
 
   afterAll(() => fixture.server.stop());

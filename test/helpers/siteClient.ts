@@ -18,7 +18,9 @@ export function createSiteClient(user, site) {
   /** Uses small pages, so that each call also exercises the cursor. */
   async function listAllItems(route, query = {}) {
     const page = await callRoute(route, { query: { ...query, limit: 2 } });
-    const laterItems = page.nextCursor ? await listAllItems(route, { ...query, cursor: page.nextCursor }) : [];
+    const laterItems = page.nextCursor
+      ? await listAllItems(route, { ...query, cursor: page.nextCursor })
+      : [];
     return [...page.items, ...laterItems];
   }
 

@@ -9,7 +9,10 @@ function createTodo(client, text, fields = {}) {
 }
 
 function setTodoDone(record, done) {
-  return fixture.memberClient.callRoute(todoRoutes.update, { record, body: { done } });
+  return fixture.memberClient.callRoute(todoRoutes.update, {
+    record,
+    body: { done },
+  });
 }
 
 async function listTexts(client, query) {
@@ -28,24 +31,41 @@ test.each([
   ['delete', undefined],
 ])("the owner cannot %s a member's to-do", async (routeName, body) => {
   const record = await createTodo(fixture.memberClient, 'Buy gloves');
-  const response = await fixture.ownerClient.sendRequest(todoRoutes[routeName], { record, body });
+  const response = await fixture.ownerClient.sendRequest(
+    todoRoutes[routeName],
+    { record, body },
+  );
   expect(response.status).toBe(404);
 });
 
 test('to-dos created offline keep their order when they arrive out of order', async () => {
   for (const minute of [2, 3, 1]) {
-    await createTodo(fixture.memberClient, `Job ${minute}`, { createdAt: `2027-03-01T10:0${minute}:00Z` });
+    await createTodo(fixture.memberClient, `Job ${minute}`, {
+      createdAt: `2027-03-01T10:0${minute}:00Z`,
+    });
   }
-  expect(await listTexts(fixture.memberClient)).toEqual(['Job 3', 'Job 2', 'Job 1']);
+  expect(await listTexts(fixture.memberClient)).toEqual([
+    'Job 3',
+    'Job 2',
+    'Job 1',
+  ]);
 });
 
 test('the done list is ordered by latest completion', async () => {
-  const todos = await Promise.all(['First', 'Second', 'Third', 'Open'].map(text => createTodo(fixture.memberClient, text)));
+  const todos = await Promise.all(
+    ['First', 'Second', 'Third', 'Open'].map(text =>
+      createTodo(fixture.memberClient, text),
+    ),
+  );
   for (const [index, todo] of todos.slice(0, 3).entries()) {
     fixture.server.clock.setTime(new Date(`2027-03-02T10:0${index}:00Z`));
     await setTodoDone(todo, true);
   }
-  expect(await listTexts(fixture.memberClient, { done: 'true' })).toEqual(['Third', 'Second', 'First']);
+  expect(await listTexts(fixture.memberClient, { done: 'true' })).toEqual([
+    'Third',
+    'Second',
+    'First',
+  ]);
 });
 
 test('unchecking a to-do clears its completion time', async () => {
@@ -58,6 +78,8 @@ test("the tile counts the user's own open to-dos", async () => {
   await createTodo(fixture.ownerClient, 'Call the roofer');
   await createTodo(fixture.memberClient, 'Buy gloves');
   await setTodoDone(await createTodo(fixture.memberClient, 'Wash mops'), true);
-  const summaries = await fixture.memberClient.callRoute(homeRoutes.getTileSummaries);
+  const summaries = await fixture.memberClient.callRoute(
+    homeRoutes.getTileSummaries,
+  );
   expect(summaries.todos).toEqual({ count: 1 });
 });

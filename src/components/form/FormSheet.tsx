@@ -10,6 +10,8 @@ interface FormSheetProps<
 > extends SubmitProps<Values, Output> {
   title: string;
   action?: Action;
+  /** Unsaved input that is kept outside `form`. */
+  hasOtherEdits?: boolean;
   onClose(): void;
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   submitLabel,
   onSubmit,
   onClose,
+  hasOtherEdits = false,
   ...sheetProps
 }: FormSheetProps<Values, Output>) {
   const confirmDiscard = useDiscardPrompt();
@@ -31,7 +34,8 @@ export function FormSheet<Values extends FieldValues, Output>({
   }
 
   async function handleClose() {
-    if (!isDirty || (await confirmDiscard())) {
+    const hasEdits = isDirty || hasOtherEdits;
+    if (!hasEdits || (await confirmDiscard())) {
       onClose();
     }
   }

@@ -11,6 +11,7 @@ import { spacing } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { SyncBadge } from '../site/SyncBadge';
 import { BadgeRow, Card, Text } from '../ui';
+import { IssueStatusBadges } from './IssueStatusBadges';
 
 const MAX_PREVIEW_COUNT = 2;
 const PREVIEW_ASPECT_RATIO = 5 / 2;
@@ -22,23 +23,40 @@ export function IssueCard({ issue }: { issue: LocalRecord<Issue> }) {
   const formatUnit = useFormatUnit();
   const photoCount = issue.photoIds.length;
   const countBadge =
-    photoCount > MAX_PREVIEW_COUNT ? { icon: Images, label: t('photoCount', { count: photoCount }) } : undefined;
-  const summary = issue.status === 'resolved' ? issue.actionTaken : issue.description;
+    photoCount > MAX_PREVIEW_COUNT
+      ? { icon: Images, label: t('photoCount', { count: photoCount }) }
+      : undefined;
+  const summary =
+    issue.status === 'resolved' ? issue.actionTaken : issue.description;
 
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('IssueDetail', { id: issue.id })}>
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('IssueDetail', { id: issue.id })}
+    >
       {photoCount > 0 && (
         <View style={styles.photos}>
           {issue.photoIds.slice(0, MAX_PREVIEW_COUNT).map((photoId, index) => (
-            <PhotoThumbnail key={photoId} photoId={photoId} badge={index > 0 ? countBadge : undefined} style={styles.photo} />
+            <PhotoThumbnail
+              key={photoId}
+              photoId={photoId}
+              badge={index > 0 ? countBadge : undefined}
+              style={styles.photo}
+            />
           ))}
         </View>
       )}
       <View style={styles.details}>
         <View>
-          <Text variant="heading" numberOfLines={3}>{issue.title}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {issue.title}
+          </Text>
           <Text variant="caption" tone="secondary">
-            {joinDetails([issue.unit && formatUnit(issue.unit), formatShortDay(issue.occurredOn, today), issue.createdByName])}
+            {joinDetails([
+              issue.unit && formatUnit(issue.unit),
+              formatShortDay(issue.occurredOn, today),
+              issue.createdByName,
+            ])}
           </Text>
         </View>
         {summary ? <Text numberOfLines={2}>{summary}</Text> : null}
@@ -53,7 +71,12 @@ export function IssueCard({ issue }: { issue: LocalRecord<Issue> }) {
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingBottom: spacing.lg },
-  photos: { width: '100%', aspectRatio: PREVIEW_ASPECT_RATIO, flexDirection: 'row', gap: spacing.xs },
+  photos: {
+    width: '100%',
+    aspectRatio: PREVIEW_ASPECT_RATIO,
+    flexDirection: 'row',
+    gap: spacing.xs,
+  },
   photo: { flex: 1 },
   details: { gap: spacing.xs },
 });

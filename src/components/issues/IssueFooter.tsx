@@ -41,13 +41,25 @@ export function IssueFooter({ issue, onResolve }: IssueFooterProps) {
           variant="secondary"
           icon={SquareKanban}
           label={t('makeTask')}
-          onPress={() => navigation.navigate('TaskCreate', { title, description, unit, photoIds })}
+          onPress={() =>
+            navigation.navigate('TaskCreate', {
+              title,
+              description,
+              unit,
+              photoIds,
+            })
+          }
         />
       )}
       {issue.status === 'open' ? (
         <Button icon={Check} label={t('resolve')} onPress={onResolve} />
       ) : (
-        <Button variant="secondary" icon={RotateCcw} label={t('reopen')} onPress={handleReopen} />
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label={t('reopen')}
+          onPress={handleReopen}
+        />
       )}
     </ButtonRow>
   );

@@ -1,4 +1,8 @@
-import { issueFieldsSchema, type Issue, type IssueFields } from '@siteroll/core/contracts/issues';
+import {
+  issueFieldsSchema,
+  type Issue,
+  type IssueFields,
+} from '@siteroll/core/contracts/issues';
 import { getCalendarDate } from '@siteroll/core/dates/calendarDate';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +20,19 @@ export function IssueForm({ issue }: { issue?: Issue }) {
   const { timeZone } = useSite();
   const today = useToday();
   const { createIssue, updateIssue, setIssuePhotos } = useIssueActions();
-  const [editedPhotos, setEditedPhotos] = useState<PhotoAttachment[] | null>(null);
+  const [editedPhotos, setEditedPhotos] = useState<PhotoAttachment[] | null>(
+    null,
+  );
   const photos = editedPhotos ?? issue?.photoIds ?? [];
   const form = useZodForm(
     issueFieldsSchema,
-    issue ?? { title: '', description: '', unit: null, occurredOn: today, actionTaken: '' },
+    issue ?? {
+      title: '',
+      description: '',
+      unit: null,
+      occurredOn: today,
+      actionTaken: '',
+    },
   );
   const { control } = form;
 
@@ -34,20 +46,50 @@ export function IssueForm({ issue }: { issue?: Issue }) {
   }
 
   return (
-    <FormScreen form={form} title={issue ? t('editTitle') : t('createTitle')} hasOtherEdits={editedPhotos !== null} onSubmit={handleSubmit}>
-      <ControlledTextField control={control} name="title" label={t('fields.title')} placeholder={t('fields.titlePlaceholder')} />
-      <PhotoField label={t('fields.photos')} value={photos} onChange={setEditedPhotos} />
+    <FormScreen
+      form={form}
+      title={issue ? t('editTitle') : t('createTitle')}
+      hasOtherEdits={editedPhotos !== null}
+      onSubmit={handleSubmit}
+    >
+      <ControlledTextField
+        control={control}
+        name="title"
+        label={t('fields.title')}
+        placeholder={t('fields.titlePlaceholder')}
+      />
+      <PhotoField
+        label={t('fields.photos')}
+        value={photos}
+        onChange={setEditedPhotos}
+      />
       <ControlledUnitField control={control} name="unit" />
       <ControlledDateField
         control={control}
         name="occurredOn"
         label={t('fields.occurredOn')}
         today={today}
-        maximumDate={issue?.resolvedAt ? getCalendarDate(issue.resolvedAt, timeZone) : today}
+        maximumDate={
+          issue?.resolvedAt
+            ? getCalendarDate(issue.resolvedAt, timeZone)
+            : today
+        }
       />
-      <ControlledTextField control={control} name="description" label={t('fields.description')} placeholder={t('fields.descriptionPlaceholder')} multiline />
+      <ControlledTextField
+        control={control}
+        name="description"
+        label={t('fields.description')}
+        placeholder={t('fields.descriptionPlaceholder')}
+        multiline
+      />
       {issue?.status !== 'resolved' && (
-        <ControlledTextField control={control} name="actionTaken" label={t('fields.actionSoFar')} placeholder={t('fields.actionSoFarPlaceholder')} multiline />
+        <ControlledTextField
+          control={control}
+          name="actionTaken"
+          label={t('fields.actionSoFar')}
+          placeholder={t('fields.actionSoFarPlaceholder')}
+          multiline
+        />
       )}
     </FormScreen>
   );

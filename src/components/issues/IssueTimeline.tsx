@@ -15,10 +15,17 @@ export function IssueTimeline({ issue }: { issue: Issue }) {
   const { t } = useTranslation('issues');
   const { timeZone } = useSite();
   const today = useToday();
-  const formatInstant = (instant: string) => formatDay(getCalendarDate(instant, timeZone), today);
+  const formatInstant = (instant: string) =>
+    formatDay(getCalendarDate(instant, timeZone), today);
 
   function buildResolvedEvent(resolvedAt: string, text: string): TimelineEvent {
-    return { icon: CircleCheck, tone: 'brand', title: t('status.resolved'), subtitle: formatInstant(resolvedAt), text };
+    return {
+      icon: CircleCheck,
+      tone: 'brand',
+      title: t('status.resolved'),
+      subtitle: formatInstant(resolvedAt),
+      text,
+    };
   }
 
   const events: TimelineEvent[] = [
@@ -26,14 +33,22 @@ export function IssueTimeline({ issue }: { issue: Issue }) {
       icon: TriangleAlert,
       tone: 'caution',
       title: t('fields.description'),
-      subtitle: joinDetails([formatDay(issue.occurredOn, today), issue.createdByName]),
+      subtitle: joinDetails([
+        formatDay(issue.occurredOn, today),
+        issue.createdByName,
+      ]),
       text: issue.description,
     },
   ];
   for (const { resolvedAt, actionTaken, reopenedAt } of issue.pastResolutions) {
     events.push(buildResolvedEvent(resolvedAt, actionTaken));
     if (reopenedAt) {
-      events.push({ icon: RotateCcw, tone: 'violet', title: t('reopened'), subtitle: formatInstant(reopenedAt) });
+      events.push({
+        icon: RotateCcw,
+        tone: 'violet',
+        title: t('reopened'),
+        subtitle: formatInstant(reopenedAt),
+      });
     }
   }
   events.push(
@@ -51,7 +66,11 @@ export function IssueTimeline({ issue }: { issue: Issue }) {
   return (
     <Card role="list" style={styles.card}>
       {events.map((event, index) => (
-        <TimelineEntry key={index} {...event} isLast={index === events.length - 1} />
+        <TimelineEntry
+          key={index}
+          {...event}
+          isLast={index === events.length - 1}
+        />
       ))}
     </Card>
   );

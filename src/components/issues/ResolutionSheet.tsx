@@ -1,4 +1,8 @@
-import { resolutionFormSchema, type Issue, type ResolutionFormValues } from '@siteroll/core/contracts/issues';
+import {
+  resolutionFormSchema,
+  type Issue,
+  type ResolutionFormValues,
+} from '@siteroll/core/contracts/issues';
 import { getCalendarDate } from '@siteroll/core/dates/calendarDate';
 import { convertWallTimeToInstant } from '@siteroll/core/dates/wallTime';
 import { useState } from 'react';
@@ -6,7 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { useIssueActions } from '../../hooks/issues/useIssueActions';
 import { useSite, useToday } from '../../hooks/sites/useSite';
 import type { PhotoAttachment } from '../../services/photos/photoAttachment';
-import { ControlledDateField, ControlledTextField, FormSheet, useZodForm } from '../form';
+import {
+  ControlledDateField,
+  ControlledTextField,
+  FormSheet,
+  useZodForm,
+} from '../form';
 import { PhotoField } from '../photos/PhotoField';
 
 interface ResolutionSheetProps {
@@ -21,20 +30,40 @@ export function ResolutionSheet({ issue, onClose }: ResolutionSheetProps) {
   const today = useToday();
   const { changeIssueStatus, updateIssue, setIssuePhotos } = useIssueActions();
   const [photos, setPhotos] = useState<PhotoAttachment[]>([]);
-  const [defaultInstant] = useState(() => issue.resolvedAt ?? new Date().toISOString());
+  const [defaultInstant] = useState(
+    () => issue.resolvedAt ?? new Date().toISOString(),
+  );
   const defaultDate = getCalendarDate(defaultInstant, timeZone);
-  const form = useZodForm(resolutionFormSchema, { actionTaken: issue.actionTaken, resolvedOn: defaultDate });
+  const form = useZodForm(resolutionFormSchema, {
+    actionTaken: issue.actionTaken,
+    resolvedOn: defaultDate,
+  });
   const isOpen = issue.status === 'open';
 
-  async function handleSubmit({ actionTaken, resolvedOn }: ResolutionFormValues) {
+  async function handleSubmit({
+    actionTaken,
+    resolvedOn,
+  }: ResolutionFormValues) {
     const resolvedAt =
-      resolvedOn === defaultDate ? defaultInstant : convertWallTimeToInstant(`${resolvedOn}T12:00:00`, timeZone).toISOString();
+      resolvedOn === defaultDate
+        ? defaultInstant
+        : convertWallTimeToInstant(
+            `${resolvedOn}T12:00:00`,
+            timeZone,
+          ).toISOString();
     if (isOpen) {
-      await changeIssueStatus(issue, { status: 'resolved', actionTaken, resolvedAt });
+      await changeIssueStatus(issue, {
+        status: 'resolved',
+        actionTaken,
+        resolvedAt,
+      });
     } else {
       await updateIssue(issue, { actionTaken, resolvedAt });
     }
-    await setIssuePhotos({ ...issue, status: 'resolved', actionTaken, resolvedAt }, [...issue.photoIds, ...photos]);
+    await setIssuePhotos(
+      { ...issue, status: 'resolved', actionTaken, resolvedAt },
+      [...issue.photoIds, ...photos],
+    );
   }
 
   return (
@@ -46,9 +75,26 @@ export function ResolutionSheet({ issue, onClose }: ResolutionSheetProps) {
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <ControlledTextField control={form.control} name="actionTaken" label={t('fields.actionTaken')} placeholder={t('fields.actionTakenPlaceholder')} multiline />
-      <ControlledDateField control={form.control} name="resolvedOn" label={t('fields.resolvedOn')} today={today} minimumDate={issue.occurredOn} maximumDate={today} />
-      <PhotoField label={t('fields.resolutionPhotos')} value={photos} onChange={setPhotos} />
+      <ControlledTextField
+        control={form.control}
+        name="actionTaken"
+        label={t('fields.actionTaken')}
+        placeholder={t('fields.actionTakenPlaceholder')}
+        multiline
+      />
+      <ControlledDateField
+        control={form.control}
+        name="resolvedOn"
+        label={t('fields.resolvedOn')}
+        today={today}
+        minimumDate={issue.occurredOn}
+        maximumDate={today}
+      />
+      <PhotoField
+        label={t('fields.resolutionPhotos')}
+        value={photos}
+        onChange={setPhotos}
+      />
     </FormSheet>
   );
 }

@@ -14,18 +14,37 @@ interface TimelineEntryProps extends TimelineEvent {
   isLast: boolean;
 }
 
-export function TimelineEntry({ icon, tone, title, subtitle, text, isLast }: TimelineEntryProps) {
+export function TimelineEntry({
+  icon,
+  tone,
+  title,
+  subtitle,
+  text,
+  isLast,
+}: TimelineEntryProps) {
   const { colors } = useTheme();
   return (
     <View role="listitem" style={styles.entry}>
       <View style={styles.marker}>
         <IconWell icon={icon} tone={tone} />
-        {!isLast && <View style={[styles.connector, { backgroundColor: colors.border }]} />}
+        {!isLast && (
+          <View
+            style={[styles.connector, { backgroundColor: colors.border }]}
+          />
+        )}
       </View>
       <View style={[styles.content, !isLast && styles.spacedContent]}>
         <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? <Text variant="caption" tone="secondary">{subtitle}</Text> : null}
-        {text ? <Text selectable style={styles.text}>{text}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {text ? (
+          <Text selectable style={styles.text}>
+            {text}
+          </Text>
+        ) : null}
       </View>
     </View>
   );

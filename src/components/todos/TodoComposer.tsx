@@ -40,6 +40,8 @@ export function TodoComposer() {
         onChangeText={setText}
         onSubmitEditing={handleSubmit}
         submitBehavior="submit"
+        // react-native-web reads only this predecessor of `submitBehavior`.
+        blurOnSubmit={false}
         enterKeyHint="done"
         style={styles.input}
       />

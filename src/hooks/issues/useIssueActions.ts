@@ -1,5 +1,12 @@
-import { issueRoutes, type Issue, type IssueFields } from '@siteroll/core/contracts/issues';
-import { applyResolutionPatch, type ResolutionPatch } from '@siteroll/core/issues/resolution';
+import {
+  issueRoutes,
+  type Issue,
+  type IssueFields,
+} from '@siteroll/core/contracts/issues';
+import {
+  applyResolutionPatch,
+  type ResolutionPatch,
+} from '@siteroll/core/issues/resolution';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../services/createId';
 import type { PhotoAttachment } from '../../services/photos/photoAttachment';
@@ -23,12 +30,21 @@ export function useIssueActions() {
     getName: issue => issue.title,
   });
 
-  function uploadIssuePhotos({ unit, title }: IssueFields, photos: readonly PhotoAttachment[]) {
+  function uploadIssuePhotos(
+    { unit, title }: IssueFields,
+    photos: readonly PhotoAttachment[],
+  ) {
     return uploadPhotos(photos, { module: 'issues', unit, caption: title });
   }
 
-  async function createIssue(fields: IssueFields, photos: readonly PhotoAttachment[]) {
-    const body = { ...fields, photoIds: await uploadIssuePhotos(fields, photos) };
+  async function createIssue(
+    fields: IssueFields,
+    photos: readonly PhotoAttachment[],
+  ) {
+    const body = {
+      ...fields,
+      photoIds: await uploadIssuePhotos(fields, photos),
+    };
     const issue: Issue = {
       ...body,
       id: createId(),
@@ -44,7 +60,10 @@ export function useIssueActions() {
   }
 
   /** Sends additions and removals, so that photos added by other users are kept. */
-  async function setIssuePhotos(issue: Issue, photos: readonly PhotoAttachment[]) {
+  async function setIssuePhotos(
+    issue: Issue,
+    photos: readonly PhotoAttachment[],
+  ) {
     const photoIds = await uploadIssuePhotos(issue, photos);
     const addPhotoIds = photoIds.filter(id => !issue.photoIds.includes(id));
     const removePhotoIds = issue.photoIds.filter(id => !photoIds.includes(id));
@@ -58,15 +77,26 @@ export function useIssueActions() {
     }
   }
 
-  function changeIssueStatus(issue: Issue, patch: ResolutionPatch & Pick<Issue, 'status'>) {
+  function changeIssueStatus(
+    issue: Issue,
+    patch: ResolutionPatch & Pick<Issue, 'status'>,
+  ) {
     const fields = applyResolutionPatch(issue, patch, new Date().toISOString());
     return submitChange(issueRoutes.update, {
       params: { issueId: issue.id },
       body: patch,
-      label: t(patch.status === 'open' ? 'changes.reopen' : 'changes.resolve', { title: issue.title }),
+      label: t(patch.status === 'open' ? 'changes.reopen' : 'changes.resolve', {
+        title: issue.title,
+      }),
       effects: [issueCollection.update(issue, fields)],
     });
   }
 
-  return { createIssue, setIssuePhotos, changeIssueStatus, updateIssue: updateRecord, deleteIssue: deleteRecord };
+  return {
+    createIssue,
+    setIssuePhotos,
+    changeIssueStatus,
+    updateIssue: updateRecord,
+    deleteIssue: deleteRecord,
+  };
 }

@@ -9,16 +9,25 @@ export const issueCollection = defineCollection<Issue>('issues');
 const listRules = {
   open: {
     filter: (issue: Issue) => issue.status === 'open',
-    compare: createKeyComparator<Issue>('desc', issue => `${issue.occurredOn} ${issue.createdAt} ${issue.id}`),
+    compare: createKeyComparator<Issue>(
+      'desc',
+      issue => `${issue.occurredOn} ${issue.createdAt} ${issue.id}`,
+    ),
   },
   resolved: {
     filter: (issue: Issue) => issue.status === 'resolved',
-    compare: createKeyComparator<Issue>('desc', issue => `${issue.resolvedAt} ${issue.id}`),
+    compare: createKeyComparator<Issue>(
+      'desc',
+      issue => `${issue.resolvedAt} ${issue.id}`,
+    ),
   },
 };
 
 export function useIssueList(status: Issue['status']) {
-  return useRecordList(issueCollection, issueRoutes.list, { query: { status }, ...listRules[status] });
+  return useRecordList(issueCollection, issueRoutes.list, {
+    query: { status },
+    ...listRules[status],
+  });
 }
 
 export function useIssue(issueId: string) {

@@ -6,6 +6,7 @@ export { device } from './device';
 export { home } from './home';
 export { drafts } from './drafts';
 export { inventory } from './inventory';
+export { issues } from './issues';
 export { maintenance } from './maintenance';
 export { markup } from './markup';
 export { outbox } from './outbox';

@@ -37,9 +37,19 @@ export const issues = {
   reopenMessage: 'What was done before stays in its history.',
   makeTask: 'Make a task',
   deleteMessage: 'Its history goes with it. Its photos stay in the photo log.',
-  changes: { resolve: 'Resolve “{{title}}”', reopen: 'Reopen “{{title}}”', photos: 'Change the photos of “{{title}}”' },
+  changes: {
+    resolve: 'Resolve “{{title}}”',
+    reopen: 'Reopen “{{title}}”',
+    photos: 'Change the photos of “{{title}}”',
+  },
   empty: {
-    open: { title: 'No open issues', message: 'Record what went wrong, and later what was done about it.' },
-    resolved: { title: 'Nothing resolved yet', message: 'Resolved issues are kept here, with what was done and when.' },
+    open: {
+      title: 'No open issues',
+      message: 'Record what went wrong, and later what was done about it.',
+    },
+    resolved: {
+      title: 'Nothing resolved yet',
+      message: 'Resolved issues are kept here, with what was done and when.',
+    },
   },
 } as const;

@@ -17,7 +17,10 @@ import { useFormatUnit } from '../../hooks/sites/useFormatUnit';
 import { usePermission } from '../../hooks/sites/usePermission';
 import type { ScreenProps } from '../../navigation/routes';
 
-export function IssueDetailScreen({ route, navigation }: ScreenProps<'IssueDetail'>) {
+export function IssueDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'IssueDetail'>) {
   const { t } = useTranslation('issues');
   const query = useIssue(route.params.id);
   const formatUnit = useFormatUnit();
@@ -39,23 +42,44 @@ export function IssueDetailScreen({ route, navigation }: ScreenProps<'IssueDetai
               onDelete={() => deleteIssue(issue)}
             />
           }
-          footer={canEdit && <IssueFooter issue={issue} onResolve={() => setEditedIssue(issue)} />}
+          footer={
+            canEdit && (
+              <IssueFooter
+                issue={issue}
+                onResolve={() => setEditedIssue(issue)}
+              />
+            )
+          }
         >
-          {issue.photoIds.length > 0 && <PhotoCarousel photoIds={issue.photoIds} />}
-          <RecordHeading title={issue.title} subtitle={issue.unit ? formatUnit(issue.unit) : undefined} syncState={issue.syncState}>
+          {issue.photoIds.length > 0 && (
+            <PhotoCarousel photoIds={issue.photoIds} />
+          )}
+          <RecordHeading
+            title={issue.title}
+            subtitle={issue.unit ? formatUnit(issue.unit) : undefined}
+            syncState={issue.syncState}
+          >
             <IssueStatusBadges issue={issue} />
           </RecordHeading>
           <Section
             title={t('history')}
             action={
               canEdit && issue.status === 'resolved'
-                ? { label: t('editResolution'), onPress: () => setEditedIssue(issue) }
+                ? {
+                    label: t('editResolution'),
+                    onPress: () => setEditedIssue(issue),
+                  }
                 : undefined
             }
           >
             <IssueTimeline issue={issue} />
           </Section>
-          {editedIssue && <ResolutionSheet issue={editedIssue} onClose={() => setEditedIssue(null)} />}
+          {editedIssue && (
+            <ResolutionSheet
+              issue={editedIssue}
+              onClose={() => setEditedIssue(null)}
+            />
+          )}
         </SiteScreen>
       )}
     </RecordLoader>

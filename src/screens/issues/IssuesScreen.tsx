@@ -15,7 +15,10 @@ export function IssuesScreen({ navigation }: ScreenProps<'Issues'>) {
   const { t } = useTranslation('issues');
   const [status, setStatus] = useState<Issue['status']>('open');
   // Both lists load at once, so that either is available offline.
-  const lists = { open: useIssueList('open'), resolved: useIssueList('resolved') };
+  const lists = {
+    open: useIssueList('open'),
+    resolved: useIssueList('resolved'),
+  };
   const list = lists[status];
   const openCount = lists.open.items.length;
   const hasOpenCount = openCount > 0 && !lists.open.hasMore;
@@ -23,14 +26,24 @@ export function IssuesScreen({ navigation }: ScreenProps<'Issues'>) {
     setStatus('open');
     navigation.navigate('IssueCreate');
   });
-  const isEmptyStateVisible = list.items.length === 0 && !list.isLoading && !list.error;
+  const isEmptyStateVisible =
+    list.items.length === 0 && !list.isLoading && !list.error;
 
   return (
-    <SiteScreen title={t('title')} layout="fixed" footer={addAction && !isEmptyStateVisible && <Button {...addAction} />}>
+    <SiteScreen
+      title={t('title')}
+      layout="fixed"
+      footer={addAction && !isEmptyStateVisible && <Button {...addAction} />}
+    >
       <ChipGroup
         label={t('filterLabel')}
         options={[
-          { value: 'open', label: hasOpenCount ? t('openWithCount', { count: openCount }) : t('status.open') },
+          {
+            value: 'open',
+            label: hasOpenCount
+              ? t('openWithCount', { count: openCount })
+              : t('status.open'),
+          },
           { value: 'resolved', label: t('status.resolved') },
         ]}
         value={status}

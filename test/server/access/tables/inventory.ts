@@ -10,9 +10,31 @@ async function seedItem({ owner, params }) {
 
 export const accessRows: AccessRow[] = [
   { route: inventoryRoutes.list, audience: ['inventory'] },
-  { route: inventoryRoutes.get, audience: ['inventory'], buildRequest: seedItem },
-  { route: inventoryRoutes.create, audience: ['inventory'], buildRequest: () => ({ body }) },
-  { route: inventoryRoutes.update, audience: ['inventory'], buildRequest: async context => ({ ...(await seedItem(context)), body: { qty: 4 } }) },
-  { route: inventoryRoutes.adjust, audience: ['inventory'], buildRequest: async context => ({ ...(await seedItem(context)), body: { delta: 1 } }) },
+  {
+    route: inventoryRoutes.get,
+    audience: ['inventory'],
+    buildRequest: seedItem,
+  },
+  {
+    route: inventoryRoutes.create,
+    audience: ['inventory'],
+    buildRequest: () => ({ body }),
+  },
+  {
+    route: inventoryRoutes.update,
+    audience: ['inventory'],
+    buildRequest: async context => ({
+      ...(await seedItem(context)),
+      body: { qty: 4 },
+    }),
+  },
+  {
+    route: inventoryRoutes.adjust,
+    audience: ['inventory'],
+    buildRequest: async context => ({
+      ...(await seedItem(context)),
+      body: { delta: 1 },
+    }),
+  },
   { route: inventoryRoutes.delete, audience: 'owner', buildRequest: seedItem },
 ];

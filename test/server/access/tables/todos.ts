@@ -10,7 +10,18 @@ async function seedTodo({ actor, params }) {
 
 export const accessRows: AccessRow[] = [
   { route: todoRoutes.list, audience: ['todos'] },
-  { route: todoRoutes.create, audience: ['todos'], buildRequest: () => ({ body }) },
-  { route: todoRoutes.update, audience: ['todos'], buildRequest: async context => ({ ...(await seedTodo(context)), body: { done: true } }) },
+  {
+    route: todoRoutes.create,
+    audience: ['todos'],
+    buildRequest: () => ({ body }),
+  },
+  {
+    route: todoRoutes.update,
+    audience: ['todos'],
+    buildRequest: async context => ({
+      ...(await seedTodo(context)),
+      body: { done: true },
+    }),
+  },
   { route: todoRoutes.delete, audience: 'owner', buildRequest: seedTodo },
 ];

@@ -1,0 +1,3 @@
+export function getDialog(page, name) {
+  return page.getByRole('dialog', { name, exact: true });
+}
