@@ -23,6 +23,7 @@ import {
   pickFromLibrary,
   waitForPhotos,
 } from './helpers/photos';
+import { confirmRedaction } from './helpers/redaction';
 
 async function takeShots(page, shotCount) {
   await pressButton(page, 'Take photos');
@@ -239,7 +240,7 @@ test('a photo marked as a payment photo is uploaded redacted', async ({
 }) => {
   await openPhotoLog(page, owner);
   await startRedaction(page);
-  await getButton(page, 'Use this photo').click({ timeout: 90_000 });
+  await confirmRedaction(page);
   await expect(getVisibleText(page, 'Numbers covered')).toBeVisible();
   await pressButton(page, 'Upload 1 photo');
 

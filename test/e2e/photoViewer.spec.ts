@@ -12,6 +12,7 @@ import {
 import { dragTouch, getCenter, pinchTouch } from './helpers/device';
 import { expect, test as base } from './helpers/fixtures';
 import { getPhotoTiles, openPhotoLog, waitForPhotos } from './helpers/photos';
+import { confirmRedaction, OCR_TIMEOUT_MS } from './helpers/redaction';
 
 const test = base.extend({
   client: ({ owner, site }, provideFixture) =>
@@ -130,6 +131,22 @@ test('a photo links to its markup copy, which links back and to the task', async
   await expect(getButton(page, 'Treat the wall')).toBeVisible();
 });
 
+test('Make a task links the photo without copying it', async ({
+  page,
+  owner,
+  client,
+  photo,
+}) => {
+  await openViewer(page, owner, photo);
+  await pressButton(page, 'Make a task');
+  await getButton(page, /^Save/).click({ timeout: OCR_TIMEOUT_MS });
+
+  await expect
+    .poll(() => client.callRoute(photoRoutes.getRelations, photo))
+    .toMatchObject({ records: [{ type: 'task' }] });
+  expect(await client.listPhotos()).toHaveLength(1);
+});
+
 test('a photo with no capture time says that it is filed by upload time', async ({
   page,
   owner,
@@ -187,7 +204,7 @@ test('the owner replaces a stored photo with a redacted copy', async ({
   await openViewer(page, owner, cheque);
   await pressButton(page, 'More');
   await pressButton(page, /^Cover numbers/);
-  await getButton(page, 'Use this photo').click({ timeout: 90_000 });
+  await confirmRedaction(page);
   await pressButton(page, 'Replace');
 
   await expect(getVisibleText(page, 'Numbers covered')).toBeVisible();

@@ -8,8 +8,10 @@ import { spacing } from '../../theme';
 import { Section } from '../ui';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { StagedUploadBanner } from './StagedUploadBanner';
+import { ThumbnailFrame } from './ThumbnailFrame';
 
 const PHOTO_COUNT = 10;
+const PLACEHOLDER_COUNT = 4;
 
 /** Home's section. It shares its query with the photo log, which therefore opens from the cache. */
 export function LatestPhotos() {
@@ -17,13 +19,14 @@ export function LatestPhotos() {
   const navigation = useAppNavigation();
   const openPhoto = useOpenPhoto();
   const canRead = usePermission('photos', 'read');
-  const photos = usePhotoList().items.slice(0, PHOTO_COUNT);
+  const { items, isLoading } = usePhotoList();
+  const photos = items.slice(0, PHOTO_COUNT);
   const photoIds = photos.map(photo => photo.id);
 
   return (
     <>
       <StagedUploadBanner isInline />
-      {canRead && photos.length > 0 && (
+      {canRead && (isLoading || photos.length > 0) && (
         <Section
           title={t('latest')}
           action={{
@@ -48,6 +51,10 @@ export function LatestPhotos() {
                 style={styles.thumbnail}
               />
             ))}
+            {isLoading &&
+              Array.from({ length: PLACEHOLDER_COUNT }, (_item, index) => (
+                <ThumbnailFrame key={index} style={styles.thumbnail} />
+              ))}
           </ScrollView>
         </Section>
       )}

@@ -1,9 +1,11 @@
 import type { Photo } from '@siteroll/core/contracts/photos';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import FileText from 'lucide-react-native/icons/file-text';
+import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../../../hooks/app/useErrorToast';
+import { useStartDrafts } from '../../../hooks/drafts/useStartDrafts';
 import { usePhotoActions } from '../../../hooks/photos/usePhotoActions';
 import { useShareAction } from '../../../hooks/photos/useShareAction';
 import { useFormatUnit } from '../../../hooks/sites/useFormatUnit';
@@ -27,8 +29,10 @@ export function SelectionActions({
   const formatUnit = useFormatUnit();
   const unitOptions = useUnitOptions();
   const canSetUnit = usePermission('photos', 'write') && unitOptions.length > 1;
+  const canDraftTasks = usePermission('tasks', 'write');
   const shareAction = useShareAction(photos);
   const { setPhotosUnit } = usePhotoActions();
+  const { startFromPhotos } = useStartDrafts();
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
   const photoIds = photos.map(photo => photo.id);
 
@@ -43,6 +47,11 @@ export function SelectionActions({
     });
   }
 
+  function draftTasks() {
+    onDone();
+    void startFromPhotos(photoIds);
+  }
+
   return (
     <>
       <ActionBar
@@ -53,6 +62,11 @@ export function SelectionActions({
             label: t('selection.setUnit'),
             icon: DoorOpen,
             onPress: () => setIsUnitSheetOpen(true),
+          },
+          canDraftTasks && {
+            label: t('selection.draftTasks'),
+            icon: ScanText,
+            onPress: draftTasks,
           },
           {
             label: t('selection.report'),
