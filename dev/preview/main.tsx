@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createPreviewDevice } from './device/createPreviewDevice';
 import { addSampleSelection } from './tools/sampleSelection';
+import { ignoreRetargetedClicks } from './retargetedClicks';
 
 async function startApp(): Promise<void> {
   const device = await createPreviewDevice({
@@ -16,4 +17,5 @@ async function startApp(): Promise<void> {
   );
 }
 
+ignoreRetargetedClicks();
 void startApp();
