@@ -1,6 +1,7 @@
 import type { DemoContext } from './demoContext';
 import { seedBills } from './seedBills';
 import { seedLedger } from './seedLedger';
+import { seedMarkup } from './seedMarkup';
 import { seedPhotos } from './seedPhotos';
 import { seedTeam } from './seedTeam';
 import { seedTasks } from './seedTasks';
@@ -13,6 +14,7 @@ import { seedTodos } from './seedTodos';
 // prettier-ignore
 export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedPhotos,
+  seedMarkup,
   seedTeam,
   seedBills,
   seedLedger,

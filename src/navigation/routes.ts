@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { SignUp } from '@siteroll/core/contracts/auth';
+import type { Photo } from '@siteroll/core/contracts/photos';
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
 import type { Task } from '@siteroll/core/contracts/tasks';
 import type { JpegFile } from '../device/imageCodec';
@@ -47,8 +48,8 @@ export type RootStackParamList = {
   // Markup, comparison and reports
   Markup: { photoId: string };
   Compare: { unit: string | null; photoId?: string };
-  /** With `isPair`, the two `photoIds` are a before and after pair. */
-  PhotoReport: { unit?: string | null; photoIds?: string[]; isPair?: boolean };
+  /** With `isPair`, the two photos of `selection` are a before and after pair. */
+  PhotoReport: { unit?: string | null; selection?: Photo[]; isPair?: boolean };
 
   // Drafts
   Drafts: undefined;

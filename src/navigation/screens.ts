@@ -14,6 +14,7 @@ import { teamScreens } from '../screens/team/screens';
 import { billScreens } from '../screens/bills/screens';
 import { compareScreens } from '../screens/compare/screens';
 import { markupScreens } from '../screens/markup/screens';
+import { photoReportScreens } from '../screens/photoReport/screens';
 import { outboxScreens } from '../screens/outbox/screens';
 import type { ScreenDefinition } from './defineScreen';
 
@@ -27,6 +28,7 @@ export const screens: ScreenDefinition[] = [
   ...photoScreens,
   ...markupScreens,
   ...compareScreens,
+  ...photoReportScreens,
   ...outboxScreens,
   ...taskScreens,
   ...redactionScreens,

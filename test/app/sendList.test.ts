@@ -4,7 +4,7 @@ import { createI18n } from '../../src/i18n/createI18n';
 import { buildListHtml } from '../../src/services/sendList/buildListHtml';
 import { buildMessageParagraphs } from '../../src/services/sendList/buildMessage';
 import { buildSendList } from '../../src/services/sendList/buildSendList';
-import { loadAttachments } from '../../src/services/sendList/loadAttachments';
+import { loadAttachments } from '../../src/services/photos/loadAttachments';
 import {
   extractEditedLines,
   resolveMessage,

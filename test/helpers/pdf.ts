@@ -1,6 +1,7 @@
 // pdf.js uses these, and Node 20 lacks them.
 import 'core-js/es/array-buffer/transfer-to-fixed-length';
 import 'core-js/es/promise/with-resolvers';
+import { PDFDocument, PDFName, PDFRawStream } from 'pdf-lib';
 
 /** In points, from the top left corner of page `pageNumber`, which starts at 1. */
 export interface PdfBox {
@@ -104,4 +105,17 @@ export function isBeside(first: PdfBox, second: PdfBox): boolean {
     hasVerticalOverlap &&
     !hasHorizontalOverlap
   );
+}
+
+/** The embedded JPEG files, in the order in which they were added. */
+export async function extractJpegs(bytes: Uint8Array) {
+  const { context } = await PDFDocument.load(bytes);
+  return context
+    .enumerateIndirectObjects()
+    .map(([, object]) => object)
+    .filter(object => object instanceof PDFRawStream)
+    .filter(
+      ({ dict }) => dict.get(PDFName.of('Filter')) === PDFName.of('DCTDecode'),
+    )
+    .map(stream => stream.contents);
 }

@@ -30,6 +30,7 @@ export function CompareSlider({ pair, formatDate }: PairViewProps) {
   const { t } = useTranslation('compare');
   const { scale, displaySize, handleAreaLayout } = useFittedSize(pair.before);
   const { width } = displaySize;
+  const aspectRatio = pair.before.width / pair.before.height;
   const percent = useSharedValue(INITIAL_PERCENT);
   const [settledPercent, setSettledPercent] = useState(INITIAL_PERCENT);
 
@@ -78,7 +79,7 @@ export function CompareSlider({ pair, formatDate }: PairViewProps) {
   }));
 
   return (
-    <View style={styles.area} onLayout={handleAreaLayout}>
+    <View style={[styles.area, { aspectRatio }]} onLayout={handleAreaLayout}>
       {scale > 0 && (
         <GestureDetector gesture={gesture}>
           <View
@@ -126,7 +127,13 @@ export function CompareSlider({ pair, formatDate }: PairViewProps) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  area: {
+    width: '100%',
+    flexShrink: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   clip: { overflow: 'hidden' },
   divider: {
     position: 'absolute',

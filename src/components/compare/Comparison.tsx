@@ -3,7 +3,7 @@ import { getCalendarDate } from '@siteroll/core/dates/calendarDate';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import { useComparison } from '../../hooks/compare/useComparison';
 import { useRetakePhoto } from '../../hooks/compare/useRetakePhoto';
@@ -17,6 +17,7 @@ import { QueryFallback } from '../site/QueryFallback';
 import { SiteScreen } from '../site/SiteScreen';
 import { Button, ChipGroup, LoadingState, Text } from '../ui';
 import { CompareSlider } from './CompareSlider';
+import { PairCaptions } from './PairCaptions';
 import { PhotoPane } from './PhotoPane';
 import { SharePairButton } from './SharePairButton';
 import { SideBySide } from './SideBySide';
@@ -51,7 +52,6 @@ export function Comparison({
     setSelection,
   } = useComparison(initialPhotoId, timeline.items);
   const [mode, setMode] = useState<(typeof modes)[number]>('slider');
-  const PairView = mode === 'slider' ? CompareSlider : SideBySide;
   const isSameDay = pair && countDaysApart(pair, timeZone) === 0;
 
   function formatDate({ takenAt, hasCaptureTime }: Photo): string {
@@ -82,7 +82,14 @@ export function Comparison({
             value={mode}
             onChange={setMode}
           />
-          <PairView pair={pair} formatDate={formatDate} />
+          {mode === 'slider' ? (
+            <View style={styles.slider}>
+              <CompareSlider pair={pair} formatDate={formatDate} />
+              <PairCaptions pair={pair} />
+            </View>
+          ) : (
+            <SideBySide pair={pair} formatDate={formatDate} />
+          )}
           <TimelineHeader
             dayCount={countDaysApart(pair, timeZone)}
             activeSide={activeSide}
@@ -95,12 +102,12 @@ export function Comparison({
       return <LoadingState />;
     }
     return chosenPhoto ? (
-      <>
+      <View style={styles.singlePhoto}>
         <PhotoPane photo={chosenPhoto} dateLabel={formatDate(chosenPhoto)} />
-        <Text tone="secondary" align="center" style={styles.hint}>
+        <Text tone="secondary" align="center">
           {t(canRetake ? 'retakeHint' : 'singlePhotoHint')}
         </Text>
-      </>
+      </View>
     ) : (
       <QueryFallback query={fixedQuery} />
     );
@@ -134,5 +141,6 @@ export function Comparison({
 }
 
 const styles = StyleSheet.create({
-  hint: { padding: spacing.lg },
+  slider: { flex: 1 },
+  singlePhoto: { flex: 1, gap: spacing.lg, padding: spacing.lg },
 });

@@ -40,7 +40,7 @@ export function SharePairButton({ before, after }: PhotoPair) {
             icon: FileText,
             onPress: () =>
               navigation.navigate('PhotoReport', {
-                photoIds: [before.id, after.id],
+                selection: [before, after],
                 isPair: true,
               }),
           },

@@ -6,7 +6,8 @@ import { useDevice } from '../../device/DeviceContext';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import type { ListSharing } from '../../hooks/sendList/useShareList';
 import type { Attachment } from '../../services/sendList/buildSendList';
-import { Banner, Button, ButtonRow, ProgressBar, Text, useToast } from '../ui';
+import { ShareProgress } from '../photos/ShareProgress';
+import { Banner, Button, ButtonRow, useToast } from '../ui';
 
 /** More names would not fit in the footer. The grid marks every failed photo. */
 const MAX_NAMED_FAILURES = 3;
@@ -70,18 +71,7 @@ export function ShareActions({
       {failedAttachments.length > 0 && (
         <FailureBanner attachments={failedAttachments} onExclude={onExclude} />
       )}
-      {progress && progress.totalCount > 0 && (
-        <>
-          <Text variant="label" isTabular>
-            {t('progress', { ...progress })}
-          </Text>
-          <ProgressBar
-            label={t('progress', { ...progress })}
-            value={progress.loadedCount}
-            maximum={progress.totalCount}
-          />
-        </>
-      )}
+      {progress && progress.totalCount > 0 && <ShareProgress {...progress} />}
       <ButtonRow>
         <Button
           variant="secondary"

@@ -11,6 +11,7 @@ export { maintenance } from './maintenance';
 export { markup } from './markup';
 export { outbox } from './outbox';
 export { ledger } from './ledger';
+export { photoReport } from './photoReport';
 export { records } from './records';
 export { redaction } from './redaction';
 export { sendList } from './sendList';

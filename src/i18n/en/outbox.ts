@@ -3,7 +3,7 @@ export const outbox = {
   changeCount_one: '{{count, number}} change on this phone',
   changeCount_other: '{{count, number}} changes on this phone',
   offline: 'Offline · changes send when you reconnect',
-  emptyTitle: 'Everything is sent',
+  emptyTitle: 'Nothing is waiting',
   emptyMessage:
     'Changes you make with no signal wait here until you reconnect.',
   states: {

@@ -13,6 +13,8 @@ export const photos = {
   captionPlaceholder: 'Add a caption',
   redact: 'Cover numbers',
   compare: 'Compare',
+  shareProgress:
+    'Getting photos: {{loadedCount, number}} of {{totalCount, number}}',
   badges: {
     pending: 'Pending',
     rejected: 'Not sent',

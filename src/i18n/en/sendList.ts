@@ -17,7 +17,6 @@ export const sendList = {
   asPdfHint: 'For long lists and many photos',
   copyText: 'Copy text',
   copied: 'Text copied',
-  progress: 'Getting photos: {{loadedCount, number}} of {{totalCount, number}}',
   failedPhoto: 'photo {{number}} ({{title}})',
   failedPhotosRemainder: '{{names}} and {{count, number}} more, marked above',
   failedPhotos: 'Couldn’t get {{names}}. Tap Share to try again.',

@@ -2,7 +2,7 @@ import type { DeviceServices } from '../../device/deviceServices';
 import { sanitizeFileName } from '../../device/fileNames';
 import type { NamedFile } from '../../device/files';
 
-interface PdfRequest {
+export interface PdfRequest {
   /** The file name that the recipient sees, with or without `.pdf`. It may contain user text. */
   name: string;
   /** The result of `buildPdfDocument`. */

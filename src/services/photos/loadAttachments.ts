@@ -1,5 +1,3 @@
-import type { Attachment } from './buildSendList';
-
 export interface LoadProgress {
   loadedCount: number;
   totalCount: number;
@@ -27,9 +25,12 @@ export function throwIfAborted(signal: AbortSignal): void {
 }
 
 /** Loads one photo at a time. It tries all of them, so that its `AttachmentError` names every failure. */
-export async function loadAttachments<Content>(
+export async function loadAttachments<
+  Attachment extends { id: string },
+  Content,
+>(
   attachments: readonly Attachment[],
-  loadContent: (photoId: string) => Promise<Content>,
+  loadContent: (photoId: string, attachment: Attachment) => Promise<Content>,
   { signal, onProgress }: LoadOptions,
 ): Promise<(Attachment & { content: Content })[]> {
   const loadedAttachments = [];
@@ -40,7 +41,7 @@ export async function loadAttachments<Content>(
     try {
       loadedAttachments.push({
         ...attachment,
-        content: await loadContent(attachment.id),
+        content: await loadContent(attachment.id, attachment),
       });
     } catch {
       failedIds.push(attachment.id);

@@ -3,15 +3,11 @@ import type { DeviceServices } from '../../device/deviceServices';
 import { sanitizeFileName } from '../../device/fileNames';
 import type { LocalFile } from '../../device/files';
 import type { ShareOutcome } from '../../device/shareSheet';
-import { createPdf } from '../pdf/createPdf';
 import { embedPhoto } from '../pdf/embedPhoto';
+import { sharePdf } from '../pdf/sharePdf';
+import { loadAttachments, type LoadOptions } from '../photos/loadAttachments';
 import { buildListHtml } from './buildListHtml';
 import type { SendList } from './buildSendList';
-import {
-  loadAttachments,
-  throwIfAborted,
-  type LoadOptions,
-} from './loadAttachments';
 import { extractEditedLines, type Message } from './messageEdit';
 
 interface ShareRequest extends LoadOptions {
@@ -51,7 +47,6 @@ export async function shareAsMessage(
   });
 }
 
-/** Shares the PDF with no text, because some apps keep only one of the two. */
 export async function shareAsPdf(request: ShareRequest): Promise<ShareOutcome> {
   const { device, i18n, list, message, loadPhotoFile, signal } = request;
   const photos = await loadAttachments(
@@ -60,15 +55,11 @@ export async function shareAsPdf(request: ShareRequest): Promise<ShareOutcome> {
     request,
   );
   const photosById = new Map(photos.map(({ id, content }) => [id, content]));
-  const subject = formatSubject(request);
-  const pdf = await createPdf(device, {
-    name: subject,
-    html: buildListHtml(i18n, list, photosById, extractEditedLines(message)),
-  });
-  try {
-    throwIfAborted(signal);
-    return await device.shareSheet.shareContent({ subject, files: [pdf] });
-  } finally {
-    await device.files.removePath(pdf.file);
-  }
+  const html = buildListHtml(
+    i18n,
+    list,
+    photosById,
+    extractEditedLines(message),
+  );
+  return sharePdf(device, { name: formatSubject(request), html }, signal);
 }

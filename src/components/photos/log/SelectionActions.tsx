@@ -34,7 +34,6 @@ export function SelectionActions({
   const { setPhotosUnit } = usePhotoActions();
   const { startFromPhotos } = useStartDrafts();
   const [isUnitSheetOpen, setIsUnitSheetOpen] = useState(false);
-  const photoIds = photos.map(photo => photo.id);
 
   async function applyUnit(unit: string | null) {
     await setPhotosUnit(photos, unit);
@@ -71,7 +70,8 @@ export function SelectionActions({
           {
             label: t('selection.report'),
             icon: FileText,
-            onPress: () => navigation.navigate('PhotoReport', { photoIds }),
+            onPress: () =>
+              navigation.navigate('PhotoReport', { selection: photos }),
           },
         ]}
       />

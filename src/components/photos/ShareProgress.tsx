@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import type { LoadProgress } from '../../services/photos/loadAttachments';
+import { ProgressBar, Text } from '../ui';
+
+export function ShareProgress({ loadedCount, totalCount }: LoadProgress) {
+  const { t } = useTranslation('photos');
+  const label = t('shareProgress', { loadedCount, totalCount });
+  return (
+    <>
+      <Text variant="label" isTabular>
+        {label}
+      </Text>
+      <ProgressBar label={label} value={loadedCount} maximum={totalCount} />
+    </>
+  );
+}
