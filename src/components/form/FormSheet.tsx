@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { Sheet, type Action } from '../ui';
+import { Sheet, type SheetProps } from '../ui';
 import { SubmitButton, type SubmitProps } from './SubmitButton';
 import { useDiscardPrompt } from './useDiscardConfirmation';
 
@@ -9,9 +9,9 @@ interface FormSheetProps<
   Output,
 > extends SubmitProps<Values, Output> {
   title: string;
-  action?: Action;
   /** Unsaved input that is kept outside `form`. */
   hasOtherEdits?: boolean;
+  action?: SheetProps['action'];
   onClose(): void;
   children: ReactNode;
 }

@@ -1,14 +1,15 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, sizes, spacing, useTheme } from '../../theme';
+import { radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useSheetToastOffset } from './ToastProvider';
 import type { Action } from './types';
 import { useBackButton } from './useBackButton';
 import { useSheetAnimation } from './useSheetAnimation';
@@ -19,7 +20,7 @@ export interface SheetContentProps {
   title: string;
   onClose(): void;
   /** A text button beside the title. */
-  action?: Action;
+  action?: Action & { tone?: Tone };
   /** Buttons pinned under the body and above the keyboard. */
   footer?: ReactNode;
   /** `scroll` pads, spaces and scrolls the children. `fixed` is for a list that scrolls itself. */
@@ -54,6 +55,8 @@ export function SheetPanel({
     onExited,
   });
   useBackButton(isActive, onClose);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSheetToastOffset(isActive ? footerHeight : 0);
 
   return (
     <View
@@ -126,7 +129,16 @@ export function SheetPanel({
               children
             )}
           </IsInSheetContext>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View
+              style={styles.footer}
+              onLayout={event =>
+                setFooterHeight(event.nativeEvent.layout.height)
+              }
+            >
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -19,6 +19,7 @@ const LONG_DURATION_MS = 7000;
 interface ToastController {
   showToast(options: ToastOptions): void;
   setOffset(offset: number): void;
+  setSheetOffset(offset: number): void;
 }
 
 const ToastContext = createContext<ToastController | null>(null);
@@ -34,9 +35,16 @@ export function ToastProvider({ children }: ToastProviderProps) {
   );
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [offset, setOffset] = useState(0);
-  const controller = useMemo(() => ({ showToast: setToast, setOffset }), []);
+  const [sheetOffset, setSheetOffset] = useState(0);
+  const controller = useMemo(
+    () => ({ showToast: setToast, setOffset, setSheetOffset }),
+    [],
+  );
   const hasButton = Boolean(toast?.onUndo ?? toast?.action);
-  const bottom = Math.max(insets.bottom, keyboardHeight) + offset + spacing.md;
+  const bottom =
+    Math.max(insets.bottom, keyboardHeight) +
+    Math.max(offset, sheetOffset) +
+    spacing.md;
 
   useEffect(() => {
     if (!toast) {
@@ -89,6 +97,18 @@ export function useToastOffset(offset: number): void {
     }
     return navigation?.addListener('focus', applyOffset);
   }, [controller, navigation, offset]);
+}
+
+/** Raises toasts by `offset` until the calling sheet unmounts. */
+export function useSheetToastOffset(offset: number): void {
+  const controller = useContext(ToastContext);
+  useEffect(() => {
+    if (offset === 0) {
+      return undefined;
+    }
+    controller?.setSheetOffset(offset);
+    return () => controller?.setSheetOffset(0);
+  }, [controller, offset]);
 }
 
 const styles = StyleSheet.create({
