@@ -17,6 +17,9 @@ import {
 } from './helpers/app';
 import { expect, test } from './helpers/fixtures';
 
+/** The photo viewer has Delete in its More menu. */
+const DELETE_CONTROL = /^(Delete|More$)/;
+
 function createLateTask(owner, site, daysLate, fields) {
   const dueDate = addCalendarDays(
     getCalendarDate(new Date(), site.timeZone),
@@ -68,17 +71,26 @@ test('acceptance 5: a member without Inventory sees no Inventory tile and no del
   const member = await server.createMember(site, {
     modules: defaultModuleKeys.filter(key => key !== 'inventory'),
   });
+  const taskLink = buildRecordLink(site.id, { type: 'task', id: task.id });
+  const photoLink = buildRecordLink(site.id, { type: 'photo', id: photo.id });
+
   await openApp(page, member);
   await expect(page.getByTestId('tile-tasks')).toBeVisible();
   await expect(page.getByTestId('tile-inventory')).toHaveCount(0);
 
-  await openApp(
-    page,
-    member,
-    buildRecordLink(site.id, { type: 'task', id: task.id }),
-  );
+  await openApp(page, member, taskLink);
   await expect(page.getByText('Drips at night')).toBeVisible();
-  await expect(getButton(page, /delete/i)).toHaveCount(0);
+  await expect(getButton(page, DELETE_CONTROL)).toHaveCount(0);
+
+  await openApp(page, member, photoLink);
+  await expect(getVisibleText(page, 'Wet floor')).toBeVisible();
+  await expect(getButton(page, DELETE_CONTROL)).toHaveCount(0);
+
+  // Verifies that the locator matches the controls where they exist.
+  for (const link of [taskLink, photoLink]) {
+    await openApp(page, owner, link);
+    await expect(getButton(page, DELETE_CONTROL)).toBeVisible();
+  }
 });
 
 test('home: tiles follow a change of access without a new sign-in', async ({

@@ -31,7 +31,11 @@ export function UnitSheet({
     <FormSheet
       form={form}
       title={formatUnit(unit)}
-      action={{ label: t('common:actions.remove'), onPress: handleRemove }}
+      action={{
+        label: t('common:actions.remove'),
+        tone: 'danger',
+        onPress: handleRemove,
+      }}
       submitLabel={t('common:actions.done')}
       onSubmit={async ({ name }) => onRename(name)}
       onClose={onClose}

@@ -12,7 +12,7 @@ import { RowGroup, Sheet, SwitchRow, type SheetProps } from '../ui';
 
 interface AccessSheetProps extends Pick<
   SheetProps,
-  'isOpen' | 'onClose' | 'title' | 'footer'
+  'isOpen' | 'onClose' | 'title' | 'footer' | 'children'
 > {
   modules: ModuleKey[];
   onChange(modules: ModuleKey[]): void;
@@ -22,6 +22,7 @@ interface AccessSheetProps extends Pick<
 export function AccessSheet({
   modules,
   onChange,
+  children,
   ...sheetProps
 }: AccessSheetProps) {
   const { t } = useTranslation(['team', 'tiles']);
@@ -36,6 +37,7 @@ export function AccessSheet({
       {...sheetProps}
       action={canEdit && !isDefaultAccess(modules) ? resetAction : undefined}
     >
+      {children}
       <RowGroup>
         {moduleKeys.map(key => (
           <SwitchRow

@@ -4,12 +4,11 @@ import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useTaskCounts } from '../../hooks/tasks/useTaskCounts';
 import { useMembershipActions } from '../../hooks/team/useMembershipActions';
 import { getFirstName } from '../../i18n/formatters';
 import { useAppNavigation } from '../../navigation/routes';
-import { Avatar, Button, ButtonRow, Row, Separator } from '../ui';
+import { Avatar, Button, ButtonRow, Row, Text } from '../ui';
 import { AccessSheet } from './AccessSheet';
 import { MemberTasks } from './MemberTasks';
 
@@ -42,9 +41,10 @@ export function MemberRow({ membership, userId, name }: MemberRowProps) {
   }
 
   const footer = (
-    <View>
-      <Separator />
-      <MemberTasks userId={userId} taskCount={taskCount} onPress={openTasks} />
+    <>
+      <Text variant="caption" tone="secondary" align="center" selectable>
+        {membership.invitedEmail}
+      </Text>
       <ButtonRow>
         <Button
           variant="danger"
@@ -59,7 +59,7 @@ export function MemberRow({ membership, userId, name }: MemberRowProps) {
           onPress={openSendList}
         />
       </ButtonRow>
-    </View>
+    </>
   );
 
   return (
@@ -77,7 +77,13 @@ export function MemberRow({ membership, userId, name }: MemberRowProps) {
         modules={modules}
         onChange={setModules}
         footer={footer}
-      />
+      >
+        <MemberTasks
+          userId={userId}
+          taskCount={taskCount}
+          onPress={openTasks}
+        />
+      </AccessSheet>
     </>
   );
 }

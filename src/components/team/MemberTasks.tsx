@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useTaskList } from '../../hooks/tasks/useTaskList';
-import { tiles } from '../../modules/tiles';
+import { useTheme } from '../../theme';
 import { Row, RowGroup, Text } from '../ui';
 
 interface MemberTasksProps {
@@ -13,6 +14,7 @@ interface MemberTasksProps {
 /** The count and first titles of a member's unfinished tasks. */
 export function MemberTasks({ userId, taskCount, onPress }: MemberTasksProps) {
   const { t } = useTranslation('team');
+  const { colors } = useTheme();
   const { items: tasks } = useTaskList({
     state: 'unfinished',
     assigneeId: userId,
@@ -22,13 +24,8 @@ export function MemberTasks({ userId, taskCount, onPress }: MemberTasksProps) {
       ? t('members.tasks')
       : t('members.taskCount', { count: taskCount });
   return (
-    <RowGroup>
-      <Row
-        icon={tiles.tasks.icon}
-        tone="neutral"
-        title={title}
-        onPress={onPress}
-      >
+    <RowGroup style={[styles.group, { backgroundColor: colors.field }]}>
+      <Row title={title} onPress={onPress}>
         {tasks.length > 0 && (
           <Text variant="caption" tone="secondary" numberOfLines={1}>
             {tasks.map(task => task.title).join(' · ')}
@@ -38,3 +35,7 @@ export function MemberTasks({ userId, taskCount, onPress }: MemberTasksProps) {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { marginHorizontal: 0 },
+});

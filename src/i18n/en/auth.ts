@@ -28,7 +28,7 @@ export const auth = {
   },
   code: {
     title: 'Check your e-mail',
-    message: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
+    message: 'We sent a six-digit code to {{email}}.\nIt works for 10 minutes.',
     label: 'Code',
     resend: 'Send a new code',
     resent: 'A new code is on its way.',

@@ -38,7 +38,7 @@ export const home = {
   welcome: {
     ownerTitle: 'Welcome, {{name}}',
     ownerMessage:
-      'A site is one property, event or project, with its own photos, tasks and team. Each is free for 30 days.',
+      'A site is one property, event or project, with its own photos, tasks and team. Each one starts with a free 30-day trial.',
     createSite: 'Create your first site',
     memberTitle: 'No sites yet — ask your owner to invite you',
     memberMessage:

@@ -1,6 +1,7 @@
 import { moduleKeys } from '@siteroll/core/access/modules';
 import { eq } from 'drizzle-orm';
 import { readdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { memberships } from '../../../server/src/db/schema/sites';
 import { serverModules } from '../../../server/src/modules';
@@ -27,12 +28,20 @@ beforeAll(async () => {
   server = await startTestServer({ jobs: stubJobQueue });
 });
 
-// Keeps the snapshots small.
-afterEach(() =>
-  server.services.db.$client.query(
-    'delete from sites; delete from sessions; delete from rate_limits',
-  ),
-);
+// Each test starts with no rows and no files, which also keeps the snapshots small.
+afterEach(async () => {
+  const pool = server.services.db.$client;
+  const { rows: sites } = await pool.query('delete from sites returning id');
+  await pool.query(
+    'delete from sessions; delete from users; delete from rate_limits',
+  );
+  for (const { id } of sites) {
+    await rm(path.join(server.storageDirectory, id), {
+      recursive: true,
+      force: true,
+    });
+  }
+});
 
 afterAll(() => server.stop());
 
@@ -210,11 +219,8 @@ describe.each(
 
   if (row.buildRequest) {
     test('gives no access through the ids of another site', async () => {
-      const idsBefore = new Set(listIds(await takeSnapshot(server)));
       const { request: foreignRequest } = await seedRequest(row);
-      const foreignIds = new Set(
-        listIds(await takeSnapshot(server)).filter(id => !idsBefore.has(id)),
-      );
+      const foreignIds = new Set(listIds(await takeSnapshot(server)));
       const { actor, request } = await seedRequest(row);
       const snapshot = await takeSnapshot(server);
       const listRequests = part =>

@@ -74,9 +74,13 @@ export async function updateSite(
   const newNames: RenameMap = new Map(
     unitRenames.map(rename => [rename.formerName, rename.currentName]),
   );
-  // The lock makes a concurrent write of a record wait in `resolveUnit` for the new names.
+  // FOR UPDATE makes a concurrent write of a record wait in `resolveUnit` for the new names.
   const storedSite = requireRow(
-    await db.select().from(sites).where(eq(sites.id, site.id)).for('update'),
+    await db
+      .select()
+      .from(sites)
+      .where(eq(sites.id, site.id))
+      .for(newNames.size > 0 ? 'update' : 'no key update'),
   );
   const units =
     fields.units ?? storedSite.units.map(unit => newNames.get(unit) ?? unit);
