@@ -135,5 +135,7 @@ export function formatByteSize(byteCount: number): string {
 }
 
 export function getFirstName(displayName: string): string {
-  return displayName.split(' ')[0] ?? displayName;
+  const [firstWord = ''] = displayName.trim().split(/\s+/);
+  // A title or an initial, as in "Dr. Okafor", is not a name on its own.
+  return firstWord.endsWith('.') ? displayName : firstWord;
 }

@@ -1,5 +1,11 @@
+import { applyLedgerChanges } from '../../src/services/home/applyLedgerChanges';
 import { omitFinishedItems } from '../../src/services/home/attentionItems';
+import {
+  ledgerCollection,
+  paymentCollection,
+} from '../../src/services/ledger/collections';
 import { defineCollection } from '../../src/services/outbox/collection';
+import { addPayment, createLedger } from '../core/ledger/ledgerOperations';
 
 const ACK_SEQUENCE = 10;
 const collection = defineCollection('records');
@@ -45,3 +51,35 @@ test('an acknowledged completion applies only to older responses', () => {
   );
   expect(isListed({ ...completion, ackSequence: ACK_SEQUENCE })).toBe(true);
 });
+
+test.each([
+  ['400.00', '2027-01-01', '600.00'],
+  ['1000.00', '2027-01-01', undefined],
+  ['1000.00', '2027-02-01', '1000.00'],
+])(
+  'with %s queued for January, the month due %s shows %s',
+  (amount, dueDate, expectedAmount) => {
+    const today = '2027-02-10';
+    const ledger = createLedger();
+    const [payment] = addPayment(ledger, {
+      month: '2027-01',
+      date: today,
+      amount,
+    }).payments;
+    const change = {
+      effects: [
+        ledgerCollection.update(ledger, {}),
+        paymentCollection.insert(payment),
+      ],
+    };
+    const monthItem = {
+      type: 'ledger',
+      id: ledger.id,
+      dueDate,
+      amount: '1000.00',
+    };
+    expect(
+      applyLedgerChanges(monthItem, [change], ACK_SEQUENCE, today)?.amount,
+    ).toBe(expectedAmount);
+  },
+);

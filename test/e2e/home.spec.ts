@@ -194,3 +194,19 @@ test('home: See all groups the items of all sites by due date', async ({
   await expect(getVisibleText(page, 'Late')).toBeVisible();
   await saveScreenshots(page, 'what-needs-you');
 });
+
+test('offline: a completed task leaves What needs you at once', async ({
+  page,
+  owner,
+  site,
+}) => {
+  await createLateTask(owner, site, 3, { title: 'Leak' });
+  await openApp(page, owner);
+  await page.getByTestId('attention-row').click();
+  await expect(getButton(page, 'Complete')).toBeVisible();
+  await setOffline(page, true);
+  await pressButton(page, 'Complete');
+  await pressButton(page, 'Back');
+  await expect(getVisibleText(page, 'You’re all caught up')).toBeVisible();
+  await saveScreenshots(page, 'home-offline');
+});

@@ -83,7 +83,7 @@ test('team: a pasted list is invited to two sites with chosen modules', async ({
   await expect(page.getByRole('status')).toContainText('Invited 2 people');
   await expect(page.getByText('is your own address')).toBeVisible();
   await expect(getButton(page, /Rosa Alvarez/)).toContainText('Custom access');
-  await saveScreenshots(page, 'team');
+  await saveScreenshots(page, 'team-skipped');
   const modules = expect.arrayContaining(['bills']);
   expect(await listSites(rosa)).toMatchObject([
     { id: site.id, modules },
@@ -166,4 +166,15 @@ test('team: a switch reverts with a message when the server is unreachable', asy
   await page.getByRole('switch', { name: 'Issues' }).click();
   await expect(page.getByText('can’t reach the server')).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Issues' })).toBeChecked();
+});
+
+test('team: Send list opens the message for that member', async ({
+  page,
+  demo,
+}) => {
+  await openTeam(page, demo.owner);
+  await saveScreenshots(page, 'team');
+  await pressButton(page, /Rosa Alvarez/);
+  await pressButton(page, 'Send list');
+  await expect(page.getByText(/^Hi Rosa/)).toBeVisible();
 });

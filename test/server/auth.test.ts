@@ -3,6 +3,7 @@ import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { addMinutes } from 'date-fns/addMinutes';
 import { eq } from 'drizzle-orm';
 import { oneTimeCodes } from '../../server/src/db/schema/accounts';
+import { createLogger } from '../../server/src/http/logging';
 import { createEmail, waitForCode } from '../helpers/mail';
 import { startTestServer } from '../helpers/testServer';
 
@@ -13,7 +14,7 @@ let server;
 let email;
 
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ logger: createLogger('silent') });
 });
 beforeEach(() => {
   email = createEmail('theo.marsh');

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAssigneeOptions } from '../../hooks/tasks/useTaskOptions';
+import { getFirstName } from '../../i18n/formatters';
 import { Button, OptionSheet } from '../ui';
 
 interface AssignButtonProps {
@@ -24,7 +25,7 @@ export function AssignButton({ assigneeId, onChange }: AssignButtonProps) {
         isCompact
         variant="secondary"
         icon={name ? UserCheck : UserPlus}
-        label={name ? name.split(' ')[0]! : t('card.assign')}
+        label={name ? getFirstName(name) : t('card.assign')}
         aria-label={name ? t('card.assignedTo', { name }) : undefined}
         onPress={() => setIsOpen(true)}
         style={styles.button}

@@ -11,6 +11,7 @@ import {
   type CalendarDate,
 } from '@siteroll/core/dates/calendarDate';
 import { useStore } from 'zustand';
+import { applyLedgerChanges } from '../../services/home/applyLedgerChanges';
 import { omitFinishedItems } from '../../services/home/attentionItems';
 import { useAccount } from '../app/useAccount';
 import type { QueryStatus } from '../data/queryStatus';
@@ -30,6 +31,13 @@ export interface AttentionEntry {
 export interface AttentionList extends QueryStatus {
   entries: AttentionEntry[];
   totalCount: number;
+}
+
+function canOpenItem(site: Site, item: AttentionItem): boolean {
+  return hasPermission(getSiteAccess(site), {
+    module: recordModules[item.type],
+    action: 'read',
+  });
 }
 
 /** With `loadsAllItems`, Home's shorter cached list is shown until the full list arrives. */
@@ -59,17 +67,20 @@ export function useAttentionList({
     ]),
   );
   const entries = omitFinishedItems(items, changes, ackSequence).flatMap(
-    item => {
-      const datedSite = sitesById.get(item.siteId);
+    cachedItem => {
+      const datedSite = sitesById.get(cachedItem.siteId);
       // A cached response can predate the loss of a site or a module.
-      const canOpen =
-        datedSite &&
-        hasPermission(getSiteAccess(datedSite.site), {
-          module: recordModules[item.type],
-          action: 'read',
-        });
-      return canOpen
-        ? { id: `${item.id} ${item.dueDate} ${item.title}`, item, ...datedSite }
+      if (!datedSite || !canOpenItem(datedSite.site, cachedItem)) {
+        return [];
+      }
+      const item = applyLedgerChanges(
+        cachedItem,
+        changes,
+        ackSequence,
+        datedSite.today,
+      );
+      return item
+        ? { id: `${item.id} ${item.dueDate}`, item, ...datedSite }
         : [];
     },
   );

@@ -4,9 +4,12 @@ import {
   type CalendarDate,
 } from '@siteroll/core/dates/calendarDate';
 import type { i18n as I18n } from 'i18next';
-import { formatShortDay, formatUnit } from '../../i18n/formatters';
+import {
+  formatShortDay,
+  formatUnit,
+  getFirstName,
+} from '../../i18n/formatters';
 import type { SendList, SendListEntry } from './buildSendList';
-import { getFirstName } from './recipients';
 
 /** "Unit 4B, Bathroom". Empty for a task with neither a unit nor a room. */
 export function formatLocation(i18n: I18n, { unit, room }: Task): string {

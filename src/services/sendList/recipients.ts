@@ -1,4 +1,5 @@
 import type { Person } from '@siteroll/core/contracts/sites';
+import { getFirstName } from '../../i18n/formatters';
 
 export interface Recipient {
   id: string;
@@ -7,12 +8,6 @@ export interface Recipient {
   shortName: string;
   isCurrentUser: boolean;
   taskCount: number;
-}
-
-export function getFirstName(displayName: string): string {
-  const [firstWord = ''] = displayName.trim().split(/\s+/);
-  // A title or an initial, as in "Dr. Okafor", is not a name on its own.
-  return firstWord.endsWith('.') ? displayName : firstWord;
 }
 
 /** Other people with unfinished tasks come first, then the current user, then people with none. */
