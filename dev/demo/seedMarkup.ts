@@ -18,14 +18,14 @@ function buildOverlaySvg(size: ImageSize): string {
     buildStrokePath(
       {
         type: 'circle',
-        points: [scalePoint(0.08, 0.1), scalePoint(0.52, 0.46)],
+        points: [scalePoint(0.17, 0.06), scalePoint(0.58, 0.51)],
       },
       size,
     ),
     buildStrokePath(
       {
         type: 'arrow',
-        points: [scalePoint(0.72, 0.68), scalePoint(0.5, 0.42)],
+        points: [scalePoint(0.76, 0.68), scalePoint(0.56, 0.46)],
       },
       size,
     ),

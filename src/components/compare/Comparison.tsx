@@ -134,6 +134,7 @@ export function Comparison({
       <Timeline
         timeline={timeline}
         selectedIds={pair ? [pair.before.id, pair.after.id] : []}
+        activeId={pair?.[activeSide].id}
         onSelect={selectPhoto}
       />
     </SiteScreen>

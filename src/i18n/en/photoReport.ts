@@ -48,7 +48,7 @@ export const photoReport = {
       times:
         '“Taken” is the time that the camera or phone gave the photo. “Uploaded” is the time that the Siteroll server received it. Neither can be edited in Siteroll. All times are in the {{timeZone}} time zone.',
       fingerprint:
-        'The fingerprint is the SHA-256 checksum of the full-size photo as Siteroll stores it: a file with the same checksum is that photo, unaltered. The photos in this report are reduced in size. Marks are drawn only on separate, labeled copies.',
+        'The fingerprint is the SHA-256 checksum of the full-size photo as Siteroll stores it: a file with the same checksum is that photo, unaltered. The photos in this report are reduced in size. Marking up a photo makes a separate copy and leaves the original as it was.',
     },
   },
 } as const;

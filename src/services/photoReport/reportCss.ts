@@ -3,6 +3,9 @@ export const reportCss = `
 .summary dd { font-weight: 600; }
 .summary > div, .facts dd, .pair-columns > div { min-width: 0; }
 
+.photo-row-images { width: 340px; }
+.photo-row-images img { max-height: 400px; }
+
 .pair { padding: 14px 0; border-bottom: 1px solid var(--border); break-inside: avoid; }
 .pair-columns { display: grid; grid-template-columns: 1fr 1fr; gap: 8px 20px; margin-top: 8px; }
 .pair img { margin-top: 4px; max-height: 300px; }
