@@ -13,6 +13,12 @@ import type { AuthorizedSite } from './sites/authorizedSite';
 type SiteTable<Columns extends string> = PgTable &
   Record<'siteId' | Columns, AnyPgColumn>;
 
+interface PhotoRecordSource {
+  type: RecordType;
+  table: SiteTable<'id' | 'title'>;
+  linkTable: SiteTable<'recordId' | 'photoId'>;
+}
+
 export interface AttentionResult {
   /** The first `limit` items by due date, undated items last. */
   items: Omit<AttentionItem, 'siteName' | 'daysLate'>[];
@@ -35,11 +41,7 @@ export interface ServerModule {
   /** Tables whose rows link a record to a photo. They also follow a photo's replacement by a redacted copy. */
   photoLinkTables?: SiteTable<'photoId'>[];
   /** The records that the photo viewer lists under a photo. */
-  photoRecordSource?: {
-    type: RecordType;
-    table: SiteTable<'id' | 'title'>;
-    linkTable: SiteTable<'recordId' | 'photoId'>;
-  };
+  photoRecordSource?: PhotoRecordSource | PhotoRecordSource[];
   /** Tables whose rows follow the rename of a unit. */
   unitTables?: SiteTable<'unit'>[];
   /** Indexed columns that hold storage keys. A stored file that is in none of them is deleted as an orphan. */

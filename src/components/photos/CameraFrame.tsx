@@ -1,29 +1,23 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useFittedSize } from '../../hooks/photos/useFittedSize';
 import { useTheme } from '../../theme';
 
-/** The largest box with the photo's aspect ratio, so that the viewfinder shows exactly what is captured. */
-export function CameraFrame({
-  isLandscape,
-  children,
-}: {
+interface CameraFrameProps {
   isLandscape: boolean;
   children: ReactNode;
-}) {
+}
+
+/** The largest box with the photo's aspect ratio, so that the viewfinder shows exactly what is captured. */
+export function CameraFrame({ isLandscape, children }: CameraFrameProps) {
   const { colors } = useTheme();
-  const [area, setArea] = useState({ width: 0, height: 0 });
-  const aspectRatio = isLandscape ? 4 / 3 : 3 / 4;
-  const width = Math.min(area.width, area.height * aspectRatio);
+  const { displaySize, handleAreaLayout } = useFittedSize(
+    isLandscape ? { width: 4, height: 3 } : { width: 3, height: 4 },
+  );
   return (
-    <View
-      style={styles.area}
-      onLayout={event => setArea(event.nativeEvent.layout)}
-    >
+    <View style={styles.area} onLayout={handleAreaLayout}>
       <View
-        style={[
-          styles.frame,
-          { width, height: width / aspectRatio, backgroundColor: colors.card },
-        ]}
+        style={[styles.frame, displaySize, { backgroundColor: colors.card }]}
       >
         {children}
       </View>

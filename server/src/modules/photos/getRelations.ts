@@ -16,7 +16,7 @@ async function listLinkingRecords(
     .filter(({ type }) =>
       hasPermission(site, { module: recordModules[type], action: 'read' }),
     );
-  const records: PhotoRelations['records'] = [];
+  const recordsById = new Map<string, PhotoRelations['records'][number]>();
   for (const { type, table, linkTable } of readableSources) {
     const rows = await db
       .selectDistinct({
@@ -37,9 +37,9 @@ async function listLinkingRecords(
           inArray(linkTable.photoId, photoIds),
         ),
       );
-    records.push(...rows.map(row => ({ ...row, type })));
+    rows.forEach(row => recordsById.set(row.id, { ...row, type }));
   }
-  return records;
+  return [...recordsById.values()];
 }
 
 export async function getRelations(

@@ -46,6 +46,9 @@ export const tasksModule: ServerModule = {
   }),
   listAttentionItems: listTaskAttentionItems,
   photoLinkTables: [taskPhotos, taskAfterPhotos],
-  photoRecordSource: { type: 'task', table: tasks, linkTable: taskPhotos },
+  photoRecordSource: [
+    { type: 'task', table: tasks, linkTable: taskPhotos },
+    { type: 'task', table: tasks, linkTable: taskAfterPhotos },
+  ],
   unitTables: [tasks],
 };

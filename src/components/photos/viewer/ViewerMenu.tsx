@@ -47,12 +47,14 @@ export function ViewerMenu({ photo, onReplace }: ViewerMenuProps) {
         onClose={() => setIsOpen(false)}
         title={t('photo')}
         actions={[
-          canManage && {
-            label: t('redact'),
-            description: t('viewer.redactDescription'),
-            icon: CreditCard,
-            onPress: () => redactPhoto().catch(showError),
-          },
+          // A replacement is sent after the upload, so the unredacted photo would still leave the phone.
+          canManage &&
+            !isUnsent && {
+              label: t('redact'),
+              description: t('viewer.redactDescription'),
+              icon: CreditCard,
+              onPress: () => redactPhoto().catch(showError),
+            },
           { ...removal, icon: Trash, isDestructive: true },
         ]}
       />
