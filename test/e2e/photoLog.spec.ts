@@ -116,6 +116,16 @@ test.describe('with photos of two units', () => {
       .toHaveLength(3);
   });
 
+  test('selected photos open in Tasks from photos', async ({ page }) => {
+    await pressButton(page, 'Select');
+    await page.getByRole('checkbox', { name: 'Basin' }).click();
+    await pressButton(page, 'Draft tasks');
+
+    await expect(
+      page.getByRole('heading', { name: 'Tasks from photos' }),
+    ).toBeVisible();
+  });
+
   test('thumbnails that were seen open offline after a restart', async ({
     page,
   }) => {
