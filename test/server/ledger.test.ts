@@ -112,6 +112,20 @@ describe('ledgers', () => {
     expect(await ledger.getTotal()).toBe(total);
   });
 
+  test('an update leaves absent fields unchanged', async () => {
+    const ledger = await createLedger({
+      openingBalance: '500',
+      unit: '4B',
+      endMonth: '2026-12',
+    });
+    const previousLedger = await ledger.getLedger();
+    await ledger.callRoute(ledgerRoutes.update, { payerName: 'Kofi Osei' });
+    expect(await ledger.getLedger()).toEqual({
+      ...previousLedger,
+      payerName: 'Kofi Osei',
+    });
+  });
+
   test('rejects a start month that would hide a payment', async () => {
     const ledger = await createLedger();
     await ledger.createPayment();

@@ -3,6 +3,7 @@ import { addCalendarDays, type CalendarDate } from './calendarDate';
 /** A month as `YYYY-MM`. String order is month order. */
 export type CalendarMonth = string;
 
+export const SHORTEST_MONTH_DAYS = 28;
 const MONTHS_PER_YEAR = 12;
 
 export function getCalendarMonth(date: CalendarDate): CalendarMonth {
@@ -48,6 +49,9 @@ export function getDateInMonth(
   dayOfMonth: number,
 ): CalendarDate {
   const date = `${month}-${String(dayOfMonth).padStart(2, '0')}`;
+  if (dayOfMonth <= SHORTEST_MONTH_DAYS) {
+    return date;
+  }
   const lastDate = addCalendarDays(`${addCalendarMonths(month, 1)}-01`, -1);
   return date < lastDate ? date : lastDate;
 }

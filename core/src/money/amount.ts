@@ -5,19 +5,19 @@ export type Amount = string;
 
 export const ZERO_AMOUNT: Amount = '0.00';
 
+const ZERO = new Big(ZERO_AMOUNT);
+
 /** Rounds half up to the cent. */
 export function roundAmount(value: Big | string): Amount {
   return new Big(value).round(2, Big.roundHalfUp).toFixed(2);
 }
 
 export function sumAmounts(amounts: readonly Amount[]): Amount {
-  return roundAmount(
-    amounts.reduce((sum, amount) => sum.plus(amount), new Big(ZERO_AMOUNT)),
-  );
+  return amounts.reduce((sum, amount) => sum.plus(amount), ZERO).toFixed(2);
 }
 
 export function subtractAmount(minuend: Amount, subtrahend: Amount): Amount {
-  return roundAmount(new Big(minuend).minus(subtrahend));
+  return new Big(minuend).minus(subtrahend).toFixed(2);
 }
 
 export function negateAmount(amount: Amount): Amount {
@@ -33,9 +33,9 @@ export function getMinimumAmount(left: Amount, right: Amount): Amount {
 }
 
 export function isPositiveAmount(amount: Amount): boolean {
-  return compareAmounts(amount, ZERO_AMOUNT) > 0;
+  return ZERO.lt(amount);
 }
 
 export function isNegativeAmount(amount: Amount): boolean {
-  return compareAmounts(amount, ZERO_AMOUNT) < 0;
+  return ZERO.gt(amount);
 }

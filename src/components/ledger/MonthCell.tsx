@@ -1,7 +1,9 @@
 import type { Charge } from '@siteroll/core/contracts/ledgerRecords';
 import type { CalendarMonth } from '@siteroll/core/dates/calendarMonth';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// This Pressable is cancelled when the grid's pan gesture activates. Its native view ignores `aria-*` props.
+import { Pressable } from 'react-native-gesture-handler';
 import { formatMonth, formatShortMonth } from '../../i18n/formatters';
 import { maxFontScales, radii, spacing, useTheme } from '../../theme';
 import { getFeedbackStyle, Icon, Text } from '../ui';
@@ -36,8 +38,8 @@ export function MonthCell({
 
   return (
     <Pressable
-      role="button"
-      aria-label={`${formatMonth(month)}, ${t(`statuses.${status}`)}`}
+      accessibilityRole="button"
+      accessibilityLabel={`${formatMonth(month)}, ${t(`statuses.${status}`)}`}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.target,

@@ -13,6 +13,10 @@ interface OwedLinesProps {
   onPressMore?(): void;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function OwedLines({ lines, onPress, onPressMore }: OwedLinesProps) {
   const { t, formatChargeName, listChargeNotes } = useLedgerFormatter();
   const isCollapsed =
@@ -26,7 +30,7 @@ export function OwedLines({ lines, onPress, onPressMore }: OwedLinesProps) {
           key={String(charge.month)}
           label={joinDetails([
             formatChargeName(charge.month),
-            ...listChargeNotes(charge),
+            ...listChargeNotes(charge).map(preventLineBreaks),
           ])}
           amount={charge.balance}
           onPress={() => onPress(charge)}

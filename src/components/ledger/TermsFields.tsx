@@ -1,4 +1,7 @@
-import type { CalendarMonth } from '@siteroll/core/dates/calendarMonth';
+import {
+  SHORTEST_MONTH_DAYS,
+  type CalendarMonth,
+} from '@siteroll/core/dates/calendarMonth';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,8 +16,6 @@ import {
 import { ControlledAmountField } from '../money/ControlledAmountField';
 import { RowGroup } from '../ui';
 import { FeeExample } from './FeeExample';
-
-const SHORTEST_MONTH_DAYS = 28;
 
 /** Requires a `FormProvider` whose values include `TermsFormValues`. */
 export function TermsFields({ firstMonth }: { firstMonth: CalendarMonth }) {

@@ -1,5 +1,5 @@
 import { getCalendarYear } from '@siteroll/core/dates/calendarMonth';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +58,7 @@ export function LedgerScreen({ navigation }: ScreenProps<'Ledger'>) {
           )}
           emptyState={
             <EmptyState
-              icon={HandCoins}
+              icon={CalendarCheck}
               title={t('empty.title')}
               message={t('empty.message')}
               action={addAction}

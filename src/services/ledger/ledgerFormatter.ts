@@ -50,14 +50,14 @@ export function createLedgerFormatter(
   }
 
   /** What makes the balance differ from the amount due. */
-  function listChargeNotes(charge: Charge): (string | false)[] {
+  function listChargeNotes(charge: Charge): string[] {
     return [
       isPositiveAmount(charge.paid) &&
         t('notes.paid', { amount: formatMoney(charge.paid) }),
       hasLateFee(charge) &&
         t('notes.fee', { amount: formatMoney(charge.lateFee) }),
       isNegativeAmount(charge.balance) && t('notes.credit'),
-    ];
+    ].filter(note => note !== false);
   }
 
   function formatTotal(total: Amount): { label: string; value: string } {

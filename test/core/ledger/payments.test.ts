@@ -1,4 +1,7 @@
-import { allocatePayment } from '@siteroll/core/ledger/allocatePayment';
+import {
+  allocatePayment,
+  findNextChargeMonth,
+} from '@siteroll/core/ledger/allocatePayment';
 import { calculateCharge } from '@siteroll/core/ledger/charges';
 import { findRangeError } from '@siteroll/core/ledger/trackedMonths';
 import {
@@ -62,6 +65,15 @@ describe('allocatePayment', () => {
       '2032-06',
     );
   });
+});
+
+test.each([
+  ['an unpaid opening balance', { openingBalance: '500' }, null],
+  ['unpaid months', {}, '2027-02'],
+  ['nothing left to pay', { endMonth: '2027-01' }, '2027-01'],
+])('findNextChargeMonth with %s', (_title, fields, expectedMonth) => {
+  const ledger = settleMonths(createLedger(fields), ['2027-01'], TODAY);
+  expect(findNextChargeMonth(ledger, TODAY)).toBe(expectedMonth);
 });
 
 describe('planSettlement', () => {
