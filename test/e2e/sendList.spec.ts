@@ -75,6 +75,29 @@ test('send list: the latest markup copy is sent in place of its original', async
   ]);
 });
 
+test('send list: a markup copy drawn on the task is sent before it has uploaded', async ({
+  page,
+  board,
+}) => {
+  await openBoard(page, board.theo);
+  await pressButton(page, /^Leak under bathroom sink/);
+  await pressButton(page, 'Mark up photo 1');
+  await getRadio(page, 'Circle').click();
+  await page.getByLabel('Photo with 0 marks').click();
+  await page.route('**/photos', route => route.abort());
+  await pressButton(page, 'Save copy');
+  await expect(getButton(page, 'Mark up')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(getButton(page, 'Open photo 1')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Send list');
+  await getRadio(page, 'Theo · 3').click();
+
+  const files = (await shareList(page)).files.map(describeFile);
+  expect(files).toHaveLength(2);
+  expect(files[0].sha256).not.toBe(board.leakPhoto.sha256);
+});
+
 test('send list: unchecking a photo renumbers the others, also in edited text', async ({
   page,
   board,

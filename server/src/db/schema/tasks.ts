@@ -69,7 +69,7 @@ export const tasks = pgTable(
         foreignColumns: [memberships.userId, memberships.siteId],
       }).onDelete('set null (assignee_id)' as UpdateDeleteAction),
       index('tasks_due_index').on(table.siteId, ...dueOrder),
- index('tasks_unfinished_due_index')
+      index('tasks_unfinished_due_index')
         .on(table.siteId, ...dueOrder)
         .where(isUnfinished),
       index('tasks_state_due_index')
