@@ -142,3 +142,21 @@ test("offline: inventory steps add to another user's steps", async ({
   await setOffline(page, false);
   await expect(getButton(page, 'Filters: 5')).toBeVisible();
 });
+
+test('offline: a typed count that equals the cached one is still sent', async ({
+  page,
+  owner,
+  site,
+}) => {
+  const client = createSiteClient(owner, site);
+  const record = await createItem(client, { qty: 10 });
+  await openInventory(page, owner);
+  await pressButton(page, 'Filters: 10');
+  await setOffline(page, true);
+  await client.callRoute(inventoryRoutes.update, { record, body: { qty: 4 } });
+  await pressButton(page, 'Save');
+  await setOffline(page, false);
+  await expect
+    .poll(() => client.callRoute(inventoryRoutes.get, { record }))
+    .toMatchObject({ qty: 10 });
+});

@@ -19,32 +19,34 @@ export function matchSiteRecord(
   return sql`(${table.siteId} = ${siteId} and ${table.id} = ${id})`;
 }
 
+function selectSiteRecord(
+  { db, site }: SiteScope,
+  table: RecordTable,
+  id: string,
+) {
+  return db
+    .select()
+    .from<PgTable>(table)
+    .where(matchSiteRecord(table, site.id, id));
+}
+
 /** Rejects with a 404 error if the site has no row `id`, as do the functions below. */
 export async function getSiteRecord<Table extends RecordTable>(
-  { db, site }: SiteScope,
+  scope: SiteScope,
   table: Table,
   id: string,
 ): Promise<Table['$inferSelect']> {
-  return requireRow(
-    await db
-      .select()
-      .from<PgTable>(table)
-      .where(matchSiteRecord(table, site.id, id)),
-  );
+  return requireRow(await selectSiteRecord(scope, table, id));
 }
 
 /** Other writers of the row wait until the request's transaction ends. */
 export async function lockSiteRecord<Table extends RecordTable>(
-  { db, site }: SiteScope,
+  scope: SiteScope,
   table: Table,
   id: string,
 ): Promise<Table['$inferSelect']> {
   return requireRow(
-    await db
-      .select()
-      .from<PgTable>(table)
-      .where(matchSiteRecord(table, site.id, id))
-      .for('no key update'),
+    await selectSiteRecord(scope, table, id).for('no key update'),
   );
 }
 

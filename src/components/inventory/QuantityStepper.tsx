@@ -8,6 +8,7 @@ import { Stepper } from '../ui';
 
 interface QuantityStepperProps {
   item: InventoryItem;
+  isLarge?: boolean;
   onStep?(): void;
   onPressValue(): void;
 }
@@ -15,7 +16,7 @@ interface QuantityStepperProps {
 export function QuantityStepper({
   item,
   onStep,
-  onPressValue,
+  ...stepperProps
 }: QuantityStepperProps) {
   const { adjustQuantity } = useInventoryActions();
   const showError = useErrorToast();
@@ -27,11 +28,11 @@ export function QuantityStepper({
 
   return (
     <Stepper
+      {...stepperProps}
       label={item.name}
       value={item.qty}
       maximum={MAX_QUANTITY}
       onStep={handleStep}
-      onPressValue={onPressValue}
     />
   );
 }

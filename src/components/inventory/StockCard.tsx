@@ -1,9 +1,7 @@
 import type { InventoryItem } from '@siteroll/core/contracts/inventory';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { usePermission } from '../../hooks/sites/usePermission';
-import { spacing } from '../../theme';
 import { Card, Text } from '../ui';
 import { QuantitySheet } from './QuantitySheet';
 import { QuantityStepper } from './QuantityStepper';
@@ -13,20 +11,20 @@ export function StockCard({ item }: { item: InventoryItem }) {
   const canEdit = usePermission('inventory', 'write');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <Card style={styles.card}>
-      <View style={styles.quantity}>
-        <Text variant="caption" tone="secondary">
-          {t('fields.qty')}
-        </Text>
-        <Text variant="display" isTabular>
-          {t('quantity', { count: item.qty })}
-        </Text>
-      </View>
-      {canEdit && (
+    <Card>
+      <Text variant="label" tone="secondary" align="center">
+        {t('fields.qty')}
+      </Text>
+      {canEdit ? (
         <QuantityStepper
           item={item}
+          isLarge
           onPressValue={() => setIsSheetOpen(true)}
         />
+      ) : (
+        <Text variant="display" align="center" isTabular>
+          {t('quantity', { count: item.qty })}
+        </Text>
       )}
       {isSheetOpen && (
         <QuantitySheet item={item} onClose={() => setIsSheetOpen(false)} />
@@ -34,13 +32,3 @@ export function StockCard({ item }: { item: InventoryItem }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingVertical: spacing.lg,
-  },
-  quantity: { flexGrow: 1 },
-});

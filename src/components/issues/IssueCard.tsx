@@ -14,7 +14,6 @@ import { BadgeRow, Card, Text } from '../ui';
 import { IssueStatusBadges } from './IssueStatusBadges';
 
 const MAX_PREVIEW_COUNT = 2;
-const PREVIEW_ASPECT_RATIO = 5 / 2;
 
 export function IssueCard({ issue }: { issue: LocalRecord<Issue> }) {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ export function IssueCard({ issue }: { issue: LocalRecord<Issue> }) {
       onPress={() => navigation.navigate('IssueDetail', { id: issue.id })}
     >
       {photoCount > 0 && (
-        <View style={styles.photos}>
+        <View style={[styles.photos, photoCount === 1 && styles.singlePhoto]}>
           {issue.photoIds.slice(0, MAX_PREVIEW_COUNT).map((photoId, index) => (
             <PhotoThumbnail
               key={photoId}
@@ -73,10 +72,11 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.md, paddingBottom: spacing.lg },
   photos: {
     width: '100%',
-    aspectRatio: PREVIEW_ASPECT_RATIO,
+    aspectRatio: 5 / 2,
     flexDirection: 'row',
     gap: spacing.xs,
   },
+  singlePhoto: { aspectRatio: 5 / 3 },
   photo: { flex: 1 },
   details: { gap: spacing.xs },
 });

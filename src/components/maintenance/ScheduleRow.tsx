@@ -1,6 +1,5 @@
 import type { Schedule } from '@siteroll/core/contracts/schedules';
 import { countDaysBetween } from '@siteroll/core/dates/calendarDate';
-import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useDescribeSchedule } from '../../hooks/maintenance/useDescribeSchedule';
 import { usePermission } from '../../hooks/sites/usePermission';
@@ -8,14 +7,7 @@ import { useToday } from '../../hooks/sites/useSite';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
 import { SyncBadge } from '../site/SyncBadge';
-import {
-  BadgeRow,
-  DateTile,
-  DueBadge,
-  getDueTone,
-  IconButton,
-  Row,
-} from '../ui';
+import { BadgeRow, Button, DateTile, DueBadge, getDueTone, Row } from '../ui';
 
 interface ScheduleRowProps {
   schedule: LocalRecord<Schedule>;
@@ -39,11 +31,11 @@ export function ScheduleRow({ schedule, onLogService }: ScheduleRowProps) {
       trailingControl={
         canLog &&
         nextDue <= today && (
-          <IconButton
-            icon={Check}
+          <Button
+            isCompact
             variant="secondary"
-            tone="brand"
-            label={t('service.logFor', { title })}
+            label={t('service.logShort')}
+            aria-label={t('service.logFor', { title })}
             onPress={onLogService}
           />
         )

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import { useTodoActions } from '../../hooks/todos/useTodoActions';
 import { radii, spacing, useTheme } from '../../theme';
@@ -9,7 +9,7 @@ import { useDiscardConfirmation } from '../form';
 import { BaseTextInput, IconButton } from '../ui';
 
 /** Keeps the keyboard open after a submit, for adding several to-dos in a row. */
-export function TodoComposer() {
+export function TodoComposer({ inputRef }: { inputRef: Ref<TextInput> }) {
   const { t } = useTranslation('todos');
   const { colors } = useTheme();
   const { createTodo } = useTodoActions();
@@ -34,6 +34,7 @@ export function TodoComposer() {
   return (
     <View style={[styles.composer, { backgroundColor: colors.field }]}>
       <BaseTextInput
+        ref={inputRef}
         aria-label={t('newTodo')}
         placeholder={t('placeholder')}
         value={text}

@@ -2,7 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { maxFontScales, radii, sizes, useTheme } from '../../theme';
+import { maxFontScales, radii, sizes, spacing, useTheme } from '../../theme';
 import { getFeedbackStyle } from './feedback';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -17,6 +17,7 @@ interface StepperProps {
   minimum?: number;
   maximum?: number;
   isDisabled?: boolean;
+  isLarge?: boolean;
 }
 
 export function Stepper({
@@ -27,12 +28,13 @@ export function Stepper({
   minimum = 0,
   maximum = Infinity,
   isDisabled,
+  isLarge,
 }: StepperProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const valueText = (
     <Text
-      variant="bodyStrong"
+      variant={isLarge ? 'display' : 'bodyStrong'}
       isTabular
       aria-live="polite"
       maxFontSizeMultiplier={maxFontScales.compact}
@@ -41,7 +43,13 @@ export function Stepper({
     </Text>
   );
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.field }]}>
+    <View
+      style={[
+        styles.stepper,
+        isLarge && styles.large,
+        { backgroundColor: colors.field },
+      ]}
+    >
       <IconButton
         icon={Minus}
         variant="secondary"
@@ -79,6 +87,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     borderRadius: radii.round,
   },
+  large: { padding: spacing.sm },
   value: {
     minWidth: sizes.touchTarget,
     alignItems: 'center',

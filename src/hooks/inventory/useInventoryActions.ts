@@ -10,8 +10,10 @@ import { useSubmitChange } from '../data/useSubmitChange';
 import { useSite } from '../sites/useSite';
 import { inventoryCollection } from './useInventory';
 
-function buildCountedEffect(item: InventoryItem) {
+/** Sets an absolute value, which stays correct over a response that already includes the change. */
+function buildQuantityEffect(item: InventoryItem, qty: number) {
   return inventoryCollection.update(item, {
+    qty,
     countedAt: new Date().toISOString(),
   });
 }
@@ -35,8 +37,14 @@ export function useInventoryActions() {
     );
   }
 
+  /** Also sends an unchanged `qty`, because the cached value can be out of date. */
   function setQuantity(item: InventoryItem, qty: number) {
-    return updateRecord(item, { qty }, [buildCountedEffect(item)]);
+    return submitChange(inventoryRoutes.update, {
+      params: { itemId: item.id },
+      body: { qty },
+      label: t('changes.count', { count: qty, name: item.name }),
+      effects: [buildQuantityEffect(item, qty)],
+    });
   }
 
   /** Sends the difference, so that concurrent steps by other users also count. */
@@ -48,10 +56,7 @@ export function useInventoryActions() {
         count: Math.abs(delta),
         name: item.name,
       }),
-      effects: [
-        inventoryCollection.increment(item, 'qty', delta),
-        buildCountedEffect(item),
-      ],
+      effects: [buildQuantityEffect(item, item.qty + delta)],
     });
   }
 

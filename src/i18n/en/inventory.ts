@@ -39,6 +39,7 @@ export const inventory = {
     line_zero: '- {{name}} (none left)',
   },
   changes: {
+    count: 'Set “{{name}}” to {{count, number}}',
     increase: 'Add {{count, number}} to “{{name}}”',
     decrease: 'Take {{count, number}} from “{{name}}”',
   },

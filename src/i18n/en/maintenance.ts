@@ -58,6 +58,7 @@ export const maintenance = {
   service: {
     title: 'Service',
     log: 'Log service',
+    logShort: 'Log',
     logFor: 'Log service for {{title}}',
     editTitle: 'Edit service',
     chooseSchedule: 'What was serviced?',

@@ -1,7 +1,8 @@
 import type { Todo } from '@siteroll/core/contracts/todos';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { SectionListView } from '../../components/site/SectionListView';
 import { SiteScreen } from '../../components/site/SiteScreen';
 import { TodoComposer } from '../../components/todos/TodoComposer';
@@ -10,7 +11,7 @@ import { TodoListHeader } from '../../components/todos/TodoListHeader';
 import { TodoRow } from '../../components/todos/TodoRow';
 import { EmptyState, useToast } from '../../components/ui';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
-import { usePermission } from '../../hooks/sites/usePermission';
+import { useAddAction } from '../../hooks/sites/useAddAction';
 import { useTodoActions } from '../../hooks/todos/useTodoActions';
 import { useTodoList } from '../../hooks/todos/useTodoList';
 
@@ -18,7 +19,10 @@ export function TodosScreen() {
   const { t } = useTranslation('todos');
   const showToast = useToast();
   const showError = useErrorToast();
-  const canEdit = usePermission('todos', 'write');
+  const inputRef = useRef<TextInput>(null);
+  const addAction = useAddAction('todos', t('placeholder'), () =>
+    inputRef.current?.focus(),
+  );
   const openList = useTodoList('open');
   const doneList = useTodoList('done');
   const { setTodoDone } = useTodoActions();
@@ -40,7 +44,7 @@ export function TodosScreen() {
     <SiteScreen
       title={t('title')}
       layout="fixed"
-      footer={canEdit && <TodoComposer />}
+      footer={addAction && <TodoComposer inputRef={inputRef} />}
     >
       <SectionListView
         list={{
@@ -77,6 +81,7 @@ export function TodosScreen() {
             icon={ListChecks}
             title={t('empty.title')}
             message={t('empty.message')}
+            action={addAction}
           />
         }
       />
