@@ -16,10 +16,10 @@ function applyChange(records, change, responseAckSequence = 0) {
   );
 }
 
-test('a queued increment applies to the latest server value', () => {
-  const change = { effects: [items.increment(soap, 'qty', 1)] };
-  expect(applyChange([{ ...soap, qty: 9 }], change)).toEqual([
-    { id: 'soap', qty: 10, syncState: 'pending' },
+test('a queued update applies to the latest server record', () => {
+  const change = { effects: [items.update(soap, { qty: 6 })] };
+  expect(applyChange([{ ...soap, name: 'Soap' }], change)).toEqual([
+    { id: 'soap', name: 'Soap', qty: 6, syncState: 'pending' },
   ]);
 });
 
@@ -30,7 +30,7 @@ test.each([
   'a response requested %s the acknowledgement',
   (_order, responseAckSequence, expectedQuantity) => {
     const change = {
-      effects: [items.increment(soap, 'qty', 1)],
+      effects: [items.update(soap, { qty: 6 })],
       ackSequence: 10,
     };
     expect(applyChange([soap], change, responseAckSequence)).toEqual([

@@ -142,6 +142,27 @@ test.describe('on Wednesday, 3 February 2027', () => {
     await expect(getVisibleText(page, '4 days late')).toBeVisible();
   });
 
+  test("offline: a schedule's history comes from the cached service log", async ({
+    page,
+    owner,
+    site,
+  }) => {
+    const client = createSiteClient(owner, site);
+    const { id: scheduleId } = await createSchedule(client);
+    await client.callRoute(serviceEntryRoutes.create, {
+      body: { scheduleId, notes: 'New battery' },
+    });
+    await openMaintenance(page, owner);
+    await page.getByRole('radio', { name: 'Service log' }).click();
+    await expect(getVisibleText(page, 'New battery')).toBeVisible();
+    await page.getByRole('radio', { name: 'Schedules' }).click();
+    await expect(getVisibleText(page, 'Next 30 days')).toBeVisible();
+
+    await setOffline(page, true);
+    await pressButton(page, /Test alarms/);
+    await expect(getVisibleText(page, 'New battery')).toBeVisible();
+  });
+
   test('offline: a logged service advances its schedule at once', async ({
     page,
     owner,

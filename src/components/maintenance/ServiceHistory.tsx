@@ -8,12 +8,17 @@ import { ServiceRow } from './ServiceRow';
 export function ServiceHistory({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation('maintenance', { keyPrefix: 'schedule' });
   const log = useServiceLog(schedule.id);
+  // Offline, the site's log can be cached when this schedule's log is not.
+  const siteLog = useServiceLog();
+  const entries = log.error
+    ? siteLog.items.filter(entry => entry.scheduleId === schedule.id)
+    : log.items;
 
   function renderEntries() {
-    if (log.items.length > 0) {
+    if (entries.length > 0) {
       return (
         <RowGroup>
-          {log.items.map(entry => (
+          {entries.map(entry => (
             <ServiceRow key={entry.id} entry={entry} isTitledByDate />
           ))}
         </RowGroup>

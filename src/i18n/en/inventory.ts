@@ -12,9 +12,9 @@ export const inventory = {
   },
   fields: {
     name: 'Name',
-    namePlaceholder: 'Furnace filters, 16 × 25',
+    namePlaceholder: 'e.g. Furnace filters, 16 × 25',
     location: 'Where it’s kept',
-    locationPlaceholder: 'Basement shelf',
+    locationPlaceholder: 'e.g. Basement shelf',
     qty: 'On hand',
     reorderAt: 'Reorder at',
     reorderAtHint:

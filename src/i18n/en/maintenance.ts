@@ -21,7 +21,7 @@ export const maintenance = {
     createTitle: 'New schedule',
     editTitle: 'Edit schedule',
     name: 'What needs doing',
-    namePlaceholder: 'Change furnace filters',
+    namePlaceholder: 'e.g. Change furnace filters',
     repeats: 'Repeats',
     repeatOptions: {
       weeks: 'By week',
@@ -65,7 +65,7 @@ export const maintenance = {
     unscheduled: 'One-off service',
     unscheduledHint: 'Work that isn’t on a schedule',
     name: 'What was done',
-    namePlaceholder: 'Bled the radiators',
+    namePlaceholder: 'e.g. Bled the radiators',
     servicedAt: 'Done on',
     servicedBy: 'Logged by',
     dueDate: 'Was due',

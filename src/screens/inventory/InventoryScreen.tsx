@@ -39,7 +39,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'Inventory'>) {
       title={t('title')}
       layout="fixed"
       footer={
-        hasItems && (
+        (hasItems || list.error !== null) && (
           <ButtonRow>
             <Button
               variant="secondary"

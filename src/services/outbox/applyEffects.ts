@@ -41,19 +41,6 @@ export function listLocalEffects<Item extends SiteRecord>(
     );
 }
 
-function getChangedFields<Item extends SiteRecord>(
-  record: Item,
-  effect: Effect<Item>,
-) {
-  if (effect.type === 'increment') {
-    return {
-      [effect.field]:
-        Number(record[effect.field as keyof Item]) + effect.amount,
-    };
-  }
-  return effect.type === 'update' ? effect.fields : {};
-}
-
 /** A changed record that `records` lacks is appended, because the change may have moved it into this list. */
 export function applyEffects<Item extends SiteRecord>(
   records: readonly Item[],
@@ -71,7 +58,7 @@ export function applyEffects<Item extends SiteRecord>(
       const syncState = recordsById.get(id)?.syncState ?? effect.syncState;
       recordsById.set(id, {
         ...record,
-        ...getChangedFields(record, effect),
+        ...(effect.type === 'update' && effect.fields),
         syncState,
       });
     }

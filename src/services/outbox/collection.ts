@@ -2,11 +2,6 @@ export interface SiteRecord {
   id: string;
 }
 
-type NumericField<Item> = {
-  [Field in keyof Item]: Item[Field] extends number ? Field : never;
-}[keyof Item] &
-  string;
-
 /**
  * What a queued change does to one record, so that screens can show it before the server has it.
  * `record` is the new record of an insert, and otherwise the record as it was before the change.
@@ -14,11 +9,7 @@ type NumericField<Item> = {
 export type Effect<Item extends SiteRecord = SiteRecord> = {
   collection: string;
   record: Item;
-} & (
-  | { type: 'insert' | 'delete' }
-  | { type: 'update'; fields: Partial<Item> }
-  | { type: 'increment'; field: string; amount: number }
-);
+} & ({ type: 'insert' | 'delete' } | { type: 'update'; fields: Partial<Item> });
 
 export function defineCollection<Item extends SiteRecord>(name: string) {
   return {
@@ -33,17 +24,6 @@ export function defineCollection<Item extends SiteRecord>(name: string) {
       type: 'update',
       record,
       fields,
-    }),
-    increment: (
-      record: Item,
-      field: NumericField<Item>,
-      amount: number,
-    ): Effect<Item> => ({
-      collection: name,
-      type: 'increment',
-      record,
-      field,
-      amount,
     }),
     delete: (record: Item): Effect<Item> => ({
       collection: name,
