@@ -3,12 +3,13 @@ import { scoreRequest } from './fields/requestTerms';
 import type { SiteUnits } from './fields/siteUnits';
 import type { Extracted } from './span';
 import { getFieldValues, type Ticket } from './ticket/parseTicket';
-import { EXPLICIT_REQUEST_WORD, NOTICE_WORD } from './vocabulary/boilerplate';
+import { EXPLICIT_REQUEST_WORD, NOTICE_WORD, TICKET_WORD } from './vocabulary/boilerplate';
 import { compilePattern } from './vocabulary/terms';
 
 const NOTICE = compilePattern`\b${NOTICE_WORD}\b`;
 const EXPLICIT_REQUEST = compilePattern`\b${EXPLICIT_REQUEST_WORD}\b`;
-const DOOR_SIGN_PREFIX = /\b(?:unit|apt|apartment|flat|suite|room|rm)\W{1,3}$/i;
+const DOOR_SIGN_PREFIX = /\b(?:unit|apt|apartment|flat|suite|room|rm)\W{0,3}$/i;
+const TICKET_CONTEXT = compilePattern`\b${TICKET_WORD}\b`;
 
 function isDoorSign(unit: Extracted | null, ticket: Ticket): boolean {
   return (
@@ -40,7 +41,7 @@ export function holdsRequest(
   }
   const text = title?.value ?? '';
   const hasTicketDetail =
-    fieldCount > 0 ||
+    fieldCount > 0 || (scoreRequest(text) === 3 && TICKET_CONTEXT.test(ticket.text)) ||
     reporter !== null ||
     dueDate !== null ||
     isDoorSign(unit, ticket);

@@ -38,7 +38,7 @@ export const DATE_EXPRESSION = `(?:${[
   String.raw`(?:(?:${WEEKDAY}|today|tomorrow)[ .,(]{1,3})?(?:${CALENDAR_DATE})`,
   String.raw`(?:(?:this coming|this|next|coming) )?${WEEKDAY}(?: next week)?`,
   'today|tonight|this (?:morning|afternoon|evening)|(?:the )?day after tomorrow|tomorrow|tmrw?',
-  String.raw`(?:within|in) (?:the next )?${COUNT} ?(?:business |working |calendar )?(?:days?|weeks?|hours?|hrs?|h)`,
+  String.raw`(?:(?:within|in) (?:the next )?|^|(?<=sla ))${COUNT} ?(?:business |working |calendar )?(?:days?|weeks?|hours?|hrs?|h)(?! (?:ago|overdue|late|from))`,
   `${COUNT} (?:days?|weeks?) from (?:today|now)`,
   '(?:the )?end of (?:the |this |next )?(?:week|month)|month[ -]end|eow|eom',
   `(?:the )?end of ${MONTH}`,
@@ -48,6 +48,7 @@ export const DATE_EXPRESSION = `(?:${[
 const ANY_DATE = compilePattern`\b${DATE_EXPRESSION}`;
 const REDUNDANT_DAY_NAME = compilePattern`^(?:${WEEKDAY}|today|tomorrow)[ .,(]+(?!next)`;
 const WEEKDAY_ONLY = compilePattern`^(?:this coming |coming )?(${WEEKDAY})$`;
+const DURATION = compilePattern`^${COUNT} ?(?:days?|weeks?|hours?|hrs?|h)$`;
 const JOINED_MONTH = compilePattern`(?<![a-z/-])(${MONTH})(?![a-z/-])\.?`;
 
 export function hasDateExpression(text: string): boolean {
@@ -124,6 +125,9 @@ function resolveDate(
   }
   if (/^(?:end of|close of|month.end|eo[dwm]|cob)/.test(text)) {
     return resolvePeriodEnd(text, today);
+  }
+  if (DURATION.test(text)) {
+    return parseFrom(`in ${text}`, today);
   }
   const weekday = WEEKDAY_ONLY.exec(text)?.[1];
   if (weekday) {

@@ -29,7 +29,7 @@ const ANY_DATE = compilePattern`(?:${TIME_OF_DAY},? (?:on )?)?\b${DATE}`;
 /** "by 5pm on Friday". A title omits this phrase. */
 export const DEADLINE_PHRASE = compilePattern`\b(?:(?:on or )?${DEADLINE_CUE}(?: (?:is|of|now|for this)){0,3}[ :–—-]{0,3}(?:${TIME_OF_DAY},? )?(?:on )?|(?=within |in the next ))${DATE}(?:,? (?:at )?${TIME_OF_DAY})?`;
 const BEFORE_EVENT = compilePattern`\b(?:before|ahead of|prior to|in time for) (?:[a-z'’-]{1,15} ){1,5}?\(?${DATE}`;
-const TRAILING_CUE = compilePattern`\b${DATE},? (?:at the (?:very )?latest|latest|(?:is the )?deadline)\b`;
+const TRAILING_CUE = compilePattern`\b${DATE},? (?:at the (?:very )?latest|latest|(?:is the )?deadline|(?:is|would be) (?:fine|great|ideal))\b`;
 const REQUESTED_DAY = compilePattern`\b${DATE}(?!['’]s)`;
 
 const REQUEST = compilePattern`\b${REQUEST_CUE}\b`;

@@ -35,7 +35,7 @@ const REST = '(?=(?<value>.{2,80}))';
 const UNIT_MENTION = String.raw`(?:(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD}|number|no)\.? ?)?#?[a-z]?-?\d{1,5}-?[a-z]?\b`;
 const ORIGIN = String.raw`(?: ?\([^)]{1,30}\)|,? (?:(?:in|from|at|of) )?${UNIT_MENTION},?| (?:in|from|at) (?:[\w'’]{1,15} ){0,3}?[\w'’]{1,15}|, [^,]{1,40},)`;
 
-const RAISED_BY = compilePattern`\b(?:${RAISED_VERB}:?(?: (?:on|via|through|at) [^.]{3,20}?| ${DATE_EXPRESSION}| \S{3,10})? ?by|on behalf of|(?:call|voicemail|voice message|message|text|e-?mail|request|complaint|report|note) from|according to|spoke (?:to|with)|per)[ :]{1,3}${REST}`;
+const RAISED_BY = compilePattern`\b(?:${RAISED_VERB}:?(?: (?:on|via|through|at) [^.]{3,20}?| ${DATE_EXPRESSION}| \S{3,10})? ?by|on behalf of|(?:call|voicemail|voice message|message|text|e-?mail|request|complaint|report|note) from|according to|spoke (?:to|with)|per|req)[ :]{1,3}${REST}`;
 const RECORDED_BY = compilePattern`(?:\b${RECORDED_VERB}(?: [^.]{3,24}?)? |^)by[ :]{1,3}${REST}`;
 const OCCUPANT = compilePattern`(?:\b(?:tenant|resident|guest|occupant|owner|client|customer|caller|contact is|reporter|requester|requestor)(?: is| name| (?:in|at|of|@) [^,(]{1,30}(?=[,(]))?|^\(?from)[ ,(]{1,2}${REST}`;
 const BEFORE_REPORTING_VERB = compilePattern`${ORIGIN}?(?: (?:has|just|also))? (?:${REPORTING_VERB}|(?:${RAISED_VERB}|${RECORDED_VERB}) (?:a|an|this))\b`;
@@ -44,7 +44,7 @@ const STATED_NAME = compilePattern`\bname(?: is|['’]?s) ${REST}`;
 const AFTER_OCCUPANT = compilePattern`(?:,? (?:in|from|at|of) ${UNIT_MENTION}| ?\(${UNIT_MENTION}\)),? (?:has|needs|is having|can['’]?t)\b`;
 const AFTER_INTRODUCTION =
   /^(?: ?[,.!(–—-]|$| (?:in|from|at|here|with|over|up|down|again|calling|i|my|the|and|unit|apt|flat)\b)/i;
-const OPENING_NAME = compilePattern`^(?:${GREETING}\W{1,3})?(?<value>[^\d,]{2,40}?)(?: here\b| calling\b| speaking\b|,? (?:in|from) ${UNIT_MENTION}| ?\(${UNIT_MENTION}\))`;
+const OPENING_NAME = compilePattern`^(?:${GREETING}(?: \w{2,20},)?\W{1,3})?(?<value>[^\d,]{2,40}?)(?: here\b| calling\b| speaking\b|,? (?:in|from) ${UNIT_MENTION}| ?\(${UNIT_MENTION}\))`;
 const CLOSING_NAME = compilePattern`(?:\b${SIGN_OFF}[ ,.!-]{1,4}|(?:^|[ .!?])[-–—~]{1,2} ?|\d{3}[ -]\d{4},? )(?=(?<value>.{2,60})$)`;
 const AFTER_CLOSING_NAME = compilePattern`^(?:\W{0,4}$| x+$| ?[,(/|–—-]| (?:in |from )?${UNIT_MENTION})`;
 const ASSIGNEE_PREFIX = compilePattern`\b(?:the|an?|my|our|to|with|ask|tell|send|meet|call) $`;

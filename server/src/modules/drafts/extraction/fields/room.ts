@@ -36,6 +36,7 @@ const INSIDE_PREFIX = /\b(?:in|into|inside|on) (?:the |my |our |their )?$/i;
 /** The room says where a person, pet or key is, or describes the home. */
 const UNRELATED_PREFIX =
   /\b(?:(?:dog|cat|pets?|keys?|i|we)(?: (?:is|are|am|will be)|['’]ll be|['’]?m|['’]re)(?: \w+)? (?:in|at)|(?:left|leave|meet)(?: \w+){1,3} (?:in|at)|call|called|contact|\d|one|two|three)[ -](?:the |my |our )?$/i;
+const ROOM_COUNT = /^\d(?:\.5)? ?(?:bed|bath)(?:room)?s?$/i;
 const OBJECT_NAME =
   /^(?:garage (?:door|remote|opener)|closet (?:door|rod)|lounge chair|kitchen (?:roll|towel)|(?:balcony|patio) door)/i;
 
@@ -61,6 +62,7 @@ function isRoomMention({ span, groups, before, after }: SpanMatch): boolean {
 
 function splitLocation(value: Span): Span[] {
   return splitSpan(value, LOCATION_SEPARATOR)
+    .filter(({ text }) => !ROOM_COUNT.test(text))
     .map(part => removePrefix(part, UNIT_PREFIX))
     .filter(
       ({ text }) =>

@@ -39,7 +39,7 @@ const AFTER_UNIT_WORD = compilePattern`\b(?<word>${UNIT_WORD}|${NUMBERED_ROOM_WO
 const AFTER_NUMBER_SIGN = compilePattern`(?<!\b(?:building|bldg|floor|${ROOM_NOUN}) ?)# ?(?<value>${IDENTIFIER})`;
 const WITHOUT_UNIT_WORD = [
   compilePattern`(?<!\b(?:${REFERENCE_WORD}|${ROOM_NOUN}|room)\W{0,3})(?<!\w)# ?(?=\d{1,3}(?!\d)|[a-z])(?<value>${IDENTIFIER})`,
-  compilePattern`\b(?:in|at|from|of) (?:# ?|number |no\.? ?)(?<value>${IDENTIFIER})`,
+  compilePattern`(?:\b(?:in|at|from|of) |\((?=n))(?:# ?|number |no\.? ?)(?<value>${IDENTIFIER})`,
   compilePattern`(?:^|\b(?:in|at|from|for|of|to) |[(,@] ?|[-–—] )(?<value>${MIXED_IDENTIFIER})(?! \d+%)`,
   compilePattern`\b(?:in|from|guest|tenant|resident) (?!(?:19|20)\d\d)(?<value>\d{2,4})${END}(?! (?:to \d|(?:\w+ ){1,2}${STREET_WORD}\b))`,
   compilePattern`^(?<value>\d{2,4})(?= (?:${ROOM_NOUN}|has|needs|says|reports|called|is)\b)`,

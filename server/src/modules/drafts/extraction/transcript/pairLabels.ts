@@ -3,7 +3,7 @@ import { isPlausibleValue } from '../ticket/isPlausibleValue';
 import { isLeftAligned, startsWithLabel, type TextBlock } from './textBlocks';
 
 /** A table's first row can be this many line heights under its header. */
-const MAX_GAP_BELOW = 2.5;
+const MAX_GAP_BELOW = 3.5;
 
 interface Candidates {
   label: TextBlock;

@@ -70,9 +70,10 @@ export function joinWords(boxes: TextBox[]): TextBlock[] {
 }
 
 function isNextLine(line: TextBlock, next: TextBlock): boolean {
+  const isCentered = Math.abs(line.left + line.right - next.left - next.right) < line.height;
   const heightRatio = next.height / line.height;
   return (
-    isLeftAligned(line, next) &&
+    (isLeftAligned(line, next) || isCentered) &&
     next.centerY - line.centerY <
       MAX_LINE_PITCH * Math.max(line.height, next.height) &&
     heightRatio > 0.75 &&
@@ -87,7 +88,7 @@ function isWrappedText(line: TextBlock, next: TextBlock): boolean {
   }
   if (line.labelKind || classifyLabel(joinedText)) {
     return (
-      /^(?:by|to|date|no\.?|number|name)$/i.test(next.text) &&
+      /^(?:by|to|on|date|no\.?|number|name)$/i.test(next.text) &&
       classifyLabel(joinedText) !== null
     );
   }

@@ -15,7 +15,7 @@ export const genericHeadingWords = new Set(
 export const FOOTER_START =
   buildAlternation(`sent from (?:my|mail|outlook|yahoo), get outlook,
   this (?:e-?mail|message|communication|transmission)(?: and any [a-z ]+?)? (?:is|are|may|was|contains),
-  this is an automat, confidentiality, disclaimer, if you (?:are not the|received this),
+  this is an automat[a-z]+ (?:message|e-?mail|notification)(?!:), confidentiality, disclaimer, if you (?:are not the|received this),
   (?:please )?do not reply, (?:to )?unsubscribe, you are receiving, you received this,
   please consider the environment, view (?:it|this|request|ticket|in), signed in as, logged in as,
   powered by, copyright, ©`);
@@ -36,3 +36,7 @@ export const EXPLICIT_REQUEST_WORD =
   out of order, (?:is|are) out, not [a-z]+ing, (?:will|does|is) not, won['’]?t, doesn['’]?t, isn['’]?t,
   no (?:heat|heating|power|water|hot water), needs?, fix, repair, replace, repaint, restock, unclog,
   patch, pls, mice, roaches, ants`);
+
+/** Appears around a request on a screen or form, and not on packaging. */
+export const TICKET_WORD = buildAlternation(`work order, tickets?, requests?, tasks?, assigned, priority,
+  status, inbox, reply, i?message, punch list, snag`);

@@ -28,7 +28,7 @@ export const termsByCategory: Record<
     decisive: 'electrical, electrician, electrics, rewire, wiring',
     typical: `outlet, socket, receptacle, gfci, gfi, rcd, breaker, fuse, fuse box, consumer unit,
       circuit, switch, dimmer, light, light fixture, light fitting, lamp, downlight, spotlight,
-      floodlight, sconce, chandelier, pendant, ballast, bulb, lightbulb, ceiling fan, no power, power out,
+      floodlight, sconce, lantern, chandelier, pendant, ballast, bulb, lightbulb, ceiling fan, no power, power out,
       power cut, power outage, lost power, electricity, spark, flicker, wire, junction box, conduit,
       doorbell, intercom, buzzer, entry phone, generator, ev charger, cover plate, faceplate, no lights, tube light, pull cord, isolator, extension lead, extension cord, power strip, power drop, wifi, wi fi, ethernet, motion sensor`,
     weak: 'power, plug, cable, electric, voltage, fan, panel, sensor',
@@ -39,8 +39,8 @@ export const termsByCategory: Record<
     typical: `ac, a c, furnace, boiler, radiator, thermostat, heater, heat pump, mini split, ptac, ahu,
       rtu, rooftop unit, short cycling, vav, fcu, air handler, air handling, fan coil, condenser, condensate, compressor, chiller,
       cooling tower, duct, ductwork, vent, ventilation, diffuser, damper, air filter, extractor,
-      extractor fan, exhaust fan, refrigerant, freon, baseboard heater, warm air, cold air, airflow, hot air, heat not, heat is, heat isnt, heat wont, trv, flue, humidifier, mvhr, window unit, bathroom fan`,
-    weak: 'heat, cooling, cold, too hot, too warm, freezing, filter, temperature, stuffy, pilot light',
+      extractor fan, exhaust fan, refrigerant, freon, baseboard heater, warm air, cold air, airflow, hot air, cool air, heat not, heat is, heat isnt, heat wont, trv, flue, humidifier, mvhr, window unit, bathroom fan`,
+    weak: 'heat, cooling, cold, too hot, too warm, freezing, filter, temperature, degrees, stuffy, pilot light',
   },
   appliance: {
     decisive: `appliance, fridge, refrigerator, freezer, dishwasher, washing machine, dryer, oven,
@@ -55,16 +55,16 @@ export const termsByCategory: Record<
       pressure wash, power wash, jet wash, janitorial, degrease, wipe, spill, spilt`,
     typical: `dirty, filthy, grime, vomit, urine, trash, garbage, rubbish, litter,
       dumpster, recycling, bin, junk, graffiti, mold, mould, moldy, mouldy, mildew, sweep, dust, dusty,
-      tidy, mess, cobweb, fly tipping, soiled, limescale, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, bulky waste`,
+      tidy, mess, cobweb, fly tipping, soiled, limescale, need washing, wash window, coffee stain, wine stain, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, bulky waste`,
     weak: 'stain, smell, odor, odour, debris, sticky, grease, wash, polish, dumped, waste',
   },
   pest: {
     decisive: `pest, exterminator, infestation, infested, fumigate, mouse, mice, rat, rodent, roach,
       cockroach, ant, termite, bed bug, bedbug, flea, wasp, hornet, bee, beehive, silverfish, vermin,
-      raccoon, squirrel, possum, skunk, pigeon, gnat, maggot, yellow jacket, scorpion`,
+      raccoon, squirrel, possum, skunk, pigeon, gnat, maggot, yellow jacket, scorpion, droppings, woodworm, fox, snake, weevil`,
     typical:
       'bug, insect, spider, moth, flies, bat, nest, mosquito, bird, gopher',
-    weak: 'trap, bait, gnawed, chewed',
+    weak: 'trap, bait, gnawed, chewed, bites, scratching noise',
   },
   repair: {
     decisive:
@@ -74,23 +74,23 @@ export const termsByCategory: Record<
       mastic, window, pane, glazing, sash, blind, curtain, towel bar, towel rail, towel rack, mirror,
       baseboard, skirting, architrave, floorboard, laminate, handrail, railing, banister, shingle, roof,
       flashing, siding, soffit, fascia, chimney, brickwork, masonry, garage door, door closer, shower door,
-      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold, shower curtain, curtain rod, shower rod, shower screen, skylight, closet door, closet rod, sliding door, screen door, door handle, door frame, doorknob, door stop, door sweep, gap under, grab bar, vinyl, hardwood, stucco, render, mortar, repoint, balustrade, tread, shutter, awning, ceiling tile, paper holder, backsplash, splashback, loft hatch, mailbox, letterbox`,
+      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold, shower curtain, curtain rod, shower rod, shower screen, skylight, closet door, closet rod, sliding door, screen door, door handle, door frame, doorknob, door stop, door sweep, gap under, grab bar, chair leg, table leg, broken chair, broken table, vinyl, hardwood, stucco, render, mortar, repoint, balustrade, tread, shutter, awning, ceiling tile, paper holder, backsplash, splashback, loft hatch, mailbox, letterbox`,
     weak: `door, wall, ceiling, floor, carpet, frame, handle, knob, screen, glass, stair, step, deck,
       gate, trim, track, lift, furniture, desk, bed, sofa, concrete, crack, broken, loose, stuck, torn,
-      damage, dent, chipped, warped, wobbly, squeak, rotten, scratch, gap, sagging`,
+      damage, dent, chipped, warped, wobbly, wobble, squeak, rotten, scratch, gap, sagging`,
   },
   painting: {
     decisive:
       'paint, repaint, painter, paintwork, redecorate, decorator, touch up, touchup',
     typical:
-      'primer, prime, emulsion, varnish, restain, wallpaper, scuff, second coat, overspray, undercoat, restripe, parking line, line marking, brush mark, roller mark, mist coat',
+      'primer, prime, emulsion, varnish, restain, wallpaper, scuff, second coat, fresh coat, decorate, overspray, undercoat, restripe, parking line, line marking, brush mark, roller mark, mist coat',
     weak: 'peeling, flaking, gloss, eggshell, coat',
   },
   locks: {
     decisive:
       'locksmith, rekey, re key, locked out, lockout, deadbolt, deadlock',
     typical: `lock, unlock, key, keycard, key card, fob, keypad, padlock, lockbox, card reader,
-      access card, the safe, room safe, strike plate, mortice, mortise, door entry, access control, key safe, door code, badge reader`,
+      access card, the safe, room safe, strike plate, mortice, mortise, door entry, access control, key safe, door code, gate code, badge reader`,
     weak: 'latch, cylinder',
   },
   grounds: {

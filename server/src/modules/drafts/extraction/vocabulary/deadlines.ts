@@ -16,7 +16,7 @@ export const numberWords =
 /** Directly before a date, makes it a deadline. */
 export const DEADLINE_CUE =
   buildAlternation(`by, before, b4, due(?: date| by| on| for)?, deadline,
-  not? later than, nlt, prior to, ahead of, in time for, target(?: date| completion)?,
+  not? later than, nlt, sla, prior to, ahead of, in time for, target(?: date| completion)?,
   (?:you|we|they) have (?:until|till), (?:needed|required|ready|done|fixed|finished|sorted) (?:for|on),
   make (?:it|that), (?:moved|pushed|extended|changed|brought forward)(?: back| up)? to`);
 
@@ -29,7 +29,7 @@ export const REQUEST_CUE =
 /** In the same clause, shows that the date belongs to something other than the work. */
 export const UNRELATED_DATE_CUE =
   buildAlternation(`rent, invoice, payment, pay, bill, balance,
-  deposit, lease (?:is|ends), warranty, (?:best|use|used|sell|freeze|enjoy)(?= $), baby, reply, respond, rsvp, delete, get back to you, since,
+  deposit, lease (?:is|ends), warranty, normally, usually, typically, aim to, (?:best|use|used|sell|freeze|enjoy)(?= $), baby, reply, respond, rsvp, delete, get back to you, since,
   started, began, noticed, happened, worked, was (?:fine|working|ok|due|done|[a-z]+ed(?= $)), originally, (?:was|were) (?:told|promised|supposed|meant), should have, stopped by,
   came by, dropped by, (?<!must |to )(?:be|am|m|are|re) (?:back|home|away|out|in|around|available|at work),
   (?:not|never|n['’]?t) (?:come|enter|call|knock|arrive|start), not(?= before)`);

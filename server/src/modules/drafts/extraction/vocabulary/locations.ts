@@ -3,7 +3,7 @@ import { buildAlternation } from './terms';
 export const UNIT_WORD =
   buildAlternation(`unit, apt, apartment, appartment, flat, suite, ste, condo,
   townhouse, townhome, villa, cabin, chalet, cottage, bungalow, lodge, studio, loft, penthouse,
-  maisonette, duplex, lot, plot, pitch, booth, stand, stall, shop, kiosk, dwelling, casita, caravan`);
+  maisonette, duplex, lot, plot, pitch, booth, stand, stall, shop, store, residence, kiosk, dwelling, casita, caravan`);
 
 /** Followed by a number, this names a unit: a hotel's guest room. */
 export const NUMBERED_ROOM_WORD = buildAlternation('guest ?room, room, rm');
@@ -52,7 +52,8 @@ export const ROOM_NOUN =
 export const AMBIGUOUS_ROOM_NOUN =
   buildAlternation(`office, hall, study, den, loft, library, landing,
   laundry, utility, reception, restaurant, bar, spa, lab, gallery, studio, salon, theat(?:er|re),
-  porch, patio, terrace, wc, cafe, tent`);
+  porch, patio, terrace, wc, cafe, tent, snug, nook, orangery, diner, galley, lanai, veranda, shed, annexe?,
+  concourse, dormitory, creche`);
 
 /** Forms a room's name with "room". */
 export const ROOM_PURPOSE =

@@ -43,7 +43,8 @@ export const ROLE =
   buildAlternation(`tenants?, residents?, guests?, occupant, occupier, renter,
   lessee, leaseholder, owner, homeowner, landlord, client, customer, caller, neighbou?r, staff,
   manager, supervisor, superintendent, inspector, foreman, planner, organi[sz]er, exhibitor,
-  housekeeper, cleaner, caretaker, chef, student, buyer, purchaser, architect, coordinator`);
+  housekeeper, cleaner, caretaker, chef, student, buyer, purchaser, architect, coordinator,
+  security, housekeeping, reception, front desk`);
 
 /** Marks a sender or heading as a company, a department or a system. */
 export const ORGANIZATION =
@@ -63,11 +64,11 @@ export const REPORTING_VERB =
 export const RAISED_VERB =
   buildAlternation(`reported, requested, raised, submitted, called in,
   phoned in, sent in, filed, flagged, noted, found, identified, observed, spotted, discovered,
-  asked, originated, initiated, lodged, notified, req['’]?d, req, rptd`);
+  asked, noticed, originated, initiated, lodged, notified, req['’]?d, req, rptd`);
 
 export const RECORDED_VERB =
   buildAlternation(`created, logged, opened, entered, added, posted,
-  issued, written, recorded, inspected, ordered, sent, prepared`);
+  issued, written, recorded, inspected, ordered, sent, prepared, placed, booked, filled (?:in|out)`);
 
 export const GREETING =
   buildAlternation(`hi there, hi, hiya, hello, hey there, hey, yo, dear,
