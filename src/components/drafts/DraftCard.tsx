@@ -1,6 +1,6 @@
 import type { DraftSources } from '@siteroll/core/contracts/drafts';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDraftActions } from '../../hooks/drafts/useDraftActions';
@@ -20,7 +20,7 @@ import { DraftNotices } from './DraftNotices';
 
 const TILE_FIELDS = ['unit', 'room', 'reporter', 'dueDate'] as const;
 
-export function DraftCard({ item }: { item: DraftItem }) {
+function DraftCardContent({ item }: { item: DraftItem }) {
   const { t } = useTranslation(['drafts', 'common']);
   const today = useToday();
   const values = getDraftValues(
@@ -90,6 +90,8 @@ export function DraftCard({ item }: { item: DraftItem }) {
     </Card>
   );
 }
+
+export const DraftCard = memo(DraftCardContent);
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -7,12 +6,11 @@ import {
   type DraftItem,
   type DraftValues,
 } from '../../services/drafts/draftItem';
-import { radii, spacing, useTheme } from '../../theme';
-import { AttachmentThumbnail } from '../photos/AttachmentThumbnail';
+import { spacing } from '../../theme';
 import { categoryAppearances } from '../tasks/appearance';
 import { Badge, getFeedbackStyle, Icon, Text } from '../ui';
+import { DraftThumbnail } from './DraftThumbnail';
 
-export const THUMBNAIL_SIZE = 76;
 
 interface DraftCardHeaderProps {
   item: DraftItem;
@@ -26,7 +24,6 @@ export function DraftCardHeader({
   onPress,
 }: DraftCardHeaderProps) {
   const { t } = useTranslation(['drafts', 'tasks']);
-  const { colors } = useTheme();
   const category = t(`tasks:categories.${values.category}`);
   const hasSources = Object.keys(item.draft?.sources ?? {}).length > 0;
 
@@ -37,13 +34,7 @@ export function DraftCardHeader({
       onPress={onPress}
       style={({ pressed }) => [styles.header, getFeedbackStyle(pressed)]}
     >
-      {item.photo ? (
-        <AttachmentThumbnail attachment={item.photo} size={THUMBNAIL_SIZE} />
-      ) : (
-        <View style={[styles.textIcon, { backgroundColor: colors.field }]}>
-          <Icon icon={FileText} size="xl" tone="neutral" />
-        </View>
-      )}
+      <DraftThumbnail item={item} />
       <View style={styles.summary}>
         <Text variant="heading" numberOfLines={3}>
           {values.title}
@@ -69,13 +60,6 @@ export function DraftCardHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row' },
-  textIcon: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
   summary: {
     flex: 1,
     gap: spacing.xs,

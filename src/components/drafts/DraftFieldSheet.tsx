@@ -65,7 +65,7 @@ export function DraftFieldSheet({
         name={field}
         label={label}
         autoCapitalize={field === 'reporter' ? 'words' : 'sentences'}
-        selectTextOnFocus={!source}
+        
       />
     );
   }

@@ -1,29 +1,18 @@
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { DraftItem } from '../../services/drafts/draftItem';
-import { radii, spacing, useTheme } from '../../theme';
-import { Card } from '../ui';
+import { spacing } from '../../theme';
+import { Section, Text } from '../ui';
 import { DraftCard } from './DraftCard';
-import { THUMBNAIL_SIZE } from './DraftCardHeader';
+import { DraftThumbnail } from './DraftThumbnail';
+
+const MAX_QUEUED_THUMBNAILS = 12;
+/** Lets the last card's buttons scroll clear of a toast. */
+const BOTTOM_PADDING = 88;
 
 interface DraftListProps {
   cards: DraftItem[];
-  isRunning: boolean;
-}
-
-function SkeletonCard() {
-  const { colors } = useTheme();
-  const fill = { backgroundColor: colors.field };
-  return (
-    <Card aria-hidden style={styles.skeleton}>
-      <View style={[styles.thumbnail, fill]}>
-        <ActivityIndicator color={colors.textSecondary} />
-      </View>
-      <View style={styles.lines}>
-        <View style={[styles.line, fill]} />
-        <View style={[styles.line, styles.shortLine, fill]} />
-      </View>
-    </Card>
-  );
+  queuedItems: DraftItem[];
 }
 
 function renderCard({ item }: { item: DraftItem }) {
@@ -31,33 +20,35 @@ function renderCard({ item }: { item: DraftItem }) {
 }
 
 /** A FlatList, because each card has state of its own, which a recycling list would reuse. */
-export function DraftList({ cards, isRunning }: DraftListProps) {
+export function DraftList({ cards, queuedItems }: DraftListProps) {
+  const { t } = useTranslation('drafts');
+  const footer =
+    queuedItems.length > 0 ? (
+      <Section title={t('progress.queued')}>
+        <View style={styles.thumbnails}>
+          {queuedItems.slice(0, MAX_QUEUED_THUMBNAILS).map(item => (
+            <DraftThumbnail key={item.id} item={item} />
+          ))}
+        </View>
+      </Section>
+    ) : (
+      <Text variant="caption" tone="secondary" align="center">
+        {t('progress.running')}
+      </Text>
+    );
+
   return (
     <FlatList
       data={cards}
       renderItem={renderCard}
       initialNumToRender={3}
-      ListFooterComponent={isRunning ? SkeletonCard : null}
+      ListFooterComponent={footer}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xxl,
-  },
-  skeleton: { flexDirection: 'row', alignItems: 'center' },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
-  lines: { flex: 1, gap: spacing.md },
-  line: { height: spacing.lg, borderRadius: radii.round },
-  shortLine: { width: '40%' },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: BOTTOM_PADDING },
+  thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -1,11 +1,11 @@
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import { useDraftQueue } from '../../hooks/drafts/useDraftQueue';
 import type { DraftProgress } from '../../hooks/drafts/useDrafts';
-import { spacing } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { Button, Card, ProgressBar, Text, TextButton, useConfirm } from '../ui';
 
 export function DraftProgressCard({
@@ -15,6 +15,7 @@ export function DraftProgressCard({
 }: DraftProgress) {
   const { t } = useTranslation('drafts');
   const { store, stopQueue, resumeQueue } = useDraftQueue();
+  const { colors } = useTheme();
   const confirm = useConfirm();
   const showError = useErrorToast();
   const totalCount = finishedCount + queuedCount;
@@ -35,9 +36,9 @@ export function DraftProgressCard({
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.summary} aria-live="polite">
-          <Text variant="bodyStrong" isTabular>
+          <View style={styles.row}><Text variant="bodyStrong" isTabular>
             {t('progress.count', { finishedCount, totalCount })}
-          </Text>
+          </Text>{phase === 'running' && <ActivityIndicator aria-hidden color={colors.brand} />}</View>
           <Text
             variant="caption"
             tone={phase === 'waiting' ? 'caution' : 'secondary'}

@@ -44,11 +44,12 @@ export function useDrafts() {
   }, [queue, isWaiting, showError]);
 
   const cards = items.filter(item => !item.isQueued);
+  const queuedItems = items.filter(item => item.isQueued);
   const activePhase = isWaiting ? 'waiting' : 'running';
   const progress: DraftProgress = {
     phase: isStopped ? 'stopped' : activePhase,
     finishedCount,
-    queuedCount: items.length - cards.length,
+    queuedCount: queuedItems.length,
   };
-  return { cards, progress };
+  return { cards, queuedItems, progress };
 }

@@ -3,7 +3,7 @@ export const drafts = {
   empty: {
     title: 'Turn photos into tasks',
     message:
-      'Photograph a problem, a work order or another screen. Each photo becomes a draft for you to check.',
+      'Photograph a problem or a work order. Each photo becomes a draft for you to check.',
   },
   readOnly: {
     title: 'No new tasks for now',
@@ -16,7 +16,7 @@ export const drafts = {
     ticket: 'Paste ticket text',
     ticketHint: 'From an e-mail, a text or a portal',
     payment: 'Payment photos',
-    paymentHint: 'Cover account and card numbers first',
+    paymentHint: 'Cover the numbers first',
   },
   ticket: {
     label: 'Ticket text',
@@ -33,6 +33,7 @@ export const drafts = {
     running: 'Nothing is saved until you tap Save',
     waiting: 'Waiting for a connection',
     stopped: 'Stopped',
+    queued: 'Still to read',
     stop: 'Stop',
     resume: 'Resume',
     discardRest: 'Discard the {{count}} not read',

@@ -30,11 +30,11 @@ import { spacing } from '../../theme';
 
 export function DraftsScreen() {
   const { t } = useTranslation('drafts');
-  const { cards, progress } = useDrafts();
+  const { cards, queuedItems, progress } = useDrafts();
   const canWrite = usePermission('tasks', 'write');
   const picker = useDraftPhotoPicker();
   const [openSheet, setOpenSheet] = useState<'add' | 'ticket' | null>(null);
-  const hasQueuedItems = progress.queuedCount > 0;
+  const hasQueuedItems = queuedItems.length > 0;
   const isEmpty = cards.length === 0 && !hasQueuedItems;
   const closeSheet = () => setOpenSheet(null);
 
@@ -121,7 +121,7 @@ export function DraftsScreen() {
       ) : (
         <DraftList
           cards={cards}
-          isRunning={hasQueuedItems && progress.phase === 'running'}
+          queuedItems={queuedItems}
         />
       )}
       <Sheet

@@ -3,7 +3,11 @@ import { scoreRequest } from './fields/requestTerms';
 import type { SiteUnits } from './fields/siteUnits';
 import type { Extracted } from './span';
 import { getFieldValues, type Ticket } from './ticket/parseTicket';
-import { EXPLICIT_REQUEST_WORD, NOTICE_WORD, TICKET_WORD } from './vocabulary/boilerplate';
+import {
+  EXPLICIT_REQUEST_WORD,
+  NOTICE_WORD,
+  TICKET_WORD,
+} from './vocabulary/boilerplate';
 import { compilePattern } from './vocabulary/terms';
 
 const NOTICE = compilePattern`\b${NOTICE_WORD}\b`;
@@ -41,7 +45,8 @@ export function holdsRequest(
   }
   const text = title?.value ?? '';
   const hasTicketDetail =
-    fieldCount > 0 || (scoreRequest(text) === 3 && TICKET_CONTEXT.test(ticket.text)) ||
+    fieldCount > 0 ||
+    (scoreRequest(text) === 3 && TICKET_CONTEXT.test(ticket.text)) ||
     reporter !== null ||
     dueDate !== null ||
     isDoorSign(unit, ticket);

@@ -11,7 +11,12 @@ const LANDMARK_PREFIX =
 const UNCHECKED_OPTION = /(?:\[ ?\]|☐)[^[☐☑☒]*/g;
 const SUPPLY_REQUEST = /^(?:order|reorder|restock|out of(?! order| service)) /i;
 /** These name the work and not its object, so they win a tie: "the oven needs a clean". */
-const ACTIVITY_CATEGORIES: TaskCategory[] = ['cleaning', 'painting', 'pest', 'supplies'];
+const ACTIVITY_CATEGORIES: TaskCategory[] = [
+  'cleaning',
+  'painting',
+  'pest',
+  'supplies',
+];
 const ACTIVITY_BONUS = 0.1;
 
 function getTermWeight({ weight, precedingWords }: TermMatch): number {
@@ -25,7 +30,8 @@ export function extractCategory(ticket: Ticket, title: string): TaskCategory {
     return 'supplies';
   }
   const texts = {
-    label: getFieldValues(ticket, 'category').map(span => span.text.replace(UNCHECKED_OPTION, ''))
+    label: getFieldValues(ticket, 'category')
+      .map(span => span.text.replace(UNCHECKED_OPTION, ''))
       .join('\n'),
     firstClause: title.split(
       /[,;]| (?:and|after|when|because|since|from|so) /i,
@@ -44,9 +50,10 @@ export function extractCategory(ticket: Ticket, title: string): TaskCategory {
       scores.set(term.category, (scores.get(term.category) ?? 0) + score);
     }
   }
-  const [category, score] = findBest([...scores], ([candidate, total]) => total + (ACTIVITY_CATEGORIES.includes(candidate) ? ACTIVITY_BONUS : 0)) ?? [
-    'other',
-    0,
-  ];
+  const [category, score] = findBest(
+    [...scores],
+    ([candidate, total]) =>
+      total + (ACTIVITY_CATEGORIES.includes(candidate) ? ACTIVITY_BONUS : 0),
+  ) ?? ['other', 0];
   return score > termWeights.weak ? category : 'other';
 }

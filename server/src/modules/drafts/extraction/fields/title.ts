@@ -139,7 +139,8 @@ export function extractTitle(ticket: Ticket): Extracted | null {
       return (
         score +
         (descriptions.has(sentence) ? 1.2 : 0) +
-        (isFullSentence ? 0.1 : 0) + (score === 2 && DEADLINE_PHRASE.test(sentence.text) ? 0.05 : 0)
+        (isFullSentence ? 0.1 : 0) +
+        (score === 2 && DEADLINE_PHRASE.test(sentence.text) ? 0.05 : 0)
       );
     },
   );

@@ -44,7 +44,8 @@ const PROSE_KINDS: (LabelKind | null)[] = [
 const MIN_WRAPPED_LINE_LENGTH = 60;
 
 const SIGNATURE_START = compilePattern`^(?:--|${SIGN_OFF}[ ,.!]*)$`;
-const RESOLVED = /\b(?:was|is|been|got|for) (?:fixed|fixing|repaired|repairing|sorted|resolved)\b/i;
+const RESOLVED =
+  /\b(?:was|is|been|got|for) (?:fixed|fixing|repaired|repairing|sorted|resolved)\b/i;
 const NEW_PROBLEM = /^(?:\w+,? )?(?:now|however|separately)\b(?!,? it\b)/i;
 const FOOTER = compilePattern`^\W?${FOOTER_START}`;
 const RELATED_LIST = compilePattern`^(?:${RELATED_LIST_CAPTION})(?: (?:at|for|in) [a-z ]{1,30})?[ :(\d)]*$`;
@@ -108,7 +109,11 @@ function joinLines(lines: Span[], hasWrappedLines: boolean): Segment[] {
 
 /** "The sink in 12 was fixed. Now 14 is leaking." is about unit 14 only. */
 function removeResolvedProblems(sentences: Span[]): Span[] {
-  return sentences.filter((sentence, index) => !RESOLVED.test(sentence.text) || !NEW_PROBLEM.test(sentences[index + 1]?.text ?? ''));
+  return sentences.filter(
+    (sentence, index) =>
+      !RESOLVED.test(sentence.text) ||
+      !NEW_PROBLEM.test(sentences[index + 1]?.text ?? ''),
+  );
 }
 
 function parseMessage(

@@ -70,7 +70,8 @@ export function joinWords(boxes: TextBox[]): TextBlock[] {
 }
 
 function isNextLine(line: TextBlock, next: TextBlock): boolean {
-  const isCentered = Math.abs(line.left + line.right - next.left - next.right) < line.height;
+  const isCentered =
+    Math.abs(line.left + line.right - next.left - next.right) < line.height;
   const heightRatio = next.height / line.height;
   return (
     (isLeftAligned(line, next) || isCentered) &&

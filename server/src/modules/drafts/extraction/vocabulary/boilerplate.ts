@@ -38,5 +38,6 @@ export const EXPLICIT_REQUEST_WORD =
   patch, pls, mice, roaches, ants`);
 
 /** Appears around a request on a screen or form, and not on packaging. */
-export const TICKET_WORD = buildAlternation(`work order, tickets?, requests?, tasks?, assigned, priority,
+export const TICKET_WORD =
+  buildAlternation(`work order, tickets?, requests?, tasks?, assigned, priority,
   status, inbox, reply, i?message, punch list, snag`);

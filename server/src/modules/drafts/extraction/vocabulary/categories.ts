@@ -39,7 +39,7 @@ export const termsByCategory: Record<
     typical: `ac, a c, furnace, boiler, radiator, thermostat, heater, heat pump, mini split, ptac, ahu,
       rtu, rooftop unit, short cycling, vav, fcu, air handler, air handling, fan coil, condenser, condensate, compressor, chiller,
       cooling tower, duct, ductwork, vent, ventilation, diffuser, damper, air filter, extractor,
-      extractor fan, exhaust fan, refrigerant, freon, baseboard heater, warm air, cold air, airflow, hot air, cool air, heat not, heat is, heat isnt, heat wont, trv, flue, humidifier, mvhr, window unit, bathroom fan`,
+      extractor fan, exhaust fan, refrigerant, freon, baseboard heater, warm air, cold air, airflow, hot air, cool air, heat not, heat is, heat isnt, heat wont, trv, flue, humidifier, mvhr, window unit, bathroom fan, bath fan`,
     weak: 'heat, cooling, cold, too hot, too warm, freezing, filter, temperature, degrees, stuffy, pilot light',
   },
   appliance: {

@@ -31,12 +31,16 @@ export const informalWords = new Set(
 );
 
 function listWords(levels: number[]): string[] {
-  return DIALECTS.flatMap(dialect => levels.flatMap(level => wordLists[`${dialect}/${level}`] ?? []));
+  return DIALECTS.flatMap(dialect =>
+    levels.flatMap(level => wordLists[`${dialect}/${level}`] ?? []),
+  );
 }
 
 const commonWords = new Set([
   ...listWords(FREQUENT_LEVELS),
-  ...listWords(RARER_LEVELS).filter(word => word.length >= MIN_RARER_WORD_LENGTH),
+  ...listWords(RARER_LEVELS).filter(
+    word => word.length >= MIN_RARER_WORD_LENGTH,
+  ),
 ]);
 
 /** `word` must be in lower case. */

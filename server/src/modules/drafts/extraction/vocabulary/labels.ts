@@ -91,7 +91,8 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'location',
     prefixes: `${WORK}, affected, exact, specific, sub, floor, area, location`,
-    heads: 'location, loc, area, zone, where, place, position, venue, section, spot, part of (?:the )?(?:home|property|building)',
+    heads:
+      'location, loc, area, zone, where, place, position, venue, section, spot, part of (?:the )?(?:home|property|building)',
     suffixes: `${WORK}, of, in, is, it, the, unit, home, property, affected, details`,
   },
   {
