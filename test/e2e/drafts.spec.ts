@@ -228,7 +228,9 @@ test('a card warns of a similar unfinished task in its unit', async ({
 test('empty ticket text is rejected with a message', async ({ page }) => {
   await pressButton(page, /^Paste ticket text/);
   await pressButton(page, 'Draft a task');
-  await expect(getVisibleText(page, 'Paste the text of a ticket first.')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Paste the text of a ticket first.'),
+  ).toBeVisible();
   await saveScreenshots(page, 'drafts-ticket');
 });
 

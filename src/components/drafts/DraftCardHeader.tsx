@@ -11,7 +11,6 @@ import { categoryAppearances } from '../tasks/appearance';
 import { Badge, getFeedbackStyle, Icon, Text } from '../ui';
 import { DraftThumbnail } from './DraftThumbnail';
 
-
 interface DraftCardHeaderProps {
   item: DraftItem;
   values: DraftValues;

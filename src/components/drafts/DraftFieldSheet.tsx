@@ -65,7 +65,6 @@ export function DraftFieldSheet({
         name={field}
         label={label}
         autoCapitalize={field === 'reporter' ? 'words' : 'sentences'}
-        
       />
     );
   }

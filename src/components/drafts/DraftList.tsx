@@ -49,6 +49,11 @@ export function DraftList({ cards, queuedItems }: DraftListProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: BOTTOM_PADDING },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: BOTTOM_PADDING,
+  },
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -36,9 +36,14 @@ export function DraftProgressCard({
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.summary} aria-live="polite">
-          <View style={styles.row}><Text variant="bodyStrong" isTabular>
-            {t('progress.count', { finishedCount, totalCount })}
-          </Text>{phase === 'running' && <ActivityIndicator aria-hidden color={colors.brand} />}</View>
+          <View style={styles.row}>
+            <Text variant="bodyStrong" isTabular>
+              {t('progress.count', { finishedCount, totalCount })}
+            </Text>
+            {phase === 'running' && (
+              <ActivityIndicator aria-hidden color={colors.brand} />
+            )}
+          </View>
           <Text
             variant="caption"
             tone={phase === 'waiting' ? 'caution' : 'secondary'}

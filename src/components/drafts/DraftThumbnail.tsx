@@ -19,5 +19,11 @@ export function DraftThumbnail({ item }: { item: DraftItem }) {
 }
 
 const styles = StyleSheet.create({
-  textIcon: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
+  textIcon: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+  },
 });

@@ -119,10 +119,7 @@ export function DraftsScreen() {
           <View style={styles.options}>{inputOptions}</View>
         </EmptyState>
       ) : (
-        <DraftList
-          cards={cards}
-          queuedItems={queuedItems}
-        />
+        <DraftList cards={cards} queuedItems={queuedItems} />
       )}
       <Sheet
         isOpen={openSheet === 'add'}

@@ -124,6 +124,16 @@ describe('ticket text', () => {
     );
   });
 
+  test('keeps a labelled title in any language', () => {
+    expect(createDraft('Issue: Течёт кран\nUnit: 4').title).toBe('Течёт кран');
+  });
+
+  test('parses a spreadsheet row whose cell holds a line break', () => {
+    expect(createDraft('Issue\tUnit\n"Tap drips\nat night"\t17').unit).toBe(
+      '17',
+    );
+  });
+
   test('leaves a due date that does not exist blank', () => {
     expect(createDraft('Issue: Leak\nDue: 2/30/2027').dueDate).toBeNull();
   });

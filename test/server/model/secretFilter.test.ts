@@ -34,6 +34,11 @@ describe('without protected notes', () => {
     ],
     ['sort code 20-45-77', 'sort code [hidden]'],
     ['GB29 NWBK 6016 1331 9268 19', '[hidden]'],
+    ['Wi-Fi password\nblue heron', 'Wi-Fi password\n[hidden]'],
+    ['Use 8841 to open the garage', 'Use [hidden] to open the garage'],
+    ['Turn the alarm off with 7788', 'Turn the alarm off with [hidden]'],
+    ['access #: 9910', 'access #: [hidden]'],
+    ['admin / pass hunter2', 'admin / pass [hidden]'],
     ['56-733/1198', '[hidden]'],
     ['2027-01-07 553201998712', '2027-01-07 [hidden]'],
   ])('masks %j', (text, expected) => {
@@ -82,6 +87,13 @@ describe('with protected notes', () => {
     text => {
       expect(maskText(text)).toBe(text);
     },
+  );
+});
+
+test('keeps the year of a date that equals a code', () => {
+  const { maskText } = createSecretFilter('Alarm: 2027');
+  expect(maskText('Type 2027 on 2027-01-12')).toBe(
+    'Type [hidden] on 2027-01-12',
   );
 });
 

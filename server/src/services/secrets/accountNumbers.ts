@@ -20,6 +20,8 @@ const accountPatterns = [
     String.raw`${ACCOUNT_LABEL}(?: (?:number|num|no|is)){0,2}[ .:#]{0,4}(?<value>[a-z]{0,4}\d(?:[ -]?\d){5,40})`,
     'dgi',
   ),
+  // A card number written with periods.
+  /\b(?<value>\d{4}(?:\.\d{4}){3})\b/dg,
   // An IBAN.
   /\b(?<value>[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){3,7}(?: ?\d{1,3})?)\b/dg,
   // A fractional routing number.

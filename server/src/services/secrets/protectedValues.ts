@@ -9,6 +9,9 @@ const PUBLIC_NUMBER =
   /\b(?:unit|apt|apartment|room|flat|suite) #?\w{1,5}\b|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)? (?:\d\d?,? )?20\d\d\b|\b\d\d?(?:st|nd|rd|th|am|pm)\b/gi;
 const CODE_LIKE_TOKEN = /\d|\p{Ll}\p{Lu}|\p{L}[_@#$%&*!+=]\p{L}/u;
 const VALUE_SEPARATOR = /[:=/|→\t]| [-–—] | is /;
+const PUBLIC_LABEL = /^(?:location|where|room|contact) ?:/i;
+const YEAR_PREFIX =
+  /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d\d?, $/i;
 const WIFI_WORD = /\bwi-?fi\b|\bnetwork\b|\bssid\b|\blogin\b/i;
 
 /** Characters that OCR confuses are folded together. */
@@ -34,7 +37,9 @@ function foldText(text: string): FoldedText {
 
 function extractLineValues(line: string): string[] {
   const tokens = line.replace(PUBLIC_NUMBER, ' ').split(/[\s:=,;/()]+/);
-  const [, ...separatedValues] = line.split(VALUE_SEPARATOR);
+  const separatedValues = PUBLIC_LABEL.test(line)
+    ? []
+    : line.split(VALUE_SEPARATOR).slice(1);
   const words = line.split(/\s+/);
   const isUnlabelledLogin = WIFI_WORD.test(line) && words.length <= 4;
   return [
@@ -67,6 +72,15 @@ function isSameCharacterClass(first = '', second = ''): boolean {
   return /^(?:\p{L}{2}|\p{N}{2})$/u.test(first + second);
 }
 
+/** Masking the code 2027 in every date would reveal it. */
+function isYearOfDate(text: string, { start, end }: TextRange): boolean {
+  return (
+    /^20\d\d$/.test(text.slice(start, end)) &&
+    (/^-[01]\d-[0-3]\d/.test(text.slice(end, end + 6)) ||
+      YEAR_PREFIX.test(text.slice(Math.max(0, start - 16), start)))
+  );
+}
+
 /** Returns a function that finds the notes' values whatever their case, spacing and punctuation. */
 export function createProtectedValueFinder(
   protectedNotes: string,
@@ -91,7 +105,10 @@ export function createProtectedValueFinder(
         const isEmbedded =
           isSameCharacterClass(text[start - 1], text[start]) ||
           isSameCharacterClass(text[end - 1], text[end]);
-        if (!isEmbedded || value.length >= MIN_EMBEDDED_LENGTH) {
+        if (
+          (!isEmbedded || value.length >= MIN_EMBEDDED_LENGTH) &&
+          !isYearOfDate(text, { start, end })
+        ) {
           ranges.push({ start, end });
         }
         index = characters.indexOf(value, index + 1);

@@ -42,19 +42,32 @@ const COMPANY_NAME = compilePattern`\b${ORGANIZATION}\b|&|@|\.com\b`;
 const TRADE_NAME =
   /^(?:plumbing|electrical|hvac|heating|appliances?|cleaning|pest control|general)(?: (?:issue|problem|request|repair))?$/i;
 
-/** True for "New maintenance request #12", a company's name and text without real words. */
+/** True for "New maintenance request #12" and for a company's or a trade's name. */
 export function isGenericHeading(text: string): boolean {
   const score = scoreRequest(text);
   const hasContent = splitWords(text).some(
     word =>
       !genericHeadingWords.has(word) &&
       !functionWords.has(word) &&
-      (scoreRequest(word) > 0 || (word.length > 2 && isEnglishWord(word))),
+      /^\p{L}{2,}$/u.test(word),
   );
   return (
     !hasContent ||
     TRADE_NAME.test(text) ||
     (score !== 3 && score !== 1 && COMPANY_NAME.test(text))
+  );
+}
+
+/** Tells a phrase from a name, a brand or a stray word. Four words count as one in any language. */
+function isPhrase(text: string): boolean {
+  const words = splitWords(text).filter(
+    word => word.length > 1 && !/\d/.test(word),
+  );
+  return (
+    scoreRequest(text) > 0 ||
+    words.length >= 4 ||
+    (words.length >= 2 &&
+      words.some(word => isEnglishWord(word) && !genericHeadingWords.has(word)))
   );
 }
 
@@ -123,7 +136,11 @@ export function extractTitle(ticket: Ticket): Extracted | null {
   const descriptions = findSentencesOf(getFieldValues(ticket, 'description'));
 
   const best = findBest(
-    ticket.sentences.filter(sentence => !isGenericHeading(sentence.text)),
+    ticket.sentences.filter(
+      sentence =>
+        !isGenericHeading(sentence.text) &&
+        (titles.has(sentence) || isPhrase(sentence.text)),
+    ),
     sentence => {
       const score = scoreRequest(sentence.text);
       if (titles.has(sentence)) {

@@ -12,7 +12,8 @@ import {
   type TranscriptPart,
 } from './transcript';
 
-const LINE = /[^\r\n\u2028\u2029]+/g;
+/** A quoted spreadsheet cell may hold line breaks. */
+const LINE = /(?:(?<=[\t,;])"[^"]{0,2000}"|[^\r\n\u2028\u2029])+/g;
 const TABLE_RULE = /^[\s|:+=-]*$/;
 const CELL_SEPARATORS = [/\t/, /\|/, /;/, /,/];
 const JSON_PROPERTY =
