@@ -1,7 +1,9 @@
 import { photoRoutes } from '@siteroll/core/contracts/photos';
 import { taskRoutes } from '@siteroll/core/contracts/tasks';
+import { buildRecordLink } from '@siteroll/core/sites/deepLinks';
 import { readdir } from 'node:fs/promises';
 import { renderScene } from '../../dev/demo/images/renderScene';
+import { uploadScene } from '../../dev/demo/uploadScene';
 import { formatProposal } from '../helpers/draftProposal';
 import { startStubModelServer } from '../helpers/stubModelServer';
 import {
@@ -288,4 +290,33 @@ test('a payment photo is redacted before it is sent for drafting', async ({
   await expect
     .poll(() => listRecords(photoRoutes))
     .toMatchObject([{ redacted: true }]);
+});
+
+test('a draft from a photo in the log links that photo and adds no copy', async ({
+  page,
+  owner,
+  site,
+  listRecords,
+}) => {
+  const { id } = await uploadScene(owner, site, 'kitchen', { width: 320 });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(
+    page,
+    owner,
+    buildRecordLink(site.id, { type: 'photo', id }),
+  );
+  await pressButton(page, 'Make a task');
+  await getButton(page, /^Edit title/).click(OCR_TIMEOUT);
+  await page
+    .getByRole('textbox', { name: 'Title' })
+    .fill('Descale the kitchen tap and replace its worn washer');
+  await saveScreenshots(page, 'drafts-title');
+  await pressButton(page, 'Done');
+  await saveScreenshots(page, 'drafts-narrow');
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => listRecords(taskRoutes))
+    .toMatchObject([{ photoIds: [id] }]);
+  expect(await listRecords(photoRoutes)).toHaveLength(1);
 });

@@ -28,6 +28,8 @@ const NAME_WORD =
 const NOT_A_NAME = compilePattern`^(?:${ROLE}|${UNIT_WORD}|${ROOM_NOUN}|room|today|tomorrow|yesterday|please|thanks|calling|called|\w+['’](?:s|t|m|re|ll|ve|d))$`;
 const ORGANIZATION_SUFFIX = compilePattern`^,? ?(?:${ORGANIZATION}|maintenance|plumbing|heating|electric|electrical)\b(?! manager)`;
 const STREET_SUFFIX = compilePattern`^ (?:${STREET_WORD}|house|towers?)\b`;
+/** An abbreviation or an OCR error. */
+const CONSONANTS_ONLY = /^[b-df-hj-np-tv-xz]+$/;
 const DATE_START = compilePattern`^ ?${MONTH}\.? \d`;
 
 function isExcluded(word: string): boolean {
@@ -42,6 +44,7 @@ function isDistinctiveName(word: string): boolean {
   }
   return (
     word.length > 1 &&
+    !CONSONANTS_ONLY.test(word) &&
     !isExcluded(word) &&
     !word
       .split('-')

@@ -36,14 +36,18 @@ const INSIDE_PREFIX = /\b(?:in|into|inside|on) (?:the |my |our |their )?$/i;
 /** The room says where a person, pet or key is, or describes the home. */
 const UNRELATED_PREFIX =
   /\b(?:(?:dog|cat|pets?|keys?|i|we)(?: (?:is|are|am|will be)|['’]ll be|['’]?m|['’]re)(?: \w+)? (?:in|at)|(?:left|leave|meet)(?: \w+){1,3} (?:in|at)|call|called|contact|\d|one|two|three)[ -](?:the |my |our )?$/i;
+/** In "unit 2 bedroom", the number is not a count of bedrooms. */
+const UNIT_NUMBER_PREFIX = /\d\d $|(?:unit|apt|flat|room|plot|#) ?\d $/i;
+/** Other things that people enter under "Room". */
+const NOT_A_ROOM =
+  /\d|\b(?:floor|king|queen|double|twin|occupied|lawn|yard|garden|exterior|outside)\b/i;
 const ROOM_COUNT = /^\d(?:\.5)? ?(?:bed|bath)(?:room)?s?$/i;
 const OBJECT_NAME =
   /^(?:garage (?:door|remote|opener)|closet (?:door|rod)|lounge chair|kitchen (?:roll|towel)|(?:balcony|patio) door)/i;
 
 function isRoomMention({ span, groups, before, after }: SpanMatch): boolean {
   if (
-    (UNRELATED_PREFIX.test(before) &&
-      !/\d\d $|(?:unit|apt|flat|room|plot|#) ?\d $/i.test(before)) ||
+    (UNRELATED_PREFIX.test(before) && !UNIT_NUMBER_PREFIX.test(before)) ||
     OBJECT_NAME.test(span.text + after)
   ) {
     return false;
@@ -116,11 +120,7 @@ export function extractRoom(
     ...locations.flatMap(splitLocation).filter(isRoomName),
     ...findRoomMentions(locations),
     ...roomParts.filter(
-      ({ text }) =>
-        scoreRequest(text) < 3 &&
-        !/\d|\b(?:floor|king|queen|double|twin|occupied|lawn|yard|garden|exterior|outside)\b/i.test(
-          text,
-        ),
+      ({ text }) => scoreRequest(text) < 3 && !NOT_A_ROOM.test(text),
     ),
     fullestMention,
   ][0];

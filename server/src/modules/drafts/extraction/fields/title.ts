@@ -6,9 +6,10 @@ import {
   type Extracted,
   type Span,
 } from '../span';
-import { getFieldValues, type Ticket } from '../ticket/parseTicket';
+import type { Ticket } from '../ticket/parseTicket';
 import { genericHeadingWords } from '../vocabulary/boilerplate';
 import { functionWords, isEnglishWord } from '../vocabulary/english';
+import type { LabelKind } from '../vocabulary/labels';
 import { NUMBERED_ROOM_WORD, UNIT_WORD } from '../vocabulary/locations';
 import { GREETING, ORGANIZATION, REPORTING_VERB } from '../vocabulary/people';
 import { compilePattern, splitWords } from '../vocabulary/terms';
@@ -21,7 +22,11 @@ const MAX_TITLE_LENGTH = 90;
 /** Only this much of a sentence is examined, which bounds the cost of the patterns below. */
 const MAX_SENTENCE_LENGTH = 1000;
 
+const ranks = { title: 10, specificSubject: 5, vagueSubject: 1.7 };
+const bonuses = { description: 1.2, fullSentence: 0.1, deadline: 0.05 };
+
 const UNIT = String.raw`(?:(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\.? ?#?[a-z]?-?\d[\w-]{0,6}|#\d{1,4}[a-z]?|\d{1,3}[a-h])\b`;
+/** What stands before the problem: "Re:", a ticket key, "Hi, could you", "Ann reports that". */
 const LEAD_IN = compilePattern`^(?:(?:
   (?:re|fwd?|urgent|fyi|issue|problem|subject|title|summary) ?[:!-]|\[[^\]]{1,30}\]|[a-z]{2,6}-\d{2,8}\b|${UNIT}(?! (?:is|has|needs))|
   (?:${GREETING}|um|uh|yeah|so|also|and|but|because|just|please|pls|plz|kindly|the|my|our|a|an|there (?:is|are)|there['’]?s|
@@ -124,49 +129,45 @@ function createTitle(span: Span): Extracted {
   return { value: formatTitle(text), span: content };
 }
 
-export function extractTitle(ticket: Ticket): Extracted | null {
-  const findSentencesOf = (values: Span[]) => {
-    const starts = new Set(values.map(value => value.start));
-    return new Set(
-      ticket.sentences.filter(sentence => starts.has(sentence.start)),
-    );
-  };
-  const titles = findSentencesOf(getFieldValues(ticket, 'title'));
-  const subjects = findSentencesOf(getFieldValues(ticket, 'subject'));
-  const descriptions = findSentencesOf(getFieldValues(ticket, 'description'));
+/** `kind` is that of the label which the sentence follows. Plain sentences rank by `scoreRequest`, 0 to 3. */
+function rankSentence({ text }: Span, kind?: LabelKind): number {
+  const score = scoreRequest(text);
+  if (kind === 'title') {
+    return ranks.title + Math.min(score, 2);
+  }
+  if (kind === 'subject') {
+    return score >= 2 ? ranks.specificSubject : ranks.vagueSubject;
+  }
+  if (PLEASANTRY.test(text)) {
+    return score / 3;
+  }
+  return (
+    score +
+    (kind === 'description' ? bonuses.description : 0) +
+    (splitWords(text).length > 2 ? bonuses.fullSentence : 0) +
+    (score === 2 && DEADLINE_PHRASE.test(text) ? bonuses.deadline : 0)
+  );
+}
 
+export function extractTitle(ticket: Ticket): Extracted | null {
+  const kindsByStart = new Map(
+    ticket.fields.map(field => [field.value.start, field.kind]),
+  );
+  const getKind = (sentence: Span) => kindsByStart.get(sentence.start);
   const best = findBest(
     ticket.sentences.filter(
       sentence =>
         !isGenericHeading(sentence.text) &&
-        (titles.has(sentence) || isPhrase(sentence.text)),
+        (getKind(sentence) === 'title' || isPhrase(sentence.text)),
     ),
-    sentence => {
-      const score = scoreRequest(sentence.text);
-      if (titles.has(sentence)) {
-        return 10 + Math.min(score, 2);
-      }
-      if (subjects.has(sentence)) {
-        return score >= 2 ? 5 : 1.7;
-      }
-      if (PLEASANTRY.test(sentence.text)) {
-        return score / 3;
-      }
-      const isFullSentence = splitWords(sentence.text).length > 2;
-      return (
-        score +
-        (descriptions.has(sentence) ? 1.2 : 0) +
-        (isFullSentence ? 0.1 : 0) +
-        (score === 2 && DEADLINE_PHRASE.test(sentence.text) ? 0.05 : 0)
-      );
-    },
+    sentence => rankSentence(sentence, getKind(sentence)),
   );
   if (!best) {
     return null;
   }
   const sentence = sliceSpan(best, 0, MAX_SENTENCE_LENGTH);
   const isHeading =
-    (titles.has(best) || subjects.has(best)) &&
+    (getKind(best) === 'title' || getKind(best) === 'subject') &&
     best.text.length <= MAX_TITLE_LENGTH;
   const title = createTitle(isHeading ? sentence : selectClauses(sentence));
   return title.value === '' ? null : title;

@@ -38,10 +38,15 @@ const LEADING_IDENTIFIER = compilePattern`^#? ?(?<value>${IDENTIFIER})`;
 const AFTER_UNIT_WORD = compilePattern`\b(?<word>${UNIT_WORD}|${NUMBERED_ROOM_WORD})(?:\.? ?(?:number|no\b\.?|#)[ :]{0,2}|\.? (?:is |\()?(?=\d)|\.? |[.-]?(?=\d))(?<value>${IDENTIFIER}|${SPOKEN_IDENTIFIER}|${LETTER_IDENTIFIER})`;
 const AFTER_NUMBER_SIGN = compilePattern`(?<!\b(?:building|bldg|floor|${ROOM_NOUN}) ?)# ?(?<value>${IDENTIFIER})`;
 const WITHOUT_UNIT_WORD = [
+  // "#302", but not "PO #302"
   compilePattern`(?<!\b(?:${REFERENCE_WORD}|${ROOM_NOUN}|room)\W{0,3})(?<!\w)# ?(?=\d{1,3}(?!\d)|[a-z])(?<value>${IDENTIFIER})`,
+  // "from number 9"
   compilePattern`(?:\b(?:in|at|from|of) |\((?=n))(?:# ?|number |no\.? ?)(?<value>${IDENTIFIER})`,
+  // "in 7C"
   compilePattern`(?:^|\b(?:in|at|from|for|of|to) |[(,@] ?|[-–—] )(?<value>${MIXED_IDENTIFIER})(?! \d+%)`,
+  // "guest in 1512"
   compilePattern`\b(?:in|from|guest|tenant|resident) (?!(?:19|20)\d\d)(?<value>\d{2,4})${END}(?! (?:to \d|(?:\w+ ){1,2}${STREET_WORD}\b))`,
+  // "204 has no heat"
   compilePattern`^(?<value>\d{2,4})(?= (?:${ROOM_NOUN}|has|needs|says|reports|called|is)\b)`,
 ];
 

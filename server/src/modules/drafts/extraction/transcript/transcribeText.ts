@@ -13,7 +13,7 @@ import {
 } from './transcript';
 
 /** A quoted spreadsheet cell may hold line breaks. */
-const LINE = /(?:(?<=[\t,;])"[^"]{0,2000}"|[^\r\n\u2028\u2029])+/g;
+const LINE = /(?:(?<=[\t,;\r\n])"[^"]{0,2000}"|[^\r\n\u2028\u2029])+/g;
 const TABLE_RULE = /^[\s|:+=-]*$/;
 const CELL_SEPARATORS = [/\t/, /\|/, /;/, /,/];
 const JSON_PROPERTY =

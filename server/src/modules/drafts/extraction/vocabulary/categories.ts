@@ -55,7 +55,7 @@ export const termsByCategory: Record<
       pressure wash, power wash, jet wash, janitorial, degrease, wipe, spill, spilt`,
     typical: `dirty, filthy, grime, vomit, urine, trash, garbage, rubbish, litter,
       dumpster, recycling, bin, junk, graffiti, mold, mould, moldy, mouldy, mildew, sweep, dust, dusty,
-      tidy, mess, cobweb, fly tipping, soiled, limescale, need washing, wash window, coffee stain, wine stain, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, bulky waste`,
+      tidy, mess, cobweb, fly tipping, soiled, limescale, shampoo, need washing, wash window, coffee stain, wine stain, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, bulky waste`,
     weak: 'stain, smell, odor, odour, debris, sticky, grease, wash, polish, dumped, waste',
   },
   pest: {
@@ -115,8 +115,8 @@ export const termsByCategory: Record<
     decisive: `supplies, restock, re stock, reorder, resupply, replenish, running low, low on, ran out of,
       run out of, are out of, almost out of, need more, order more, buy, purchase, stock up, out of stock`,
     typical: `order, stock, refill, toilet paper, toilet roll, loo roll, paper towel, towel, linen, pillow,
-      blanket, duvet, soap, shampoo, toiletries, amenities, sanitizer, detergent, trash bag, bin bag,
-      bin liner, coffee pod, napkin, toner, printer paper, glove, tissue, dishwasher tablet, cleaning supplies, lanyard, name badge, wristband, stationery, bottled water, water bottle, tea bag, paper cup, bleach, bathrobe, hanger, cutlery, ink`,
+      blanket, duvet, soap, toiletries, amenities, sanitizer, detergent, trash bag, bin bag,
+      bin liner, coffee pod, napkin, toner, printer paper, glove, tissue, dishwasher tablet, cleaning supplies, lanyard, name badge, wristband, stationery, bottled water, water bottle, tea bag, paper cup, bleach, more shampoo, no shampoo, extra shampoo, bathrobe, hanger, cutlery, ink`,
     weak: 'battery, extra, cup, sheet, coffee',
   },
   setup: {

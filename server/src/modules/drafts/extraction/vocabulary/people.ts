@@ -22,7 +22,7 @@ export const ambiguousSurnames = new Set(
     cook, cooper, crane, cross, day, drake, farmer, field, fields, finch, fisher, flood, flowers,
     ford, forest, foster, fox, frost, gates, glass, gold, golden, graves, gray, green, grey, hall,
     hardy, hill, hood, house, hunt, key, keys, king, knight, lake, lamb, lane, law, little, lock,
-    long, love, marsh, meadows, miller, mills, moon, moss, noble, north, page, park, parks, pike,
+    long, love, marsh, meadows, miller, mills, moon, moss, ng, noble, north, page, park, parks, pike,
     pool, pope, porter, potter, power, powers, price, rice, rivers, sharp, shepherd, short, silver,
     singer, small, smith, snow, sparks, stern, stone, storm, strong, summers, sun, swan, swift, tan,
     walker, wall, walls, waters, watts, weaver, weeks, wells, west, white, winter, winters, wise,
