@@ -300,11 +300,7 @@ test('a draft from a photo in the log links that photo and adds no copy', async 
 }) => {
   const { id } = await uploadScene(owner, site, 'kitchen', { width: 320 });
   await page.setViewportSize({ width: 320, height: 568 });
-  await openApp(
-    page,
-    owner,
-    buildRecordLink(site.id, { type: 'photo', id }),
-  );
+  await openApp(page, owner, buildRecordLink(site.id, { type: 'photo', id }));
   await pressButton(page, 'Make a task');
   await getButton(page, /^Edit title/).click(OCR_TIMEOUT);
   await page

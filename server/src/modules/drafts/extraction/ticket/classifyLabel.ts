@@ -84,7 +84,9 @@ export function correctLabel(text: string): string | null {
   const corrections = words
     .filter(
       word =>
-        (word.length >= MIN_CORRECTED_LENGTH || (word.length === 2 && words.length > 1)) && !isEnglishWord(word.toLowerCase()),
+        (word.length >= MIN_CORRECTED_LENGTH ||
+          (word.length === 2 && words.length > 1)) &&
+        !isEnglishWord(word.toLowerCase()),
     )
     .flatMap(word =>
       [...labelWords]
@@ -97,7 +99,11 @@ export function correctLabel(text: string): string | null {
         .map(labelWord => text.replace(word, labelWord)),
     );
   // A correction that yields a draft field is likelier than one that yields an ignored label.
-  return corrections.find(label => (classifyLabel(label) ?? 'other') !== 'other') ?? corrections.find(classifyLabel) ?? null;
+  return (
+    corrections.find(label => (classifyLabel(label) ?? 'other') !== 'other') ??
+    corrections.find(classifyLabel) ??
+    null
+  );
 }
 
 export function isPlaceholder(text: string): boolean {
