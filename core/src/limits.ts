@@ -5,6 +5,7 @@ export const limits = {
   photosPerBatch: 50,
   /** The device holds every photo of a report in memory while it renders the PDF. */
   photosPerReport: 100,
+  segmentsPerWalkthrough: 200,
   photoBytes: 15 * MEGABYTE,
   photoPixels: 50_000_000,
   /** A picked photo before the device resizes it. The decoded bitmap takes four bytes a pixel. */
