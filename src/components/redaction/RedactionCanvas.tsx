@@ -16,6 +16,7 @@ import {
 import Svg, { Polygon } from 'react-native-svg';
 import type { JpegFile } from '../../device/imageCodec';
 import { useFileUri } from '../../hooks/app/useFileUri';
+import { useFittedSize } from '../../hooks/photos/useFittedSize';
 import type { PhotoRedactionPlan } from '../../services/redaction/planPhotoRedaction';
 import { markupColors, overlayColors, radii, useTheme } from '../../theme';
 
@@ -39,19 +40,11 @@ export function RedactionCanvas({
   const { t } = useTranslation('redaction');
   const { colors } = useTheme();
   const uri = useFileUri(photo.file);
-  const [area, setArea] = useState({ width: 0, height: 0 });
   const [draggedBox, setDraggedBox] = useState<Quad | null>(null);
   const dragStart = useRef<Point>([0, 0]);
 
   const photoSize = fitWithinEdge(photo, MAX_PHOTO_EDGE);
-  const scale = Math.min(
-    area.width / photoSize.width,
-    area.height / photoSize.height,
-  );
-  const displaySize = {
-    width: photoSize.width * scale,
-    height: photoSize.height * scale,
-  };
+  const { scale, displaySize, handleAreaLayout } = useFittedSize(photoSize);
   const automaticBoxes = plan?.quads ?? [];
   const outlinedBoxes = draggedBox ? [...manualBoxes, draggedBox] : manualBoxes;
 
@@ -93,10 +86,7 @@ export function RedactionCanvas({
   const gesture = useCompetingGestures(dragGesture, tapGesture);
 
   return (
-    <View
-      style={styles.area}
-      onLayout={event => setArea(event.nativeEvent.layout)}
-    >
+    <View style={styles.area} onLayout={handleAreaLayout}>
       {scale > 0 && (
         <GestureDetector gesture={gesture}>
           <View
