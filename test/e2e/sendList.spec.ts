@@ -88,7 +88,7 @@ test('send list: a markup copy drawn on the task is sent before it has uploaded'
   await pressButton(page, 'Save copy');
   await expect(getButton(page, 'Mark up')).toBeVisible();
   await pressButton(page, 'Back');
-  await expect(getButton(page, 'Open photo 1')).toBeVisible();
+  await expect(getButton(page, 'Photo 1')).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Send list');
   await getRadio(page, 'Theo · 3').click();

@@ -142,7 +142,7 @@ test('tasks: an owner adds the first task by hand, with a photo', async ({
     /Empty the fridge.*Unit 1C.*Mar 1, 2099.*TM/,
   ]);
   await pressButton(page, 'View');
-  await expect(getButton(page, 'Open photo 1')).toBeVisible();
+  await expect(getButton(page, 'Photo 1')).toBeVisible();
 });
 
 test('acceptance 11: on a lapsed site, tasks are visible and editing is disabled', async ({
@@ -162,7 +162,7 @@ test('acceptance 11: on a lapsed site, tasks are visible and editing is disabled
     getVisibleText(page, 'Jordan Lee added this task'),
   ).toBeVisible();
   await expect(page.getByRole('button')).toHaveCount(3);
-  await expect(getButton(page, /^(Back|Read-only|Open photo)/)).toHaveCount(3);
+  await expect(getButton(page, /^(Back|Read-only|Photo 1)/)).toHaveCount(3);
   await expect(page.getByRole('textbox')).toHaveCount(0);
   await saveScreenshots(page, 'tasks-detail-lapsed');
   await expect(board.createTask({ title: 'New task' })).rejects.toThrow(

@@ -20,7 +20,7 @@ test('tasks: a member without the photo log completes a task with an after photo
     modules: ['tasks'],
   });
   await openTask(page, member, board.leakTask);
-  await expect(getButton(page, 'Open photo 1')).toBeVisible();
+  await expect(getButton(page, 'Photo 1')).toBeVisible();
   await saveScreenshots(page, 'tasks-detail');
   await pressButton(page, 'Complete');
   await pressButton(page, '“After” photo');
@@ -79,7 +79,7 @@ test('tasks: saving the form keeps another user’s edit to a different field', 
 test('tasks: unlinking a photo can be undone', async ({ page, board }) => {
   await openTask(page, board.owner, board.leakTask);
   await pressButton(page, 'Take photo 1 off this task');
-  await expect(getButton(page, 'Open photo 1')).toBeHidden();
+  await expect(getButton(page, 'Photo 1')).toBeHidden();
   await pressButton(page, 'Undo');
   await expect(getVisibleText(page, 'Jordan Lee added a photo')).toBeVisible();
   expect((await board.getTask(board.leakTask)).photoIds).toEqual([

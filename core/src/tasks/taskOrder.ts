@@ -1,30 +1,19 @@
 import type { Task } from '../contracts/tasks';
+import { createKeyComparator } from '../lists/comparators';
 
 /** Sorts a task with no due date after every dated task. */
 export const UNDATED_SORT_KEY = '9999-12-31';
 
 type DueOrderFields = Pick<Task, 'dueDate' | 'createdAt' | 'id'>;
 
-function compareKeys(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
-function getDueKey({ dueDate, createdAt, id }: DueOrderFields): string {
-  return `${dueDate ?? UNDATED_SORT_KEY} ${createdAt} ${id}`;
-}
-
 /** Most overdue first, undated last, and otherwise oldest first. */
-export function compareByDueDate(
-  left: DueOrderFields,
-  right: DueOrderFields,
-): number {
-  return compareKeys(getDueKey(left), getDueKey(right));
-}
+export const compareByDueDate = createKeyComparator<DueOrderFields>(
+  'asc',
+  ({ dueDate, createdAt, id }) =>
+    `${dueDate ?? UNDATED_SORT_KEY} ${createdAt} ${id}`,
+);
 
-/** Most recently completed first. */
-export function compareByCompletion(left: Task, right: Task): number {
-  return compareKeys(
-    `${right.completedAt} ${right.id}`,
-    `${left.completedAt} ${left.id}`,
-  );
-}
+export const compareByCompletion = createKeyComparator<Task>(
+  'desc',
+  ({ completedAt, id }) => `${completedAt} ${id}`,
+);

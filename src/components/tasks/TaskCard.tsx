@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatUnit } from '../../hooks/sites/useFormatUnit';
 import { usePermission } from '../../hooks/sites/usePermission';
 import { useSite, useToday } from '../../hooks/sites/useSite';
-import { formatShortDay } from '../../i18n/formatters';
+import { formatShortDay, joinDetails } from '../../i18n/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
 import { spacing } from '../../theme';
@@ -59,13 +59,11 @@ function TaskCardView({
   const formatUnit = useFormatUnit();
   const canMove = usePermission('tasks', 'write');
   const photoId = task.afterPhotoIds[0] ?? listDisplayPhotoIds(task)[0];
-  const subtitle = [
+  const subtitle = joinDetails([
     task.unit && formatUnit(task.unit),
     task.room,
     t(`categories.${task.category}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <View style={styles.container}>

@@ -92,7 +92,6 @@ export const tasks = {
     addAfter: '“After” photo',
     after: 'After',
     markup: 'Markup',
-    open: 'Open photo {{number}}',
     markUp: 'Mark up photo {{number}}',
     remove: 'Take photo {{number}} off this task',
     removed: 'Taken off this task. It’s still in the photo log.',

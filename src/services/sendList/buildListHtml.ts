@@ -6,7 +6,7 @@ import { html, type SafeHtml } from '@siteroll/core/pdf/html';
 import { buildPdfDocument } from '@siteroll/core/pdf/pdfDocument';
 import { buildPhotoRow, type EmbeddedPhoto } from '@siteroll/core/pdf/photoRow';
 import type { i18n as I18n } from 'i18next';
-import { formatDay } from '../../i18n/formatters';
+import { formatDay, joinDetails } from '../../i18n/formatters';
 import { formatDueDate, formatLocation } from './buildMessage';
 import type { SendList, SendListEntry } from './buildSendList';
 
@@ -18,12 +18,10 @@ function buildTaskDetails(
   today: CalendarDate,
 ): SafeHtml {
   const t = i18n.getFixedT(null, ['sendList', 'tasks']);
-  const subtitle = [
+  const subtitle = joinDetails([
     formatLocation(i18n, task),
     t(`tasks:categories.${task.category}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const stateClass = task.state === 'on_hold' ? 'caution' : '';
   const dueClass = countDaysLate(task.dueDate, today) > 0 ? 'danger' : '';
   const dueLabel = formatDueDate(i18n, task, today);
