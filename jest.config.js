@@ -23,6 +23,8 @@ function createNodeProject(name, overrides) {
     testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
     transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')})/)`],
+    // Jest lacks the `module-sync` export condition, with which Node resolves this package.
+    moduleNameMapper: { '^file-type$': require.resolve('file-type') },
     ...overrides,
   };
 }

@@ -1,5 +1,8 @@
 import type { DemoContext } from './demoContext';
 import { seedBills } from './seedBills';
+import { seedContacts } from './seedContacts';
+import { seedDocuments } from './seedDocuments';
+import { seedSops } from './seedSops';
 import { seedLedger } from './seedLedger';
 import { seedMarkup } from './seedMarkup';
 import { seedPhotos } from './seedPhotos';
@@ -20,6 +23,9 @@ export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedLedger,
   seedTasks,
   seedInventory,
+  seedContacts,
+  seedDocuments,
+  seedSops,
   seedIssues,
   seedMaintenance,
   seedTodos,

@@ -7,6 +7,7 @@ import { createJobQueue } from './services/jobs/jobQueue';
 import { createSmtpMailer } from './services/mail/mailer';
 import { createModelClient } from './services/model/modelConfig';
 import { createOcrPool } from './services/ocr/ocrPool';
+import { createPdfPool } from './services/pdf/pdfPool';
 import type { ServerServices } from './services/serverServices';
 import { createDirectoryStorage } from './services/storage/directoryStorage';
 import { startServer } from './startServer';
@@ -25,6 +26,7 @@ async function createServices(config: Config): Promise<ServerServices> {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     model: createModelClient(config),
     storage: await createDirectoryStorage(config.STORAGE_DIRECTORY),
+    pdfParser: createPdfPool(logger),
     textRecognizer: createOcrPool(),
   };
 }

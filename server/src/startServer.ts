@@ -38,6 +38,7 @@ export async function startServer(
       await app.close();
       await services.jobs.stopWorkers();
       await services.textRecognizer.close();
+      await services.pdfParser.close();
       await services.db.$client.end();
     },
   };

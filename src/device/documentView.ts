@@ -1,7 +1,8 @@
+import type { DocumentKind } from '@siteroll/core/documents/documentFile';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { LocalFile } from './files';
 
-export type DocumentKind = 'pdf' | 'image' | 'text';
+export type { DocumentKind };
 export type DocumentErrorCode = 'damaged' | 'passwordProtected';
 
 /** An offline, scrollable and zoomable view of one file. It runs no script from the file. */

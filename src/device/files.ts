@@ -29,7 +29,8 @@ export interface DownloadRequest {
 
 /** Methods that create a file also create its parent directories and replace an existing file. */
 export interface Files {
-  readBytes(file: LocalFile): Promise<Uint8Array>;
+  /** With `maxByteCount`, reads only the start of the file. */
+  readBytes(file: LocalFile, maxByteCount?: number): Promise<Uint8Array>;
   writeBytes(file: LocalFile, bytes: Uint8Array): Promise<void>;
   copyFile(source: LocalFile, destination: LocalFile): Promise<void>;
   /** Removes a file, or a directory with its content. A missing path is not an error. */

@@ -8,6 +8,7 @@ import type { Photo } from '@siteroll/core/contracts/photos';
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
 import type { Task } from '@siteroll/core/contracts/tasks';
 import type { JpegFile } from '../device/imageCodec';
+import type { DocumentSource } from '../services/documents/documentSource';
 import type { PhotoFilter } from '../services/photos/photoFilter';
 
 type RecordParams = { id: string };
@@ -95,14 +96,20 @@ export type RootStackParamList = {
   // Documents
   Documents: undefined;
   DocumentDetail: RecordParams;
+  DocumentCreate: { source: DocumentSource };
+  DocumentEdit: RecordParams;
 
   // SOPs
   Sops: undefined;
   SopDetail: RecordParams;
+  SopCreate: undefined;
+  SopEdit: RecordParams;
 
   // Contacts
   Contacts: undefined;
   ContactDetail: RecordParams;
+  ContactCreate: undefined;
+  ContactEdit: RecordParams;
 
   // Redaction
   Redaction: {

@@ -2,6 +2,9 @@ import { authScreens } from '../screens/auth/screens';
 import { draftScreens } from '../screens/drafts/screens';
 import { homeScreens } from '../screens/home/screens';
 import { inventoryScreens } from '../screens/inventory/screens';
+import { contactScreens } from '../screens/contacts/screens';
+import { documentScreens } from '../screens/documents/screens';
+import { sopScreens } from '../screens/sops/screens';
 import { ledgerScreens } from '../screens/ledger/screens';
 import { issueScreens } from '../screens/issues/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
@@ -33,6 +36,9 @@ export const screens: ScreenDefinition[] = [
   ...taskScreens,
   ...redactionScreens,
   ...inventoryScreens,
+  ...contactScreens,
+  ...documentScreens,
+  ...sopScreens,
   ...ledgerScreens,
   ...issueScreens,
   ...maintenanceScreens,

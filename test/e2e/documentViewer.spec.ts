@@ -1,8 +1,9 @@
 // Loads the viewer as the phones do: from file://, with the document sent in chunks.
 import { expect, test } from '@playwright/test';
 import { pathToFileURL } from 'node:url';
-import { PDFDocument, PDFHexString } from 'pdf-lib';
+import { PDFDocument } from 'pdf-lib';
 import { assetPaths } from '../../src/device/assetPaths';
+import { createEncryptedPdf } from '../helpers/createEncryptedPdf';
 import { createTestImage } from '../helpers/createTestImage';
 import { pinchTouch } from './helpers/device';
 
@@ -74,17 +75,7 @@ test('keeps only the PDF pages near the viewport rendered', async ({
 });
 
 test('reports a password-protected PDF', async ({ page }) => {
-  const pdf = await createPdf(1);
-  const passwordHash = PDFHexString.of('ab'.repeat(32));
-  pdf.context.trailerInfo.Encrypt = pdf.context.obj({
-    Filter: 'Standard',
-    V: 1,
-    R: 2,
-    P: -4,
-    O: passwordHash,
-    U: passwordHash,
-  });
-  const bytes = await pdf.save({ useObjectStreams: false });
+  const bytes = await createEncryptedPdf();
   expect(await openDocument(page, 'pdf', bytes)).toEqual({
     type: 'error',
     errorCode: 'passwordProtected',

@@ -21,7 +21,8 @@ function createFiles(getRootDirectory) {
 
   return {
     writeBytes,
-    readBytes: file => readFile(resolvePath(file)),
+    readBytes: async (file, maxByteCount) =>
+      (await readFile(resolvePath(file))).subarray(0, maxByteCount),
     copyFile: (source, destination) =>
       cp(resolvePath(source), resolvePath(destination)),
     removePath: target =>

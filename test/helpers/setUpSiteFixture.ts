@@ -3,7 +3,16 @@ import { startTestServer } from './testServer';
 
 /** Registers Jest hooks that give the file one server, and each test a new site with clients for its owner and a member. */
 export function setUpSiteFixture(startTime) {
-  const fixture = {};
+  const fixture = {
+    async listFileKeys() {
+      const { storage } = fixture.server.services;
+      const keys = [];
+      for await (const { key } of storage.listFiles(fixture.site.id)) {
+        keys.push(key);
+      }
+      return keys;
+    },
+  };
 
   beforeAll(async () => {
     fixture.server = await startTestServer();

@@ -1,3 +1,5 @@
+import { homeRoutes } from '@siteroll/core/contracts/home';
+
 /** The routes of one site, called as `user`. `record` fills the path parameter that follows `:siteId`. */
 export function createSiteClient(user, site) {
   function buildInput(route, { record, ...input }) {
@@ -24,5 +26,10 @@ export function createSiteClient(user, site) {
     return [...page.items, ...laterItems];
   }
 
-  return { sendRequest, callRoute, listAllItems };
+  async function getTileCount(module) {
+    const summaries = await callRoute(homeRoutes.getTileSummaries);
+    return summaries[module].count;
+  }
+
+  return { sendRequest, callRoute, listAllItems, getTileCount };
 }

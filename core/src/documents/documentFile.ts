@@ -70,3 +70,16 @@ export function suggestTitle(fileName: string): string {
     .slice(0, limits.titleCharacters);
   return title.charAt(0).toUpperCase() + title.slice(1);
 }
+
+/** Appends the extension of a PDF or image when `fileName` lacks it, because other apps identify a file by it. */
+export function correctFileExtension(fileName: string, mime: string): string {
+  const kind = getDocumentKind(mime);
+  if (kind !== 'pdf' && kind !== 'image') {
+    return fileName;
+  }
+  const subtype = mime.slice(mime.indexOf('/') + 1);
+  const extension = subtype === 'jpeg' ? 'jpg' : subtype;
+  return [subtype, extension].includes(getFileExtension(fileName))
+    ? fileName
+    : `${fileName}.${extension}`;
+}

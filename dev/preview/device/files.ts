@@ -39,9 +39,9 @@ export const files: Files = {
   removePath: removeBlobs,
   getUri: getObjectUrl,
 
-  async readBytes(file) {
+  async readBytes(file, maxByteCount) {
     const blob = await readBlob(file);
-    return new Uint8Array(await blob.arrayBuffer());
+    return new Uint8Array(await blob.slice(0, maxByteCount).arrayBuffer());
   },
 
   writeBytes(file, bytes) {

@@ -1,5 +1,7 @@
 import { authModule } from './auth';
 import { billsModule } from './bills';
+import { contactsModule } from './contacts';
+import { documentsModule } from './documents';
 import { draftsModule } from './drafts';
 import { homeModule } from './home';
 import { inventoryModule } from './inventory';
@@ -9,6 +11,7 @@ import { maintenanceModule } from './maintenance';
 import { photosModule } from './photos';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
+import { sopsModule } from './sops';
 import { systemModule } from './system';
 import { tasksModule } from './tasks';
 import { teamModule } from './team';
@@ -26,6 +29,9 @@ export const serverModules: readonly ServerModule[] = [
   tasksModule,
   teamModule,
   inventoryModule,
+  contactsModule,
+  documentsModule,
+  sopsModule,
   maintenanceModule,
   todosModule,
   issuesModule,

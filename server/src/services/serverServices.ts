@@ -6,6 +6,7 @@ import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
 import type { ModelClient } from './model/modelClient';
 import type { TextRecognizer } from './ocr/textRecognizer';
+import type { PdfParser } from './pdf/pdfParser';
 import type { FileStorage } from './storage/fileStorage';
 
 /** What an entry point passes to the server. */
@@ -22,6 +23,7 @@ export interface ServerServices {
   mailer: Mailer;
   /** Absent when no model server is configured. */
   model?: ModelClient;
+  pdfParser: PdfParser;
   storage: FileStorage;
   textRecognizer: TextRecognizer;
 }

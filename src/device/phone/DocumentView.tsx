@@ -47,6 +47,7 @@ function ViewerWebView({
       containerStyle={props.style}
       style={{ backgroundColor: props.backgroundColor }}
       bounces={false}
+      nestedScrollEnabled
       setBuiltInZoomControls={false}
       onMessage={event => handleViewerMessage(event.nativeEvent.data)}
       onContentProcessDidTerminate={onProcessEnd}

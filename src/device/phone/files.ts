@@ -28,9 +28,12 @@ async function measureEntry(
 }
 
 export const files: Files = {
-  async readBytes(file) {
+  async readBytes(file, maxByteCount) {
+    const path = getAbsolutePath(file);
     return toByteArray(
-      await fileSystem.readFile(getAbsolutePath(file), 'base64'),
+      maxByteCount === undefined
+        ? await fileSystem.readFile(path, 'base64')
+        : await fileSystem.read(path, maxByteCount, 0, 'base64'),
     );
   },
 

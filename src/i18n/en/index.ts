@@ -2,7 +2,9 @@
 export { auth } from './auth';
 export { common } from './common';
 export { compare } from './compare';
+export { contacts } from './contacts';
 export { device } from './device';
+export { documents } from './documents';
 export { home } from './home';
 export { drafts } from './drafts';
 export { inventory } from './inventory';
@@ -17,6 +19,7 @@ export { redaction } from './redaction';
 export { sendList } from './sendList';
 export { site } from './site';
 export { sites } from './sites';
+export { sops } from './sops';
 export { sync } from './sync';
 export { tasks } from './tasks';
 export { team } from './team';

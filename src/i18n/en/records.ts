@@ -1,6 +1,7 @@
 export const records = {
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'This can’t be undone.',
+  noMatches: 'No matches',
   pending: 'Pending',
   rejected: 'Not saved',
   changes: {

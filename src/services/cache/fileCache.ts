@@ -17,6 +17,14 @@ export interface CachedFile {
 export function createFileCache(files: Files, directory: string) {
   const pendingLoads = new Map<string, Promise<CachedFile>>();
 
+  function getLocation({
+    siteId,
+    name,
+    area = 'cache',
+  }: FileCacheKey): LocalFile {
+    return { area, path: `${directory}/${siteId}/${name}` };
+  }
+
   async function findOrCreateFile(
     file: LocalFile,
     createFile: (destination: LocalFile) => Promise<void>,
@@ -35,10 +43,10 @@ export function createFileCache(files: Files, directory: string) {
   return {
     /** Calls `createFile` only on a cache miss, and once for concurrent loads of one key. */
     loadFile(
-      { siteId, name, area = 'cache' }: FileCacheKey,
+      key: FileCacheKey,
       createFile: (destination: LocalFile) => Promise<void>,
     ): Promise<CachedFile> {
-      const path = `${directory}/${siteId}/${name}`;
+      const { area, path } = getLocation(key);
       const load =
         pendingLoads.get(path) ??
         findOrCreateFile({ area, path }, createFile).finally(() =>
@@ -47,6 +55,7 @@ export function createFileCache(files: Files, directory: string) {
       pendingLoads.set(path, load);
       return load;
     },
+    evictFile: (key: FileCacheKey) => files.removePath(getLocation(key)),
   };
 }
 

@@ -9,11 +9,9 @@ const EMBEDDED_PHOTO_EDGE = 900;
 export async function embedPhoto(
   { files, imageCodec }: Pick<DeviceServices, 'files' | 'imageCodec'>,
   photo: LocalFile,
+  maxEdge = EMBEDDED_PHOTO_EDGE,
 ): Promise<EmbeddedPhoto> {
-  const { file, width, height } = await imageCodec.resizeToJpeg(
-    photo,
-    EMBEDDED_PHOTO_EDGE,
-  );
+  const { file, width, height } = await imageCodec.resizeToJpeg(photo, maxEdge);
   try {
     const base64 = fromByteArray(await files.readBytes(file));
     return { dataUri: `data:image/jpeg;base64,${base64}`, width, height };

@@ -25,6 +25,11 @@ export function openTile(page, tileKey) {
   return page.getByTestId(`tile-${tileKey}`).getByRole('button').click();
 }
 
+export async function openModule(page, user, tileKey) {
+  await openApp(page, user);
+  await openTile(page, tileKey);
+}
+
 export function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: typeof name === 'string' });
 }

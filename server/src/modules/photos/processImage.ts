@@ -53,10 +53,15 @@ async function normalizeImage(
   return { jpeg: data, width: info.width, height: info.height };
 }
 
-async function createPreviews(jpeg: Buffer) {
-  const thumbnail = await resizeWithin(openImage(jpeg), THUMBNAIL_EDGE)
+export function createThumbnail(bytes: Buffer): Promise<Buffer> {
+  return resizeWithin(openImage(bytes).autoOrient(), THUMBNAIL_EDGE)
+    .flatten({ background: 'white' })
     .jpeg({ quality: JPEG_QUALITY_PERCENT })
     .toBuffer();
+}
+
+async function createPreviews(jpeg: Buffer) {
+  const thumbnail = await createThumbnail(jpeg);
   const { data, info } = await resizeWithin(sharp(thumbnail), THUMBHASH_EDGE)
     .ensureAlpha()
     .raw()

@@ -1,7 +1,6 @@
 import { availableParallelism } from 'node:os';
-import path from 'node:path';
 import type { OcrResult } from '@siteroll/core/ocr/types';
-import { Piscina } from 'piscina';
+import { createWorkerPool } from '../workerPool';
 import { disableOnnxTelemetry } from './ocrModels';
 import type { OcrTask, OcrTaskOutcome } from './ocrWorker';
 import { PriorityScheduler } from './priorityScheduler';
@@ -21,16 +20,15 @@ export function createOcrPool({
   idleTimeoutMs = 60_000,
 }: OcrPoolOptions = {}): TextRecognizer {
   disableOnnxTelemetry();
-  // The bundle has ocrWorker.js beside it. Unbundled, the worker needs its own TypeScript loader.
-  const extension = path.extname(__filename);
-  const workers = new Piscina<OcrTask, OcrTaskOutcome>({
-    filename: path.join(__dirname, `ocrWorker${extension}`),
-    name: 'runOcrTask',
-    execArgv: extension === '.ts' ? ['--require', 'tsx/cjs'] : [],
-    minThreads: 0,
-    maxThreads: workerCount,
-    idleTimeout: idleTimeoutMs,
-  });
+  const workers = createWorkerPool<OcrTask, OcrTaskOutcome>(
+    __dirname,
+    'ocrWorker',
+    {
+      name: 'runOcrTask',
+      maxThreads: workerCount,
+      idleTimeout: idleTimeoutMs,
+    },
+  );
   const scheduler = new PriorityScheduler(workerCount);
 
   async function runInWorker(

@@ -1,0 +1,132 @@
+import { buildPath } from '@siteroll/core/api/route';
+import { documentRoutes } from '@siteroll/core/contracts/documents';
+import { isOwnerOnlyByDefault } from '@siteroll/core/documents/documentTypes';
+import { getOnlyRow } from '../../db/database';
+import { createKeyset } from '../../db/keyset';
+import { documents } from '../../db/schema/documents';
+import { deleteSiteRecord, updateSiteRecord } from '../../db/siteRecords';
+import { createNotFoundError } from '../../http/errors';
+import { handleRoute, type SiteContext } from '../../http/routeHandler';
+import { createFileKey } from '../../services/storage/fileStorage';
+import { resolveUnit } from '../sites/resolveUnit';
+import { inspectFile } from './inspectFile';
+import {
+  matchVisibleDocuments,
+  requireVisibleDocument,
+  type DocumentRow,
+} from './visibility';
+
+const keyset = createKeyset<DocumentRow>('desc', [
+  [documents.addedAt, row => row.addedAt],
+  [documents.id, row => row.id],
+]);
+
+function buildDocument(row: DocumentRow) {
+  return {
+    ...row,
+    hasThumbnail: row.thumbnailKey !== null,
+    fileUrl: buildPath(documentRoutes.getFile.path, {
+      siteId: row.siteId,
+      documentId: row.id,
+    }),
+  };
+}
+
+async function storeFile({ services, site }: SiteContext, bytes: Buffer) {
+  const key = createFileKey(site.id);
+  await services.storage.writeFile(key, bytes);
+  return key;
+}
+
+const listDocuments = handleRoute(
+  documentRoutes.list,
+  async ({ db, site, query }) => {
+    const page = await keyset.fetchPage(
+      db.select().from(documents).$dynamic(),
+      matchVisibleDocuments(site),
+      query,
+    );
+    return { ...page, items: page.items.map(buildDocument) };
+  },
+);
+
+const getDocument = handleRoute(documentRoutes.get, async context =>
+  buildDocument(
+    await requireVisibleDocument(context, context.params.documentId),
+  ),
+);
+
+const getFile = handleRoute(documentRoutes.getFile, async context => {
+  const { services, params, reply } = context;
+  const row = await requireVisibleDocument(context, params.documentId);
+  const stream = await services.storage.openStream(row.fileKey);
+  reply.type(row.mime).headers({
+    'content-disposition': 'attachment',
+    'content-length': row.byteCount,
+  });
+  return stream;
+});
+
+const getThumbnail = handleRoute(documentRoutes.getThumbnail, async context => {
+  const { services, params, reply } = context;
+  const row = await requireVisibleDocument(context, params.documentId);
+  if (row.thumbnailKey === null) {
+    throw createNotFoundError();
+  }
+  reply.type('image/jpeg');
+  return services.storage.readFile(row.thumbnailKey);
+});
+
+const createDocument = handleRoute(documentRoutes.create, async context => {
+  const { db, services, site, now, body, file } = context;
+  const fileName = body.fileName ?? file.name;
+  const { thumbnail, ...details } = await inspectFile(services.pdfParser, {
+    bytes: file.bytes,
+    name: fileName,
+  });
+  const values = {
+    ...body,
+    ...details,
+    siteId: site.id,
+    unit: await resolveUnit(context, body.unit),
+    isOwnerOnly: body.isOwnerOnly ?? isOwnerOnlyByDefault(body.type),
+    fileName,
+    byteCount: file.bytes.length,
+    fileKey: await storeFile(context, file.bytes),
+    thumbnailKey:
+      thumbnail && (await storeFile(context, Buffer.from(thumbnail))),
+    addedAt: now,
+  };
+  return buildDocument(
+    getOnlyRow(await db.insert(documents).values(values).returning()),
+  );
+});
+
+const updateDocument = handleRoute(documentRoutes.update, async context => {
+  const { params, body } = context;
+  const unit = await resolveUnit(context, body.unit);
+  return buildDocument(
+    await updateSiteRecord(context, documents, params.documentId, {
+      ...body,
+      unit,
+    }),
+  );
+});
+
+const deleteDocument = handleRoute(documentRoutes.delete, async context => {
+  const row = await requireVisibleDocument(context, context.params.documentId);
+  await deleteSiteRecord(context, documents, row.id);
+  context.deleteFilesAfterCommit(
+    [row.fileKey, row.thumbnailKey].filter(key => key !== null),
+  );
+});
+
+export const documentHandlers = [
+  listDocuments,
+  getDocument,
+  getFile,
+  getThumbnail,
+  createDocument,
+  updateDocument,
+  deleteDocument,
+];

@@ -1,0 +1,14 @@
+import { documents } from '../../db/schema/documents';
+import type { ServerModule } from '../serverModule';
+import { documentHandlers } from './handlers';
+import { matchVisibleDocuments } from './visibility';
+
+export const documentsModule: ServerModule = {
+  key: 'documents',
+  routes: documentHandlers,
+  unitTables: [documents],
+  fileKeyColumns: [documents.fileKey, documents.thumbnailKey],
+  getTileSummary: async ({ db, site }) => ({
+    count: await db.$count(documents, matchVisibleDocuments(site)),
+  }),
+};

@@ -1,0 +1,66 @@
+import {
+  detectMimeType,
+  getDocumentKind,
+  hasCorruptPdfHeader,
+} from '@siteroll/core/documents/documentFile';
+import { fileTypeFromBuffer } from 'file-type';
+import { HttpError } from '../../http/errors';
+import type { UploadedFile } from '../../http/parseUpload';
+import type { PdfParser } from '../../services/pdf/pdfParser';
+import { createThumbnail } from '../photos/processImage';
+import { rejectCorruptImage, validateImage } from '../photos/validateImage';
+
+interface FileDetails {
+  mime: string;
+  thumbnail?: Uint8Array | null;
+  pageCount?: number;
+  isPasswordProtected?: boolean;
+}
+
+function rejectCorruptPdf(): never {
+  throw new HttpError(
+    400,
+    'corrupt_document',
+    'This PDF is damaged or incomplete. Try the original file.',
+  );
+}
+
+async function getPdfDetails(pdfParser: PdfParser, bytes: Buffer) {
+  const inspection = await pdfParser.inspectPdf(bytes);
+  if (inspection.status === 'corrupt') {
+    rejectCorruptPdf();
+  }
+  return inspection.status === 'readable'
+    ? { pageCount: inspection.pageCount, thumbnail: inspection.thumbnail }
+    : { isPasswordProtected: inspection.status === 'passwordProtected' };
+}
+
+/** Validates an upload by its content. A password-protected PDF is accepted, because other apps can open it. */
+export async function inspectFile(
+  pdfParser: PdfParser,
+  { bytes, name }: UploadedFile,
+): Promise<FileDetails> {
+  if (bytes.length === 0) {
+    throw new HttpError(400, 'empty_file', 'This file is empty.');
+  }
+  const mime = detectMimeType(bytes);
+  switch (getDocumentKind(mime)) {
+    case 'text':
+      return { mime };
+    case 'pdf':
+      return { mime, ...(await getPdfDetails(pdfParser, bytes)) };
+    case 'image':
+      await validateImage(bytes);
+      return {
+        mime,
+        thumbnail: await createThumbnail(bytes).catch(rejectCorruptImage),
+      };
+    case null:
+      if (hasCorruptPdfHeader(name, mime)) {
+        rejectCorruptPdf();
+      }
+      return {
+        mime: (await fileTypeFromBuffer(bytes).catch(() => null))?.mime ?? mime,
+      };
+  }
+}

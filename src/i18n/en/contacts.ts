@@ -1,0 +1,43 @@
+export const contacts = {
+  title: 'Contacts',
+  detailTitle: 'Contact',
+  createTitle: 'New contact',
+  editTitle: 'Edit contact',
+  add: 'Add contact',
+  search: 'Search name, trade or number',
+  empty: {
+    title: 'No contacts yet',
+    message: 'Keep this site’s vendors, contractors and suppliers here.',
+  },
+  roles: { vendor: 'Vendor', contractor: 'Contractor', supplier: 'Supplier' },
+  sections: {
+    vendor: 'Vendors',
+    contractor: 'Contractors',
+    supplier: 'Suppliers',
+  },
+  fields: {
+    name: 'Name',
+    namePlaceholder: 'Person or company',
+    role: 'Role',
+    trade: 'Trade',
+    tradePlaceholder: 'Plumber, caterer, lumber…',
+    phone: 'Phone',
+    email: 'E-mail',
+    notes: 'Notes',
+    notesPlaceholder: 'Hours, rates, who to ask for',
+  },
+  channels: { call: 'Call', text: 'Text', email: 'E-mail' },
+  channelLabels: {
+    call: 'Call {{name}}',
+    text: 'Text {{name}}',
+    email: 'E-mail {{name}}',
+  },
+  channelErrors: {
+    call: 'This device can’t make calls.',
+    text: 'This device can’t send texts.',
+    email: 'This device has no e-mail app set up.',
+  },
+  copy: { phone: 'Copy phone number', email: 'Copy e-mail address' },
+  copied: 'Copied',
+  noAddress: 'No phone number or e-mail yet.',
+} as const;

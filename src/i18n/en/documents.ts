@@ -1,0 +1,77 @@
+export const documents = {
+  title: 'Documents',
+  detailTitle: 'Document',
+  createTitle: 'New document',
+  editTitle: 'Edit document',
+  add: 'Add document',
+  search: 'Search documents',
+  empty: {
+    title: 'No documents yet',
+    message: 'Keep leases, warranties and permits here.',
+  },
+  types: {
+    deed: 'Deed',
+    lease: 'Lease',
+    warranty: 'Warranty',
+    manual: 'Manual',
+    permit: 'Permit',
+    other: 'Other',
+  },
+  sections: {
+    deed: 'Deeds',
+    lease: 'Leases',
+    warranty: 'Warranties',
+    manual: 'Manuals',
+    permit: 'Permits',
+    other: 'Other',
+  },
+  sources: {
+    file: 'Choose a file',
+    fileHint: 'A PDF or any other file, up to {{limit}}',
+    camera: 'Take a photo',
+    cameraHint: 'One photo for each page',
+    library: 'Add from library',
+    libraryHint: 'Several photos become one PDF',
+    preparing: 'Preparing the document',
+  },
+  fields: {
+    title: 'Title',
+    titlePlaceholder: 'Boiler warranty',
+    type: 'Type',
+    ownerOnlyHint: 'Your team won’t see this document.',
+    sharedHint: 'Team members with Documents can read it.',
+  },
+  ownerOnly: 'Owner only',
+  preview: 'Document preview',
+  backToList: 'Back to documents',
+  pageCount_one: '{{count, number}} page',
+  pageCount_other: '{{count, number}} pages',
+  pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
+  added: 'Added {{date}}',
+  downloading: 'Downloading {{received}} of {{total}}',
+  openElsewhere: 'Open in another app',
+  notDownloaded: 'This document isn’t on this phone yet',
+  deleteMessage: 'The file is deleted for everyone. This can’t be undone.',
+  rejections: {
+    title: 'This file can’t be added',
+    tooLarge:
+      '“{{name}}” is over the limit of {{limit}} for a document. It is {{size}}.',
+    empty: '“{{name}}” is empty.',
+    damaged: '“{{name}}” is damaged or incomplete. Try the original file.',
+  },
+  unviewable: {
+    damaged: {
+      title: 'This file is damaged',
+      message: 'It may be incomplete. Try the original file.',
+    },
+    passwordProtected: {
+      title: 'This PDF is password-protected',
+      message:
+        'It opens in another app, which asks for the password. To read it here, add a copy without one.',
+    },
+    unsupported: {
+      title: 'This file opens in another app',
+      message: 'Siteroll keeps any file, and shows PDFs, photos and text.',
+    },
+  },
+} as const;
