@@ -229,6 +229,12 @@ describe('OCR lines', () => {
     });
   });
 
+  test('corrects a misrecognized cue word in a sentence', () => {
+    expect(
+      createDraft(createOcrResult(['The tap in umit 9G leaks', 0, 0])).unit,
+    ).toBe('9G');
+  });
+
   test('ignores the other tickets of a sidebar', () => {
     const page = createOcrResult(
       ['Tap drips', 500, 0, 50],

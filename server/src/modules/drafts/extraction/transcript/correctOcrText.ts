@@ -1,4 +1,22 @@
-import { isEnglishWord } from '../vocabulary/english';
+import { distance } from 'fastest-levenshtein';
+import { cueWords, isEnglishWord } from '../vocabulary/english';
+
+/** A short capitalized word may be a name, so it is left alone. */
+const CORRECTABLE_WORD = /\b(?:[a-z]{4,9}|[A-Z][a-z]{6,8})\b/g;
+
+function correctCueWord(word: string): string {
+  const lowerCaseWord = word.toLowerCase();
+  if (isEnglishWord(lowerCaseWord)) {
+    return word;
+  }
+  return (
+    cueWords.find(
+      cueWord =>
+        cueWord.length === word.length &&
+        distance(cueWord, lowerCaseWord) === 1,
+    ) ?? word
+  );
+}
 
 /** Replaces look-alike characters by their context. The length is unchanged, so offsets stay valid. */
 export function correctOcrText(text: string): string {
@@ -19,5 +37,6 @@ export function correctOcrText(text: string): string {
     .replace(/\bl[a-z]+(?= [A-Z])|(?<=[A-Z][a-z]+ )l[a-z]+$|^l[a-z]+/g, word =>
       isEnglishWord(word) ? word : `I${word.slice(1)}`,
     )
-    .replace(/(?<=[a-z]{2})I(?=[a-z]|\b)/g, 'l');
+    .replace(/(?<=[a-z]{2})I(?=[a-z]|\b)/g, 'l')
+    .replace(CORRECTABLE_WORD, correctCueWord);
 }

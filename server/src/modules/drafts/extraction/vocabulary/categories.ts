@@ -137,7 +137,7 @@ export const NEUTRAL_TERMS = `work order, service order, event order, purchase o
 
 /** Says that something is wrong, whatever the trade. */
 export const FAULT_TERMS = `broken, broke, crack, damage, leak, leaky, drip, clog, blocked, stuck, stick,
-  jam, loose, missing, dead, faulty, fail, not, wont, doesnt, isnt, arent, cant, no, stopped, keeps, out,
+  jam, loose, missing, dead, fault, faulty, fail, not, wont, doesnt, isnt, arent, cant, no, stopped, keeps, out,
   off, noise, noisy, loud, rattle, buzz, hum, beep, chirp, squeak, grind, bang, flicker, spark, trip,
   smell, stain, dirty, torn, ripped, worn, bent, chipped, peeling, rust, rotten, slow, low, weak,
   overflow, flood, frozen, icy, expired, fell, fallen, hanging, wobble, wobbly, burnt, burned, blown,

@@ -49,3 +49,10 @@ export function isEnglishWord(word: string): boolean {
     commonWords.has(word) || functionWords.has(word) || informalWords.has(word)
   );
 }
+
+/** Words on which extraction from prose depends, so an OCR error in one is worth correcting. */
+export const cueWords =
+  parseTerms(`unit, flat, room, suite, apartment, kitchen, bathroom, bedroom,
+  hallway, basement, before, today, tomorrow, yesterday, monday, tuesday, wednesday, thursday, friday,
+  saturday, sunday, january, february, september, october, november, december, reported, requested,
+  submitted, opened, raised, assigned, tenant, resident`);

@@ -48,7 +48,7 @@ export const ROLE =
 
 /** Marks a sender or heading as a company, a department or a system. */
 export const ORGANIZATION =
-  buildAlternation(`inc, llc, llp, ltd, plc, corp, co, company, group,
+  buildAlternation(`inc, llc, llp, ltd, plc, corp, co(?! alarm| detector| monitor), company, group,
   management, properties, property, realty, lettings, estates, homes, housing, apartments, residences,
   hotel, resort, inn, events, services, solutions, construction, contractors, builders, team,
   support, portal, system, notifications?, alerts?, bot, automated, automation, help ?desk,
