@@ -1,16 +1,19 @@
+import type { ImageSize } from '../images/imageSize';
 import type { RgbaImage } from '../images/rgbaImage';
 import { findConnectedRegions, type ConnectedRegion } from './connectedRegions';
 import {
   convertBoundsToQuad,
   enclosePoints,
   getMeanAngle,
+  getQuadAngle,
   getQuadHeight,
   getQuadWidth,
+  mapQuad,
   padQuad,
-  scaleQuad,
+  rotatePoint,
 } from './geometry';
 import { sampleTensor } from './sampleTensor';
-import type { OcrModels, Quad } from './types';
+import type { OcrModels, Point, Quad } from './types';
 
 const IMAGENET_NORMALIZATION = {
   mean: [0.485, 0.456, 0.406],
@@ -24,9 +27,13 @@ const MIN_REGION_PIXELS = 12;
 const UNCLIP_RATIO = 1.5;
 /** A less elongated region, such as one digit, has no reliable axis of its own. */
 const MIN_ELONGATION = 2.5;
+/** The model breaks up lines that are further from both image axes, so they are detected again, deskewed. */
+const MAX_TILT = (13 * Math.PI) / 180;
+/** A fraction of the image's longer edge, for the text that the first pass missed. */
+const TEXT_AREA_MARGIN = 0.1;
 
 export interface DetectedText {
-  /** The direction of most text, from -π/2 to π/2. The page may still be upside down. */
+  /** The direction of most text. The page may still be upside down. */
   axisAngle: number;
   /** Each points within a quarter rotation of `axisAngle`. */
   quads: Quad[];
@@ -56,32 +63,44 @@ function encloseRegion(region: ConnectedRegion, axisAngle: number): Quad {
   );
 }
 
+function createRectangle({ width, height }: ImageSize): Quad {
+  return convertBoundsToQuad({ left: 0, top: 0, right: width, bottom: height });
+}
+
 function padSide(length: number): number {
   return (
     Math.max(1, Math.ceil(Math.round(length) / SIDE_MULTIPLE)) * SIDE_MULTIPLE
   );
 }
 
-export async function detectText(
+/** Detects the text inside the rectangle `source`, and reports it in the pixels of `image`. */
+async function detectInRectangle(
   image: RgbaImage,
+  source: Quad,
   models: OcrModels,
   detectionSide: number,
 ): Promise<DetectedText> {
+  const sourceAngle = getQuadAngle(source);
   const scale = Math.min(
     MAX_UPSCALE,
-    detectionSide / Math.max(image.width, image.height),
+    detectionSide / Math.max(getQuadWidth(source), getQuadHeight(source)),
   );
-  const width = padSide(image.width * scale);
-  const height = padSide(image.height * scale);
+  const width = padSide(getQuadWidth(source) * scale);
+  const height = padSide(getQuadHeight(source) * scale);
+
+  function mapToImage([x, y]: Point): Point {
+    const [offsetX, offsetY] = rotatePoint([x / scale, y / scale], sourceAngle);
+    return [source[0][0] + offsetX, source[0][1] + offsetY];
+  }
+
   // Sampling past the edge pads the input, where stretching would distort angles.
-  const source = convertBoundsToQuad({
-    left: 0,
-    top: 0,
-    right: width / scale,
-    bottom: height / scale,
-  });
+  const paddedSource = mapQuad(createRectangle({ width, height }), mapToImage);
   const probabilities = await models.runDetection(
-    sampleTensor(image, source, { width, height, ...IMAGENET_NORMALIZATION }),
+    sampleTensor(image, paddedSource, {
+      width,
+      height,
+      ...IMAGENET_NORMALIZATION,
+    }),
   );
   const regions = findConnectedRegions(
     probabilities.data,
@@ -94,9 +113,34 @@ export async function detectText(
   );
   const axisAngle = getAxisAngle(regions);
   return {
-    axisAngle,
+    axisAngle: axisAngle + sourceAngle,
     quads: regions.map(region =>
-      scaleQuad(encloseRegion(region, axisAngle), 1 / scale),
+      mapQuad(encloseRegion(region, axisAngle), mapToImage),
     ),
   };
+}
+
+export async function detectText(
+  image: RgbaImage,
+  models: OcrModels,
+  detectionSide: number,
+): Promise<DetectedText> {
+  const detection = await detectInRectangle(
+    image,
+    createRectangle(image),
+    models,
+    detectionSide,
+  );
+  const tilt = Math.abs(Math.asin(Math.sin(2 * detection.axisAngle))) / 2;
+  if (tilt <= MAX_TILT) {
+    return detection;
+  }
+  const textArea = enclosePoints(detection.quads.flat(), detection.axisAngle);
+  const margin = TEXT_AREA_MARGIN * Math.max(image.width, image.height);
+  return detectInRectangle(
+    image,
+    padQuad(textArea, margin),
+    models,
+    detectionSide,
+  );
 }

@@ -31,6 +31,16 @@ test.each([0, 90, 180, 270])(
   },
 );
 
+test('keeps small print in one piece on a diagonal page', async () => {
+  const bytes = await sharp('test/fixtures/reading/payments/pay-05.jpg')
+    .rotate(38)
+    .toBuffer();
+  const { lines } = await recognizeImage(bytes);
+  expect(lines.map(line => line.text)).toEqual(
+    expect.arrayContaining(['28461930577', '2027-01-04']),
+  );
+});
+
 test('reports positions in the pixels of a large grayscale image', async () => {
   const { width } = await sharp(cardPath).metadata();
   const bytes = await sharp(cardPath)
