@@ -93,6 +93,12 @@ describe('planRedaction', () => {
     );
   });
 
+  test('redacts a last digit that the detector clipped', () => {
+    const clippedLines = createOcrLines('Bank      70-380/340');
+    const printedLines = createOcrLines('Bank      70-380/3404');
+    expect(getRemainingText(printedLines, clippedLines)).toBe('Bank');
+  });
+
   test('redacts a labelled account number of fewer than eight digits', () => {
     expect(getRemainingText(createOcrLines('Account number    482019'))).toBe(
       'Accountnumber',

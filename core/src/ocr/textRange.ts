@@ -15,9 +15,10 @@ export function getTextRangeQuad(
   const firstCenter = start > 0 ? line.characterCenters[start] : undefined;
   const lastCenter =
     end < line.text.length ? line.characterCenters[end - 1] : undefined;
+  // The reach also applies at the ends of the line, where the detector clips small print.
   return sliceQuad(
     line.quad,
-    firstCenter === undefined ? 0 : firstCenter - reach,
-    lastCenter === undefined ? 1 : lastCenter + reach,
+    (firstCenter ?? 0) - reach,
+    (lastCenter ?? 1) + reach,
   );
 }
