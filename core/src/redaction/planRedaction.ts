@@ -28,6 +28,8 @@ const MIN_NUMBER_CONFIDENCE = 0.85;
 const CHARACTERS_PER_LINE_HEIGHT = 2;
 const MIN_RECOGNIZED_FRACTION = 0.3;
 const PADDING_IN_LINE_HEIGHTS = { x: 0.14, y: 0.06 };
+/** In line heights. The detector clips the outer digits of very small print. */
+const LINE_OVERHANG = 0.45;
 const CHECK_WORDING = /^pay ?to ?the|order ?of$|deposit ?(ticket|slip)/i;
 
 export interface RedactionPlan {
@@ -72,7 +74,9 @@ function getChainRangeQuad(chain: OcrLine[], { start, end }: TextRange): Quad {
   let offset = 0;
   for (const line of chain) {
     if (start < offset + line.text.length && end > offset) {
-      quads.push(getTextRangeQuad(line, start - offset, end - offset));
+      quads.push(
+        getTextRangeQuad(line, start - offset, end - offset, LINE_OVERHANG),
+      );
     }
     offset += line.text.length + 1;
   }
@@ -96,7 +100,12 @@ function findAccountQuads(lines: readonly OcrLine[]): Quad[] {
         findSensitiveRanges(text).length === 0,
     )
     .map(({ box, text, startIndex }) =>
-      getTextRangeQuad(box.line, startIndex, startIndex + text.length),
+      getTextRangeQuad(
+        box.line,
+        startIndex,
+        startIndex + text.length,
+        LINE_OVERHANG,
+      ),
     );
 }
 
