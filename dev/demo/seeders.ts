@@ -12,6 +12,7 @@ import { seedInventory } from './seedInventory';
 import { seedIssues } from './seedIssues';
 import { seedMaintenance } from './seedMaintenance';
 import { seedTodos } from './seedTodos';
+import { seedWalkthroughs } from './seedWalkthroughs';
 
 /** Photos come first, because other records link to them. */
 // prettier-ignore
@@ -29,4 +30,5 @@ export const seeders: ((demo: DemoContext) => Promise<void>)[] = [
   seedIssues,
   seedMaintenance,
   seedTodos,
+  seedWalkthroughs,
 ];

@@ -18,6 +18,7 @@ import type { PdfRenderer } from './pdfRenderer';
 import type { PhotoPicker } from './photoPicker';
 import type { ShareSheet } from './shareSheet';
 import type { SpeechRecognizer } from './speechRecognizer';
+import type { WakeLock } from './wakeLock';
 
 /** Everything that the app needs from its platform. The entry point builds it and passes it to `App`. */
 export interface DeviceServices {
@@ -35,6 +36,7 @@ export interface DeviceServices {
   shareSheet: ShareSheet;
   links: Links;
   speechRecognizer: SpeechRecognizer;
+  wakeLock: WakeLock;
   pdfRenderer: PdfRenderer;
   locale: Locale;
   DocumentView: ComponentType<DocumentViewProps>;

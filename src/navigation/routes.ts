@@ -70,6 +70,7 @@ export type RootStackParamList = {
   // Walkthroughs
   Walkthroughs: undefined;
   WalkthroughDetail: RecordParams;
+  WalkthroughRecorder: RecordParams;
 
   // Issues
   Issues: undefined;

@@ -20,6 +20,7 @@ import { markupScreens } from '../screens/markup/screens';
 import { photoReportScreens } from '../screens/photoReport/screens';
 import { outboxScreens } from '../screens/outbox/screens';
 import type { ScreenDefinition } from './defineScreen';
+import { walkthroughScreens } from '../screens/walkthroughs/screens';
 
 // prettier-ignore
 export const screens: ScreenDefinition[] = [
@@ -44,4 +45,5 @@ export const screens: ScreenDefinition[] = [
   ...maintenanceScreens,
   ...todoScreens,
   ...billScreens,
+  ...walkthroughScreens,
 ];

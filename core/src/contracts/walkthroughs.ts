@@ -114,18 +114,13 @@ export const walkthroughRoutes = {
     body: newSegmentSchema,
     response: segmentSchema,
   }),
-  updateSegments: defineRoute({
+  updateSegment: defineRoute({
     method: 'PATCH',
-    path: '/sites/:siteId/walkthroughs/:walkthroughId/segments',
-    summary: 'Replace the text of segments in one transaction',
+    path: '/sites/:siteId/walkthroughs/:walkthroughId/segments/:segmentId',
+    summary: 'Replace the text of a segment',
     access: writeAccess,
-    body: z.object({
-      segments: z
-        .array(segmentFieldsSchema.extend({ id: idSchema }))
-        .min(1, 'Change at least one segment.')
-        .max(limits.segmentsPerWalkthrough, SEGMENT_LIMIT_MESSAGE),
-    }),
-    response: walkthroughSchema,
+    body: segmentFieldsSchema,
+    response: segmentSchema,
   }),
   uploadPdf: defineRoute({
     method: 'POST',

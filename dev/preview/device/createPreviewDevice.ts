@@ -14,7 +14,7 @@ import { documentPicker, photoPicker } from './pickers';
 import { shareSheet } from './shareSheet';
 import { speechRecognizer } from './speechRecognizer';
 import { keychain, keyValueStore } from './storage';
-import { clipboard, connectivity, links, locale } from './system';
+import { clipboard, connectivity, links, locale, wakeLock } from './system';
 
 const importPrinter = () => import('./pdf/printHtml');
 
@@ -52,6 +52,7 @@ export async function createPreviewDevice({
     imageCodec,
     clipboard,
     shareSheet,
+    wakeLock,
     links,
     speechRecognizer,
     pdfRenderer,

@@ -3,6 +3,7 @@ import type { Clipboard } from '../../../src/device/clipboard';
 import type { Connectivity } from '../../../src/device/connectivity';
 import { hasAllowedScheme, type Links } from '../../../src/device/links';
 import { getDateOrder, type Locale } from '../../../src/device/locale';
+import type { WakeLock } from '../../../src/device/wakeLock';
 
 const currenciesByRegion: Record<string, string> = countryToCurrency;
 
@@ -50,5 +51,13 @@ export const locale: Locale = {
       currency: currenciesByRegion[region] ?? 'USD',
       dateOrder: getDateOrder(languageTag),
     };
+  },
+};
+
+export const wakeLock: WakeLock = {
+  acquireLock() {
+    // A browser rejects the request of a hidden or headless page.
+    const request = navigator.wakeLock.request('screen').catch(() => null);
+    return () => request.then(sentinel => sentinel?.release());
   },
 };

@@ -16,6 +16,7 @@ import { systemModule } from './system';
 import { tasksModule } from './tasks';
 import { teamModule } from './team';
 import { todosModule } from './todos';
+import { walkthroughsModule } from './walkthroughs';
 
 export const serverModules: readonly ServerModule[] = [
   authModule,
@@ -35,4 +36,5 @@ export const serverModules: readonly ServerModule[] = [
   maintenanceModule,
   todosModule,
   issuesModule,
+  walkthroughsModule,
 ];

@@ -15,10 +15,18 @@ interface BadgeProps {
   /** `overlay` is for a badge on a photo. */
   tone?: Tone | 'overlay';
   icon?: IconComponent;
+  /** Keeps the width constant while the digits of a timer change. */
+  isTabular?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
+export function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+  isTabular,
+  style,
+}: BadgeProps) {
   const { colors, tints } = useTheme();
   const isOverlay = tone === 'overlay';
   const color = isOverlay ? overlayColors.text : colors[tone];
@@ -30,6 +38,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
         <Text
           variant="small"
           weight="semibold"
+          isTabular={isTabular}
           numberOfLines={isOverlay ? 1 : 2}
           style={[styles.label, { color }]}
         >

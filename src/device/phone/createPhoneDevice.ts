@@ -12,7 +12,13 @@ import { documentPicker, photoPicker, removePickerCopies } from './pickers';
 import { shareSheet } from './shareSheet';
 import { createSpeechRecognizer } from './speechRecognizer';
 import { keychain, keyValueStore } from './storage';
-import { clipboard, createConnectivity, links, locale } from './system';
+import {
+  clipboard,
+  createConnectivity,
+  links,
+  locale,
+  wakeLock,
+} from './system';
 
 /** Also starts deleting the temporary files of earlier launches. */
 export function createPhoneDevice(serverUrl: string): DeviceServices {
@@ -38,6 +44,7 @@ export function createPhoneDevice(serverUrl: string): DeviceServices {
     pdfRenderer,
     photoPicker,
     shareSheet,
+    wakeLock,
     DatePicker,
     DocumentView,
   };

@@ -1,11 +1,16 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { Linking } from 'react-native';
 import { getCurrencies, getLocales, getTimeZone } from 'react-native-localize';
 import type { Clipboard } from '../clipboard';
 import type { Connectivity } from '../connectivity';
 import { hasAllowedScheme, type Links } from '../links';
 import { getDateOrder, type Locale } from '../locale';
+import type { WakeLock } from '../wakeLock';
 
 export function createConnectivity(): Connectivity {
   // By default NetInfo polls a Google address. A server on the local network needs no internet access either.
@@ -45,4 +50,11 @@ export const locale: Locale = {
     currency: getCurrencies()[0] ?? 'USD',
     dateOrder: getDateOrder(getLanguageTag()),
   }),
+};
+
+export const wakeLock: WakeLock = {
+  acquireLock() {
+    activateKeepAwake();
+    return deactivateKeepAwake;
+  },
 };

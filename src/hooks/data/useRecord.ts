@@ -28,7 +28,7 @@ export function useRecord<
   collection: Collection<Item>,
   route: Route,
   params: SiteRouteParams<Route>,
-): RecordQuery<Item> {
+): RecordQuery<Item> & { ackSequence: number } {
   const { userId, queryClient } = useAccount();
   const siteId = useSite().id;
   const { queryOptions, fetchResponse } = useRouteQuery(route, { params });
@@ -45,7 +45,8 @@ export function useRecord<
   const serverRecord = hasStatus(result.error, 403, 404)
     ? undefined
     : result.data?.body;
-  const effects = useLocalEffects(collection, result.data?.ackSequence ?? 0);
+  const ackSequence = result.data?.ackSequence ?? 0;
+  const effects = useLocalEffects(collection, ackSequence);
 
   const record = useMemo(() => {
     const recordEffects = effects.filter(
@@ -54,5 +55,5 @@ export function useRecord<
     return applyEffects(serverRecord ? [serverRecord] : [], recordEffects)[0];
   }, [serverRecord, effects, recordId]);
 
-  return { ...getQueryStatus(result), record };
+  return { ...getQueryStatus(result), record, ackSequence };
 }

@@ -27,3 +27,4 @@ export { tiles } from './tiles';
 export { todos } from './todos';
 export { photos } from './photos';
 export { bills } from './bills';
+export { walkthroughs } from './walkthroughs';

@@ -1,0 +1,30 @@
+import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
+import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Pause from 'lucide-react-native/icons/pause';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../ui';
+
+export function WalkthroughBadges({
+  walkthrough,
+}: {
+  walkthrough: Walkthrough;
+}) {
+  const { t } = useTranslation(['walkthroughs', 'common']);
+  const photoCount = listPhotoIds(walkthrough.segments).length;
+  return (
+    <>
+      {!walkthrough.finishedAt && (
+        <Badge icon={Pause} tone="caution" label={t('unfinished')} />
+      )}
+      <Badge
+        icon={Images}
+        label={t('common:photoCount', { count: photoCount })}
+      />
+      {walkthrough.pdfStoredAt && (
+        <Badge icon={FileText} tone="info" label={t('pdf.badge')} />
+      )}
+    </>
+  );
+}

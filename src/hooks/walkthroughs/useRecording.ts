@@ -1,0 +1,28 @@
+import {
+  emptyRecording,
+  type Recording,
+} from '../../services/walkthroughs/recording';
+import { useSiteState } from '../app/useStoredState';
+
+/** The functions read the latest stored value, so they may outlive the render that created them. */
+export function useRecording(walkthroughId: string) {
+  const [recordingsById, saveRecordings, getRecordings] = useSiteState<
+    Partial<Record<string, Recording>>
+  >('walkthroughRecordings', {});
+
+  function getRecording(): Recording {
+    return getRecordings()[walkthroughId] ?? emptyRecording;
+  }
+
+  function saveRecording(recording: Recording | undefined): Promise<void> {
+    return saveRecordings({ ...getRecordings(), [walkthroughId]: recording });
+  }
+
+  return {
+    recording: recordingsById[walkthroughId] ?? emptyRecording,
+    getRecording,
+    updateRecording: (fields: Partial<Recording>) =>
+      saveRecording({ ...getRecording(), ...fields }),
+    deleteRecording: () => saveRecording(undefined),
+  };
+}
