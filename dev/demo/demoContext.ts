@@ -51,12 +51,13 @@ export async function createDemoContext(server: DemoServer) {
     trialEndsAt: addDays(startTime, 5).toISOString(),
     timeZone,
   });
+  const grantedUntil = addDays(startTime, 210).toISOString();
   const project = await server.createSite(owner, {
     name: 'Harbor Lofts',
     kind: 'project',
     units: ['1', '2', '3', 'Lobby'],
-    subPlan: 'yearly',
-    paidUntil: addDays(startTime, 210).toISOString(),
+    grantedUntil,
+    paidUntil: grantedUntil,
     timeZone,
   });
 

@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createPreviewDevice } from './device/createPreviewDevice';
+import { applyBillingMode } from './tools/billingModes';
 import { addSampleSelection } from './tools/sampleSelection';
 import { ignoreRetargetedClicks } from './retargetedClicks';
 
@@ -10,6 +11,7 @@ async function startApp(): Promise<void> {
   });
   const services = {
     ...device,
+    billing: applyBillingMode(device.billing),
     photoPicker: addSampleSelection(device.photoPicker),
   };
   createRoot(document.getElementById('root')!).render(

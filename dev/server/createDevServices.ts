@@ -8,6 +8,7 @@ import { createOcrPool } from '../../server/src/services/ocr/ocrPool';
 import { createPdfPool } from '../../server/src/services/pdf/pdfPool';
 import type { ServerServices } from '../../server/src/services/serverServices';
 import { createDirectoryStorage } from '../../server/src/services/storage/directoryStorage';
+import { createLocalStoreClient } from './localStoreClient';
 
 export interface DevServiceOptions {
   databaseUrl: string;
@@ -37,6 +38,7 @@ export async function createDevServices(
     ),
     storage: await createDirectoryStorage(options.storageDirectory),
     pdfParser: createPdfPool(logger),
+    stores: new Map([['local', createLocalStoreClient(options.clock)]]),
     textRecognizer: createOcrPool(),
     ...overrides,
   };

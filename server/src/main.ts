@@ -1,5 +1,5 @@
 import { parseConfig, type Config } from './config';
-import { connectDatabase } from './db/database';
+import { exitWithError, openDatabase } from './entryPoint';
 import { createLogger } from './http/logging';
 import { systemClock } from './services/clock';
 import { deriveServerKeys } from './services/crypto/serverKeys';
@@ -9,11 +9,12 @@ import { createModelClient } from './services/model/modelConfig';
 import { createOcrPool } from './services/ocr/ocrPool';
 import { createPdfPool } from './services/pdf/pdfPool';
 import type { ServerServices } from './services/serverServices';
-import { createDirectoryStorage } from './services/storage/directoryStorage';
+import { createStorage } from './services/storage/storageConfig';
+import { createStoreClients } from './services/stores/storeConfig';
 import { startServer } from './startServer';
 
 async function createServices(config: Config): Promise<ServerServices> {
-  const db = connectDatabase(config.DATABASE_URL);
+  const db = await openDatabase(config);
   const logger = createLogger(config.LOG_LEVEL);
   return {
     publicUrl: config.PUBLIC_URL,
@@ -25,26 +26,27 @@ async function createServices(config: Config): Promise<ServerServices> {
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     model: createModelClient(config),
-    storage: await createDirectoryStorage(config.STORAGE_DIRECTORY),
     pdfParser: createPdfPool(logger),
+    storage: await createStorage(config),
+    stores: createStoreClients(config),
     textRecognizer: createOcrPool(),
   };
 }
 
 async function runServer(): Promise<void> {
   const config = parseConfig(process.env);
-  const server = await startServer(await createServices(config), {
+  const services = await createServices(config);
+  const server = await startServer(services, {
     host: config.HOST,
     port: config.PORT,
   });
-  await new Promise(resolve => {
-    process.once('SIGTERM', resolve);
-    process.once('SIGINT', resolve);
+  // The listeners stay, because npm forwards a signal that the process group has already received.
+  const signal = await new Promise(resolve => {
+    process.on('SIGTERM', resolve);
+    process.on('SIGINT', resolve);
   });
+  services.logger.info({ signal }, 'Shutting down');
   await server.stop();
 }
 
-runServer().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runServer().catch(exitWithError);

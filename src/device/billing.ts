@@ -1,7 +1,7 @@
-export type BillingPlan = 'monthly' | 'yearly';
+import type { Plan } from '@siteroll/core/subscriptions/products';
 
 export interface BillingProduct {
-  plan: BillingPlan;
+  plan: Plan;
   /** Formatted by the store, such as `$9.99`. */
   displayPrice: string;
   /** A decimal string, such as `9.99`. */
@@ -39,7 +39,7 @@ export type PurchaseResult =
 export interface Billing {
   /** One product per plan. Prices are the same in every slot. */
   getProducts(): Promise<BillingProduct[]>;
-  purchase(plan: BillingPlan, target: PurchaseTarget): Promise<PurchaseResult>;
-  /** The active subscriptions of the store account. */
+  purchase(plan: Plan, target: PurchaseTarget): Promise<PurchaseResult>;
+  /** The active subscriptions of the store account. Also called without a user action, so it must not prompt. */
   restore(): Promise<StoreReceipt[]>;
 }

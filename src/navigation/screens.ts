@@ -13,6 +13,7 @@ import { taskScreens } from '../screens/tasks/screens';
 import { todoScreens } from '../screens/todos/screens';
 import { photoScreens } from '../screens/photos/screens';
 import { siteScreens } from '../screens/sites/screens';
+import { subscriptionScreens } from '../screens/subscription/screens';
 import { teamScreens } from '../screens/team/screens';
 import { billScreens } from '../screens/bills/screens';
 import { compareScreens } from '../screens/compare/screens';
@@ -26,6 +27,7 @@ import { walkthroughScreens } from '../screens/walkthroughs/screens';
 export const screens: ScreenDefinition[] = [
   ...authScreens,
   ...siteScreens,
+  ...subscriptionScreens,
   ...teamScreens,
   ...homeScreens,
   ...draftScreens,

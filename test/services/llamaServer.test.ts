@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -12,6 +11,7 @@ import { taskCategories } from '@siteroll/core/tasks/categories';
 import { requestProposal } from '../../server/src/modules/drafts/requestProposal';
 import { FilteredPrompt } from '../../server/src/services/model/filteredPrompt';
 import { OpenAiCompatibleClient } from '../../server/src/services/model/openAiCompatibleClient';
+import { findFreePorts } from '../helpers/findFreePorts';
 import { buildRandomModel } from './randomModel';
 
 const POLL_INTERVAL_MS = 100;
@@ -20,14 +20,6 @@ let directory;
 let llamaServer;
 let client;
 let request;
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 async function waitUntilHealthy(url) {
   while (llamaServer.exitCode === null && llamaServer.signalCode === null) {
@@ -48,7 +40,7 @@ beforeAll(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'siteroll-model-'));
   const modelPath = path.join(directory, 'random.gguf');
   await writeFile(modelPath, buildRandomModel());
-  const port = await findFreePort();
+  const [port] = await findFreePorts(1);
   const options = `--host 127.0.0.1 --port ${port} --threads 1 --ctx-size 2048 --parallel 1 --chat-template chatml`;
   llamaServer = spawn(
     'llama-server',

@@ -4,6 +4,7 @@ import { defineRoute } from '../api/route';
 import { isTimeZone } from '../dates/calendarDate';
 import { limits } from '../limits';
 import { deduplicateUnits } from '../sites/unitList';
+import { plans } from '../subscriptions/products';
 import {
   createPatchSchema,
   createTextSchema,
@@ -31,8 +32,9 @@ export const siteSchema = z.object({
   dateOrder: dateOrderSchema,
   trialEndsAt: timestampSchema,
   subStatus: z.enum(['trial', 'active', 'lapsed']),
-  subPlan: z.enum(['monthly', 'yearly']).nullable(),
+  subPlan: z.enum(plans).nullable(),
   paidUntil: timestampSchema.nullable(),
+  isRenewing: z.boolean(),
   createdAt: timestampSchema,
   role: z.enum(['owner', 'member']),
   modules: z.array(moduleKeySchema),

@@ -1,6 +1,7 @@
 import type { Site } from '../contracts/sites';
 
 export const TRIAL_DAYS = 30;
+export const LAPSE_WARNING_DAYS = 7;
 
 export function getSubscriptionStatus(
   site: Pick<Site, 'trialEndsAt' | 'paidUntil'>,
@@ -14,10 +15,26 @@ export function getSubscriptionStatus(
 
 const DAY_MS = 86_400_000;
 
-/** A started day counts. The upper bound absorbs a phone clock that is behind the server's. */
+/** A started day counts. */
+function countDaysUntil(instant: string, now: Date): number {
+  return Math.max(Math.ceil((Date.parse(instant) - now.getTime()) / DAY_MS), 0);
+}
+
+/** The upper bound absorbs a phone clock that is behind the server's. */
 export function countTrialDaysLeft(trialEndsAt: string, now: Date): number {
-  const dayCount = Math.ceil(
-    (Date.parse(trialEndsAt) - now.getTime()) / DAY_MS,
+  return Math.min(countDaysUntil(trialEndsAt, now), TRIAL_DAYS);
+}
+
+/** Infinity while the subscription renews automatically. */
+export function countDaysUntilLapse(
+  site: Pick<Site, 'trialEndsAt' | 'paidUntil' | 'isRenewing'>,
+  now: Date,
+): number {
+  if (site.isRenewing) {
+    return Infinity;
+  }
+  return Math.max(
+    countDaysUntil(site.trialEndsAt, now),
+    site.paidUntil ? countDaysUntil(site.paidUntil, now) : 0,
   );
-  return Math.min(Math.max(dayCount, 0), TRIAL_DAYS);
 }

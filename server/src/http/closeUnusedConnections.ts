@@ -9,6 +9,8 @@ export function closeUnusedConnectionsOnShutdown(app: FastifyInstance): void {
     socket.once('close', () => sockets.delete(socket));
   });
   app.addHook('preClose', async () => {
+    // A connection whose request finishes later would otherwise stay open for the whole keep-alive timeout.
+    app.server.keepAliveTimeout = 1;
     for (const socket of sockets) {
       if (socket.bytesRead === 0) {
         socket.destroy();

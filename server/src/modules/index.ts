@@ -12,6 +12,7 @@ import { photosModule } from './photos';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
 import { sopsModule } from './sops';
+import { subscriptionsModule } from './subscriptions';
 import { systemModule } from './system';
 import { tasksModule } from './tasks';
 import { teamModule } from './team';
@@ -26,6 +27,7 @@ export const serverModules: readonly ServerModule[] = [
   ledgerModule,
   photosModule,
   sitesModule,
+  subscriptionsModule,
   systemModule,
   tasksModule,
   teamModule,

@@ -8,6 +8,7 @@ import type { ModelClient } from './model/modelClient';
 import type { TextRecognizer } from './ocr/textRecognizer';
 import type { PdfParser } from './pdf/pdfParser';
 import type { FileStorage } from './storage/fileStorage';
+import type { StoreClients } from './stores/storeClient';
 
 /** What an entry point passes to the server. */
 export interface ServerServices {
@@ -25,5 +26,6 @@ export interface ServerServices {
   model?: ModelClient;
   pdfParser: PdfParser;
   storage: FileStorage;
+  stores: StoreClients;
   textRecognizer: TextRecognizer;
 }

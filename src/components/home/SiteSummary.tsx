@@ -1,14 +1,16 @@
-import { countTrialDaysLeft } from '@siteroll/core/sites/subscriptionStatus';
-import Hourglass from 'lucide-react-native/icons/hourglass';
+import {
+  countTrialDaysLeft,
+  LAPSE_WARNING_DAYS,
+} from '@siteroll/core/sites/subscriptionStatus';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useDescribeSite } from '../../hooks/sites/useDescribeSite';
 import { useSite } from '../../hooks/sites/useSite';
+import { usePendingPurchase } from '../../hooks/subscription/usePendingPurchase';
 import { useAppNavigation } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme';
-import { Badge, Banner, getFeedbackStyle, Text } from '../ui';
-
-const TRIAL_WARNING_DAYS = 7;
+import { PlanEndingBanner } from '../subscription/PlanEndingBanner';
+import { Badge, getFeedbackStyle, Text } from '../ui';
 
 /** The site's kind, unit count and trial status. */
 export function SiteSummary() {
@@ -16,10 +18,11 @@ export function SiteSummary() {
   const navigation = useAppNavigation();
   const site = useSite();
   const describeSite = useDescribeSite();
+  usePendingPurchase();
   const isOwner = site.role === 'owner';
   const isOnTrial = site.subStatus === 'trial';
   const dayCount = countTrialDaysLeft(site.trialEndsAt, new Date());
-  const isTrialEnding = isOnTrial && dayCount <= TRIAL_WARNING_DAYS;
+  const isTrialEnding = isOnTrial && dayCount <= LAPSE_WARNING_DAYS;
   const openSubscription = () => navigation.navigate('Subscription');
   const badge = isOnTrial && (
     <Badge
@@ -49,14 +52,7 @@ export function SiteSummary() {
           badge
         )}
       </View>
-      {isTrialEnding && isOwner && (
-        <Banner
-          isInline
-          icon={Hourglass}
-          message={t('trial.warning', { count: dayCount })}
-          onPress={openSubscription}
-        />
-      )}
+      <PlanEndingBanner />
     </>
   );
 }

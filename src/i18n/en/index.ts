@@ -20,6 +20,7 @@ export { sendList } from './sendList';
 export { site } from './site';
 export { sites } from './sites';
 export { sops } from './sops';
+export { subscription } from './subscription';
 export { sync } from './sync';
 export { tasks } from './tasks';
 export { team } from './team';

@@ -5,6 +5,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { memberships } from '../../../server/src/db/schema/sites';
 import { serverModules } from '../../../server/src/modules';
+import { stubJobQueue } from '../../helpers/stubJobQueue';
 import { startTestServer } from '../../helpers/testServer';
 import type { AccessRow } from './accessRow';
 import { listIds, substituteForeignIds } from './foreignIds';
@@ -14,13 +15,6 @@ const tableDirectory = path.join(__dirname, 'tables');
 const rows: AccessRow[] = readdirSync(tableDirectory).flatMap(
   fileName => require(path.join(tableDirectory, fileName)).accessRows,
 );
-
-// A background job would change rows between two snapshots.
-const stubJobQueue = {
-  enqueueJob: async () => {},
-  startWorkers: async () => {},
-  stopWorkers: async () => {},
-};
 
 let server;
 

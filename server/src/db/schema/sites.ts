@@ -1,6 +1,15 @@
 import type { ModuleKey } from '@siteroll/core/access/modules';
 import type { UnitRename } from '@siteroll/core/contracts/sites';
-import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
 import { users } from './accounts';
 
@@ -20,7 +29,13 @@ export const sites = pgTable('sites', {
   encryptedSecretNotes: text(),
   trialEndsAt: isoTimestamp().notNull(),
   subPlan: text({ enum: ['monthly', 'yearly'] }),
+  /** The later of `grantedUntil` and the end of the store subscription. */
   paidUntil: isoTimestamp(),
+  /** The end of a plan that the operator granted. */
+  grantedUntil: isoTimestamp(),
+  isRenewing: boolean().notNull().default(false),
+  /** Reserved at the first purchase. */
+  productSlot: integer(),
   createdAt: isoTimestamp().notNull(),
 });
 

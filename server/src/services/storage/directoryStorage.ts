@@ -49,7 +49,7 @@ export async function createDirectoryStorage(
         // A request may delete the file between the listing and this call.
         const stats = await stat(resolvePath(key)).catch(() => null);
         if (stats) {
-          yield { key, modifiedAt: stats.mtime };
+          yield { key, modifiedAt: stats.mtime, byteCount: stats.size };
         }
       }
     },

@@ -4,6 +4,7 @@ import type { Readable } from 'node:stream';
 export interface StoredFile {
   key: string;
   modifiedAt: Date;
+  byteCount: number;
 }
 
 /** A key is written once. Write the file before the row that refers to it, so that no row lacks its file. */

@@ -1,0 +1,6 @@
+/** Runs no job, for tests that compare rows which a background job would change. */
+export const stubJobQueue = {
+  enqueueJob: async () => {},
+  startWorkers: async () => {},
+  stopWorkers: async () => {},
+};
