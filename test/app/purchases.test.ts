@@ -2,7 +2,11 @@ import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { eq } from 'drizzle-orm';
 import { createLocalBilling } from '../../dev/billing/localBilling';
 import { sites } from '../../server/src/db/schema/sites';
-import { confirmPendingPurchase, purchasePlan, restorePlan } from '../../src/services/subscription/purchases';
+import {
+  confirmPendingPurchase,
+  purchasePlan,
+  restorePlan,
+} from '../../src/services/subscription/purchases';
 import { startHeadlessApp } from '../helpers/headlessApp';
 import { startTestServer } from '../helpers/testServer';
 import { createLogger } from '../../server/src/http/logging';
@@ -36,7 +40,8 @@ afterEach(async () => {
 afterAll(() => server.stop());
 
 async function getPlan({ siteId }) {
-  return (await owner.callRoute(siteRoutes.get, { params: { siteId } })).subPlan;
+  return (await owner.callRoute(siteRoutes.get, { params: { siteId } }))
+    .subPlan;
 }
 
 async function createSecondSiteContext() {
@@ -44,7 +49,9 @@ async function createSecondSiteContext() {
 }
 
 test('a purchase that the server cannot verify stays pending until it is confirmed', async () => {
-  jest.spyOn(server.services.stores.get('local'), 'fetchSubscription').mockRejectedValueOnce(new Error('Store outage'));
+  jest
+    .spyOn(server.services.stores.get('local'), 'fetchSubscription')
+    .mockRejectedValueOnce(new Error('Store outage'));
   expect(await purchasePlan(context, 'yearly')).toBe('unconfirmed');
   expect(context.savePendingSlot).toHaveBeenLastCalledWith(1);
 
@@ -56,14 +63,18 @@ test('a purchase that the server cannot verify stays pending until it is confirm
 test('the store is not opened when the server has no store configured', async () => {
   jest.replaceProperty(server.services, 'stores', new Map());
   const purchase = jest.spyOn(context.billing, 'purchase');
-  await expect(purchasePlan(context, 'yearly')).rejects.toMatchObject({ code: 'purchases_unavailable' });
+  await expect(purchasePlan(context, 'yearly')).rejects.toMatchObject({
+    code: 'purchases_unavailable',
+  });
   expect(purchase).not.toHaveBeenCalled();
 });
 
 test('a plan change from another store account starts no second subscription', async () => {
   await purchasePlan(context, 'monthly');
   const billing = { restore: async () => [], purchase: jest.fn() };
-  expect(await purchasePlan({ ...context, billing }, 'yearly')).toBe('otherStoreAccount');
+  expect(await purchasePlan({ ...context, billing }, 'yearly')).toBe(
+    'otherStoreAccount',
+  );
   expect(billing.purchase).not.toHaveBeenCalled();
 });
 

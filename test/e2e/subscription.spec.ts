@@ -4,7 +4,15 @@ import { addDays } from 'date-fns/addDays';
 import { eq } from 'drizzle-orm';
 import { subscriptions } from '../../server/src/db/schema/subscriptions';
 import { updateEntitlement } from '../../server/src/modules/subscriptions/entitlement';
-import { getButton, getVisibleText, openApp, openTile, pressButton, saveScreenshots, setOffline } from './helpers/app';
+import {
+  getButton,
+  getVisibleText,
+  openApp,
+  openTile,
+  pressButton,
+  saveScreenshots,
+  setOffline,
+} from './helpers/app';
 import { expect, test } from './helpers/fixtures';
 
 const SUBSCRIBE_YEARLY = 'Subscribe for $99.99 a year';
@@ -25,7 +33,9 @@ async function addTodo(page, text) {
 }
 
 async function listSavedTodos(owner, site) {
-  const { items } = await owner.callRoute(todoRoutes.list, { params: { siteId: site.id } });
+  const { items } = await owner.callRoute(todoRoutes.list, {
+    params: { siteId: site.id },
+  });
   return items.map(todo => todo.text);
 }
 
@@ -34,16 +44,30 @@ async function seedSubscription({ server, owner, site }, state) {
   await server.expireTrial(site);
   await owner.callRoute(subscriptionRoutes.submitReceipt, {
     params: { siteId: site.id },
-    body: { store: 'local', productId: 'app.siteroll.site1.monthly', token: site.id },
+    body: {
+      store: 'local',
+      productId: 'app.siteroll.site1.monthly',
+      token: site.id,
+    },
   });
   await db
     .update(subscriptions)
-    .set({ state, store: 'app_store', isSandbox: false, expiresAt: addDays(new Date(), 3).toISOString() })
+    .set({
+      state,
+      store: 'app_store',
+      isSandbox: false,
+      expiresAt: addDays(new Date(), 3).toISOString(),
+    })
     .where(eq(subscriptions.siteId, site.id));
   await updateEntitlement(db, site.id);
 }
 
-test('the owner of a lapsed site buys a plan and edits again', async ({ page, server, owner, site }) => {
+test('the owner of a lapsed site buys a plan and edits again', async ({
+  page,
+  server,
+  owner,
+  site,
+}) => {
   await server.expireTrial(site);
   await page.reload();
   await openTile(page, 'todos');
@@ -63,7 +87,12 @@ test('the owner of a lapsed site buys a plan and edits again', async ({ page, se
   await expect.poll(() => listSavedTodos(owner, site)).toEqual(['Call roofer']);
 });
 
-test('offline: a queued change that the lapsed site rejects is sent after the purchase', async ({ page, server, owner, site }) => {
+test('offline: a queued change that the lapsed site rejects is sent after the purchase', async ({
+  page,
+  server,
+  owner,
+  site,
+}) => {
   await openTile(page, 'todos');
   await expect(getVisibleText(page, 'Nothing on your list')).toBeVisible();
   await setOffline(page, true);
@@ -88,11 +117,16 @@ test('offline: a purchase says that it needs the server', async ({ page }) => {
 test('a trial shows its days left and both prices', async ({ page }) => {
   await pressButton(page, 'Trial: 30 days left');
   await expect(getVisibleText(page, '30 days left')).toBeVisible();
-  await expect(page.getByRole('radio')).toHaveText([/Monthly.*\$9\.99/, /Yearly.*Save 16%.*\$99\.99/]);
+  await expect(page.getByRole('radio')).toHaveText([
+    /Monthly.*\$9\.99/,
+    /Yearly.*Save 16%.*\$99\.99/,
+  ]);
   await saveScreenshots(page, 'subscription-trial');
 });
 
-test('the owner switches from the yearly to the monthly plan', async ({ page }) => {
+test('the owner switches from the yearly to the monthly plan', async ({
+  page,
+}) => {
   await openSubscription(page);
   await pressButton(page, SUBSCRIBE_YEARLY);
   await expect(getVisibleText(page, 'Yearly plan')).toBeVisible();
@@ -108,11 +142,15 @@ test('a cancelled purchase leaves the trial unchanged', async ({ page }) => {
   await expect(getVisibleText(page, '30 days left')).toBeVisible();
 });
 
-test('a declined purchase shows an error and can be retried', async ({ page }) => {
+test('a declined purchase shows an error and can be retried', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await openSubscription(page, 'declined');
   await pressButton(page, SUBSCRIBE_YEARLY);
-  await expect(page.getByRole('alert')).toContainText('couldn’t complete the purchase');
+  await expect(page.getByRole('alert')).toContainText(
+    'couldn’t complete the purchase',
+  );
   await expect(getButton(page, SUBSCRIBE_YEARLY)).toBeEnabled();
   await saveScreenshots(page, 'subscription-declined');
 });
@@ -122,6 +160,7 @@ test.describe('a purchase that the store completes later', () => {
     await openSubscription(page, 'pending');
     await pressButton(page, SUBSCRIBE_YEARLY);
     await expect(page.getByText(/^The store is waiting/)).toBeVisible();
+    await expect(getButton(page, SUBSCRIBE_YEARLY)).toHaveCount(0);
   });
 
   test('is activated by Restore', async ({ page }) => {
@@ -130,13 +169,25 @@ test.describe('a purchase that the store completes later', () => {
     await expect(getVisibleText(page, 'Yearly plan')).toBeVisible();
   });
 
+  test('is activated when the app reconnects', async ({ page }) => {
+    await setOffline(page, true);
+    await setOffline(page, false);
+    await expect(getVisibleText(page, 'Yearly plan')).toBeVisible();
+    await expect(page.getByText(/^The store is waiting/)).toHaveCount(0);
+  });
+
   test('is activated when the app restarts', async ({ page }) => {
     await openSubscription(page);
     await expect(getVisibleText(page, 'Yearly plan')).toBeVisible();
   });
 });
 
-test('Home warns in the last week of a cancelled plan', async ({ page, server, owner, site }) => {
+test('Home warns in the last week of a cancelled plan', async ({
+  page,
+  server,
+  owner,
+  site,
+}) => {
   await seedSubscription({ server, owner, site }, 'cancelled');
   await page.reload();
   await pressButton(page, /^This site’s plan ends in \d days/);
@@ -144,7 +195,12 @@ test('Home warns in the last week of a cancelled plan', async ({ page, server, o
   await saveScreenshots(page, 'subscription-cancelled');
 });
 
-test('a failed renewal links to the store and offers no second purchase', async ({ page, server, owner, site }) => {
+test('a failed renewal links to the store and offers no second purchase', async ({
+  page,
+  server,
+  owner,
+  site,
+}) => {
   await seedSubscription({ server, owner, site }, 'grace_period');
   await openSubscription(page);
   await expect(getVisibleText(page, 'Payment failed')).toBeVisible();
@@ -153,9 +209,13 @@ test('a failed renewal links to the store and offers no second purchase', async 
   await saveScreenshots(page, 'subscription-grace-period');
 });
 
-test('a build with no Billing says that it takes no purchases', async ({ page }) => {
+test('a build with no Billing says that it takes no purchases', async ({
+  page,
+}) => {
   await openSubscription(page, 'none');
-  await expect(getVisibleText(page, 'This app can’t take purchases')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'This app can’t take purchases'),
+  ).toBeVisible();
   await expect(getButton(page, /^(Subscribe|Restore)/)).toHaveCount(0);
   await saveScreenshots(page, 'subscription-no-billing');
 });

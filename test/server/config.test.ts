@@ -15,14 +15,19 @@ test('no store, object store or model server is configured by default', () => {
 });
 
 test('an empty variable counts as unset', () => {
-  expect(parseConfig({ ...validSettings, PORT: '', S3_URL: '' }).PORT).toBe(4000);
+  expect(parseConfig({ ...validSettings, PORT: '', S3_URL: '' }).PORT).toBe(
+    4000,
+  );
 });
 
 test.each([
   [{ SECRET_KEY: 'ab'.repeat(32) }, 'SECRET_KEY must be'],
   [{ PUBLIC_URL: 'http://siteroll.example' }, 'PUBLIC_URL must be'],
   [{ TRUSTED_PROXIES: 'proxy.example' }, 'TRUSTED_PROXIES must be'],
-  [{ STORAGE_DIRECTORY: 'files' }, 'STORAGE_DIRECTORY must be an absolute path'],
+  [
+    { STORAGE_DIRECTORY: 'files' },
+    'STORAGE_DIRECTORY must be an absolute path',
+  ],
   [{ S3_URL: 'https://files.example' }, 'but not both'],
   [{ S3_URL: 'https://files.example' }, 'S3_ACCESS_KEY_ID is required'],
   [{ S3_BUCKET: 'siteroll' }, 'S3_URL must be'],
@@ -31,5 +36,7 @@ test.each([
   [{ APP_STORE_KEY_FILE: __filename }, 'APP_STORE_KEY_FILE must be'],
   [{ GOOGLE_PLAY_KEY_FILE: __filename }, 'GOOGLE_PLAY_KEY_FILE must be'],
 ])('%j is rejected with "%s"', (overrides, expectedMessage) => {
-  expect(() => parseConfig({ ...validSettings, ...overrides })).toThrow(expectedMessage);
+  expect(() => parseConfig({ ...validSettings, ...overrides })).toThrow(
+    expectedMessage,
+  );
 });

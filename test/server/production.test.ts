@@ -7,9 +7,15 @@ import { connect } from 'node:net';
 import path from 'node:path';
 import logins from '../../dev/logins.json';
 import { createHttpClient } from '../../dev/server/httpClient';
-import { createOwnerWithSite, verifyCoreWorkflow } from '../helpers/production/coreWorkflow';
+import {
+  createOwnerWithSite,
+  verifyCoreWorkflow,
+} from '../helpers/production/coreWorkflow';
 import { createRelease } from '../helpers/production/release';
-import { appStoreCredentials, startFakeAppStore } from '../helpers/stores/fakeAppStore';
+import {
+  appStoreCredentials,
+  startFakeAppStore,
+} from '../helpers/stores/fakeAppStore';
 import { startFakeGooglePlay } from '../helpers/stores/fakeGooglePlay';
 import { waitUntil } from '../helpers/waitUntil';
 
@@ -35,19 +41,35 @@ async function createStoreSettings() {
     APP_STORE_URL: appStore.url,
     APP_STORE_ISSUER_ID: appStoreCredentials.issuerId,
     APP_STORE_KEY_ID: appStoreCredentials.keyId,
-    APP_STORE_KEY_FILE: await writeReleaseFile('key.p8', exportKey(appStoreCredentials.privateKey)),
+    APP_STORE_KEY_FILE: await writeReleaseFile(
+      'key.p8',
+      exportKey(appStoreCredentials.privateKey),
+    ),
     GOOGLE_PLAY_URL: googlePlay.url,
     GOOGLE_PLAY_KEY_FILE: await writeReleaseFile(
       'account.json',
-      JSON.stringify({ client_email: email, private_key: exportKey(privateKey), token_uri: tokenUrl }),
+      JSON.stringify({
+        client_email: email,
+        private_key: exportKey(privateKey),
+        token_uri: tokenUrl,
+      }),
     ),
   };
 }
 
 async function purchaseYearlyPlan(store) {
-  const { owner, site, params } = await createOwnerWithSite(release, [instance]);
-  const purchase = store.addPurchase({ siteId: site.id, productId: PRODUCT_ID, expiresAt: '2099-01-01T00:00:00Z' });
-  await owner.callRoute(subscriptionRoutes.submitReceipt, { params, body: purchase });
+  const { owner, site, params } = await createOwnerWithSite(release, [
+    instance,
+  ]);
+  const purchase = store.addPurchase({
+    siteId: site.id,
+    productId: PRODUCT_ID,
+    expiresAt: '2099-01-01T00:00:00Z',
+  });
+  await owner.callRoute(subscriptionRoutes.submitReceipt, {
+    params,
+    body: purchase,
+  });
   return { purchase, site: await owner.callRoute(siteRoutes.get, { params }) };
 }
 
@@ -56,14 +78,21 @@ beforeAll(async () => {
   appStore = await startFakeAppStore();
   googlePlay = await startFakeGooglePlay();
   settings = await release.createSettings(await createStoreSettings());
-  [instance, secondInstance] = await Promise.all([release.startInstance(settings), release.startInstance(settings)]);
+  [instance, secondInstance] = await Promise.all([
+    release.startInstance(settings),
+    release.startInstance(settings),
+  ]);
 });
 
-afterAll(() => Promise.all([release.remove(), appStore.close(), googlePlay.close()]));
+afterAll(() =>
+  Promise.all([release.remove(), appStore.close(), googlePlay.close()]),
+);
 
 test('two instances that start together on an empty database are both healthy', async () => {
   for (const { url } of [instance, secondInstance]) {
-    expect(await (await fetch(`${url}/health`)).json()).toEqual({ status: 'ok' });
+    expect(await (await fetch(`${url}/health`)).json()).toEqual({
+      status: 'ok',
+    });
   }
 });
 
@@ -71,22 +100,40 @@ test('the built server runs the core workflow over HTTP and SMTP', () =>
   verifyCoreWorkflow(release, [instance]));
 
 test('the bundle contains no module from dev/ or test/', async () => {
-  const bundle = await readFile(path.join(release.directory, 'dist/main.js'), 'utf8');
+  const bundle = await readFile(
+    path.join(release.directory, 'dist/main.js'),
+    'utf8',
+  );
   const modulePaths = bundle.match(/(?<=^\/\/ )\S+\.(ts|json)$/gm);
   expect(modulePaths).toContain('src/main.ts');
-  expect(modulePaths.filter(modulePath => /^\.\.\/(dev|test)\//.test(modulePath))).toEqual([]);
+  expect(
+    modulePaths.filter(modulePath => /^\.\.\/(dev|test)\//.test(modulePath)),
+  ).toEqual([]);
 });
 
-test.each(logins)('the test login $email is rejected', async ({ email, password }) => {
-  const response = await createHttpClient(instance.url).sendRequest(authRoutes.signIn, { body: { email, password } });
-  expect(response.status).toBe(401);
-});
+test.each(logins)(
+  'the test login $email is rejected',
+  async ({ email, password }) => {
+    const response = await createHttpClient(instance.url).sendRequest(
+      authRoutes.signIn,
+      { body: { email, password } },
+    );
+    expect(response.status).toBe(401);
+  },
+);
 
-test.each(['local', 'app_store', 'google_play'])('a dev receipt that names the store %s is rejected', async store => {
-  const { owner, site, params } = await createOwnerWithSite(release, [instance]);
-  const body = { store, productId: PRODUCT_ID, token: `${site.id}:1` };
-  await expect(owner.callRoute(subscriptionRoutes.submitReceipt, { params, body })).rejects.toThrow('receipt_invalid');
-});
+test.each(['local', 'app_store', 'google_play'])(
+  'a dev receipt that names the store %s is rejected',
+  async store => {
+    const { owner, site, params } = await createOwnerWithSite(release, [
+      instance,
+    ]);
+    const body = { store, productId: PRODUCT_ID, token: `${site.id}:1` };
+    await expect(
+      owner.callRoute(subscriptionRoutes.submitReceipt, { params, body }),
+    ).rejects.toThrow('receipt_invalid');
+  },
+);
 
 test('an App Store purchase is verified with the configured key', async () => {
   expect((await purchaseYearlyPlan(appStore)).site.subPlan).toBe('yearly');
@@ -134,7 +181,9 @@ describe('startup', () => {
   });
 
   test('names a weak SECRET_KEY without printing it', async () => {
-    await expect(release.startInstance({ ...settings, SECRET_KEY: 'change-me' })).rejects.toThrow(
+    await expect(
+      release.startInstance({ ...settings, SECRET_KEY: 'change-me' }),
+    ).rejects.toThrow(
       /^exitCode=1\nSECRET_KEY must be at least 32 random characters\n$/,
     );
   });
@@ -142,27 +191,41 @@ describe('startup', () => {
   test('names a DATABASE_URL whose database does not exist', async () => {
     const databaseUrl = new URL(settings.DATABASE_URL);
     databaseUrl.pathname += '_missing';
-    await expect(release.startInstance({ ...settings, DATABASE_URL: databaseUrl.href })).rejects.toThrow(/DATABASE_URL is not usable: .* does not exist/);
+    await expect(
+      release.startInstance({ ...settings, DATABASE_URL: databaseUrl.href }),
+    ).rejects.toThrow(/DATABASE_URL is not usable: .* does not exist/);
   });
 });
 
 describe('operator commands', () => {
-  const runAdmin = commandLine => release.runScript(`node dist/admin.js ${commandLine}`, settings);
+  const runAdmin = commandLine =>
+    release.runScript(`node dist/admin.js ${commandLine}`, settings);
 
   test('list-sites prints the sites of an owner', async () => {
     const { owner, site } = await createOwnerWithSite(release, [instance]);
-    const { stdout } = await runAdmin(`list-sites ${owner.session.user.email.toUpperCase()}`);
-    expect(stdout).toBe(`${site.id}\ttrial\t${site.trialEndsAt}\t"Maple Court"\n`);
+    const { stdout } = await runAdmin(
+      `list-sites ${owner.session.user.email.toUpperCase()}`,
+    );
+    expect(stdout).toBe(
+      `${site.id}\ttrial\t${site.trialEndsAt}\t"Maple Court"\n`,
+    );
   });
 
   test('extend-plan activates a site through the end of that day in its time zone', async () => {
-    const { owner, site, params } = await createOwnerWithSite(release, [instance]);
+    const { owner, site, params } = await createOwnerWithSite(release, [
+      instance,
+    ]);
     await runAdmin(`extend-plan ${site.id} 2099-01-31`);
-    expect(await owner.callRoute(siteRoutes.get, { params })).toMatchObject({ subStatus: 'active', paidUntil: '2099-02-01T04:59:59.000Z' });
+    expect(await owner.callRoute(siteRoutes.get, { params })).toMatchObject({
+      subStatus: 'active',
+      paidUntil: '2099-02-01T04:59:59.000Z',
+    });
   });
 
   test('extend-plan rejects a date that does not exist', async () => {
     const { site } = await createOwnerWithSite(release, [instance]);
-    await expect(runAdmin(`extend-plan ${site.id} 2099-02-30`)).rejects.toThrow('LAST_DATE must be');
+    await expect(runAdmin(`extend-plan ${site.id} 2099-02-30`)).rejects.toThrow(
+      'LAST_DATE must be',
+    );
   });
 });

@@ -8,7 +8,10 @@ import { grantPlan } from '../../server/src/modules/subscriptions/entitlement';
 import { dailyVerificationJob } from '../../server/src/modules/subscriptions/verificationJobs';
 import { createAppStoreClient } from '../../server/src/services/stores/appStoreClient';
 import { createStoreClients } from '../../server/src/services/stores/storeConfig';
-import { appStoreCredentials, startFakeAppStore } from '../helpers/stores/fakeAppStore';
+import {
+  appStoreCredentials,
+  startFakeAppStore,
+} from '../helpers/stores/fakeAppStore';
 import { startFakeGooglePlay } from '../helpers/stores/fakeGooglePlay';
 import { stubJobQueue } from '../helpers/stubJobQueue';
 import { startTestServer } from '../helpers/testServer';
@@ -39,7 +42,11 @@ beforeAll(async () => {
     jobs: manualJobQueue,
     logger: createLogger('silent'),
     stores: createStoreClients({
-      appStore: { ...appStoreCredentials, url: stores.appStore.url, sandboxUrl: stores.appStoreSandbox.url },
+      appStore: {
+        ...appStoreCredentials,
+        url: stores.appStore.url,
+        sandboxUrl: stores.appStoreSandbox.url,
+      },
       googlePlay: { ...stores.googlePlay, packageName: 'app.siteroll' },
     }),
   });
@@ -74,19 +81,31 @@ async function createLapsedSite(siteOwner = owner) {
     id,
     getSite,
     getStatus: async () => (await getSite()).subStatus,
-    getSubscription: async () => (await siteOwner.callRoute(subscriptionRoutes.get, { params })).subscription,
-    reserveSlot: async () => (await siteOwner.callRoute(subscriptionRoutes.reserveSlot, { params })).slot,
+    getSubscription: async () =>
+      (await siteOwner.callRoute(subscriptionRoutes.get, { params }))
+        .subscription,
+    reserveSlot: async () =>
+      (await siteOwner.callRoute(subscriptionRoutes.reserveSlot, { params }))
+        .slot,
     deleteSite: () => server.services.db.delete(sites).where(eq(sites.id, id)),
     /** Resolves with `accepted` or the error code. */
     async submitReceipt(body) {
-      const response = await siteOwner.sendRequest(subscriptionRoutes.submitReceipt, { params, body });
+      const response = await siteOwner.sendRequest(
+        subscriptionRoutes.submitReceipt,
+        { params, body },
+      );
       return (await response.json()).code ?? 'accepted';
     },
   };
 }
 
 function addPurchase(storeName, fields?) {
-  return stores[storeName].addPurchase({ siteId: site.id, productId: MONTHLY_PRODUCT_ID, expiresAt: EXPIRY_TIME, ...fields });
+  return stores[storeName].addPurchase({
+    siteId: site.id,
+    productId: MONTHLY_PRODUCT_ID,
+    expiresAt: EXPIRY_TIME,
+    ...fields,
+  });
 }
 
 async function subscribeSite(storeName, fields?) {
@@ -109,31 +128,54 @@ async function runDailyJob() {
 describe.each(['appStore', 'googlePlay'])('%s', storeName => {
   test('a purchase activates a lapsed site', async () => {
     await subscribeSite(storeName);
-    expect(await site.getSite()).toMatchObject({ subStatus: 'active', subPlan: 'monthly', isRenewing: true });
-    expect(await site.getSubscription()).toMatchObject({ state: 'renewing', expiresAt: EXPIRY_TIME, isSandbox: false });
+    expect(await site.getSite()).toMatchObject({
+      subStatus: 'active',
+      subPlan: 'monthly',
+      isRenewing: true,
+    });
+    expect(await site.getSubscription()).toMatchObject({
+      state: 'renewing',
+      expiresAt: EXPIRY_TIME,
+      isSandbox: false,
+    });
   });
 
   test('the plan comes from the store, not from the receipt', async () => {
-    await site.submitReceipt({ ...addPurchase(storeName), productId: YEARLY_PRODUCT_ID });
+    await site.submitReceipt({
+      ...addPurchase(storeName),
+      productId: YEARLY_PRODUCT_ID,
+    });
     expect((await site.getSite()).subPlan).toBe('monthly');
   });
 
-  test.each(['2000000123456789', 'forged'])('the forged token %s is rejected', async token => {
-    expect(await site.submitReceipt({ ...addPurchase(storeName), token })).toBe('receipt_invalid');
-    expect(await site.getStatus()).toBe('lapsed');
-  });
+  test.each(['2000000123456789', 'forged'])(
+    'the forged token %s is rejected',
+    async token => {
+      expect(
+        await site.submitReceipt({ ...addPurchase(storeName), token }),
+      ).toBe('receipt_invalid');
+      expect(await site.getStatus()).toBe('lapsed');
+    },
+  );
 
   test('a product that is not a plan is rejected', async () => {
     const purchase = addPurchase(storeName, { productId: 'app.siteroll.tip' });
     expect(await site.submitReceipt(purchase)).toBe('receipt_invalid');
   });
 
-  test.each(['expired', 'refunded', 'onHold'])('a subscription with status %s is rejected', async status => {
-    expect(await site.submitReceipt(addPurchase(storeName, { status }))).toBe('subscription_inactive');
-  });
+  test.each(['expired', 'refunded', 'onHold'])(
+    'a subscription with status %s is rejected',
+    async status => {
+      expect(await site.submitReceipt(addPurchase(storeName, { status }))).toBe(
+        'subscription_inactive',
+      );
+    },
+  );
 
   test('a receipt can be submitted again for its own site', async () => {
-    expect(await site.submitReceipt(await subscribeSite(storeName))).toBe('accepted');
+    expect(await site.submitReceipt(await subscribeSite(storeName))).toBe(
+      'accepted',
+    );
     expect(await site.getStatus()).toBe('active');
   });
 
@@ -147,12 +189,16 @@ describe.each(['appStore', 'googlePlay'])('%s', storeName => {
 
   test('another owner cannot submit a receipt before its purchaser does', async () => {
     const foreignSite = await createLapsedSite(await server.createUser());
-    expect(await foreignSite.submitReceipt(addPurchase(storeName))).toBe('receipt_in_use');
+    expect(await foreignSite.submitReceipt(addPurchase(storeName))).toBe(
+      'receipt_in_use',
+    );
   });
 
   test('a store outage is reported as retryable', async () => {
     stores[storeName].failureStatus = 500;
-    expect(await site.submitReceipt(addPurchase(storeName))).toBe('store_unavailable');
+    expect(await site.submitReceipt(addPurchase(storeName))).toBe(
+      'store_unavailable',
+    );
   });
 
   test('the site stays active between a renewal and the next daily job', async () => {
@@ -176,19 +222,29 @@ describe.each(['appStore', 'googlePlay'])('%s', storeName => {
 
     test('a cancelled plan lasts exactly its paid period', async () => {
       await reportChange({ status: 'cancelled' });
-      expect(await site.getSite()).toMatchObject({ subStatus: 'active', paidUntil: EXPIRY_TIME, isRenewing: false });
+      expect(await site.getSite()).toMatchObject({
+        subStatus: 'active',
+        paidUntil: EXPIRY_TIME,
+        isRenewing: false,
+      });
     });
 
     test('a refund lapses the site within the paid period', async () => {
       await reportChange({ status: 'refunded' });
-      expect(await site.getSite()).toMatchObject({ subStatus: 'lapsed', subPlan: null });
+      expect(await site.getSite()).toMatchObject({
+        subStatus: 'lapsed',
+        subPlan: null,
+      });
     });
 
-    test.each(['expired', 'onHold'])('status %s lapses the site', async status => {
-      await reportChange({ status });
-      server.clock.setTime(HOUR_AFTER_EXPIRY);
-      expect(await site.getStatus()).toBe('lapsed');
-    });
+    test.each(['expired', 'onHold'])(
+      'status %s lapses the site',
+      async status => {
+        await reportChange({ status });
+        server.clock.setTime(HOUR_AFTER_EXPIRY);
+        expect(await site.getStatus()).toBe('lapsed');
+      },
+    );
 
     test('a grace period keeps the site active until it ends', async () => {
       const graceEndsAt = '2027-04-17T12:00:00.000Z';
@@ -198,7 +254,10 @@ describe.each(['appStore', 'googlePlay'])('%s', storeName => {
 
     test('a deferred plan change keeps the current plan', async () => {
       await reportChange({ renewalProductId: YEARLY_PRODUCT_ID });
-      expect(await site.getSubscription()).toMatchObject({ plan: 'monthly', renewalPlan: 'yearly' });
+      expect(await site.getSubscription()).toMatchObject({
+        plan: 'monthly',
+        renewalPlan: 'yearly',
+      });
     });
 
     test('a recovered payment reactivates the site', async () => {
@@ -210,12 +269,15 @@ describe.each(['appStore', 'googlePlay'])('%s', storeName => {
       expect(await site.getStatus()).toBe('active');
     });
 
-    test.each([401, 429, 500])('store status %d fails the job and keeps the plan', async status => {
-      await subscribeSite(storeName);
-      stores[storeName].failureStatus = status;
-      await expect(runDailyJob()).rejects.toThrow(`status=${status}`);
-      expect(await site.getStatus()).toBe('active');
-    });
+    test.each([401, 429, 500])(
+      'store status %d fails the job and keeps the plan',
+      async status => {
+        await subscribeSite(storeName);
+        stores[storeName].failureStatus = status;
+        await expect(runDailyJob()).rejects.toThrow(`status=${status}`);
+        expect(await site.getStatus()).toBe('active');
+      },
+    );
   });
 });
 
@@ -227,12 +289,19 @@ describe('App Store', () => {
 
   test('a sandbox purchase is accepted before the first release, when production returns 401', async () => {
     stores.appStore.failureStatus = 401;
-    expect(await site.submitReceipt(addPurchase('appStoreSandbox'))).toBe('accepted');
+    expect(await site.submitReceipt(addPurchase('appStoreSandbox'))).toBe(
+      'accepted',
+    );
   });
 
   test('a client with no sandboxUrl does not find a sandbox purchase', async () => {
-    const client = createAppStoreClient({ ...appStoreCredentials, url: stores.appStore.url });
-    expect(await client.fetchSubscription(addPurchase('appStoreSandbox'))).toBeNull();
+    const client = createAppStoreClient({
+      ...appStoreCredentials,
+      url: stores.appStore.url,
+    });
+    expect(
+      await client.fetchSubscription(addPurchase('appStoreSandbox')),
+    ).toBeNull();
   });
 
   test('each site of one customer receives the subscription in its own slot', async () => {
@@ -266,7 +335,10 @@ describe('Google Play', () => {
   });
 
   test('a pending purchase is neither accepted nor acknowledged', async () => {
-    const purchase = addPurchase('googlePlay', { status: 'pending', expiresAt: undefined });
+    const purchase = addPurchase('googlePlay', {
+      status: 'pending',
+      expiresAt: undefined,
+    });
     expect(await site.submitReceipt(purchase)).toBe('purchase_pending');
     await runDailyJob();
     expect(purchase.isAcknowledged).toBeUndefined();
@@ -279,9 +351,15 @@ describe('Google Play', () => {
 
   test('a plan change invalidates the linked token', async () => {
     const monthlyPurchase = await subscribeSite('googlePlay');
-    await subscribeSite('googlePlay', { siteId: undefined, productId: YEARLY_PRODUCT_ID, linkedPurchaseToken: monthlyPurchase.token });
+    await subscribeSite('googlePlay', {
+      siteId: undefined,
+      productId: YEARLY_PRODUCT_ID,
+      linkedPurchaseToken: monthlyPurchase.token,
+    });
     await runDailyJob();
-    expect(await site.submitReceipt(monthlyPurchase)).toBe('subscription_inactive');
+    expect(await site.submitReceipt(monthlyPurchase)).toBe(
+      'subscription_inactive',
+    );
     expect((await site.getSite()).subPlan).toBe('yearly');
   });
 
@@ -289,15 +367,24 @@ describe('Google Play', () => {
     const expiredPurchase = await subscribeSite('googlePlay');
     expiredPurchase.status = 'expired';
     await runDailyJob();
-    await subscribeSite('googlePlay', { siteId: undefined, outOfAppPurchaseContext: { expiredPurchaseToken: expiredPurchase.token } });
+    await subscribeSite('googlePlay', {
+      siteId: undefined,
+      outOfAppPurchaseContext: { expiredPurchaseToken: expiredPurchase.token },
+    });
     expect(await site.getStatus()).toBe('active');
   });
 });
 
 describe('slots', () => {
   test('concurrent reservations give each site of an owner its own slot', async () => {
-    const ownerSites = [site, await createLapsedSite(), await createLapsedSite()];
-    const slots = await Promise.all(ownerSites.map(({ reserveSlot }) => reserveSlot()));
+    const ownerSites = [
+      site,
+      await createLapsedSite(),
+      await createLapsedSite(),
+    ];
+    const slots = await Promise.all(
+      ownerSites.map(({ reserveSlot }) => reserveSlot()),
+    );
     expect(slots.sort()).toEqual([1, 2, 3]);
   });
 
@@ -327,7 +414,9 @@ describe('the subscription of a deleted site', () => {
 
   test('is restored to only one of two sites that submit it concurrently', async () => {
     const ownerSites = [await createLapsedSite(), await createLapsedSite()];
-    const outcomes = await Promise.all(ownerSites.map(({ submitReceipt }) => submitReceipt(purchase)));
+    const outcomes = await Promise.all(
+      ownerSites.map(({ submitReceipt }) => submitReceipt(purchase)),
+    );
     expect(outcomes.sort()).toEqual(['accepted', 'receipt_in_use']);
   });
 

@@ -13,7 +13,10 @@ import { createDirectoryStorage } from '../../server/src/services/storage/direct
 import { createFileKey } from '../../server/src/services/storage/fileStorage';
 import { createS3Storage } from '../../server/src/services/storage/s3Storage';
 import { createPhotoClient } from '../helpers/photoClient';
-import { createRoundRobinClient, verifyCoreWorkflow } from '../helpers/production/coreWorkflow';
+import {
+  createRoundRobinClient,
+  verifyCoreWorkflow,
+} from '../helpers/production/coreWorkflow';
 import { createRelease } from '../helpers/production/release';
 import { stubJobQueue } from '../helpers/stubJobQueue';
 import { startTestServer } from '../helpers/testServer';
@@ -38,14 +41,24 @@ function listFiles(storage, siteId) {
 
 test('two instances that share PostgreSQL and SeaweedFS run the core workflow with alternating requests', async () => {
   const settings = await release.createSettings(await seaweedFs.createBucket());
-  const instances = await Promise.all([release.startInstance(settings), release.startInstance(settings)]);
+  const instances = await Promise.all([
+    release.startInstance(settings),
+    release.startInstance(settings),
+  ]);
   await verifyCoreWorkflow(release, instances);
-  expect(await Promise.all(instances.map(instance => instance.stop()))).toEqual([0, 0]);
+  expect(await Promise.all(instances.map(instance => instance.stop()))).toEqual(
+    [0, 0],
+  );
 });
 
 test('wrong S3 credentials stop the server at startup', async () => {
-  const settings = await release.createSettings({ ...(await seaweedFs.createBucket()), S3_SECRET_ACCESS_KEY: 'wrong' });
-  await expect(release.startInstance(settings)).rejects.toThrow(/S3_BUCKET at S3_URL is not usable: .*status=403/);
+  const settings = await release.createSettings({
+    ...(await seaweedFs.createBucket()),
+    S3_SECRET_ACCESS_KEY: 'wrong',
+  });
+  await expect(release.startInstance(settings)).rejects.toThrow(
+    /S3_BUCKET at S3_URL is not usable: .*status=403/,
+  );
 });
 
 describe('S3 storage', () => {
@@ -65,14 +78,18 @@ describe('S3 storage', () => {
     const siteId = randomUUID();
     const key = await writeSiteFile(siteId);
     await writeSiteFile(randomUUID());
-    expect(await listFiles(storage, siteId)).toEqual([{ key, byteCount: 5, modifiedAt: expect.any(Date) }]);
+    expect(await listFiles(storage, siteId)).toEqual([
+      { key, byteCount: 5, modifiedAt: expect.any(Date) },
+    ]);
   });
 
   test('deleting a file is idempotent', async () => {
     const key = await writeSiteFile(randomUUID());
     await storage.deleteFile(key);
     await storage.deleteFile(key);
-    await expect(storage.readFile(key)).rejects.toMatchObject({ name: 'NoSuchKey' });
+    await expect(storage.readFile(key)).rejects.toMatchObject({
+      name: 'NoSuchKey',
+    });
   });
 });
 
@@ -84,23 +101,36 @@ describe('the commands in docs/backup.md', () => {
 
   /** Runs the first shell block under `heading`. */
   async function runDocumentedScript(heading, settings) {
-    const markdown = await readFile(path.join(__dirname, '../../docs/backup.md'), 'utf8');
-    const [, script] = markdown.split(`## ${heading}\n`)[1].match(/```sh\n(.*?)```/s);
+    const markdown = await readFile(
+      path.join(__dirname, '../../docs/backup.md'),
+      'utf8',
+    );
+    const [, script] = markdown
+      .split(`## ${heading}\n`)[1]
+      .match(/```sh\n(.*?)```/s);
     return release.runScript(script, settings);
   }
 
   async function restoreBackup(overrides?) {
-    const settings = await release.createSettings({ SECRET_KEY: secretKey, BACKUP: sourceSettings.BACKUP, ...overrides });
+    const settings = await release.createSettings({
+      SECRET_KEY: secretKey,
+      BACKUP: sourceSettings.BACKUP,
+      ...overrides,
+    });
     await runDocumentedScript('Restore', settings);
     return settings;
   }
 
   async function readAllRows(databaseUrl) {
     const pool = connectDatabase(databaseUrl).$client;
-    const tables = await pool.query("select tablename from pg_tables where schemaname = 'public'");
+    const tables = await pool.query(
+      "select tablename from pg_tables where schemaname = 'public'",
+    );
     const rowsByTable = {};
     for (const { tablename } of tables.rows) {
-      const { rows } = await pool.query(`select record::text from "${tablename}" record order by 1`);
+      const { rows } = await pool.query(
+        `select record::text from "${tablename}" record order by 1`,
+      );
       rowsByTable[tablename] = rows;
     }
     await pool.end();
@@ -111,7 +141,9 @@ describe('the commands in docs/backup.md', () => {
     const hashesByKey = {};
     for (const site of [demo.property, demo.event, demo.project]) {
       for (const { key } of await listFiles(storage, site.id)) {
-        hashesByKey[key] = createHash('sha256').update(await storage.readFile(key)).digest('hex');
+        hashesByKey[key] = createHash('sha256')
+          .update(await storage.readFile(key))
+          .digest('hex');
       }
     }
     return hashesByKey;
@@ -142,22 +174,34 @@ describe('the commands in docs/backup.md', () => {
     expect(expectedRows.photos).not.toEqual([]);
     expect(expectedHashes).not.toEqual({});
     expect(await readAllRows(settings.DATABASE_URL)).toEqual(expectedRows);
-    expect(await hashAllFiles(await createS3Storage(settings))).toEqual(expectedHashes);
+    expect(await hashAllFiles(await createS3Storage(settings))).toEqual(
+      expectedHashes,
+    );
   });
 
   test('restore the files of a bucket into a storage directory', async () => {
     const { STORAGE_DIRECTORY } = await restoreBackup();
-    expect(await hashAllFiles(await createDirectoryStorage(STORAGE_DIRECTORY))).toEqual(await hashAllFiles(source.services.storage));
+    expect(
+      await hashAllFiles(await createDirectoryStorage(STORAGE_DIRECTORY)),
+    ).toEqual(await hashAllFiles(source.services.storage));
   });
 
   test('yield a server on which the owner reads photos and protected notes', async () => {
     const instances = [await release.startInstance(await restoreBackup())];
     const { email, password } = logins[0];
-    const session = await createRoundRobinClient(instances).callRoute(authRoutes.signIn, { body: { email, password } });
-    const siteClient = createPhotoClient(createRoundRobinClient(instances, session), demo.property);
+    const session = await createRoundRobinClient(instances).callRoute(
+      authRoutes.signIn,
+      { body: { email, password } },
+    );
+    const siteClient = createPhotoClient(
+      createRoundRobinClient(instances, session),
+      demo.property,
+    );
     const [photo] = await siteClient.listPhotos();
     expect(await siteClient.getStatus(photoRoutes.getImage, photo)).toBe(200);
-    expect((await siteClient.callRoute(siteRoutes.getSecretNotes)).secretNotes).toContain('Front gate code');
+    expect(
+      (await siteClient.callRoute(siteRoutes.getSecretNotes)).secretNotes,
+    ).toContain('Front gate code');
   });
 
   test('fail a restore that lacks a file, and name its key', async () => {
@@ -166,6 +210,8 @@ describe('the commands in docs/backup.md', () => {
     const siteDirectory = path.join(BACKUP, 'files', demo.property.id);
     const [fileName] = await readdir(siteDirectory);
     await rm(path.join(siteDirectory, fileName));
-    await expect(restoreBackup({ BACKUP })).rejects.toThrow(`${demo.property.id}/${fileName}`);
+    await expect(restoreBackup({ BACKUP })).rejects.toThrow(
+      `${demo.property.id}/${fileName}`,
+    );
   });
 });

@@ -1,4 +1,8 @@
-import { CreateBucketCommand, ListBucketsCommand, S3Client } from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  ListBucketsCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -10,12 +14,16 @@ import { waitUntil } from '../helpers/waitUntil';
 
 export const STARTUP_TIMEOUT_MS = 120_000;
 
-const portOptionNames = ['master', 'volume', 'filer', 's3'].flatMap(component => [`${component}.port`, `${component}.port.grpc`]);
+const portOptionNames = ['master', 'volume', 'filer', 's3'].flatMap(
+  component => [`${component}.port`, `${component}.port.grpc`],
+);
 
 async function buildOptions(directory) {
   const ports = await findFreePorts(portOptionNames.length);
   return {
-    ...Object.fromEntries(portOptionNames.map((name, index) => [name, ports[index]])),
+    ...Object.fromEntries(
+      portOptionNames.map((name, index) => [name, ports[index]]),
+    ),
     dir: directory,
     ip: '127.0.0.1',
     'ip.bind': '127.0.0.1',
@@ -38,10 +46,19 @@ export async function startSeaweedFs() {
   const directory = await mkdtemp(path.join(tmpdir(), 'siteroll-seaweedfs-'));
   const options = await buildOptions(directory);
   const [accessKey, secretKey] = [randomUUID(), randomUUID()];
-  const identity = { name: 'siteroll', credentials: [{ accessKey, secretKey }], actions: ['Admin', 'Read', 'Write', 'List'] };
-  await writeFile(options['s3.config'], JSON.stringify({ identities: [identity] }));
+  const identity = {
+    name: 'siteroll',
+    credentials: [{ accessKey, secretKey }],
+    actions: ['Admin', 'Read', 'Write', 'List'],
+  };
+  await writeFile(
+    options['s3.config'],
+    JSON.stringify({ identities: [identity] }),
+  );
 
-  const flags = Object.entries(options).map(([name, value]) => `-${name}=${value}`);
+  const flags = Object.entries(options).map(
+    ([name, value]) => `-${name}=${value}`,
+  );
   const child = spawn('weed', [`-logdir=${directory}`, 'server', ...flags], {
     cwd: directory,
     env: { PATH: process.env.PATH },
@@ -61,7 +78,11 @@ export async function startSeaweedFs() {
   });
 
   return {
-    waitUntilReady: () => waitUntil(() => client.send(new ListBucketsCommand()).catch(() => null), STARTUP_TIMEOUT_MS),
+    waitUntilReady: () =>
+      waitUntil(
+        () => client.send(new ListBucketsCommand()).catch(() => null),
+        STARTUP_TIMEOUT_MS,
+      ),
     /** Returns the server settings for a new, empty bucket. */
     async createBucket() {
       const bucketName = randomUUID();

@@ -32,12 +32,15 @@ export function PurchaseView({ billing, subscription }: PurchaseViewProps) {
   const selectedPlan = chosenPlan ?? currentPlan ?? 'yearly';
   const offeredProduct =
     canPurchase &&
+    !notice?.isAwaitingConfirmation &&
     selectedPlan !== currentPlan &&
     productQuery.products.find(product => product.plan === selectedPlan);
 
   const footer = (notice || offeredProduct) && (
     <>
-      {notice && <Banner isInline {...notice} />}
+      {notice && (
+        <Banner isInline message={notice.message} tone={notice.tone} />
+      )}
       {offeredProduct && (
         <>
           <Text variant="caption" tone="secondary" align="center">

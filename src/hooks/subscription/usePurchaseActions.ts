@@ -26,14 +26,21 @@ const noticeTones: Partial<Record<PurchaseOutcome, Tone>> = {
   storeUnavailable: 'danger',
 };
 
+interface Notice {
+  message: string;
+  tone: Tone;
+  /** The store has a purchase that the server has not verified yet. */
+  isAwaitingConfirmation?: boolean;
+}
+
 export function usePurchaseActions(billing: Billing) {
   const { t } = useTranslation('subscription');
   const { api, queryClient } = useAccount();
   const siteId = useSite().id;
   const showToast = useToast();
   const describeError = useDescribeError();
-  const [, savePendingSlot] = usePendingSlot();
-  const [notice, setNotice] = useState<{ message: string; tone: Tone }>();
+  const [pendingSlot, savePendingSlot] = usePendingSlot();
+  const [notice, setNotice] = useState<Notice>();
   const context = { billing, api, siteId, savePendingSlot };
 
   const callbacks = {
@@ -46,7 +53,9 @@ export function usePurchaseActions(billing: Billing) {
       const message = t(`outcomes.${outcome}`);
       const tone = noticeTones[outcome];
       if (tone) {
-        setNotice({ message, tone });
+        const isAwaitingConfirmation =
+          outcome === 'pending' || outcome === 'unconfirmed';
+        setNotice({ message, tone, isAwaitingConfirmation });
       } else {
         showToast({ message });
       }
@@ -61,5 +70,7 @@ export function usePurchaseActions(billing: Billing) {
     mutationFn: () => restorePlan(context),
   });
 
-  return { purchase, restore, notice };
+  const isNoticeObsolete =
+    notice?.isAwaitingConfirmation && pendingSlot === null;
+  return { purchase, restore, notice: isNoticeObsolete ? undefined : notice };
 }

@@ -1,6 +1,5 @@
 import { authRoutes } from '@siteroll/core/contracts/auth';
 import { draftRoutes } from '@siteroll/core/contracts/drafts';
-import { photoRoutes } from '@siteroll/core/contracts/photos';
 import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { teamRoutes } from '@siteroll/core/contracts/team';
@@ -36,14 +35,20 @@ export async function signUpUser(release, instances, email = createEmail()) {
   const body = { email, password: 'walnut-harbor-52', displayName: 'Sam Cole' };
   await anonymous.callRoute(authRoutes.signUp, { body });
   const code = await waitForCode(release, email);
-  const session = await anonymous.callRoute(authRoutes.signUp, { body: { ...body, code } });
+  const session = await anonymous.callRoute(authRoutes.signUp, {
+    body: { ...body, code },
+  });
   return createRoundRobinClient(instances, session);
 }
 
 export async function createOwnerWithSite(release, instances) {
   const owner = await signUpUser(release, instances);
   const site = await owner.callRoute(siteRoutes.create, {
-    body: { name: 'Maple Court', timeZone: 'America/New_York', secretNotes: 'Gate 4471' },
+    body: {
+      name: 'Maple Court',
+      timeZone: 'America/New_York',
+      secretNotes: 'Gate 4471',
+    },
   });
   return { owner, site, params: { siteId: site.id } };
 }
@@ -55,17 +60,36 @@ function decodePixels(image) {
 /** An owner drafts a task from a photo, and an invited member receives the task with that photo. */
 export async function verifyCoreWorkflow(release, instances) {
   const { owner, site, params } = await createOwnerWithSite(release, instances);
-  const { title, unit, room } = await owner.callRoute(draftRoutes.create, { params, file: workOrderImage });
-  const photo = await createPhotoClient(owner, site).uploadPhoto({ unit }, workOrderImage);
-  await owner.callRoute(taskRoutes.create, { params, body: { title, unit, room, photoIds: [photo.id] } });
+  const { title, unit, room } = await owner.callRoute(draftRoutes.create, {
+    params,
+    file: workOrderImage,
+  });
+  const photo = await createPhotoClient(owner, site).uploadPhoto(
+    { unit },
+    workOrderImage,
+  );
+  await owner.callRoute(taskRoutes.create, {
+    params,
+    body: { title, unit, room, photoIds: [photo.id] },
+  });
 
   const memberEmail = createEmail('member');
-  await owner.callRoute(teamRoutes.invite, { params, body: { email: memberEmail } });
+  await owner.callRoute(teamRoutes.invite, {
+    params,
+    body: { email: memberEmail },
+  });
   await waitForMail(release, memberEmail, 'invited you');
   const member = await signUpUser(release, instances, memberEmail);
 
-  expect((await member.callRoute(taskRoutes.list, { params })).items).toMatchObject([
-    { title: expect.stringMatching(/sink/i), unit: '4B', room: 'Kitchen', photoIds: [photo.id] },
+  expect(
+    (await member.callRoute(taskRoutes.list, { params })).items,
+  ).toMatchObject([
+    {
+      title: expect.stringMatching(/sink/i),
+      unit: '4B',
+      room: 'Kitchen',
+      photoIds: [photo.id],
+    },
   ]);
   const expectedPixels = await decodePixels(workOrderImage);
   for (const instance of instances) {

@@ -16,7 +16,9 @@ const projectDirectory = path.resolve(__dirname, '../../..');
 
 /** Outside the checkout, only the server's declared production dependencies can be resolved. */
 async function buildServer(directory) {
-  await runFile(process.execPath, ['server/build.mjs', directory], { cwd: projectDirectory });
+  await runFile(process.execPath, ['server/build.mjs', directory], {
+    cwd: projectDirectory,
+  });
   for (const name of Object.keys(dependencies)) {
     const linkPath = path.join(directory, 'node_modules', name);
     await mkdir(path.dirname(linkPath), { recursive: true });
@@ -56,11 +58,16 @@ export async function createRelease() {
       };
     },
 
-    runScript: (script, settings) => runFile('sh', ['-euc', script], buildProcessOptions(settings)),
+    runScript: (script, settings) =>
+      runFile('sh', ['-euc', script], buildProcessOptions(settings)),
 
     /** Rejects with the exit code and output if the process exits before it listens. */
     async startInstance(settings) {
-      const child = spawn(process.execPath, ['dist/main.js'], buildProcessOptions(settings));
+      const child = spawn(
+        process.execPath,
+        ['dist/main.js'],
+        buildProcessOptions(settings),
+      );
       const instance = {
         output: '',
         exitCode: undefined,
@@ -70,7 +77,9 @@ export async function createRelease() {
           return exit;
         },
       };
-      const exit = once(child, 'close').then(([exitCode]) => (instance.exitCode = exitCode));
+      const exit = once(child, 'close').then(
+        ([exitCode]) => (instance.exitCode = exitCode),
+      );
       child.stdout.on('data', chunk => (instance.output += chunk));
       child.stderr.on('data', chunk => (instance.output += chunk));
       instances.push(instance);

@@ -37,7 +37,9 @@ async function isAuthorized(request) {
 }
 
 function signPayload(payload) {
-  return new SignJWT(payload).setProtectedHeader({ alg: 'ES256' }).sign(privateKey);
+  return new SignJWT(payload)
+    .setProtectedHeader({ alg: 'ES256' })
+    .sign(privateKey);
 }
 
 async function buildGroup(purchase, environment) {
@@ -78,13 +80,19 @@ export async function startFakeAppStore(environment = 'Production') {
     }
     const id = request.url.match(/^\/inApps\/v1\/subscriptions\/(\d+)$/)?.[1];
     if (!id) {
-      return [400, { errorCode: 4000006, errorMessage: 'Invalid transaction id.' }];
+      return [
+        400,
+        { errorCode: 4000006, errorMessage: 'Invalid transaction id.' },
+      ];
     }
     const match = purchases.find(({ token, originalTransactionId }) =>
       [token, originalTransactionId].includes(id),
     );
     if (!match) {
-      return [404, { errorCode: 4040010, errorMessage: 'Transaction id not found.' }];
+      return [
+        404,
+        { errorCode: 4040010, errorMessage: 'Transaction id not found.' },
+      ];
     }
     const data = await Promise.all(
       purchases

@@ -4,7 +4,8 @@ import { text as readText } from 'node:stream/consumers';
 import { getBearerToken, startJsonServer } from './jsonServer';
 
 const ACCOUNT_EMAIL = 'verifier@siteroll.example';
-const PURCHASES_PATH = '/androidpublisher/v3/applications/app.siteroll/purchases';
+const PURCHASES_PATH =
+  '/androidpublisher/v3/applications/app.siteroll/purchases';
 
 const stateNames = {
   active: 'ACTIVE',
@@ -23,7 +24,9 @@ function buildResource(purchase) {
     subscriptionState: `SUBSCRIPTION_STATE_${stateNames[status]}`,
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${purchase.isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
     linkedPurchaseToken: purchase.linkedPurchaseToken,
-    externalAccountIdentifiers: siteId && { obfuscatedExternalProfileId: siteId },
+    externalAccountIdentifiers: siteId && {
+      obfuscatedExternalProfileId: siteId,
+    },
     outOfAppPurchaseContext: purchase.outOfAppPurchaseContext,
     testPurchase: purchase.testPurchase,
     lineItems: [
@@ -31,7 +34,9 @@ function buildResource(purchase) {
         productId: purchase.productId,
         expiryTime: purchase.graceEndsAt ?? purchase.expiresAt,
         autoRenewingPlan: { autoRenewEnabled: status !== 'cancelled' },
-        deferredItemReplacement: renewalProductId && { productId: renewalProductId },
+        deferredItemReplacement: renewalProductId && {
+          productId: renewalProductId,
+        },
       },
     ],
   };
@@ -39,7 +44,9 @@ function buildResource(purchase) {
 
 /** Google's OAuth token endpoint, `purchases.subscriptionsv2.get` and `purchases.subscriptions.acknowledge`. */
 export async function startFakeGooglePlay() {
-  const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  const { publicKey, privateKey } = generateKeyPairSync('rsa', {
+    modulusLength: 2048,
+  });
   const accessToken = randomUUID();
   const handlersByRequestLine = new Map();
 
@@ -52,10 +59,15 @@ export async function startFakeGooglePlay() {
       requiredClaims: ['iat', 'exp'],
     }).catch(() => null);
     const isValid =
-      form.get('grant_type') === 'urn:ietf:params:oauth:grant-type:jwt-bearer' &&
-      assertion?.payload.scope === 'https://www.googleapis.com/auth/androidpublisher';
+      form.get('grant_type') ===
+        'urn:ietf:params:oauth:grant-type:jwt-bearer' &&
+      assertion?.payload.scope ===
+        'https://www.googleapis.com/auth/androidpublisher';
     return isValid
-      ? [200, { access_token: accessToken, expires_in: 3599, token_type: 'Bearer' }]
+      ? [
+          200,
+          { access_token: accessToken, expires_in: 3599, token_type: 'Bearer' },
+        ]
       : [400, { error: 'invalid_grant' }];
   }
 
@@ -68,14 +80,22 @@ export async function startFakeGooglePlay() {
       return [401, { error: { code: 401, status: 'UNAUTHENTICATED' } }];
     }
     return (
-      handlersByRequestLine.get(requestLine)?.() ?? [400, { error: { code: 400, message: 'Invalid Value' } }]
+      handlersByRequestLine.get(requestLine)?.() ?? [
+        400,
+        { error: { code: 400, message: 'Invalid Value' } },
+      ]
     );
   });
 
   /** The result is also its receipt. Mutate it to change what the store reports. */
   function addPurchase(fields) {
     const token = randomUUID();
-    const purchase = { store: 'google_play', token, status: 'active', ...fields };
+    const purchase = {
+      store: 'google_play',
+      token,
+      status: 'active',
+      ...fields,
+    };
     handlersByRequestLine.set(
       `GET ${PURCHASES_PATH}/subscriptionsv2/tokens/${token}`,
       () => [200, buildResource(purchase)],
@@ -90,6 +110,10 @@ export async function startFakeGooglePlay() {
     return purchase;
   }
 
-  const serviceAccount = { email: ACCOUNT_EMAIL, privateKey, tokenUrl: `${server.url}/token` };
+  const serviceAccount = {
+    email: ACCOUNT_EMAIL,
+    privateKey,
+    tokenUrl: `${server.url}/token`,
+  };
   return Object.assign(server, { addPurchase, serviceAccount });
 }
