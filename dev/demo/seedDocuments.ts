@@ -1,5 +1,7 @@
 import type { RouteBodyInput } from '@siteroll/core/api/route';
 import { documentRoutes } from '@siteroll/core/contracts/documents';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { DemoContext } from './demoContext';
 import * as contents from './documents/pdfContents';
 import { renderPdf } from './documents/renderPdf';
@@ -30,7 +32,7 @@ export async function seedDocuments(demo: DemoContext): Promise<void> {
     return renderPermitPhoto(title, [
       ...details,
       'Holder: Jordan Lee',
-      `Expires: ${demo.getDate(expiryDayOffset)}`,
+      `Expires: ${format(parseISO(demo.getDate(expiryDayOffset)), 'MMMM d, yyyy')}`,
       'Post this permit where it can be seen',
     ]);
   }

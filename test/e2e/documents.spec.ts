@@ -229,8 +229,8 @@ test("modules: a document that becomes owner-only is removed from a member's pho
 }) => {
   const record = await createManual(owner, site);
   const hasLocalFile = async () =>
-    Object.keys((await readDeviceStorage(page)).files).some(path =>
-      path.includes(record.id),
+    (await readDeviceStorage(page)).files.some(({ key }) =>
+      key.includes(record.id),
     );
   await openModule(page, await server.createMember(site), 'documents');
   await openManual(page);
@@ -243,6 +243,20 @@ test("modules: a document that becomes owner-only is removed from a member's pho
   await page.reload();
   await openTile(page, 'documents');
   await expect.poll(hasLocalFile).toBe(false);
+});
+
+test("modules: a lapsed site's documents are read-only", async ({
+  page,
+  server,
+  owner,
+  site,
+}) => {
+  await createManual(owner, site);
+  await server.expireTrial(site);
+  await openModule(page, owner, 'documents');
+  await openManual(page);
+  await expect(getButton(page, /^(Edit|Delete)$/)).toHaveCount(0);
+  await saveScreenshots(page, 'documents-read-only');
 });
 
 test('offline: only a document that was opened once opens after a restart', async ({
@@ -261,8 +275,6 @@ test('offline: only a document that was opened once opens after a restart', asyn
 
   await pressButton(page, 'Back');
   await pressButton(page, /^Unopened manual/);
-  await expect(
-    getVisibleText(page, 'This document isn’t on this phone yet'),
-  ).toBeVisible();
+  await expect(getVisibleText(page, 'Not on this phone yet')).toBeVisible();
   await saveScreenshots(page, 'documents-failed');
 });

@@ -60,6 +60,18 @@ test('each listed SOP has only its own steps', async () => {
   expect(items.map(sop => sop.steps.length)).toEqual([1, 1, 1]);
 });
 
+test('an SOP names the markup copy of a step photo', async () => {
+  const { sop, photo } = await createSopWithPhoto();
+  const copy = await createPhotoClient(fixture.owner, fixture.site).uploadPhoto(
+    { module: 'sops', originalId: photo.id },
+  );
+  const { markupIdsByPhotoId } = await fixture.memberClient.callRoute(
+    sopRoutes.get,
+    { record: sop },
+  );
+  expect(markupIdsByPhotoId).toEqual({ [photo.id]: copy.id });
+});
+
 test('removing a step deletes its photo', async () => {
   const { sop, photo } = await createSopWithPhoto();
   await updateSop(sop, { steps: sop.steps.slice(1) });

@@ -45,6 +45,9 @@ const sopInputSchema = createSopFieldsSchema(
 const sopSchema = createSopFieldsSchema(sopStepSchema).extend({
   id: idSchema,
   siteId: idSchema,
+  markupIdsByPhotoId: z
+    .record(z.string(), idSchema)
+    .describe('The latest markup copy of each step photo that has one.'),
   updatedAt: timestampSchema,
 });
 

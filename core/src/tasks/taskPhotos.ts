@@ -11,7 +11,7 @@ export function listDisplayPhotoIds({
 
 /** The task's `markupIdsByPhotoId` after `copies`, oldest first, are stored. */
 export function applyMarkupCopies(
-  task: Task,
+  task: Pick<Task, 'photoIds' | 'markupIdsByPhotoId'>,
   copies: readonly Pick<Photo, 'id' | 'originalId'>[],
 ): Task['markupIdsByPhotoId'] {
   const markupIds = { ...task.markupIdsByPhotoId };

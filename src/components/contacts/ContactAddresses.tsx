@@ -5,11 +5,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
+import { useChannelActions } from '../../hooks/contacts/useChannelActions';
 import { IconButton, Row, RowGroup, Text, useToast } from '../ui';
 
 const addressRows = [
-  { field: 'phone', icon: Phone, tone: 'brand' },
-  { field: 'email', icon: Mail, tone: 'info' },
+  { field: 'phone', channel: 'call', icon: Phone, tone: 'brand' },
+  { field: 'email', channel: 'email', icon: Mail, tone: 'info' },
 ] as const;
 
 export function ContactAddresses({ contact }: { contact: Contact }) {
@@ -17,6 +18,7 @@ export function ContactAddresses({ contact }: { contact: Contact }) {
   const { clipboard } = useDevice();
   const showToast = useToast();
   const showError = useErrorToast();
+  const actions = useChannelActions(contact);
   const rows = addressRows.filter(({ field }) => contact[field] !== '');
 
   function copyText(text: string) {
@@ -34,12 +36,13 @@ export function ContactAddresses({ contact }: { contact: Contact }) {
   }
   return (
     <RowGroup>
-      {rows.map(({ field, ...appearance }) => (
+      {rows.map(({ field, channel, ...appearance }) => (
         <Row
           key={field}
           {...appearance}
           title={contact[field]}
           subtitle={t(`fields.${field}`)}
+          onPress={actions.find(action => action.channel === channel)?.onPress}
           trailingControl={
             <IconButton
               icon={Copy}

@@ -62,6 +62,7 @@ export function StepEditor({
         isLabelHidden
         placeholder={t('editor.stepPlaceholder')}
         multiline
+        inputStyle={styles.input}
       />
       <StepPhotoField control={control} index={index} />
     </Card>
@@ -76,4 +77,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.sm,
   },
   title: { flex: 1 },
+  input: { minHeight: 72 },
 });

@@ -9,7 +9,7 @@ import { usePeople } from '../../hooks/sites/usePeople';
 import { usePermission } from '../../hooks/sites/usePermission';
 import { useSite } from '../../hooks/sites/useSite';
 import { useTaskList } from '../../hooks/tasks/useTaskList';
-import { useUnsentMarkups } from '../../hooks/tasks/useUnsentMarkups';
+import { useUnsentMarkups } from '../../hooks/photos/useUnsentMarkups';
 import { useAppNavigation } from '../../navigation/routes';
 import { invalidateSite } from '../../services/cache/queryClient';
 import { spacing } from '../../theme';

@@ -31,6 +31,7 @@ export function useChannelActions(contact: Contact) {
       return [];
     }
     return {
+      channel,
       icon: channelIcons[channel],
       label: t(`channels.${channel}`),
       accessibleName: t(`channelLabels.${channel}`, { name: contact.name }),

@@ -9,7 +9,7 @@ import {
 import type { Recipient } from '../../services/sendList/recipients';
 import { useSite, useToday } from '../sites/useSite';
 import { useTaskList } from '../tasks/useTaskList';
-import { useUnsentMarkups } from '../tasks/useUnsentMarkups';
+import { useUnsentMarkups } from '../photos/useUnsentMarkups';
 
 /** The list and message for `recipient`. Edits are kept for each person while the screen is open. */
 export function useSendList(recipient: Recipient) {

@@ -44,7 +44,13 @@ export function useSopActions() {
     } else {
       const updatedAt = new Date().toISOString();
       await createRecord(
-        { ...fields, id: createId(), siteId, updatedAt },
+        {
+          ...fields,
+          id: createId(),
+          siteId,
+          markupIdsByPhotoId: {},
+          updatedAt,
+        },
         fields,
       );
     }

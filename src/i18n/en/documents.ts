@@ -50,7 +50,7 @@ export const documents = {
   added: 'Added {{date}}',
   downloading: 'Downloading {{received}} of {{total}}',
   openElsewhere: 'Open in another app',
-  notDownloaded: 'This document isn’t on this phone yet',
+  notDownloaded: 'Not on this phone yet',
   deleteMessage: 'The file is deleted for everyone. This can’t be undone.',
   rejections: {
     title: 'This file can’t be added',

@@ -21,9 +21,9 @@ function ContactDetail({ contact }: { contact: LocalRecord<Contact> }) {
   const navigation = useAppNavigation();
   const { deleteContact } = useContactActions();
   const channelButtons = useChannelActions(contact).map(
-    ({ accessibleName, ...action }, index) => (
+    ({ channel, accessibleName, ...action }, index) => (
       <Button
-        key={action.label}
+        key={channel}
         {...action}
         aria-label={accessibleName}
         variant={index === 0 ? 'primary' : 'secondary'}

@@ -14,6 +14,7 @@ import { StepCard } from '../../components/sops/StepCard';
 import { Button, ButtonRow } from '../../components/ui';
 import { useSite, useToday } from '../../hooks/sites/useSite';
 import { useSopActions } from '../../hooks/sops/useSopActions';
+import { useDisplayedSteps } from '../../hooks/sops/useDisplayedSteps';
 import { useSopProgress } from '../../hooks/sops/useSopProgress';
 import { useSop } from '../../hooks/sops/useSops';
 import { formatShortDay, joinDetails } from '../../i18n/formatters';
@@ -35,7 +36,7 @@ function SopDetail({ sop }: { sop: LocalRecord<Sop> }) {
     resetProgress,
   } = useSopProgress(sop);
   const listRef = useRef<FlashListRef<SopStep>>(null);
-  const { steps } = sop;
+  const steps = useDisplayedSteps(sop);
   const subtitle = joinDetails([
     t('stepCount', { count: steps.length }),
     t('updated', {
@@ -81,7 +82,7 @@ function SopDetail({ sop }: { sop: LocalRecord<Sop> }) {
             {nextStep && (
               <Button
                 label={t('progress.checkNext', {
-                  number: steps.indexOf(nextStep) + 1,
+                  number: sop.steps.indexOf(nextStep) + 1,
                 })}
                 onPress={() => completeStep(nextStep)}
               />

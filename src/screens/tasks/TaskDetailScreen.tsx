@@ -21,7 +21,7 @@ import { useMoveTask } from '../../hooks/tasks/useMoveTask';
 import { useTask } from '../../hooks/tasks/useTask';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { useTaskPhotos } from '../../hooks/tasks/useTaskPhotos';
-import { useUnsentMarkups } from '../../hooks/tasks/useUnsentMarkups';
+import { useUnsentMarkups } from '../../hooks/photos/useUnsentMarkups';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
 

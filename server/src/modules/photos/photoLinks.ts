@@ -3,7 +3,7 @@ import {
   type PhotoModule,
 } from '@siteroll/core/photos/photoModules';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { PhotoLinkTable } from '../../db/photoLinkTable';
 import { photos } from '../../db/schema/photos';
 import { createFieldError, createNotFoundError } from '../../http/errors';
@@ -47,19 +47,22 @@ export async function requireLinkablePhotos(
   }
 }
 
-/** Reads and writes the `photoIds` of the records in `recordTable`. */
-export function createPhotoLinks(
-  module: PhotoModule,
-  linkTable: PhotoLinkTable,
-  recordTable: { siteId: AnyPgColumn; id: AnyPgColumn },
-) {
-  // Drizzle drops the table name from the top-level columns of a selected expression, so subqueries are nested.
-  const matchesRecord = and(
+type RecordColumns = Record<'siteId' | 'id', AnyPgColumn>;
+type LinkTable = PgTable &
+  Record<'siteId' | 'recordId' | 'photoId', AnyPgColumn>;
+
+function matchRecordLinks(linkTable: LinkTable, recordTable: RecordColumns) {
+  return and(
     eq(linkTable.siteId, recordTable.siteId),
     eq(linkTable.recordId, recordTable.id),
   );
-  const photoIdsQuery = sql`
-    select ${linkTable.photoId} from ${linkTable} where ${matchesRecord} order by ${linkTable.sequence}`;
+}
+
+/** Maps each linked photo that has markup copies to the latest one. */
+export function buildMarkupIdsColumn(
+  linkTable: LinkTable,
+  recordTable: RecordColumns,
+): SQL<Record<string, string>> {
   const markupIdsQuery = sql`
     select jsonb_object_agg(${linkTable.photoId}, markup.id)
     from ${linkTable}, lateral (
@@ -67,7 +70,19 @@ export function createPhotoLinks(
       where ${photos.siteId} = ${linkTable.siteId} and ${photos.ancestorIds} @> array[${linkTable.photoId}]
       order by ${photos.uploadedAt} desc limit 1
     ) as markup
-    where ${matchesRecord}`;
+    where ${matchRecordLinks(linkTable, recordTable)}`;
+  return sql`coalesce((${markupIdsQuery}), '{}')`;
+}
+
+/** Reads and writes the `photoIds` of the records in `recordTable`. */
+export function createPhotoLinks(
+  module: PhotoModule,
+  linkTable: PhotoLinkTable,
+  recordTable: RecordColumns,
+) {
+  // Drizzle drops the table name from the top-level columns of a selected expression, so subqueries are nested.
+  const photoIdsQuery = sql`
+    select ${linkTable.photoId} from ${linkTable} where ${matchRecordLinks(linkTable, recordTable)} order by ${linkTable.sequence}`;
 
   /** Appends the photos that the record does not link to yet. */
   async function addPhotos(
@@ -108,9 +123,7 @@ export function createPhotoLinks(
   }
 
   const photoIdsColumn: SQL<string[]> = sql`array(${photoIdsQuery})`;
-  /** Maps each linked photo that has markup copies to the latest one. */
-  const markupIdsColumn: SQL<Record<string, string>> =
-    sql`coalesce((${markupIdsQuery}), '{}')`;
+  const markupIdsColumn = buildMarkupIdsColumn(linkTable, recordTable);
 
   return { photoIdsColumn, markupIdsColumn, addPhotos, removePhotos };
 }

@@ -11,6 +11,7 @@ import {
 } from '../../db/siteRecords';
 import { requireRow } from '../../http/errors';
 import { handleRoute, type SiteContext } from '../../http/routeHandler';
+import { buildMarkupIdsColumn } from '../photos/photoLinks';
 import type { ServerModule } from '../serverModule';
 import { replaceSteps, stepsColumn } from './steps';
 
@@ -21,7 +22,11 @@ const keyset = createKeyset<Sop>('asc', [
 
 function selectSops(db: Database) {
   return db
-    .select({ ...getTableColumns(sops), steps: stepsColumn })
+    .select({
+      ...getTableColumns(sops),
+      steps: stepsColumn,
+      markupIdsByPhotoId: buildMarkupIdsColumn(sopSteps, sops),
+    })
     .from(sops)
     .$dynamic();
 }
