@@ -4,6 +4,7 @@ import { walkthroughRoutes as routes } from '@siteroll/core/contracts/walkthroug
 import { limits } from '@siteroll/core/limits';
 import { createPhotoClient } from '../helpers/photoClient';
 import { setUpSiteFixture } from '../helpers/setUpSiteFixture';
+import { createPlainJpeg } from '../helpers/testImages';
 import { waitUntil } from '../helpers/waitUntil';
 
 const fixture = setUpSiteFixture('2027-03-10T15:00:00Z');
@@ -169,6 +170,24 @@ it('leaves no file after its PDF is replaced and the walkthrough is deleted', as
   await fixture.ownerClient.callRoute(routes.delete, { record: walkthrough });
   await waitUntil(async () => (await countStoredFiles()) === 0);
 });
+
+it.each([
+  ['deleted', photoRoutes.delete],
+  ['redacted', photoRoutes.replace],
+])(
+  'deletes only the stored PDF that embeds a %s photo',
+  async (_name, route) => {
+    const { photoClient, photo, walkthrough } = await createWithPhoto();
+    const { walkthrough: unrelatedWalkthrough } = await createWithPhoto();
+    await uploadPdf(walkthrough);
+    await uploadPdf(unrelatedWalkthrough);
+    await photoClient.callRoute(route, photo, {
+      file: await createPlainJpeg(),
+    });
+    expect((await getWalkthrough(walkthrough)).pdfUrl).toBeNull();
+    expect((await getWalkthrough(unrelatedWalkthrough)).pdfUrl).not.toBeNull();
+  },
+);
 
 it('rejects a file that is not a PDF and stores nothing', async () => {
   const response = await uploadPdf(await createWalkthrough(), '<html></html>');

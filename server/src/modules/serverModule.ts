@@ -8,6 +8,7 @@ import type {
   SiteContext,
 } from '../http/routeHandler';
 import type { Job } from '../services/jobs/jobQueue';
+import type { DeletionContext } from './photos/deletePhotos';
 import type { AuthorizedSite } from './sites/authorizedSite';
 
 type SiteTable<Columns extends string> = PgTable &
@@ -42,6 +43,8 @@ export interface ServerModule {
   photoLinkTables?: SiteTable<'photoId'>[];
   /** The records that the photo viewer lists under a photo. */
   photoRecordSource?: PhotoRecordSource | PhotoRecordSource[];
+  /** Deletes the module's files that embed a photo, before that photo is deleted or replaced by a redacted copy. */
+  deleteDerivedFiles?(context: DeletionContext, photoId: string): Promise<void>;
   /** Tables whose rows follow the rename of a unit. */
   unitTables?: SiteTable<'unit'>[];
   /** Indexed columns that hold storage keys. A stored file that is in none of them is deleted as an orphan. */

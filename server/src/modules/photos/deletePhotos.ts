@@ -41,3 +41,13 @@ export async function deleteRecordPhotos(
     );
   }
 }
+
+/** Call it while records still link to the photo. */
+export async function deleteDerivedFiles(
+  context: DeletionContext,
+  photoId: string,
+): Promise<void> {
+  for (const module of context.modules) {
+    await module.deleteDerivedFiles?.(context, photoId);
+  }
+}

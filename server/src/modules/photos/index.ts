@@ -4,7 +4,7 @@ import { photos } from '../../db/schema/photos';
 import { requireRow } from '../../http/errors';
 import { handleRoute } from '../../http/routeHandler';
 import type { ServerModule } from '../serverModule';
-import { deletePhotos } from './deletePhotos';
+import { deleteDerivedFiles, deletePhotos } from './deletePhotos';
 import { getRelations } from './getRelations';
 import { listBatches } from './listBatches';
 import { openImageStream, readThumbnail } from './photoFiles';
@@ -36,6 +36,7 @@ export const photosModule: ServerModule = {
     handleRoute(photoRoutes.update, updatePhoto),
     handleRoute(photoRoutes.replace, replacePhoto),
     handleRoute(photoRoutes.delete, async context => {
+      await deleteDerivedFiles(context, context.params.photoId);
       requireRow(
         await deletePhotos(context, eq(photos.id, context.params.photoId)),
       );

@@ -5,7 +5,7 @@ import { photos } from '../../db/schema/photos';
 import { matchSiteRecord } from '../../db/siteRecords';
 import { requireRow } from '../../http/errors';
 import type { RouteContext, SiteContext } from '../../http/routeHandler';
-import { deletePhotos } from './deletePhotos';
+import { deleteDerivedFiles, deletePhotos } from './deletePhotos';
 import { storeImage } from './photoFiles';
 import { processImage } from './processImage';
 import { getPhoto } from './queries';
@@ -58,6 +58,7 @@ export async function replacePhoto(
   await db
     .insert(photos)
     .values({ ...replacedPhoto, ...imageColumns, id, redacted: true });
+  await deleteDerivedFiles(context, replacedPhoto.id);
   await moveReferences(context, replacedPhoto.id, id);
   await deletePhotos(context, eq(photos.id, replacedPhoto.id));
   return getPhoto(context, id);

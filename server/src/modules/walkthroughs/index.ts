@@ -6,7 +6,7 @@ import {
   walkthroughSegments,
 } from '../../db/schema/walkthroughs';
 import type { ServerModule } from '../serverModule';
-import { pdfHandlers } from './pdfHandlers';
+import { deletePdfsWithPhoto, pdfHandlers } from './pdfHandlers';
 import { segmentHandlers } from './segmentHandlers';
 import { walkthroughHandlers } from './walkthroughHandlers';
 
@@ -15,6 +15,7 @@ export const walkthroughsModule: ServerModule = {
   routes: [...walkthroughHandlers, ...segmentHandlers, ...pdfHandlers],
   unitTables: [walkthroughs],
   fileKeyColumns: [walkthroughs.pdfKey],
+  deleteDerivedFiles: deletePdfsWithPhoto,
   photoLinkTables: [walkthroughSegments],
   photoRecordSource: {
     type: 'walkthrough',

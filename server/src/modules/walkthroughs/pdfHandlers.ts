@@ -3,7 +3,11 @@ import {
   detectMimeType,
   getDocumentKind,
 } from '@siteroll/core/documents/documentFile';
-import { walkthroughs } from '../../db/schema/walkthroughs';
+import { and, eq, inArray } from 'drizzle-orm';
+import {
+  walkthroughs,
+  walkthroughSegments,
+} from '../../db/schema/walkthroughs';
 import {
   getSiteRecord,
   lockSiteRecord,
@@ -12,6 +16,7 @@ import {
 import { createFieldError, createNotFoundError } from '../../http/errors';
 import { handleRoute } from '../../http/routeHandler';
 import { createFileKey } from '../../services/storage/fileStorage';
+import type { DeletionContext } from '../photos/deletePhotos';
 import { loadWalkthrough } from './queries';
 
 const uploadPdf = handleRoute(walkthroughRoutes.uploadPdf, async context => {
@@ -44,3 +49,38 @@ const getPdf = handleRoute(walkthroughRoutes.getPdf, async context => {
 });
 
 export const pdfHandlers = [uploadPdf, getPdf];
+
+export async function deletePdfsWithPhoto(
+  context: DeletionContext,
+  photoId: string,
+): Promise<void> {
+  const { db, site } = context;
+  const linkedIds = db
+    .select({ id: walkthroughSegments.recordId })
+    .from(walkthroughSegments)
+    .where(
+      and(
+        eq(walkthroughSegments.siteId, site.id),
+        eq(walkthroughSegments.photoId, photoId),
+      ),
+    );
+  const rows = await db
+    .select({ id: walkthroughs.id, pdfKey: walkthroughs.pdfKey })
+    .from(walkthroughs)
+    .where(
+      and(
+        eq(walkthroughs.siteId, site.id),
+        inArray(walkthroughs.id, linkedIds),
+      ),
+    )
+    .for('no key update');
+  for (const { id, pdfKey } of rows) {
+    if (pdfKey) {
+      await updateSiteRecord(context, walkthroughs, id, {
+        pdfKey: null,
+        pdfStoredAt: null,
+      });
+      context.deleteFilesAfterCommit([pdfKey]);
+    }
+  }
+}
