@@ -1,10 +1,13 @@
 import { authRoutes } from '@siteroll/core/contracts/auth';
+import { documentRoutes } from '@siteroll/core/contracts/documents';
 import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { subscriptionRoutes } from '@siteroll/core/contracts/subscriptions';
 import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
 import { connect } from 'node:net';
 import path from 'node:path';
+import { lease } from '../../dev/demo/documents/pdfContents';
+import { renderPdf } from '../../dev/demo/documents/renderPdf';
 import logins from '../../dev/logins.json';
 import { createHttpClient } from '../../dev/server/httpClient';
 import {
@@ -98,6 +101,19 @@ test('two instances that start together on an empty database are both healthy', 
 
 test('the built server runs the core workflow over HTTP and SMTP', () =>
   verifyCoreWorkflow(release, [instance]));
+
+test('the built server renders a PDF thumbnail in its worker', async () => {
+  const { owner, params } = await createOwnerWithSite(release, [instance]);
+  const { id } = await owner.callRoute(documentRoutes.create, {
+    params,
+    body: { title: 'Lease' },
+    file: await renderPdf(lease),
+  });
+  const response = await owner.sendRequest(documentRoutes.getThumbnail, {
+    params: { ...params, documentId: id },
+  });
+  expect((await response.blob()).type).toBe('image/jpeg');
+});
 
 test('the bundle contains no module from dev/ or test/', async () => {
   const bundle = await readFile(
