@@ -1,21 +1,7 @@
 import { createId } from '../services/createId';
 import type { LocalFile } from './files';
 
-/** File systems allow 255 bytes in a name, and a character takes up to four. */
-const MAX_STEM_LENGTH = 60;
-
 /** A unique location in the temporary area, for a file or a directory. Nothing is written. */
 export function createTemporaryPath(suffix = ''): LocalFile {
   return { area: 'temporary', path: `${createId()}${suffix}` };
-}
-
-/** Makes user text valid as a single path segment, also inside a `file://` URI, and keeps its extension. */
-export function sanitizeFileName(name: string): string {
-  const extension = /\.[a-z\d]{1,8}$/i.exec(name)?.[0] ?? '';
-  const stem = name
-    .slice(0, name.length - extension.length)
-    .replace(/[\s\p{Cc}/\\:*?"<>|#%]+/gu, ' ')
-    .replace(/^[. ]+/, '');
-  const shortStem = Array.from(stem).slice(0, MAX_STEM_LENGTH).join('').trim();
-  return (shortStem || 'file') + extension;
 }

@@ -1,5 +1,5 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import { createRoot } from 'react-dom/client';
-import { sanitizeFileName } from '../../../src/device/fileNames';
 import type { NamedFile } from '../../../src/device/files';
 import type { ShareOutcome, ShareSheet } from '../../../src/device/shareSheet';
 import { readBlob } from './blobStore';

@@ -1,5 +1,6 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import Share from 'react-native-share';
-import { createTemporaryPath, sanitizeFileName } from '../fileNames';
+import { createTemporaryPath } from '../fileNames';
 import type { NamedFile } from '../files';
 import type { ShareSheet } from '../shareSheet';
 import { files } from './files';

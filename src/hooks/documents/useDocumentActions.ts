@@ -1,3 +1,4 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import { buildPath } from '@siteroll/core/api/route';
 import {
   documentRoutes,
@@ -7,7 +8,6 @@ import {
 import { correctFileExtension } from '@siteroll/core/documents/documentFile';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
-import { sanitizeFileName } from '../../device/fileNames';
 import { createId } from '../../services/createId';
 import {
   evictDocumentFiles,

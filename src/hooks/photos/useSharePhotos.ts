@@ -1,7 +1,7 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import type { Photo } from '@siteroll/core/contracts/photos';
 import { getCalendarDate } from '@siteroll/core/dates/calendarDate';
 import { useDevice } from '../../device/DeviceContext';
-import { sanitizeFileName } from '../../device/fileNames';
 import type { NamedFile } from '../../device/files';
 import { useFormatUnit } from '../sites/useFormatUnit';
 import { useSite } from '../sites/useSite';

@@ -1,3 +1,4 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import {
   walkthroughRoutes,
   type Walkthrough,
@@ -7,7 +8,6 @@ import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';
-import { sanitizeFileName } from '../../device/fileNames';
 import type { NamedFile } from '../../device/files';
 import { embedPhoto } from '../../services/pdf/embedPhoto';
 import { sharePdf } from '../../services/pdf/sharePdf';

@@ -1,5 +1,5 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import type { DeviceServices } from '../../device/deviceServices';
-import { sanitizeFileName } from '../../device/fileNames';
 import type { LocalFile, NamedFile } from '../../device/files';
 import { createPdf } from '../pdf/createPdf';
 import { embedPhoto } from '../pdf/embedPhoto';

@@ -1,5 +1,5 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import type { DeviceServices } from '../../device/deviceServices';
-import { sanitizeFileName } from '../../device/fileNames';
 import type { NamedFile } from '../../device/files';
 
 export interface PdfRequest {

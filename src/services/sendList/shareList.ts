@@ -1,6 +1,6 @@
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import type { i18n as I18n } from 'i18next';
 import type { DeviceServices } from '../../device/deviceServices';
-import { sanitizeFileName } from '../../device/fileNames';
 import type { LocalFile } from '../../device/files';
 import type { ShareOutcome } from '../../device/shareSheet';
 import { embedPhoto } from '../pdf/embedPhoto';

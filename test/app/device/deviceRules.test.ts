@@ -1,4 +1,4 @@
-import { sanitizeFileName } from '../../../src/device/fileNames';
+import { sanitizeFileName } from '@siteroll/core/files/fileName';
 import { hasAllowedScheme } from '../../../src/device/links';
 import { getDateOrder } from '../../../src/device/locale';
 import {
