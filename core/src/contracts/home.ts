@@ -13,7 +13,7 @@ const tileSummarySchema = z.object({
 
 const tileSummariesSchema = z.partialRecord(moduleKeySchema, tileSummarySchema);
 
-const attentionItemSchema = recordLinkSchema.extend({
+export const attentionItemSchema = recordLinkSchema.extend({
   siteId: idSchema,
   siteName: z.string(),
   title: z.string(),

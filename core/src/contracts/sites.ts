@@ -132,6 +132,12 @@ export const siteRoutes = {
     ),
     response: siteSchema,
   }),
+  delete: defineRoute({
+    method: 'DELETE',
+    path: '/sites/:siteId',
+    summary: 'Delete a site with its records and files',
+    access: { module: 'site', action: 'delete', allowWhenLapsed: true },
+  }),
   getSecretNotes: defineRoute({
     method: 'GET',
     path: '/sites/:siteId/secret-notes',

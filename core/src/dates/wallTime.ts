@@ -1,7 +1,7 @@
 import { getCalendarDate } from './calendarDate';
 
 /** The time since midnight that clocks in `timeZone` show. */
-function getClockTimeMs(instantMs: number, timeZone: string): number {
+export function getClockTimeMs(instantMs: number, timeZone: string): number {
   const clockTime = new Intl.DateTimeFormat('en-US', {
     timeZone,
     hour: 'numeric',

@@ -1,5 +1,7 @@
 import type { RecordLink } from '../contracts/recordLink';
 
+export const ATTENTION_LINK = 'siteroll://attention';
+
 export function buildSignUpLink(email: string): string {
   return `siteroll://signup?email=${encodeURIComponent(email)}`;
 }

@@ -1,14 +1,17 @@
+import { accountModule } from './account';
 import { authModule } from './auth';
 import { billsModule } from './bills';
 import { contactsModule } from './contacts';
 import { documentsModule } from './documents';
 import { draftsModule } from './drafts';
+import { exportModule } from './export';
 import { homeModule } from './home';
 import { inventoryModule } from './inventory';
 import { issuesModule } from './issues';
 import { ledgerModule } from './ledger';
 import { maintenanceModule } from './maintenance';
 import { photosModule } from './photos';
+import { remindersModule } from './reminders';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
 import { sopsModule } from './sops';
@@ -24,6 +27,9 @@ export const serverModules: readonly ServerModule[] = [
   billsModule,
   draftsModule,
   homeModule,
+  accountModule,
+  exportModule,
+  remindersModule,
   ledgerModule,
   photosModule,
   sitesModule,

@@ -49,4 +49,6 @@ export interface ServerModule {
   unitTables?: SiteTable<'unit'>[];
   /** Indexed columns that hold storage keys. A stored file that is in none of them is deleted as an orphan. */
   fileKeyColumns?: AnyPgColumn[];
+  /** Columns that name the one user to whom a row is private. Such rows are deleted with that user's account. */
+  privateUserColumns?: AnyPgColumn[];
 }

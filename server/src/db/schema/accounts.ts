@@ -1,5 +1,6 @@
 import type { Profile } from '@siteroll/core/contracts/auth';
 import {
+  date,
   index,
   integer,
   jsonb,
@@ -16,6 +17,10 @@ export const users = pgTable('users', {
   displayName: text().notNull(),
   accountType: text({ enum: ['owner', 'member'] }).notNull(),
   passwordHash: text(),
+  /** Null while the daily digest is off. */
+  digestTimeZone: text(),
+  /** The local date of the latest digest that was enqueued. */
+  lastDigestDate: date(),
   createdAt: isoTimestamp().notNull(),
 });
 

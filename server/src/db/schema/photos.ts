@@ -47,6 +47,7 @@ export const photos = pgTable(
     redacted: boolean().notNull().default(false),
     width: integer().notNull(),
     height: integer().notNull(),
+    byteCount: integer().notNull().default(0),
     sha256: text().notNull(),
     thumbhash: text().notNull(),
     fileKey: text().notNull(),

@@ -27,7 +27,15 @@ export async function storeImage(
     services.storage.writeFile(thumbnailKey, thumbnail),
   ]);
   const sha256 = createHash('sha256').update(jpeg).digest('hex');
-  return { fileKey, thumbnailKey, sha256, thumbhash, width, height };
+  return {
+    fileKey,
+    thumbnailKey,
+    sha256,
+    thumbhash,
+    width,
+    height,
+    byteCount: jpeg.length,
+  };
 }
 
 function prepareFileKeysQuery(

@@ -2,6 +2,7 @@ import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { handleRoute } from '../../http/routeHandler';
 import type { ServerModule } from '../serverModule';
 import { createSite } from './createSite';
+import { deleteSite, deleteSiteFilesJob } from './deleteSite';
 import { getSite, listPeople, listSites } from './queries';
 import { readSecretNotes, writeSecretNotes } from './secretNotes';
 import { updateSite } from './updateSite';
@@ -17,6 +18,9 @@ export const sitesModule: ServerModule = {
     }),
     handleRoute(siteRoutes.get, context => getSite(context, context.site.id)),
     handleRoute(siteRoutes.update, updateSite),
+    handleRoute(siteRoutes.delete, context =>
+      deleteSite(context, context.site.id),
+    ),
     handleRoute(siteRoutes.getSecretNotes, async context => ({
       secretNotes: await readSecretNotes(context, context.site.id),
     })),
@@ -28,4 +32,5 @@ export const sitesModule: ServerModule = {
       nextCursor: null,
     })),
   ],
+  jobs: [deleteSiteFilesJob],
 };

@@ -1,4 +1,5 @@
 import { subscriptionRoutes } from '@siteroll/core/contracts/subscriptions';
+import { subscriptions } from '../../db/schema/subscriptions';
 import { handleRoute } from '../../http/routeHandler';
 import type { ServerModule } from '../serverModule';
 import { getSitePlan } from './queries';
@@ -22,5 +23,6 @@ export const subscriptionsModule: ServerModule = {
       rateLimit: { maxRequests: 200, windowMinutes: 10 },
     }),
   ],
+  privateUserColumns: [subscriptions.ownerId],
   jobs: [dailyVerificationJob, verifySubscriptionJob],
 };

@@ -73,6 +73,7 @@ const deleteTodo = handleRoute(todoRoutes.delete, async context => {
 
 export const todosModule: ServerModule = {
   key: 'todos',
+  privateUserColumns: [todos.ownerUserId],
   routes: [listTodos, createTodo, updateTodo, deleteTodo],
   getTileSummary: async context => ({
     count: await context.db.$count(

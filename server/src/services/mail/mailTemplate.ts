@@ -7,6 +7,7 @@ import type { Mail } from './mailer';
 export interface BrandedContent {
   heading: string;
   paragraphs: string[];
+  listItems?: { title: string; detail: string }[];
   code?: string;
   action?: { label: string; url: string };
   footnote: string;
@@ -21,6 +22,8 @@ const styles = {
   card: 'padding:24px;background:#FFFFFF;border-radius:16px;overflow-wrap:break-word',
   heading: 'margin:0;font-size:22px;line-height:1.3',
   paragraph: 'margin:12px 0 0',
+  listItem: 'margin:12px 0 0;padding:12px 0 0;border-top:1px solid #DCDCE1',
+  detail: 'color:#5F5F64;font-size:14px',
   code: 'margin:20px 0 0;padding:16px;background:#EBEBF0;border-radius:12px;font-size:32px;font-weight:700;letter-spacing:8px;text-align:center',
   action: `display:block;margin:20px 0 0;padding:13px;background:${brandColors.green};border-radius:999px;color:${brandColors.white};font-weight:600;text-align:center;text-decoration:none`,
   footnote: 'margin:16px 8px 0;color:#5F5F64;font-size:13px',
@@ -28,7 +31,14 @@ const styles = {
 
 export function buildBrandedHtml(
   publicUrl: string,
-  { heading, paragraphs, code, action, footnote }: BrandedContent,
+  {
+    heading,
+    paragraphs,
+    listItems = [],
+    code,
+    action,
+    footnote,
+  }: BrandedContent,
 ): string {
   const markUrl = publicUrl + systemRoutes.getBrandMark.path;
   return html`<!doctype html>
@@ -53,6 +63,7 @@ export function buildBrandedHtml(
           <div style="${styles.card}">
             <h1 style="${styles.heading}">${heading}</h1>
             ${paragraphs.map(paragraph => html`<p style="${styles.paragraph}">${paragraph}</p>`)}
+            ${listItems.map(({ title, detail }) => html`<p style="${styles.listItem}"><strong>${title}</strong><br /><span style="${styles.detail}">${detail}</span></p>`)}
             ${code && html`<p style="${styles.code}">${code}</p>`}
             ${action && html`<a href="${action.url}" style="${styles.action}">${action.label}</a>`}
           </div>
@@ -66,10 +77,18 @@ export function buildMail(
   publicUrl: string,
   { to, subject, ...content }: BrandedContent & Pick<Mail, 'to' | 'subject'>,
 ): Mail {
-  const { heading, paragraphs, code, action, footnote } = content;
+  const {
+    heading,
+    paragraphs,
+    listItems = [],
+    code,
+    action,
+    footnote,
+  } = content;
   const textBlocks = [
     heading,
     ...paragraphs,
+    ...listItems.map(({ title, detail }) => `${title}\n${detail}`),
     code,
     action && `${action.label}: ${action.url}`,
     footnote,

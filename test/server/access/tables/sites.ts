@@ -10,6 +10,7 @@ export const accessRows: AccessRow[] = [
     buildRequest: () => ({ body: { name: 'Harbor Lofts' } }),
   },
   { route: siteRoutes.get, audience: 'everyMember' },
+  { route: siteRoutes.delete, audience: 'owner', isAllowedWhenLapsed: true },
   {
     route: siteRoutes.update,
     audience: 'owner',

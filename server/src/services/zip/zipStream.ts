@@ -1,0 +1,114 @@
+import { mkdtemp, open, rm, type FileHandle } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { addAbortSignal, pipeline, Readable } from 'node:stream';
+import { constants, crc32, createDeflateRaw } from 'node:zlib';
+import {
+  encodeArchiveEnd,
+  encodeDataDescriptor,
+  encodeDirectoryHeader,
+  encodeLocalHeader,
+  type EntryMetadata,
+} from './zipRecords';
+
+export interface ZipEntry extends Pick<EntryMetadata, 'path' | 'modifiedAt'> {
+  /** A byte stream of less than 4 GiB. */
+  content: Readable;
+  isCompressible: boolean;
+}
+
+// `pipeline` destroys its last stream with the error, which the reader of that stream then throws.
+function ignorePipelineResult(): void {}
+
+/** Yields the header, content and descriptor of `entry`, and accumulates its checksum and sizes in `metadata`. */
+async function* encodeEntry(
+  { content, isCompressible }: ZipEntry,
+  metadata: EntryMetadata,
+  signal: AbortSignal,
+): AsyncGenerator<Buffer> {
+  async function* measureContent(chunks: AsyncIterable<Buffer>) {
+    for await (const chunk of chunks) {
+      metadata.checksum = crc32(chunk, metadata.checksum);
+      metadata.size += chunk.length;
+      yield chunk;
+    }
+  }
+
+  const header = encodeLocalHeader(metadata);
+  // Streaming readers reject a stored entry with a data descriptor, so every entry is deflated.
+  const deflater = createDeflateRaw({
+    level: isCompressible
+      ? constants.Z_DEFAULT_COMPRESSION
+      : constants.Z_NO_COMPRESSION,
+  });
+  pipeline(content, measureContent, deflater, ignorePipelineResult);
+  addAbortSignal(signal, content);
+  try {
+    yield header;
+    for await (const chunk of deflater) {
+      metadata.compressedSize += chunk.length;
+      yield chunk;
+    }
+    yield encodeDataDescriptor(metadata);
+  } finally {
+    content.destroy();
+    deflater.destroy();
+  }
+}
+
+async function* encodeArchive(
+  entries: AsyncIterable<ZipEntry>,
+  directoryFile: FileHandle,
+  signal: AbortSignal,
+): AsyncGenerator<Buffer> {
+  let offset = 0;
+  let entryCount = 0;
+  for await (const entry of entries) {
+    const metadata = {
+      ...entry,
+      offset,
+      checksum: 0,
+      compressedSize: 0,
+      size: 0,
+    };
+    for await (const chunk of encodeEntry(entry, metadata, signal)) {
+      offset += chunk.length;
+      yield chunk;
+    }
+    await directoryFile.appendFile(encodeDirectoryHeader(metadata));
+    entryCount += 1;
+  }
+  const { size } = await directoryFile.stat();
+  yield* directoryFile.createReadStream({ start: 0 });
+  yield encodeArchiveEnd({ entryCount, offset, size });
+}
+
+/** The file is unlinked at once, so a killed process leaves nothing behind. */
+async function openTemporaryFile(): Promise<FileHandle> {
+  const directory = await mkdtemp(join(tmpdir(), 'siteroll-zip-'));
+  try {
+    return await open(join(directory, 'central-directory'), 'a+');
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/**
+ * Reads an entry only when the consumer is ready for it. The central directory is spooled to disk, because in
+ * memory, where ZIP libraries keep it, it grows with the entry count. After an error it is never written, so a
+ * partial archive is invalid. `signal` also interrupts an entry whose content has stalled.
+ */
+export function createZipStream(
+  entries: AsyncIterable<ZipEntry>,
+  signal: AbortSignal,
+): Readable {
+  async function* generateChunks() {
+    const directoryFile = await openTemporaryFile();
+    try {
+      yield* encodeArchive(entries, directoryFile, signal);
+    } finally {
+      await directoryFile.close();
+    }
+  }
+  return Readable.from(generateChunks(), { objectMode: false });
+}
