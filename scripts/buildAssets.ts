@@ -3,6 +3,7 @@ import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { ocrModelFiles } from '@siteroll/core/ocr/modelFiles';
 import { assetPaths } from '../src/device/assetPaths';
+import { buildLicenses } from './buildLicenses';
 import { buildViewerPage } from './buildViewerPage';
 import { writeOutputFile } from './writeOutputFile';
 
@@ -27,6 +28,8 @@ async function buildAssets() {
   }
   const viewerPath = path.join(OUTPUT_DIRECTORY, assetPaths.viewerPage);
   await writeOutputFile(viewerPath, await buildViewerPage());
+  const licensesPath = path.join(OUTPUT_DIRECTORY, 'licenses.json');
+  await writeOutputFile(licensesPath, JSON.stringify(buildLicenses()));
 }
 
 void buildAssets();

@@ -78,6 +78,9 @@ export function createNotifeeNotifier(): Notifier {
     replaceReminders: reminders =>
       runExclusively(() => scheduleReminders(reminders)),
 
+    clearReminders: () =>
+      runExclusively(() => notifee.cancelAllNotifications()),
+
     subscribeToTaps(listener) {
       tapListeners.add(listener);
       if (pendingLink) {

@@ -1,14 +1,20 @@
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
-import type { Plugin } from 'vite';
+import type { Plugin, ProxyOptions } from 'vite';
 
 const configFile = path.join(__dirname, 'vite.config.mts');
 
 function createServerOptions(apiUrl: string, port: number) {
-  const proxy = {
+  const proxy: Record<string, ProxyOptions> = {
     '/api/': {
       target: apiUrl,
-      rewrite: (url: string) => url.replace('/api', ''),
+      rewrite: url => url.replace('/api', ''),
+      // Vite leaves the browser's connection open when the API aborts a response.
+      configure(proxyServer) {
+        proxyServer.on('proxyRes', (apiResponse, _request, response) =>
+          apiResponse.once('error', () => response.destroy()),
+        );
+      },
     },
   };
   return { host: '127.0.0.1', port, strictPort: true, proxy };

@@ -16,6 +16,8 @@ export interface Notifier {
   requestPermission(): Promise<PermissionStatus>;
   /** Cancels all scheduled reminders, then schedules `selectUpcomingReminders(reminders)`. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Cancels the scheduled reminders and removes the displayed ones. */
+  clearReminders(): Promise<void>;
   /** Reports each tap, including the one that started the app. Returns the unsubscribe function. */
   subscribeToTaps(listener: (link: string) => void): () => void;
 }

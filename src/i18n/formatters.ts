@@ -94,6 +94,11 @@ export function formatTime(instant: Instant, timeZone: string): string {
     .replace(/\s/g, ' ');
 }
 
+/** "8 AM", from an hour between 0 and 23. */
+export function formatHour(hour: number): string {
+  return format(new Date(2000, 0, 1, hour), 'h a');
+}
+
 /** "Tue, Jan 12, 9:12 AM", as the wall time in `timeZone`. */
 export function formatDayAndTime(
   instant: Instant,

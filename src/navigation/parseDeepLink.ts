@@ -4,6 +4,7 @@ import type { RootStackParamList } from './routes';
 
 export type DeepLink =
   | { name: 'SignUp'; params: RootStackParamList['SignUp'] }
+  | { name: 'Attention'; params?: undefined }
   | { name: 'RecordRedirect'; params: RootStackParamList['RecordRedirect'] };
 
 const recordParamsSchema = recordLinkSchema.extend({ siteId: idSchema });
@@ -21,6 +22,9 @@ export function parseDeepLink(url: string): DeepLink | null {
   const signUpMatch = /\/signup(?:\?email=([^&]*))?$/.exec(url);
   if (signUpMatch) {
     return { name: 'SignUp', params: { email: decodeEmail(signUpMatch[1]) } };
+  }
+  if (url.endsWith('/attention')) {
+    return { name: 'Attention' };
   }
   const [, siteId, type, id] =
     /\/sites\/([^/]+)\/([^/]+)\/([^/]+)$/.exec(url) ?? [];

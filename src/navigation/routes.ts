@@ -10,6 +10,7 @@ import type { Task } from '@siteroll/core/contracts/tasks';
 import type { JpegFile } from '../device/imageCodec';
 import type { DocumentSource } from '../services/documents/documentSource';
 import type { PhotoFilter } from '../services/photos/photoFilter';
+import type { TutorialKey } from '../modules/tutorials';
 
 type RecordParams = { id: string };
 
@@ -144,7 +145,15 @@ export type RootStackParamList = {
 
   // Settings
   Settings: undefined;
+  Reminders: undefined;
+  Storage: undefined;
+  Privacy: undefined;
+  About: undefined;
+  Licenses: undefined;
+  SiteDelete: { siteId: string; siteName: string };
+  AccountDelete: undefined;
   Guide: undefined;
+  Tutorial: { tutorialKey: TutorialKey };
   Outbox: undefined;
 };
 

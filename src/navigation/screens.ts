@@ -1,5 +1,8 @@
 import { authScreens } from '../screens/auth/screens';
 import { draftScreens } from '../screens/drafts/screens';
+import { exportScreens } from '../screens/export/screens';
+import { guideScreens } from '../screens/guide/screens';
+import { settingsScreens } from '../screens/settings/screens';
 import { homeScreens } from '../screens/home/screens';
 import { inventoryScreens } from '../screens/inventory/screens';
 import { contactScreens } from '../screens/contacts/screens';
@@ -36,6 +39,9 @@ export const screens: ScreenDefinition[] = [
   ...compareScreens,
   ...photoReportScreens,
   ...outboxScreens,
+  ...settingsScreens,
+  ...guideScreens,
+  ...exportScreens,
   ...taskScreens,
   ...redactionScreens,
   ...inventoryScreens,

@@ -19,8 +19,9 @@ export async function openAccount(
   const stateDirectory = `state/${userId}`;
   const api = createApiClient(transport, sessionStore, userId);
   const queryClient = createQueryClient(userId);
+  const changeStorage = createChangeStorage(device, userId);
   const [outbox, state] = await Promise.all([
-    loadOutbox(createChangeStorage(device, userId)),
+    loadOutbox(changeStorage),
     loadStateStore(keyValueStore, stateDirectory),
     restoreQueries(queryClient, keyValueStore, cacheDirectory),
   ]);
@@ -40,6 +41,15 @@ export async function openAccount(
   /** Removes the stored copies of server data. Queued changes and unsaved work stay. */
   function clearCache(): Promise<void> {
     return removeDirectory(device, cacheDirectory);
+  }
+
+  /** For a deleted account: also removes its queued changes and unsaved work. */
+  async function eraseDeviceData(): Promise<void> {
+    sender.stopSending();
+    stopPersisting();
+    await removeDirectory(device, changeStorage.directory);
+    await removeDirectory(device, stateDirectory);
+    await clearCache();
   }
 
   async function closeAccount(): Promise<void> {
@@ -63,8 +73,10 @@ export async function openAccount(
     state,
     cacheDirectory,
     stateDirectory,
+    outboxDirectory: changeStorage.directory,
     fileCache: createFileCache(device.files, cacheDirectory),
     clearCache,
+    eraseDeviceData,
     closeAccount,
   };
 }

@@ -110,3 +110,15 @@ export const markupColors = {
   white: '#FFFFFF',
   black: '#000000',
 } as const;
+
+/** The drawn photos of the guide, which look the same in both schemes. */
+export const illustrationColors = {
+  wall: '#E6E0D4',
+  wood: '#B98D62',
+  trim: '#FFFFFF',
+  fabric: '#5A7399',
+  cushion: '#DDB255',
+  metal: '#7C858F',
+  water: '#7DBBE8',
+  stain: '#A58B5B',
+} as const;

@@ -61,6 +61,6 @@ export async function createPreviewDevice({
     DatePicker,
     loadOcrModels,
     billing: createLocalBilling(keyValueStore),
-    notifier,
+    notifier: 'Notification' in window ? notifier : undefined,
   };
 }

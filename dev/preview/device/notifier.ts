@@ -8,10 +8,12 @@ import {
 const MAX_DELAY_MS = 2 ** 31 - 1;
 
 const tapListeners = new Set<(link: string) => void>();
+const shownNotifications: Notification[] = [];
 let timerIds: number[] = [];
 
 function showReminder({ id, title, body, link }: Reminder) {
   const notification = new Notification(title, { body, tag: id });
+  shownNotifications.push(notification);
   notification.addEventListener('click', () => {
     window.focus();
     tapListeners.forEach(listener => listener(link));
@@ -37,6 +39,11 @@ export const notifier: Notifier = {
   async replaceReminders(reminders) {
     timerIds.forEach(timerId => clearTimeout(timerId));
     timerIds = selectUpcomingReminders(reminders).map(scheduleReminder);
+  },
+
+  async clearReminders() {
+    await notifier.replaceReminders([]);
+    shownNotifications.splice(0).forEach(notification => notification.close());
   },
 
   subscribeToTaps(listener) {

@@ -4,12 +4,15 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/DeviceContext';
 import { useAccount } from '../../hooks/app/useAccount';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import { useSiteList } from '../../hooks/sites/useSite';
 import { getFirstName } from '../../i18n/formatters';
 import { useAppNavigation } from '../../navigation/routes';
+import { spacing } from '../../theme';
+import { IntroductionPrompt } from '../guide/IntroductionPrompt';
 import { QueryFallback } from '../site/QueryFallback';
 import { SyncBanner } from '../site/SiteBanner';
 import { EmptyState, Screen, TextButton } from '../ui';
@@ -80,7 +83,10 @@ export function EmptyHome() {
     >
       <QueryFallback query={siteList}>
         {accountType === 'owner' ? <OwnerWelcome /> : <MemberWelcome />}
+        <IntroductionPrompt style={styles.introduction} />
       </QueryFallback>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { margin: spacing.lg } });

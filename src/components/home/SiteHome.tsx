@@ -11,6 +11,7 @@ import { useSite } from '../../hooks/sites/useSite';
 import { useAppNavigation } from '../../navigation/routes';
 import { invalidateSite } from '../../services/cache/queryClient';
 import { useTheme } from '../../theme';
+import { IntroductionPrompt } from '../guide/IntroductionPrompt';
 import { LatestPhotos } from '../photos/LatestPhotos';
 import { SiteScreen } from '../site/SiteScreen';
 import { Button, ButtonRow } from '../ui';
@@ -61,6 +62,7 @@ export function SiteHome({ attentionList }: { attentionList: AttentionList }) {
       }
     >
       <SiteSummary />
+      <IntroductionPrompt />
       <AttentionSection list={attentionList} />
       <LatestPhotos />
       <ModuleTiles />

@@ -1,20 +1,21 @@
+import { accountRoutes } from '@siteroll/core/contracts/account';
 import { authRoutes } from '@siteroll/core/contracts/auth';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/ui';
 import { useAccount } from '../app/useAccount';
 import { useAppServices } from '../app/useAppServices';
 
-/** The returned function asks first. Queued changes stay on the device for this account. */
-export function useSignOut(): () => Promise<void> {
+/** Both functions ask first. Queued changes stay on the device for this account. */
+export function useSignOut() {
   const { t } = useTranslation('auth');
   const { publicApi, sessionStore } = useAppServices();
-  const { user, outbox } = useAccount();
+  const { user, api, outbox } = useAccount();
   const confirm = useConfirm();
 
-  return async function signOut() {
+  function confirmSignOut(title: string): Promise<boolean> {
     const queuedCount = outbox.listQueuedChanges().length;
-    const isConfirmed = await confirm({
-      title: t('signOut.title'),
+    return confirm({
+      title,
       message:
         queuedCount > 0
           ? t('signOut.pending', { count: queuedCount, email: user.email })
@@ -22,6 +23,10 @@ export function useSignOut(): () => Promise<void> {
       confirmLabel: t('signOut.confirm'),
       isDestructive: true,
     });
+  }
+
+  async function signOut(): Promise<void> {
+    const isConfirmed = await confirmSignOut(t('signOut.title'));
     const { session, clearSession } = sessionStore.getState();
     if (!isConfirmed || !session) {
       return;
@@ -35,5 +40,15 @@ export function useSignOut(): () => Promise<void> {
       .catch((error: unknown) =>
         console.warn('Failed to revoke the session', error),
       );
-  };
+  }
+
+  /** Rejects, and stays signed in, if the server cannot be reached. */
+  async function signOutEverywhere(): Promise<void> {
+    if (await confirmSignOut(t('signOut.everywhereTitle'))) {
+      await api.callRoute(accountRoutes.revokeSessions);
+      await sessionStore.getState().clearSession();
+    }
+  }
+
+  return { signOut, signOutEverywhere };
 }

@@ -33,7 +33,10 @@ export interface AttentionList extends QueryStatus {
   totalCount: number;
 }
 
-function canOpenItem(site: Site, item: AttentionItem): boolean {
+export function canOpenItem(
+  site: Site,
+  item: Pick<AttentionItem, 'type'>,
+): boolean {
   return hasPermission(getSiteAccess(site), {
     module: recordModules[item.type],
     action: 'read',

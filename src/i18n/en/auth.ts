@@ -41,6 +41,7 @@ export const auth = {
   signOut: {
     title: 'Sign out?',
     confirm: 'Sign out',
+    everywhereTitle: 'Sign out on every device, this one too?',
     pending_one:
       '{{count, number}} change hasn’t been sent yet. It stays on this phone, and sends when you next sign in as {{email}}.',
     pending_other:

@@ -19,5 +19,8 @@ export const site = {
     restart: 'Start again',
     copy: 'Copy details',
     copied: 'Copied',
+    details:
+      'If it keeps happening, clear the cache while you have a connection. Waiting changes and drafts stay.',
+    clearCache: 'Clear cache and start again',
   },
 } as const;

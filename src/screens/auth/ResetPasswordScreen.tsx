@@ -2,9 +2,8 @@ import { passwordResetSchema } from '@siteroll/core/contracts/auth';
 import { useTranslation } from 'react-i18next';
 import { AuthHeading } from '../../components/auth/AuthHeading';
 import { CodeField } from '../../components/auth/CodeField';
-import { newPasswordInputProps } from '../../components/auth/inputProps';
+import { NewPasswordField } from '../../components/auth/NewPasswordField';
 import {
-  ControlledTextField,
   SubmitButton,
   useSubmitHandler,
   useZodForm,
@@ -44,13 +43,9 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>) {
         onComplete={() => form.setFocus('password')}
         onResend={() => requestCode({ email, purpose: 'passwordReset' })}
       />
-      <ControlledTextField
-        {...newPasswordInputProps}
+      <NewPasswordField
         control={form.control}
         name="password"
-        label={t('reset.newPassword')}
-        hint={t('passwordHint')}
-        isPassword
         onSubmitEditing={handleSubmit}
       />
     </Screen>

@@ -2,6 +2,8 @@ import type { AttentionItem } from '@siteroll/core/contracts/home';
 import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
 import type { Change } from '../outbox/change';
 
+type DueItem = Pick<AttentionItem, 'id' | 'dueDate'>;
+
 /** The fields of tasks, issues, bills and schedules that decide whether they are finished. */
 interface QueuedFields {
   isDeleted?: boolean;
@@ -54,7 +56,7 @@ function mergeQueuedFields(
   return fieldsById;
 }
 
-function isFinished(item: AttentionItem, fields: QueuedFields = {}): boolean {
+function isFinished(item: DueItem, fields: QueuedFields = {}): boolean {
   const isRescheduled =
     fields.nextDue && item.dueDate && fields.nextDue > item.dueDate;
   return Boolean(
@@ -67,11 +69,11 @@ function isFinished(item: AttentionItem, fields: QueuedFields = {}): boolean {
 }
 
 /** Omits the items that were finished or deleted on this device after the response with `ackSequence`. */
-export function omitFinishedItems(
-  items: readonly AttentionItem[],
+export function omitFinishedItems<Item extends DueItem>(
+  items: readonly Item[],
   changes: readonly Change[],
   ackSequence: number,
-): AttentionItem[] {
+): Item[] {
   const fieldsById = mergeQueuedFields(changes, ackSequence);
   return items.filter(item => !isFinished(item, fieldsById.get(item.id)));
 }

@@ -15,6 +15,8 @@ export function createChangeStorage(
   });
 
   return {
+    directory,
+
     async loadChanges(): Promise<Change[]> {
       const entries = await keyValueStore.getEntries(`${directory}/`);
       const changes = entries.map(([, json]) => JSON.parse(json) as Change);

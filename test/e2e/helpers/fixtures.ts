@@ -39,8 +39,9 @@ export const test = base.extend({
     provideFixture(await server.createUser()),
   site: async ({ server, owner }, provideFixture) =>
     provideFixture(await server.createSite(owner)),
-  page: async ({ page, server }, provideFixture) => {
-    const uncaughtErrors = [];
+  /** A test fails if this is not empty when it ends. */
+  uncaughtErrors: ({}, provideFixture) => provideFixture([]),
+  page: async ({ page, server, uncaughtErrors }, provideFixture) => {
     page.on('pageerror', error =>
       uncaughtErrors.push(error.stack ?? error.message),
     );
