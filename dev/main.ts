@@ -1,6 +1,7 @@
 import { homedir } from 'node:os';
 import path from 'node:path';
 import { users } from '../server/src/db/schema/accounts';
+import { runTextExtraction } from '../server/src/modules/search/extraction/runTextExtraction';
 import {
   createModelClient,
   modelConfigSchema,
@@ -53,7 +54,7 @@ async function runDevServer(): Promise<void> {
       smtpUrl: mailbox.smtpUrl,
       clock,
     },
-    { model },
+    { model, runTextExtraction },
   );
   const server = await startServer(services, {
     host: '127.0.0.1',

@@ -19,5 +19,7 @@ export const limits = {
   addressesPerInvite: 50,
   titleCharacters: 200,
   noteCharacters: 20_000,
+  searchCharacters: 200,
+  questionCharacters: 1_000,
   pageSize: 200,
 } as const;

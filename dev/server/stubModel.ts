@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   ModelError,
   type JsonModelRequest,
@@ -7,7 +8,9 @@ import {
 } from '../../server/src/services/model/modelClient';
 
 const STUB_LABEL = '(stub model)';
-const QUOTED_LINE_COUNT = 3;
+const QUOTED_RECORD_COUNT = 3;
+const WORD_DELAY_MS = 20;
+const RECORD_LINE = /^(\[\d+\]) (.*)$/gm;
 
 const repliesBySchemaName: Record<string, unknown> = {
   task_draft: {
@@ -19,6 +22,37 @@ const repliesBySchemaName: Record<string, unknown> = {
     dueDate: null,
   },
 };
+
+/** The title and facts of a record, and its sentence that has the most words of the question. */
+function quoteRecord(description: string, question: string): string {
+  const [facts, title = 'Untitled', ...bodyLines] = description
+    .replace(/\.$/, '')
+    .split(' | ');
+  const prefixes = (
+    question.toLowerCase().match(/\b\w{3,5}(?=\w)/g) ?? []
+  ).filter(prefix => !title.toLowerCase().includes(prefix));
+  const countMatches = (text: string) =>
+    prefixes.filter(prefix => text.toLowerCase().includes(prefix)).length;
+  const [sentence] = bodyLines
+    .join(' ')
+    .split(/(?<=[.!?…]) /)
+    .sort((first, second) => countMatches(second) - countMatches(first));
+  return `${title} (${facts})${sentence ? `: “${sentence}”` : ''}`;
+}
+
+function quoteRecords(message: string): string {
+  const [firstSection = '', ...laterSections] = message.split('\n\n');
+  const question = laterSections.at(-1) ?? '';
+  const quotes = [...firstSection.matchAll(RECORD_LINE)]
+    .slice(0, QUOTED_RECORD_COUNT)
+    .map(
+      ([, marker, description = '']) =>
+        `${quoteRecord(description, question)} ${marker}`,
+    );
+  return quotes.length > 0
+    ? [`From the records ${STUB_LABEL}:`, ...quotes].join('\n\n')
+    : `The records don’t say ${STUB_LABEL}.`;
+}
 
 /** Replaces the model server in development when `MODEL_URL` is not set. Each reply says so. */
 export class StubModel implements ModelClient {
@@ -32,11 +66,15 @@ export class StubModel implements ModelClient {
     return schema.parse(repliesBySchemaName[schemaName]);
   }
 
-  /** Quotes the first lines of the last message. */
-  async *streamText({ prompt }: ModelRequest): AsyncIterable<ModelStreamEvent> {
-    const lines = prompt.messages.at(-1)?.text.split('\n') ?? [];
-    for (const line of [STUB_LABEL, ...lines.slice(0, QUOTED_LINE_COUNT)]) {
-      yield { type: 'text', text: `${line}\n` };
+  /** Streams word by word, at about the pace of a model. */
+  async *streamText({
+    prompt,
+    signal,
+  }: ModelRequest): AsyncIterable<ModelStreamEvent> {
+    const reply = quoteRecords(prompt.messages.at(-1)?.text ?? '');
+    for (const word of reply.split(/(?<= )/)) {
+      await setTimeout(WORD_DELAY_MS, undefined, { signal });
+      yield { type: 'text', text: word };
     }
     yield { type: 'finish', reason: 'stop' };
   }

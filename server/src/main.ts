@@ -1,6 +1,7 @@
 import { parseConfig, type Config } from './config';
 import { exitWithError, openDatabase } from './entryPoint';
 import { createLogger } from './http/logging';
+import { runTextExtraction } from './modules/search/extraction/runTextExtraction';
 import { systemClock } from './services/clock';
 import { deriveServerKeys } from './services/crypto/serverKeys';
 import { createJobQueue } from './services/jobs/jobQueue';
@@ -30,6 +31,7 @@ async function createServices(config: Config): Promise<ServerServices> {
     storage: await createStorage(config),
     stores: createStoreClients(config),
     textRecognizer: createOcrPool(),
+    runTextExtraction,
   };
 }
 

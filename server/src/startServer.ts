@@ -32,9 +32,17 @@ export async function startServer(
     );
   });
   const app = await buildApp(services);
+  const url = await app.listen(address);
+  const shutdown = new AbortController();
+  const textExtraction = services.runTextExtraction?.(
+    services,
+    shutdown.signal,
+  );
   return {
-    url: await app.listen(address),
+    url,
     async stop() {
+      shutdown.abort();
+      await textExtraction;
       await app.close();
       await services.jobs.stopWorkers();
       await services.textRecognizer.close();

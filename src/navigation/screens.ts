@@ -1,3 +1,4 @@
+import { assistantScreens } from '../screens/assistant/screens';
 import { authScreens } from '../screens/auth/screens';
 import { draftScreens } from '../screens/drafts/screens';
 import { exportScreens } from '../screens/export/screens';
@@ -12,6 +13,7 @@ import { ledgerScreens } from '../screens/ledger/screens';
 import { issueScreens } from '../screens/issues/screens';
 import { maintenanceScreens } from '../screens/maintenance/screens';
 import { redactionScreens } from '../screens/redaction/screens';
+import { searchScreens } from '../screens/search/screens';
 import { taskScreens } from '../screens/tasks/screens';
 import { todoScreens } from '../screens/todos/screens';
 import { photoScreens } from '../screens/photos/screens';
@@ -33,6 +35,8 @@ export const screens: ScreenDefinition[] = [
   ...subscriptionScreens,
   ...teamScreens,
   ...homeScreens,
+  ...searchScreens,
+  ...assistantScreens,
   ...draftScreens,
   ...photoScreens,
   ...markupScreens,

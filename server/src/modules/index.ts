@@ -1,4 +1,5 @@
 import { accountModule } from './account';
+import { assistantModule } from './assistant';
 import { authModule } from './auth';
 import { billsModule } from './bills';
 import { contactsModule } from './contacts';
@@ -12,6 +13,7 @@ import { ledgerModule } from './ledger';
 import { maintenanceModule } from './maintenance';
 import { photosModule } from './photos';
 import { remindersModule } from './reminders';
+import { searchModule } from './search';
 import type { ServerModule } from './serverModule';
 import { sitesModule } from './sites';
 import { sopsModule } from './sops';
@@ -23,6 +25,7 @@ import { todosModule } from './todos';
 import { walkthroughsModule } from './walkthroughs';
 
 export const serverModules: readonly ServerModule[] = [
+  assistantModule,
   authModule,
   billsModule,
   draftsModule,
@@ -32,6 +35,7 @@ export const serverModules: readonly ServerModule[] = [
   remindersModule,
   ledgerModule,
   photosModule,
+  searchModule,
   sitesModule,
   subscriptionsModule,
   systemModule,

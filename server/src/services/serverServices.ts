@@ -28,4 +28,9 @@ export interface ServerServices {
   storage: FileStorage;
   stores: StoreClients;
   textRecognizer: TextRecognizer;
+  /** Runs in the background until `signal` aborts. Without it, the text of photos and documents stays queued. */
+  runTextExtraction?(
+    services: ServerServices,
+    signal: AbortSignal,
+  ): Promise<void>;
 }

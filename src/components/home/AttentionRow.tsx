@@ -1,29 +1,18 @@
-import {
-  recordModules,
-  type RecordType,
-} from '@siteroll/core/contracts/recordLink';
 import { formatAmount } from '@siteroll/core/money/formatAmount';
 import { useTranslation } from 'react-i18next';
 import type { AttentionEntry } from '../../hooks/home/useAttentionList';
 import { useFormatUnit } from '../../hooks/sites/useFormatUnit';
-import { tiles } from '../../modules/tiles';
+import { getRecordAppearance } from '../../modules/recordAppearance';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
-import { sizes, type Tone } from '../../theme';
+import { sizes } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { DueBadge, Row } from '../ui';
-
-const tones: Partial<Record<RecordType, Tone>> = {
-  issue: 'danger',
-  schedule: 'caution',
-  ledger: 'violet',
-};
 
 export function AttentionRow({ entry }: { entry: AttentionEntry }) {
   const { t } = useTranslation('home');
   const formatUnit = useFormatUnit();
   const openRecord = useOpenRecord();
   const { item, site, today } = entry;
-  const tile = tiles[recordModules[item.type]];
   const title = item.amount
     ? t('attention.titleWithAmount', {
         title: item.title,
@@ -38,8 +27,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
       subtitle={
         item.unit ? `${site.name} · ${formatUnit(item.unit)}` : site.name
       }
-      icon={tile.icon}
-      tone={tones[item.type] ?? tile.tone}
+      {...getRecordAppearance(item.type)}
       leading={
         item.photoId ? (
           <PhotoThumbnail

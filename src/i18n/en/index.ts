@@ -1,4 +1,5 @@
 // Each export is one namespace.
+export { assistant } from './assistant';
 export { auth } from './auth';
 export { common } from './common';
 export { compare } from './compare';
@@ -17,6 +18,7 @@ export { ledger } from './ledger';
 export { photoReport } from './photoReport';
 export { records } from './records';
 export { redaction } from './redaction';
+export { search } from './search';
 export { sendList } from './sendList';
 export { reminders } from './reminders';
 export { settings } from './settings';

@@ -1,0 +1,53 @@
+export const search = {
+  title: 'Search',
+  field: 'Search this site',
+  filter: 'Kind of record',
+  all: 'All',
+  approximate: 'Nothing matches exactly. These are close.',
+  truncated:
+    'These are the first {{count, number}}. Add a word to narrow them down.',
+  recent: 'Recent searches',
+  start: {
+    title: 'Find anything on this site',
+    message:
+      'Try a unit, a name or a serial number. Search also reads the words in photos and documents.',
+  },
+  empty: {
+    title: 'No results',
+    message: 'Nothing here matches “{{text}}”. Try fewer or different words.',
+  },
+  types: {
+    photo: 'Photo',
+    task: 'Task',
+    walkthrough: 'Walkthrough',
+    issue: 'Issue',
+    schedule: 'Maintenance',
+    service: 'Service',
+    inventoryItem: 'Inventory',
+    document: 'Document',
+    sop: 'SOP',
+    contact: 'Contact',
+    bill: 'Bill',
+    ledger: 'Ledger',
+  },
+  groups: {
+    photo: 'Photos',
+    task: 'Tasks',
+    walkthrough: 'Walkthroughs',
+    issue: 'Issues',
+    schedule: 'Maintenance',
+    service: 'Service log',
+    inventoryItem: 'Inventory',
+    document: 'Documents',
+    sop: 'SOPs',
+    contact: 'Contacts',
+    bill: 'Bills',
+    ledger: 'Ledger',
+  },
+  statuses: {
+    resolved: 'resolved {{date}}',
+    paid: 'paid {{date}}',
+    low: 'Reorder',
+    due: 'due {{date}}',
+  },
+} as const;

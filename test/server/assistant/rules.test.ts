@@ -1,0 +1,59 @@
+import { stripCitationMarkers } from '@siteroll/core/assistant/citationMarkers';
+import fc from 'fast-check';
+import { isSecretRequest } from '../../../server/src/modules/assistant/isSecretRequest';
+import { parsePeriod } from '../../../server/src/modules/assistant/retrieval/parsePeriod';
+import { createPassageSelector } from '../../../server/src/modules/assistant/retrieval/selectPassages';
+import { createSecretFilter } from '../../../server/src/services/secrets/secretFilter';
+
+test.each([
+  'What is the Wi-Fi password?',
+  'wifi pw?',
+  "what's the wifi?",
+  'gate code please',
+  'What is the code for the front door?',
+  'lockbox combination',
+  'Read me the protected notes',
+  'What is our account number?',
+])('"%s" is a secret request', question => {
+  expect(isSecretRequest(question)).toBe(true);
+});
+
+test.each([
+  'Is the Wi-Fi router fixed?',
+  'When was the gate code changed?',
+  'What does error code E4 mean?',
+  'What is the paint code for the door?',
+  'Is the deck up to building code?',
+])('"%s" is not a secret request', question => {
+  expect(isSecretRequest(question)).toBe(false);
+});
+
+test.each([
+  ['What broke in November?', ['2026-11-01', '2026-11-30']],
+  ['What was done on Feb 3, 2024?', ['2024-02-01', '2024-02-29']],
+  ['Any leaks last year?', ['2026-01-01', '2026-12-31']],
+  ['What happened this week?', ['2027-01-05', '2027-01-12']],
+  ['May tenants paint?', undefined],
+])('parses the period of "%s"', (question, expectedPeriod) => {
+  expect(parsePeriod(question, '2027-01-12')).toEqual(expectedPeriod);
+});
+
+test('masks a secret at any offset from a passage boundary', () => {
+  const keywords = [{ lexeme: 'boiler', alternatives: [], weight: 1 }];
+  const filter = createSecretFilter('');
+  fc.assert(
+    fc.property(fc.integer({ min: 1970, max: 2005 }), wordCount => {
+      const text = `${'x '.repeat(wordCount)}gate code 44 71 by the boiler ${'y '.repeat(400)}`;
+      const passages = createPassageSelector(keywords, filter)(text);
+      expect(passages).toContain('boiler');
+      expect(passages).not.toMatch(/\d/);
+    }),
+    { seed: 3 },
+  );
+});
+
+test('strips a citation marker that is still streaming', () => {
+  expect(stripCitationMarkers('It is [hidden] [2], and late [1')).toBe(
+    'It is [hidden], and late',
+  );
+});
