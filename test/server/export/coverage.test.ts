@@ -1,3 +1,4 @@
+import { assistantRoutes } from '@siteroll/core/contracts/assistant';
 import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { getTableName } from 'drizzle-orm';
 import { seedDemo } from '../../../dev/demo/seedDemo';
@@ -13,10 +14,13 @@ import { waitUntil } from '../../helpers/waitUntil';
 
 const exclusionReasons = {
   bill_series: 'scheduling state; each bill says whether it repeats',
+  file_texts: 'derived from photos and documents',
   former_members: 'their names appear on their records',
   idempotency_keys: 'request bookkeeping',
   photo_batches: 'derived from photos',
   photo_counts: 'derived from photos',
+  search_entries: 'search index',
+  search_words: 'search index',
   subscriptions: 'holds store purchase tokens',
   task_counts: 'derived from tasks',
 };
@@ -29,6 +33,10 @@ beforeAll(async () => {
   server = await startTestServer();
   ({ owner } = await seedDemo(server));
   sites = (await owner.callRoute(siteRoutes.list)).items;
+  await owner.callRoute(assistantRoutes.ask, {
+    params: { siteId: sites.find(site => site.kind === 'property').id },
+    body: { question: 'What is the gate code?' },
+  });
 }, 300_000);
 
 afterAll(() => server.stop());

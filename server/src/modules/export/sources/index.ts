@@ -1,4 +1,5 @@
 import type { ExportSource } from '../exportContext';
+import { assistantSource } from './assistant';
 import { billSource } from './bills';
 import { contactSource } from './contacts';
 import { documentSource } from './documents';
@@ -21,6 +22,7 @@ export const exportSources: readonly ExportSource[] = [
   maintenanceSource,
   inventorySource,
   todoSource,
+  assistantSource,
   contactSource,
   sopSource,
   billSource,

@@ -1,0 +1,21 @@
+import { eq } from 'drizzle-orm';
+import { assistantMessages } from '../../../db/schema/assistant';
+import { createCsvEntry } from '../csvEntry';
+import type { ExportSource } from '../exportContext';
+import { iterateTable } from '../iteratePages';
+
+export const assistantSource: ExportSource = {
+  module: 'assistant',
+  tables: [assistantMessages],
+  async *generateEntries(context) {
+    const pages = iterateTable(context, assistantMessages, {
+      sortKeys: [assistantMessages.sequence],
+      condition: eq(assistantMessages.userId, context.userId),
+    });
+    yield createCsvEntry(context, 'my-assistant-chat.csv', pages, {
+      Time: message => context.formatTime(message.at),
+      From: message => (message.role === 'user' ? 'You' : 'Assistant'),
+      Message: message => message.text,
+    });
+  },
+};
