@@ -15,3 +15,8 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -1,6 +1,10 @@
 import { stripCitationMarkers } from '@siteroll/core/assistant/citationMarkers';
 import fc from 'fast-check';
 import { isSecretRequest } from '../../../server/src/modules/assistant/isSecretRequest';
+import {
+  findNamedUnits,
+  isPersonNamed,
+} from '../../../server/src/modules/assistant/retrieval/namedEntities';
 import { parsePeriod } from '../../../server/src/modules/assistant/retrieval/parsePeriod';
 import { createPassageSelector } from '../../../server/src/modules/assistant/retrieval/selectPassages';
 import { createSecretFilter } from '../../../server/src/services/secrets/secretFilter';
@@ -56,4 +60,25 @@ test('strips a citation marker that is still streaming', () => {
   expect(stripCitationMarkers('It is [hidden] [2], and late [1')).toBe(
     'It is [hidden], and late',
   );
+});
+
+test.each([
+  ['Is a task due in 2 days, or on Jan 2?', []],
+  [
+    'What is late in 2, unit A and on the main stage?',
+    ['2', 'A', 'Main stage'],
+  ],
+])('finds the units in "%s"', (question, expectedUnits) => {
+  expect(findNamedUnits(question, ['2', 'A', 'Main stage'])).toEqual(
+    expectedUnits,
+  );
+});
+
+test.each([
+  ['What will be due?', false],
+  ['Will anything be late?', false],
+  ['What is Will working on?', true],
+  ["what are okafor's tasks?", true],
+])('"%s" names Will Okafor: %s', (question, expected) => {
+  expect(isPersonNamed(question, 'Will Okafor')).toBe(expected);
 });

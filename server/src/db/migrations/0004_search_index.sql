@@ -35,7 +35,7 @@ begin
   content := regexp_replace(content, '\m(?:([a-z])-(\d{1,4})|(wi)[ -](fi)|(a)/(c))\M', '\1\2\3\4\5\6', 'g');
   return array(
     select left(word, 40)
-    from regexp_split_to_table(content, '[\u0001-\u002f\u003a-\u0060\u007b-\u00bf\u2000-\u206f\u3000-\u3002]+') as word
+    from regexp_split_to_table(normalize(content, nfc), '[\u0001-\u002f\u003a-\u0060\u007b-\u00bf\u2000-\u206f\u3000-\u3002]+') as word
     where word <> ''
   );
 end

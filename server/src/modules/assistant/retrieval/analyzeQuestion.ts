@@ -1,10 +1,10 @@
 import type { RecordType } from '@siteroll/core/contracts/recordLink';
-import { getUnitKey } from '@siteroll/core/sites/unitNames';
 import { eq } from 'drizzle-orm';
 import { users } from '../../../db/schema/accounts';
 import { memberships, sites } from '../../../db/schema/sites';
 import { requireRow } from '../../../http/errors';
 import type { SiteContext } from '../../../http/routeHandler';
+import { functionWords } from '../../drafts/extraction/vocabulary/english';
 import { parseQueryTerms } from '../../search/queryTerms';
 import { findSimilarLexemes } from '../../search/spelling';
 import { recordTypes } from '../../search/visibility';
@@ -13,14 +13,16 @@ import {
   presentStatePattern,
   recordTypePatterns,
 } from '../vocabulary/questionWords';
+import { findNamedUnits, isPersonNamed, splitWords } from './namedEntities';
 import { parsePeriod, type Period } from './parsePeriod';
 import { loadRelatedLexemes } from './relatedLexemes';
 
 const MAX_KEYWORD_COUNT = 16;
-const MAX_UNIT_WORD_COUNT = 4;
 const PREVIOUS_QUESTION_WEIGHT = 0.4;
 const FOLLOW_UP =
   /^(?:and|what about|how about)\b|\b(?:it|that|they|them|those|he|she|his|her|their)\b|^\S+$/i;
+
+const OWN_TASKS = /\bmy (?:\w+ )?(?:task|job)s?\b|\bassigned to me\b/i;
 
 export interface Keyword {
   lexeme: string;
@@ -36,6 +38,8 @@ export interface QuestionAnalysis {
   types: RecordType[];
   period?: Period;
   isAboutPresentState: boolean;
+  /** True for "when are the gutters due?", false for "what is due in 4B?". */
+  hasSubject: boolean;
 }
 
 async function extractKeywords(
@@ -66,51 +70,46 @@ async function extractKeywords(
   return keywords;
 }
 
-async function findNamedUnits(
-  { db, site }: SiteContext,
-  words: string[],
-): Promise<string[]> {
-  const { units } = requireRow(
-    await db
-      .select({ units: sites.units })
-      .from(sites)
-      .where(eq(sites.id, site.id)),
-  );
-  const phrases = words.flatMap((_word, start) =>
-    Array.from({ length: MAX_UNIT_WORD_COUNT }, (_value, offset) =>
-      words.slice(start, start + offset + 1).join(' '),
-    ),
-  );
-  // "Unit A" names a unit, and the article alone does not.
-  const keys = new Set(
-    phrases.filter(phrase => phrase !== 'a' && phrase !== 'i').map(getUnitKey),
-  );
-  return units.filter(unit => keys.has(getUnitKey(unit)));
+async function loadUnits({ db, site }: SiteContext): Promise<string[]> {
+  const rows = await db
+    .select({ units: sites.units })
+    .from(sites)
+    .where(eq(sites.id, site.id));
+  return requireRow(rows).units;
 }
 
 async function findNamedPersonIds(
   { db, site, userId }: SiteContext,
-  words: string[],
+  question: string,
 ): Promise<string[]> {
   const people = await db
     .select({ id: users.id, name: users.displayName })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.siteId, site.id));
-  const namesAsker = /\bmy (?:\w+ )?(?:task|job)s?\b|\bassigned to me\b/.test(
-    words.join(' '),
-  );
   return people
     .filter(
       ({ id, name }) =>
-        (namesAsker && id === userId) ||
-        splitWords(name).some(part => part.length > 1 && words.includes(part)),
+        (id === userId && OWN_TASKS.test(question)) ||
+        isPersonNamed(question, name),
     )
     .map(person => person.id);
 }
 
-function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+function hasSubjectWords(question: string): boolean {
+  const remainingText = [
+    presentStatePattern,
+    ...Object.values(recordTypePatterns),
+  ].reduce(
+    (text, pattern) => text.replace(pattern, ''),
+    question.toLowerCase(),
+  );
+  return splitWords(remainingText).some(
+    word =>
+      /^\D{3,}$/.test(word) &&
+      !functionWords.has(word) &&
+      !fillerWords.has(word),
+  );
 }
 
 /** A follow-up such as "who did it?" also takes the keywords of `previousQuestion`. */
@@ -119,7 +118,6 @@ export async function analyzeQuestion(
   question: string,
   previousQuestion?: string,
 ): Promise<QuestionAnalysis> {
-  const words = splitWords(question);
   const keywords = await extractKeywords(context, question, 1);
   const antecedent = (FOLLOW_UP.test(question) && previousQuestion) || '';
   if (antecedent) {
@@ -129,8 +127,9 @@ export async function analyzeQuestion(
   }
   return {
     keywords,
-    units: await findNamedUnits(context, words),
-    personIds: await findNamedPersonIds(context, words),
+    units: findNamedUnits(question, await loadUnits(context)),
+    personIds: await findNamedPersonIds(context, question),
+    hasSubject: hasSubjectWords(question),
     types: recordTypes.filter(type => recordTypePatterns[type].test(question)),
     period: parsePeriod(question, context.site.today),
     isAboutPresentState: presentStatePattern.test(`${question}\n${antecedent}`),

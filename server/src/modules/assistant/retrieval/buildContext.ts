@@ -83,7 +83,7 @@ export async function buildContext(
   );
   const matchIds = await rankEntries(context, analysis);
   const topStateIds = matchIds
-    .slice(0, TOP_RECORD_COUNT)
+    .slice(0, analysis.hasSubject ? TOP_RECORD_COUNT : 0)
     .filter(id => presentState.entryIds.includes(id));
   const entryIds = {
     matches: matchIds,

@@ -8,6 +8,8 @@ import type { Keyword } from './analyzeQuestion';
 
 /** Up to 400 characters, ending at a sentence if possible, and otherwise at a word. */
 const PASSAGE = /.{1,400}$|.{150,398}[.!?]\s|.{150,399}\s|.{400}/gs;
+/** The index masks long numbers, after which the filter would not recognize the rest of a password that has one. */
+const PARTLY_MASKED_WORD = /(?<!\S)\S{0,80}\[hidden\]\S*/g;
 /** Longer than any label and value that the secret filter matches together. */
 const SECRET_CONTEXT_LENGTH = 500;
 /** A clause often continues in the passage after the one that has its heading. */
@@ -103,7 +105,8 @@ export function createPassageSelector(
   const selectedPassages = new Set<string>();
   let longTextCount = 0;
 
-  return text => {
+  return indexedText => {
+    const text = indexedText.replace(PARTLY_MASKED_WORD, SECRET_MASK);
     const ranges = rankPassages(text, keywords);
     const openingRanges = ranges.filter(range => range.start === 0);
     const passageCount = PASSAGE_COUNTS[longTextCount] ?? 1;

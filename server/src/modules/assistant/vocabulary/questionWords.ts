@@ -6,7 +6,8 @@ export const fillerWords = new Set(
   ever anyone anybody anything someone somebody something thing things stuff much many long often
   last latest recent recently still yet already currently right get gets got go going went come came
   use used kind sort need needs happen happened happens trouble problem problems wrong us guy
-  people call look looked one time times put take make made like ll ve re isn didn doesn hasn wasn aren`.split(
+  unit today yesterday week month year people call look looked
+  one time times put take make made like ll ve re isn didn doesn hasn wasn aren`.split(
     /\s+/,
   ),
 );
