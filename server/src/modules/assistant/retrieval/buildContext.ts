@@ -1,5 +1,5 @@
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import { users } from '../../../db/schema/accounts';
 import { searchEntries } from '../../../db/schema/search';
 import type { SiteContext } from '../../../http/routeHandler';
@@ -31,32 +31,9 @@ async function findEntry(
   { db }: SiteContext,
   entryId: number,
 ): Promise<ContextEntry | undefined> {
-  const {
-    id,
-    recordType,
-    recordId,
-    title,
-    body,
-    details,
-    unit,
-    status,
-    occurredAt,
-    occurredOn,
-    dueDate,
-  } = searchEntries;
   const [entry] = await db
     .select({
-      id,
-      recordType,
-      recordId,
-      title,
-      body,
-      details,
-      unit,
-      status,
-      occurredAt,
-      occurredOn,
-      dueDate,
+      ...getTableColumns(searchEntries),
       personName: users.displayName,
     })
     .from(searchEntries)

@@ -5,10 +5,9 @@ import type { searchEntries } from '../../../db/schema/search';
 import { getEntryDate } from '../../search/recordSummaries';
 import type { AuthorizedSite } from '../../sites/authorizedSite';
 
-export type ContextEntry = Omit<
-  typeof searchEntries.$inferSelect,
-  'siteId' | 'personId' | 'lexemes' | 'titleLexemes'
-> & { personName: string | null };
+export type ContextEntry = typeof searchEntries.$inferSelect & {
+  personName: string | null;
+};
 
 const labelsByType: Record<
   RecordType,
