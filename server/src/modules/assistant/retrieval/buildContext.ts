@@ -38,7 +38,7 @@ async function findEntry(
     })
     .from(searchEntries)
     .leftJoin(users, eq(users.id, searchEntries.personId))
-    .where(eq(id, entryId));
+    .where(eq(searchEntries.id, entryId));
   return entry;
 }
 
