@@ -47,6 +47,7 @@ describe('planRedaction', () => {
     ['letters inside a number', '4471AB20938'],
     ['a number that starts like a date', '10-12-2027-5561'],
     ['an IBAN', 'DE89 3704 0044 0532 0130 00'],
+    ['an IBAN with a lettered bank code', 'NL91 ABNA 0417 1643 00'],
   ])('redacts %s', (_description, text) => {
     expect(getRemainingText(createOcrLines(text))).toBe('');
   });
@@ -105,6 +106,53 @@ describe('planRedaction', () => {
     );
   });
 
+  test.each([
+    ['a sort code that resembles a date', ['Sort code   20-11-27'], 'Sortcode'],
+    ['a misrecognized IBAN', ['IBAN   GB2 NW K618'], 'IBAN'],
+    [
+      'a card number with one group on each line',
+      ['4000', '0566', '5566', '5556'],
+      '',
+    ],
+    [
+      'a wrapped number with two short parts',
+      ['Account   4471 09', '          22816'],
+      'Account',
+    ],
+    [
+      'the short end of a wrapped number',
+      ['To   DE89 3704 0044 0532', '     0130 00'],
+      'To',
+    ],
+    [
+      'a number that wraps in a sentence',
+      ['Sent to account 4471 09', '22816 on Monday'],
+      'SenttoaccountonMonday',
+    ],
+  ])('redacts %s', (_description, rows, expected) => {
+    expect(getRemainingText(createOcrLines(...rows))).toBe(expected);
+  });
+
+  test('redacts the wrapped last group of a number whatever follows it', () => {
+    const lines = createOcrLines('card 4111 1111 1111', '1111 exp');
+    expect(getRemainingText(lines)).toBe('cardexp');
+  });
+
+  test('leaves a date on the line under a number legible', () => {
+    const lines = createOcrLines('44710922', '2027-01-05');
+    expect(getRemainingText(lines)).toBe('2027-01-05');
+  });
+
+  test('leaves a column of whole amounts legible', () => {
+    const lines = createOcrLines(...Array(12).fill('2400'));
+    expect(planRedaction(lines).quads).toEqual([]);
+  });
+
+  test('leaves a whole amount in the table row under a number legible', () => {
+    const lines = createOcrLines('Account   44710922', 'Rent      1250');
+    expect(getRemainingText(lines)).toBe('AccountRent1250');
+  });
+
   const check = createOcrLines(
     'Pay to the order of     Birchwood Property     $980.00',
     '',
@@ -153,6 +201,9 @@ describe('findAccountLast4', () => {
     [['Policy number    5502918846', 'Account number   2158840397'], '0397'],
     [['Member ID: 88120034', 'Loan #: 40017-2'], '0172'],
     [['Union Valley Bank account number 99120034'], '0034'],
+    [['Your policy number is 8841 2207', '5519. Thank you.'], '5519'],
+    [['Account: 71553902', '300 Vine Street'], '3902'],
+    [['Routing number   029900118', 'Account number   63019284'], null],
     [['Invoice #    88412093'], null],
     [['Account summary', '4410 Alder Way'], null],
     [['Questions about your account? 1-800-555-0101'], null],

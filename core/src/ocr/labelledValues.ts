@@ -1,5 +1,10 @@
 import { distance } from 'fastest-levenshtein';
-import { getHorizontalOverlap, isSameRow, type TextBox } from './layout';
+import {
+  getHorizontalOverlap,
+  getNearbyBoxes,
+  isSameRow,
+  type TextBox,
+} from './layout';
 
 /** Words that decide a label's meaning, restored when OCR gets one letter wrong. */
 const KEY_WORDS = [
@@ -21,6 +26,7 @@ export type LabelRule = readonly [pattern: RegExp, weight: number];
 export interface LabelledValue {
   text: string;
   box: TextBox;
+  nearbyBoxes: TextBox[];
   /** The index of `text` in the text of `box`. */
   startIndex: number;
   weight: number;
@@ -47,6 +53,24 @@ function findNearestBox(
   return boxes.sort((first, second) => getGap(first) - getGap(second))[0];
 }
 
+/** Across a wide row, uncorrected skew can offset a label by most of a line. It then has no value of its own. */
+function findSkewedLabel(
+  box: TextBox,
+  boxes: readonly TextBox[],
+): TextBox | undefined {
+  const getOffset = (other: TextBox) => Math.abs(other.centerY - box.centerY);
+  const label = findNearestBox(
+    boxes.filter(
+      other => other.right < box.left && getOffset(other) < box.height,
+    ),
+    getOffset,
+  );
+  return label &&
+    !boxes.some(other => other.left > label.left && isSameRow(label, other))
+    ? label
+    : undefined;
+}
+
 function findNeighbors(box: TextBox, boxes: readonly TextBox[]) {
   const getVerticalGap = (other: TextBox) =>
     Math.max(other.top - box.bottom, box.top - other.bottom);
@@ -57,10 +81,11 @@ function findNeighbors(box: TextBox, boxes: readonly TextBox[]) {
       getVerticalGap(other) < MAX_VERTICAL_GAP_IN_LINES * other.height,
   );
   return {
-    left: findNearestBox(
-      boxes.filter(other => other.left < box.left && isSameRow(box, other)),
-      other => box.left - other.right,
-    ),
+    left:
+      findNearestBox(
+        boxes.filter(other => other.left < box.left && isSameRow(box, other)),
+        other => box.left - other.right,
+      ) ?? findSkewedLabel(box, boxes),
     above: findNearestBox(
       column.filter(other => other.centerY < box.centerY),
       getVerticalGap,
@@ -76,7 +101,7 @@ function findNeighbors(box: TextBox, boxes: readonly TextBox[]) {
  * Finds each match of the global `valuePattern`, which has no capture groups,
  * and weighs it by the first rule that fits its label. A label before, left of
  * or above the value counts fully; one after or under it counts half. The
- * heaviest value comes first.
+ * heaviest value comes first. `boxes` must be in reading order.
  */
 export function findLabelledValues(
   boxes: readonly TextBox[],
@@ -93,16 +118,18 @@ export function findLabelledValues(
     return weighLabel(neighbor?.text.split(valuePattern).at(-1));
   }
 
-  const values = boxes.flatMap(box => {
+  const values = boxes.flatMap((box, boxIndex) => {
     const matches = [...box.text.matchAll(valuePattern)];
     if (matches.length === 0) {
       return [];
     }
-    const { left, above, below } = findNeighbors(box, boxes);
+    const nearbyBoxes = getNearbyBoxes(boxes, boxIndex);
+    const { left, above, below } = findNeighbors(box, nearbyBoxes);
     const textBetweenValues = box.text.split(valuePattern);
     return matches.map((match, matchIndex) => ({
       text: match[0],
       box,
+      nearbyBoxes,
       startIndex: match.index,
       weight:
         weighLabel(textBetweenValues[matchIndex]) ??

@@ -7,6 +7,9 @@ import {
 import type { OcrLine } from './types';
 import { createUprightTransform } from './uprightTransform';
 
+/** Exceeds the number of boxes in three rows of a wide table. */
+const NEARBY_BOX_COUNT = 60;
+
 /** An OCR line in upright coordinates. Only differences between coordinates are meaningful. */
 export interface TextBox extends Bounds {
   text: string;
@@ -83,6 +86,17 @@ export function buildLayout(lines: readonly OcrLine[]): PageLayout {
 /** The text of the page, one row a line. */
 export function getLayoutText({ rows }: PageLayout): string {
   return rows.map(row => row.map(box => box.text).join(' ')).join('\n');
+}
+
+/** The boxes around `index` in reading order. Searching only these keeps a pass over a page linear. */
+export function getNearbyBoxes(
+  boxes: readonly TextBox[],
+  index: number,
+): TextBox[] {
+  return boxes.slice(
+    Math.max(0, index - NEARBY_BOX_COUNT),
+    index + NEARBY_BOX_COUNT,
+  );
 }
 
 /** The boxes to the right of `label` on its row, nearest first. */

@@ -9,15 +9,17 @@ import {
   rotatePoint,
   sliceQuad,
 } from '../ocr/geometry';
+import { buildLayout } from '../ocr/layout';
 import type { OcrLine, Quad } from '../ocr/types';
 import { getTextRangeQuad } from '../ocr/textRange';
-import { findAccountLast4, findLabelledAccountNumbers } from './accountNumbers';
+import { findAccountLast4, findLabelledSecrets } from './accountNumbers';
 import { groupIntoChains } from './lineChains';
 import {
   findSensitiveRanges,
   hasLegibleText,
   type TextRange,
 } from './sensitiveRanges';
+import { findStackedCardNumbers, findWrappedEnds } from './wrappedNumbers';
 
 /** The smallest detection side that finds the small print of a check. */
 export const REDACTION_DETECTION_SIDE = 960;
@@ -91,14 +93,15 @@ function findNumberQuads(lines: readonly OcrLine[]): Quad[] {
   );
 }
 
-/** A labelled account number is redacted even when it has fewer than eight digits. */
-function findAccountQuads(lines: readonly OcrLine[]): Quad[] {
-  return findLabelledAccountNumbers(lines)
-    .filter(
-      ({ text }) =>
-        text.replace(/\D/g, '').length > 4 &&
-        findSensitiveRanges(text).length === 0,
-    )
+/** Numbers and parts of numbers that have too few digits to be sensitive without their context. */
+function findShortNumberQuads(lines: readonly OcrLine[]): Quad[] {
+  const { boxes } = buildLayout(lines);
+  return [
+    ...findLabelledSecrets(boxes),
+    ...findWrappedEnds(boxes),
+    ...findStackedCardNumbers(boxes),
+  ]
+    .filter(({ text }) => findSensitiveRanges(text).length === 0)
     .map(({ box, text, startIndex }) =>
       getTextRangeQuad(
         box.line,
@@ -156,7 +159,7 @@ export function planRedaction(
   );
   const isCheck = legibleLines.some(line => CHECK_WORDING.test(line.text));
   return {
-    quads: [...numberQuads, ...findAccountQuads(recognizedLines)].map(
+    quads: [...numberQuads, ...findShortNumberQuads(recognizedLines)].map(
       addPadding,
     ),
     accountLast4: findAccountLast4(recognizedLines),

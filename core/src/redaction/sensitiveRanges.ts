@@ -8,6 +8,8 @@ const DIGIT_OR_LOOKALIKE = /[\dOoIilSBZ]/g;
 const FRACTIONAL_ROUTING_NUMBER = /\d ?[-—] ?\d{1,4} ?\/ ?\d{3}/;
 /** Skips the punctuation that ends a label, but not the symbol that starts a check's number line. */
 const UNMASKED_STRETCH = /(?:^\S|[^\s:#.,])[^\n]*/g;
+/** The country, check digits and four-letter bank code that start some IBANs. */
+const IBAN_START = /[A-Z]{2} ?\d\d ?[A-Z]{4}(?= ?\d)/g;
 const LETTER_RUN = /[a-zÀ-ÿ]{2,}/gi;
 
 export interface TextRange {
@@ -44,7 +46,9 @@ function isWord(letters: string, index: number, text: string): boolean {
 }
 
 function maskLegibleText(text: string): string {
-  const maskedText = maskDatesAndAmounts(text);
+  const maskedText = maskDatesAndAmounts(text).replace(IBAN_START, match =>
+    '0'.repeat(match.length),
+  );
   return maskedText.replace(LETTER_RUN, (letters, index: number) =>
     isWord(letters, index, maskedText) ? maskMatch(letters) : letters,
   );
@@ -52,7 +56,7 @@ function maskLegibleText(text: string): string {
 
 /** True when `text` has a word, a date or an amount. */
 export function hasLegibleText(text: string): boolean {
-  return maskLegibleText(text) !== text;
+  return maskLegibleText(text).includes(MASK);
 }
 
 function isSensitiveNumber(text: string): boolean {
