@@ -44,6 +44,9 @@ test.each([
   ],
   [['Amount due   $25.10 CR'], null],
   [['Amount due   $25.10', '', '', '', 'Amount due   $26.10'], null],
+  [['Your total is $186.32', 'Plans   $160.00'], '186.32'],
+  [['$240.00', 'Due February 6, 2027'], '240.00'],
+  [['Invoice total   754.40', 'Deduct 15.09 if paid by 01/08/2027'], '754.40'],
   [['Payoff amount   $15,003.60'], null],
 ])('the amount of %j is %s', (rows, expected) => {
   expect(extractFields(rows).amount).toBe(expected);
@@ -60,6 +63,18 @@ test.each([
   [['Next payment date   3 February 2027'], '2027-02-03'],
   [['Due Dec 28'], '2026-12-28'],
   [['Due 25/01/2027'], '2027-01-25'],
+  [['Invoice date  01/04/2027', 'Terms         Net 30'], '2027-02-03'],
+  [['Invoice date  01/04/2027', 'Terms         2/10 Net 30'], '2027-02-03'],
+  [['Date 1/5/2027', 'Payment due within 15 days'], '2027-01-20'],
+  [
+    ['Invoice date  01/04/2027', 'Net 30', 'Due date  02/05/2027'],
+    '2027-02-05',
+  ],
+  [['Invoice date  01/04/2027', 'Net 30 EOM'], null],
+  [['Invoice date  01/04/2027', 'Payable within 30 days of receipt'], null],
+  [['Invoice date  01/04/2027', 'Net 30.00'], null],
+  [['Service date  01/04/2027', 'Net 30'], null],
+  [['Deduct 15.09 if paid by 01/08/2027'], null],
   [['Due 02/30/2027'], null],
   [['Invoice date  12/29/2026', 'Due on receipt'], null],
   [['A late fee applies after Feb 12, 2027'], null],
@@ -96,6 +111,7 @@ test.each([
     'my.grid.example.com',
   ],
   [['It is quick and easy. grid.example.com/pay'], 'grid.example.com/pay'],
+  [['Remit to Harlow Water', 'Pay at hariow.example.org'], null],
   [['Questions: first.name@ example.com'], null],
 ])('the website of %j is %s', (rows, expected) => {
   expect(extractFields(rows).payUrl).toBe(expected);
@@ -115,7 +131,14 @@ test('any text gives a well-formed amount and due date, or blanks', () => {
   const token = fc.oneof(
     fc.string(),
     fc.stringMatching(/^[$\d,./ -]{1,12}$/),
-    fc.constantFrom('Amount due', 'Due date', 'Jan', '  '),
+    fc.constantFrom(
+      'Amount due',
+      'Due date',
+      'Jan',
+      '  ',
+      'Date 1/4/27',
+      'Net',
+    ),
   );
   const row = fc.array(token).map(tokens => tokens.join(' '));
   fc.assert(

@@ -1,6 +1,4 @@
 import { billKinds, type BillKind } from '@siteroll/core/bills/billKinds';
-import type { DateOrder } from '@siteroll/core/contracts/sites';
-import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
 import {
   findLabelledValues,
   type LabelledValue,
@@ -12,55 +10,20 @@ import {
   type TextBox,
 } from '@siteroll/core/ocr/layout';
 import type { OcrLine } from '@siteroll/core/ocr/types';
-import { AMOUNT_PATTERN, DATE_PATTERN } from '@siteroll/core/ocr/valuePatterns';
-import { en as englishDates } from 'chrono-node';
-import { format, parseISO } from 'date-fns';
+import { AMOUNT_PATTERN } from '@siteroll/core/ocr/valuePatterns';
+import { extractDueDate, type DateContext } from './extractDueDate';
 import { extractPayee } from './extractPayee';
 import { extractPayUrl } from './extractPayUrl';
+import { pickHighestScore, pickValue } from './pickValue';
 import {
   amountLabelRules,
   COLUMN_HEADING_WEIGHT,
-  dueDateLabelRules,
   kindSignals,
+  OTHER_AMOUNT_WORD,
 } from './vocabulary';
 
 const MIN_LINE_CONFIDENCE = 0.6;
-const MIN_VALUE_CONFIDENCE = 0.75;
 const MIN_KIND_SCORE = 2;
-/** Each repetition of a value adds this, which only breaks ties between equal labels. */
-const REPETITION_WEIGHT = 0.1;
-
-interface DateContext {
-  today: CalendarDate;
-  dateOrder: DateOrder;
-}
-
-/** Null on a tie: a blank field is better than a guess. */
-function pickHighestScore<Value>(
-  scores: Iterable<readonly [Value, number]>,
-): Value | null {
-  const [best, runnerUp] = [...scores].sort(
-    (first, second) => second[1] - first[1],
-  );
-  return best && best[1] !== runnerUp?.[1] ? best[0] : null;
-}
-
-/** `candidates` come heaviest first. */
-function pickValue(
-  candidates: LabelledValue[],
-  parseValue: (text: string) => string | null,
-) {
-  const scores = new Map<string, number>();
-  for (const { text, weight, box } of candidates) {
-    const value =
-      box.line.confidence >= MIN_VALUE_CONFIDENCE ? parseValue(text) : null;
-    if (value !== null) {
-      scores.set(value, (scores.get(value) ?? weight) + REPETITION_WEIGHT);
-    }
-  }
-  return pickHighestScore(scores);
-}
-
 /** OCR confuses commas and points, so only the position of a separator counts. */
 function parsePrintedAmount(text: string): string {
   const hasCents = /[.,] ?\d\d$/.test(text);
@@ -76,35 +39,35 @@ function isCredit({ box, text, startIndex }: LabelledValue): boolean {
   );
 }
 
+/** A reminder that says something is due and prints a single amount needs no label for it. */
+function findOnlyAmount(boxes: TextBox[]): string | null {
+  const text = boxes.map(box => box.text).join('\n');
+  const [amount, ...otherAmounts] = new Set(
+    text.match(AMOUNT_PATTERN)?.map(parsePrintedAmount),
+  );
+  return amount &&
+    otherAmounts.length === 0 &&
+    /\bdue\b/i.test(text) &&
+    !OTHER_AMOUNT_WORD.test(text)
+    ? amount
+    : null;
+}
+
 function extractAmount(boxes: TextBox[]): string | null {
-  const isLineItem = ({ box, weight }: LabelledValue) =>
+  const isLineItem = ({ box, nearbyBoxes, weight }: LabelledValue) =>
     weight <= COLUMN_HEADING_WEIGHT &&
-    findBoxesBelow(box, boxes).some(below => below.text.match(AMOUNT_PATTERN));
+    findBoxesBelow(box, nearbyBoxes).some(below =>
+      below.text.match(AMOUNT_PATTERN),
+    );
   const amounts = findLabelledValues(
     boxes,
     AMOUNT_PATTERN,
     amountLabelRules,
   ).filter(amount => !isLineItem(amount));
-  return amounts[0] && isCredit(amounts[0])
-    ? null
-    : pickValue(amounts, parsePrintedAmount);
-}
-
-function parsePrintedDate(
-  text: string,
-  { today, dateOrder }: DateContext,
-): CalendarDate | null {
-  const repairedText = text
-    .replace(/0(?=ct|v)/gi, 'o')
-    .replace(/ ?\/ ?/g, '/')
-    .replace(/([a-z]{3})[ .-]*(\d)/i, '$1 $2')
-    .replace(/(\d)-?([a-z]{3})/i, '$1 $2')
-    .replace(/( \d\d?)[ ,.]*(\d{4})$/, '$1, $2');
-  const parser = dateOrder === 'dmy' ? englishDates.GB : englishDates.casual;
-  const [result] = parser.parse(repairedText, parseISO(today));
-  return result?.start.isCertain('day')
-    ? format(result.date(), 'yyyy-MM-dd')
-    : null;
+  if (!amounts[0]) {
+    return findOnlyAmount(boxes);
+  }
+  return isCredit(amounts[0]) ? null : pickValue(amounts, parsePrintedAmount);
 }
 
 function classifyBill(text: string): BillKind | null {
@@ -128,16 +91,12 @@ export function extractBillFields(
   const layout = buildLayout(
     lines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE),
   );
-  const dates = findLabelledValues(
-    layout.boxes,
-    DATE_PATTERN,
-    dueDateLabelRules,
-  );
+  const payee = extractPayee(layout);
   return {
     kind: classifyBill(getLayoutText(layout)),
-    payee: extractPayee(layout),
+    payee,
     amount: extractAmount(layout.boxes),
-    dueDate: pickValue(dates, text => parsePrintedDate(text, dateContext)),
-    payUrl: extractPayUrl(layout.boxes),
+    dueDate: extractDueDate(layout, dateContext),
+    payUrl: extractPayUrl(layout.boxes, payee),
   };
 }

@@ -2,6 +2,7 @@ import { normalizeLabel } from '@siteroll/core/ocr/labelledValues';
 import {
   findBoxesBelow,
   findBoxesRightOf,
+  getNearbyBoxes,
   type PageLayout,
   type TextBox,
 } from '@siteroll/core/ocr/layout';
@@ -58,19 +59,27 @@ function joinAdjacentBoxes(row: TextBox[]): TextBox[] {
   return phrases;
 }
 
+function findLabels(boxes: TextBox[], pattern: RegExp) {
+  return boxes.flatMap((label, index) =>
+    pattern.test(label.text)
+      ? [{ label, nearbyBoxes: getNearbyBoxes(boxes, index) }]
+      : [],
+  );
+}
+
 function findLabelledPayee(boxes: TextBox[]): string | undefined {
-  return boxes
-    .filter(box => PAYEE_LABEL.test(box.text))
-    .flatMap(label => {
+  return findLabels(boxes, PAYEE_LABEL)
+    .flatMap(({ label, nearbyBoxes }) => {
       const inlineName = label.text
         .split(PAYEE_LABEL)[1]
         ?.split(/ and (?:mail|send|return)|, ?(?:p\.?o|\d)/i)[0];
-      const adjacentBoxes = findBoxesRightOf(label, boxes).filter(
+      const adjacentBoxes = findBoxesRightOf(label, nearbyBoxes).filter(
         box => box.left - label.right < 3 * label.height,
       );
       return (
         inlineName ||
-        ([...adjacentBoxes, ...findBoxesBelow(label, boxes)][0]?.text ?? [])
+        ([...adjacentBoxes, ...findBoxesBelow(label, nearbyBoxes)][0]?.text ??
+          [])
       );
     })
     .find(isPossibleName)
@@ -85,9 +94,9 @@ function findLetterheadPayee({ rows, boxes }: PageLayout): string | undefined {
   const addresses = boxes
     .flatMap(box => box.text.toLowerCase().split(' '))
     .filter(word => /\w\.[a-z]{2}/.test(word));
-  const customerLines = boxes
-    .filter(box => CUSTOMER_LABEL.test(box.text))
-    .map(label => findBoxesBelow(label, boxes)[0]?.line);
+  const customerLines = findLabels(boxes, CUSTOMER_LABEL).map(
+    ({ label, nearbyBoxes }) => findBoxesBelow(label, nearbyBoxes)[0]?.line,
+  );
   const phraseRows = rows.slice(0, LETTERHEAD_ROW_COUNT).map(joinAdjacentBoxes);
 
   function appendSecondLine(phrase: TextBox): string {
@@ -128,14 +137,16 @@ function findLetterheadPayee({ rows, boxes }: PageLayout): string | undefined {
     .sort((first, second) => second.score - first.score)[0]?.name;
 }
 
-/** Restores what OCR gets wrong in names: dropped spaces, 0 for O, and l for I. */
+/** Restores what OCR gets wrong in names: dropped spaces, 0 for O, l for I and m for rn. */
 function repairName(name: string): string {
   return name
+    .replace(/(?<=\b(?:inc|co|corp|ltd)),$/i, '.')
     .replace(/,(?=\S)/g, ', ')
     .replace(/(?<=[a-z]{2}) ?& ?/g, ' & ')
     .replace(/(?<=[a-z])0/g, 'o')
     .replace(/(?<!\d)0(?=[a-z])/gi, 'O')
-    .replace(/\bl(?=[nrs])/g, 'I');
+    .replace(/\bl(?=[nrs])/g, 'I')
+    .replace(/(?<=\b(?:Inte|Weste|Easte|Northe|Southe))m/g, 'rn');
 }
 
 /** The name after "payable to" or the like, else the most prominent name in the letterhead. */
