@@ -46,3 +46,17 @@ test('any mix of separators yields the names in order', () => {
     { seed: 1 },
   );
 });
+
+test('any text yields distinct, non-empty names', () => {
+  const unit = fc.oneof(
+    fc.constantFrom(...'14Bb ,;"-.#•\t\n'),
+    fc.string({ unit: 'binary', maxLength: 2 }),
+  );
+  fc.assert(
+    fc.property(fc.string({ unit, size: 'medium' }), text => {
+      const names = parseUnitList(text);
+      expect(names).toEqual([...new Set(names)].filter(Boolean));
+    }),
+    { seed: 1 },
+  );
+});
