@@ -4,8 +4,10 @@ import { convertBoundsToQuad } from '@siteroll/core/ocr/geometry';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
 import { draftsKind } from '../../../bench/reading/drafts';
+import { summarizeScores } from '../../../bench/reading/scoring';
 import { buildDraft } from '../../../server/src/modules/drafts/buildDraft';
 import { extractFields } from '../../../server/src/modules/drafts/extraction/extractFields';
+import proseTickets from '../../fixtures/reading/tickets-prose/cases.json';
 import variedTickets from '../../fixtures/reading/tickets-varied/cases.json';
 import basicTickets from '../../fixtures/reading/tickets/cases.json';
 
@@ -20,6 +22,10 @@ function createDraft(source, context = {}) {
     ...context,
   });
   return buildDraft(extraction, typeof source === 'string' ? 'text' : 'photo');
+}
+
+function scoreTicket(ticket) {
+  return draftsKind.scoreCase(createDraft(ticket.text), ticket.expect);
 }
 
 function getComparableValues(text) {
@@ -51,10 +57,23 @@ function createOcrResult(...lines) {
 describe('ticket text', () => {
   test('no field of the tuning cases is wrong', () => {
     const wrongScores = tickets
-      .flatMap(ticket =>
-        draftsKind.scoreCase(createDraft(ticket.text), ticket.expect),
-      )
+      .flatMap(scoreTicket)
       .filter(score => score.outcome === 'wrong');
+    expect(wrongScores).toEqual([]);
+  });
+
+  test('the prose cases are at least 98% right and at most 1% wrong', () => {
+    const { all } = summarizeScores(proseTickets.flatMap(scoreTicket));
+    expect(all['% right']).toBeGreaterThanOrEqual(98);
+    expect(all['% wrong']).toBeLessThanOrEqual(1);
+  });
+
+  test('no unit, room, reporter or due date of the prose cases is wrong', () => {
+    const wrongScores = proseTickets
+      .flatMap(scoreTicket)
+      .filter(
+        ({ field, outcome }) => field in blankFields && outcome === 'wrong',
+      );
     expect(wrongScores).toEqual([]);
   });
 
@@ -67,6 +86,10 @@ describe('ticket text', () => {
     ['doubled spaces', text => text.replaceAll(' ', '  ')],
     ['tripled spaces', text => text.replaceAll(' ', '   ')],
     ['non-breaking spaces', text => text.replaceAll(' ', '\u00a0')],
+    [
+      'full-width digits',
+      text => text.replace(/\d/g, digit => '０１２３４５６７８９'[digit]),
+    ],
     ['padded lines', text => text.replace(/^.+$/gm, '  $& ')],
     ['a byte order mark', text => `\ufeff${text}`],
   ])('gives the same draft with %s', (_description, transformText) => {
@@ -132,6 +155,26 @@ describe('ticket text', () => {
     expect(createDraft('Issue\tUnit\n"Tap drips\nat night"\t17').unit).toBe(
       '17',
     );
+  });
+
+  test.each(['Service needed', 'Works required'])(
+    'takes the title from the label %j',
+    label => {
+      expect(createDraft(`Unit: 4\n${label}: Piano tuning`).title).toBe(
+        'Piano tuning',
+      );
+    },
+  );
+
+  test('does not take a letterhead for the title', () => {
+    expect(
+      createDraft('Stonebridge Court\n55 Grand Avenue, Suite 100\nPiano tuning')
+        .title,
+    ).toBe('Piano tuning');
+  });
+
+  test('leaves a unit that a spreadsheet converted to exponent form blank', () => {
+    expect(createDraft('Issue: Leak\nUnit: 4.00E+01').unit).toBeNull();
   });
 
   test('leaves a due date that does not exist blank', () => {
@@ -233,6 +276,15 @@ describe('OCR lines', () => {
     expect(
       createDraft(createOcrResult(['The tap in umit 9G leaks', 0, 0])).unit,
     ).toBe('9G');
+  });
+
+  test('does not take the name of a form for the title', () => {
+    const page = createOcrResult(
+      ['Site Safety Observation', 0, 0, 50],
+      ['Guardrail is missing', 0, 100],
+      ['Location: Garage', 0, 200],
+    );
+    expect(createDraft(page).title).toBe('Guardrail is missing');
   });
 
   test('ignores the other tickets of a sidebar', () => {

@@ -55,7 +55,11 @@ export function extractFields(
         transcript,
         ticket,
         fields,
-        category: extractCategory(ticket, title?.value ?? ''),
+        category: extractCategory(
+          ticket,
+          title?.value ?? '',
+          fields.reporter?.span.text ?? '',
+        ),
       }
     : {
         transcript,

@@ -9,12 +9,13 @@ import {
   type Message,
   type Ticket,
 } from '../ticket/parseTicket';
+import { ACTION_TERMS } from '../vocabulary/categories';
 import {
   DEADLINE_CUE,
   REQUEST_CUE,
   UNRELATED_DATE_CUE,
 } from '../vocabulary/deadlines';
-import { compilePattern } from '../vocabulary/terms';
+import { buildAlternation, compilePattern } from '../vocabulary/terms';
 import {
   DATE_EXPRESSION,
   inferDateOrder,
@@ -22,20 +23,23 @@ import {
   type DateContext,
 } from './dateExpression';
 
-const TIME_OF_DAY = String.raw`(?:\d{1,2}(?:[:.]\d\d)? ?[ap]\.?m\.?|\d{1,2}:\d\d|noon|midday|midnight|lunchtime|first thing|eod|cob|(?:the )?end of (?:the )?day|close of (?:business|play)|(?:the )?(?:morning|evening) of)`;
+const TIME_OF_DAY = String.raw`(?:\d{1,2}(?:[:.]\d\d)? ?[ap]\.?m\.?|\d{1,2}:\d\d|[012]\d[03]0(?: ?hrs)?|noon|midday|midnight|lunchtime|first thing|eod|cob|(?:the )?end of (?:the )?day|close of (?:business|play)|(?:the )?(?:morning|evening) of)`;
 const DATE = `(?<value>${DATE_EXPRESSION})`;
 
 const ANY_DATE = compilePattern`(?:${TIME_OF_DAY},? (?:on )?)?\b${DATE}`;
 /** "by 5pm on Friday". A title omits this phrase. */
-export const DEADLINE_PHRASE = compilePattern`\b(?:(?:on or )?${DEADLINE_CUE}(?: (?:is|of|now|for this)){0,3}[ :–—-]{0,3}(?:${TIME_OF_DAY},? )?(?:on )?|(?=within |in the next ))${DATE}(?:,? (?:at )?${TIME_OF_DAY})?`;
-const BEFORE_EVENT = compilePattern`\b(?:before|ahead of|prior to|in time for) (?:[a-z'’-]{1,15} ){1,5}?\(?${DATE}`;
+export const DEADLINE_PHRASE = compilePattern`\b(?:(?:on or )?(?<cue>${DEADLINE_CUE})(?: (?:is|of|now|for this)){0,3}[ :–—-]{0,3}(?:${TIME_OF_DAY},? )?(?:on )?|(?=within |in the next ))${DATE}(?:,? (?:at )?${TIME_OF_DAY})?`;
+const BEFORE_EVENT = compilePattern`\b(?:before|ahead of|prior to|in time for) (?:[\w'’-]{1,15} ){1,5}?\(?${DATE}`;
 const TRAILING_CUE = compilePattern`\b${DATE},? (?:at the (?:very )?latest|latest|(?:is the )?deadline|(?:is|would be) (?:fine|great|ideal))\b`;
 const REQUESTED_DAY = compilePattern`\b${DATE}(?!['’]s)`;
 
 const REQUEST = compilePattern`\b${REQUEST_CUE}\b`;
+const IMPERATIVE = compilePattern`^ ?(?:${buildAlternation(ACTION_TERMS)}|call|get|sort) (?:$|(?:the|a|an|it|all|before)\b)`;
 const UNRELATED = compilePattern`\b${UNRELATED_DATE_CUE}\b`;
 const CLAUSE_BOUNDARY =
   /[,;]| [-–—] |\b(?:but|so|and|because|as)\b|(?=\b(?:please|pls)\b)/i;
+/** Overrides even a labelled due date. */
+const RESCHEDULING = /^(?:moved|push|extended|postponed|brought)/i;
 const CORRECTION =
   /\b(?:actually|instead|now|make (?:it|that)|moved|pushed|extended|correction)\b/i;
 
@@ -58,7 +62,9 @@ function isAboutWork(match: SpanMatch): boolean {
 function isRequestedDay(match: SpanMatch): boolean {
   const clause = getClauseBefore(match);
   const isRequested =
-    REQUEST.test(clause) || /^ (?:please|pls|if possible)\b/i.test(match.after);
+    REQUEST.test(clause) ||
+    IMPERATIVE.test(clause) ||
+    /^ (?:please|pls|if possible)\b/i.test(match.after);
   return (
     isRequested &&
     !/\b(?:from|after|until|till|last|of|every|the|dated|except|this) $/i.test(
@@ -75,6 +81,9 @@ function findDeadlines(message: Message): Span[] {
       .filter(isAboutWork);
   const explicit = findAll(DEADLINE_PHRASE);
   return [
+    ...explicit
+      .filter(({ groups }) => RESCHEDULING.test(groups.cue ?? ''))
+      .reverse(),
     ...getFieldValues(message, 'dueDate').flatMap(value =>
       findMatches(value, ANY_DATE),
     ),

@@ -2,6 +2,7 @@ import { sliceSpan, type Span } from '../span';
 import {
   functionWords,
   informalWords,
+  isDerivedWord,
   isEnglishWord,
 } from '../vocabulary/english';
 import { ROOM_NOUN, STREET_WORD, UNIT_WORD } from '../vocabulary/locations';
@@ -46,6 +47,7 @@ function isDistinctiveName(word: string): boolean {
     word.length > 1 &&
     !CONSONANTS_ONLY.test(word) &&
     !isExcluded(word) &&
+    !isDerivedWord(word) &&
     !word
       .split('-')
       .every(part => isEnglishWord(part) && !ambiguousSurnames.has(part)) &&

@@ -22,7 +22,7 @@ import {
 import { scoreRequest } from './requestTerms';
 
 const MAX_SIGNATURE_WORD_COUNT = 6;
-const FULL_SENTENCE_END = /\w{2} \w{1,30}[.!?]$/;
+const FULL_SENTENCE_END = /[\w'’]{2} \(?\w{1,30}\)?[.!?]$/;
 const WHOLE_LINE = /^.+/;
 
 function parseLabelledName(value: Span): Span | null {
@@ -55,20 +55,22 @@ function findNamesAfter(
 /** The names that end where `cue` starts, longest first: "Tina Alvarez called". */
 function findNamesBefore(sentences: Span[], cue: RegExp): (Span | null)[] {
   return sentences.flatMap(sentence =>
-    findMatches(sentence, cue).flatMap(({ span }) => {
-      const end = span.start - sentence.start;
-      const subject = sliceSpan(
-        sentence,
-        Math.max(0, end - MAX_NAME_LENGTH),
-        end,
-      );
-      return findMatches(subject, /\S+/)
-        .slice(-4)
-        .filter(word => !cues.ASSIGNEE_PREFIX.test(word.before))
-        .map(word =>
-          parseWholeName(sliceSpan(subject, word.span.start - subject.start)),
+    findMatches(sentence, cue)
+      .filter(({ after }) => !cues.RELAYED_REPORT.test(after))
+      .flatMap(({ span }) => {
+        const end = span.start - sentence.start;
+        const subject = sliceSpan(
+          sentence,
+          Math.max(0, end - MAX_NAME_LENGTH),
+          end,
         );
-    }),
+        return findMatches(subject, /\S+/)
+          .slice(-4)
+          .filter(word => !cues.ASSIGNEE_PREFIX.test(word.before))
+          .map(word =>
+            parseWholeName(sliceSpan(subject, word.span.start - subject.start)),
+          );
+      }),
   );
 }
 
@@ -90,7 +92,7 @@ function findBareSignatures(sentences: Span[]): (Span | null)[] {
     );
   return findNamesAfter(
     closingLines.reverse(),
-    WHOLE_LINE,
+    cues.BARE_NAME,
     cues.AFTER_BARE_NAME,
   );
 }
@@ -150,22 +152,43 @@ function findFullestForm(name: Span, ticket: Ticket): Span {
   return findBest([name, ...forms], form => form.text.length)!;
 }
 
+/** A form with separate fields for the first and the last name. */
+function findSplitName(ticket: Ticket): Extracted | null {
+  const [givenName] = getFieldValues(ticket, 'givenName');
+  const [surname] = getFieldValues(ticket, 'surname');
+  const name =
+    givenName &&
+    surname &&
+    parsePersonName(
+      { text: `${givenName.text} ${surname.text}`, start: 0 },
+      'labelled',
+    );
+  return name ? { value: formatPersonName(name.text), span: givenName } : null;
+}
+
 /** The candidates are listed from the strongest evidence to the weakest. */
 export function extractReporter(ticket: Ticket): Extracted | null {
   const message = findOriginalMessage(ticket);
+  const authors = message ? findAuthors(message) : [];
+  const isFirstHand =
+    ticket.messages.length === 1 &&
+    ticket.sentences.some(({ text }) => cues.FIRST_HAND.test(text));
   const name = [
     ...getFieldValues(ticket, 'reporter').map(parseLabelledName),
     ...findNamesAfter(ticket.sentences, cues.RAISED_BY),
     ...getFieldValues(ticket, 'occupant').map(parseLabelledName),
+    ...findNamesAfter(ticket.sentences, cues.RECEIVED_FROM),
+    ...(isFirstHand ? authors : []),
+    ...findNamesAfter(ticket.sentences, cues.HEARD_FROM),
     ...findNamesBefore(ticket.sentences, cues.BEFORE_REPORTING_VERB),
     ...findNamesAfter(ticket.sentences, cues.OCCUPANT),
     ...findNamesBefore(ticket.sentences, cues.AFTER_OCCUPANT),
     ...getFieldValues(ticket, 'author').map(parseLabelledName),
     ...findNamesAfter(ticket.sentences, cues.RECORDED_BY),
-    ...(message ? findAuthors(message) : []),
+    ...authors,
   ].find(Boolean);
   if (!name) {
-    return null;
+    return findSplitName(ticket);
   }
   const span = findFullestForm(name, ticket);
   return { value: formatPersonName(span.text), span };

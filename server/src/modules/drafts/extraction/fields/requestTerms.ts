@@ -5,7 +5,13 @@ import {
   NEUTRAL_TERMS,
   termsByCategory,
 } from '../vocabulary/categories';
-import { listBaseForms, parseTerms, splitWords } from '../vocabulary/terms';
+import {
+  buildAlternation,
+  compilePattern,
+  listBaseForms,
+  parseTerms,
+  splitWords,
+} from '../vocabulary/terms';
 
 export const termWeights = { decisive: 7, typical: 3, weak: 1 } as const;
 const MAX_TERM_WORD_COUNT = 3;
@@ -19,6 +25,7 @@ export interface TermMatch extends CategoryTerm {
   key: string;
   /** The words of the text before the term, nearest last. */
   precedingWords: string[];
+  followingWord: string;
 }
 
 const termWords = new Set(
@@ -55,6 +62,22 @@ for (const [category, terms] of Object.entries(termsByCategory)) {
 }
 
 const requestKeys = new Set(createKeys(`${FAULT_TERMS}, ${ACTION_TERMS}`));
+const faultKeys = new Set(createKeys(FAULT_TERMS));
+/** An action in its base form is still to be done, unlike "fixed" or "picks up". */
+const OPEN_ACTION = compilePattern`\b(?:${buildAlternation(ACTION_TERMS)}|needs|needed|wants?|please|pls|can|could|should|would|be)\b`;
+
+function listKeys(stems: string[]): string[] {
+  return stems.flatMap((stem, index) => [stem, `${stem} ${stems[index + 1]}`]);
+}
+
+/** False for a sentence that only narrates: "The plumber replaced the tap". */
+export function hasOpenRequest(text: string): boolean {
+  return (
+    OPEN_ACTION.test(text) ||
+    listKeys(splitWords(text).map(stemWord)).some(key => faultKeys.has(key)) ||
+    findCategoryTerms(text).some(term => term.category === 'pest')
+  );
+}
 
 export function findCategoryTerms(text: string): TermMatch[] {
   const words = splitWords(text);
@@ -69,6 +92,7 @@ export function findCategoryTerms(text: string): TermMatch[] {
           ...term,
           key,
           precedingWords: words.slice(Math.max(0, index - 3), index),
+          followingWord: words[index + wordCount] ?? '',
         });
         index += wordCount - 1;
         break;
@@ -86,9 +110,7 @@ export function scoreRequest(text: string): 0 | 1 | 2 | 3 {
   const stems = splitWords(
     text.replace(/\b(?:work|service) order|\bno\W{0,2}\d/gi, ''),
   ).map(stemWord);
-  const requests = stems
-    .flatMap((stem, index) => [stem, `${stem} ${stems[index + 1]}`])
-    .filter(key => requestKeys.has(key));
+  const requests = listKeys(stems).filter(key => requestKeys.has(key));
   const terms = findCategoryTerms(text);
   if (terms.length === 0) {
     return requests.length > 0 ? 1 : 0;

@@ -10,49 +10,77 @@ import {
 import { isPlaceholder } from '../ticket/classifyLabel';
 import { getFieldValues, type Ticket } from '../ticket/parseTicket';
 import {
+  CORRECTION_PREFIX,
+  NEGATION_PREFIX,
+  UNAFFECTED_SUFFIX,
+} from '../vocabulary/corrections';
+import { functionWords } from '../vocabulary/english';
+import {
   AMBIGUOUS_ROOM_NOUN,
   NUMBERED_ROOM_WORD,
   MEASURE_WORD,
   ROOM_MODIFIER,
+  ROOM_NON_NAME,
   ROOM_NOUN,
   ROOM_PURPOSE,
   UNIT_WORD,
 } from '../vocabulary/locations';
 import { compilePattern, splitWords } from '../vocabulary/terms';
+import { LOCATION_SEPARATOR } from '../vocabulary/unitCues';
 import { formatSentenceCase } from './letterCase';
-import { scoreRequest } from './requestTerms';
-import { LOCATION_SEPARATOR } from './unit';
+import { findCategoryTerms, scoreRequest, termWeights } from './requestTerms';
 
 const MAX_ROOM_WORD_COUNT = 4;
+const FIXTURE_CATEGORIES = ['plumbing', 'electrical', 'hvac'];
 
 /** The "2" of "bedroom 2" or the "B" of "Hall B". */
 const DESIGNATOR = String.raw`(?: (?:\d{1,2}[a-z]?(?! ${MEASURE_WORD}\b)|[b-h]|a(?= ?[,.;:)]|$| (?:is|has|by|for|before|needs|on|at|and|with)\b))(?![\w'’/-]|[:.]\d))`;
 const ROOM = String.raw`(?:${ROOM_MODIFIER} ){0,2}(?:${ROOM_PURPOSE}[ -]room|${ROOM_NOUN}|(?<ambiguous>${AMBIGUOUS_ROOM_NOUN}))\b(?<designator>${DESIGNATOR})?`;
 
 const ROOM_MENTION = compilePattern`\b${ROOM}`;
+const NAMED_ROOM = compilePattern`(?:\b(?:in|into|for|to) the |^(?=\w+ \w+$))(?!${ROOM_NON_NAME} )(?<value>(?<name>[a-z]{3,15}) (?:room|hall|suite))\b(?! #?\d)`;
 const ENDS_WITH_ROOM = compilePattern`\b(?:${ROOM}|[a-z]{3} (?:room|suite)|[a-z]room|bath|toilets)$|[a-z]{3} (?:room|suite)$`;
 const UNIT_PREFIX = compilePattern`^(?:(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\.? ?#?[a-z]?-?\d\S*|#?[a-z]?-?\d+[a-z]?(?= |$)|(?:in )?the\b)`;
-const INSIDE_PREFIX = /\b(?:in|into|inside|on) (?:the |my |our |their )?$/i;
+const INSIDE_PREFIX =
+  /\b(?:in|into|inside|on|clean|wash|sweep|mop|vacuum|(?:re)?paint) (?:the |my |our |their |his |her )?$/i;
 /** The room says where a person, pet or key is, or describes the home. */
 const UNRELATED_PREFIX =
-  /\b(?:(?:dog|cat|pets?|keys?|i|we)(?: (?:is|are|am|will be)|['’]ll be|['’]?m|['’]re)(?: \w+)? (?:in|at)|(?:left|leave|meet)(?: \w+){1,3} (?:in|at)|call|called|contact|\d|one|two|three)[ -](?:the |my |our )?$/i;
+  /\b(?:(?:dog|cat|pets?|keys?|i|we)(?: (?:is|are|am|will be)|['’]ll be|['’]?m|['’]re)(?: \w+)? (?:in|at)|(?:meet(?: \w+){1,3}|(?:left|leave)(?: \w+){0,2} (?:it|them|keys?|note)) (?:in|at)|call|called|contact|\d|one|two|three)[ -](?:the |my |our )?$/i;
 /** In "unit 2 bedroom", the number is not a count of bedrooms. */
-const UNIT_NUMBER_PREFIX = /\d\d $|(?:unit|apt|flat|room|plot|#) ?\d $/i;
+const UNIT_NUMBER_PREFIX = compilePattern`\d\d $|(?:${UNIT_WORD}|room|level|floor|#) ?\d $`;
 /** Other things that people enter under "Room". */
 const NOT_A_ROOM =
   /\d|\b(?:floor|king|queen|double|twin|occupied|lawn|yard|garden|exterior|outside)\b/i;
+const DEPARTMENT_NAME = /^(?:front|main) office$/i;
 const ROOM_COUNT = /^\d(?:\.5)? ?(?:bed|bath)(?:room)?s?$/i;
 const OBJECT_NAME =
   /^(?:garage (?:door|remote|opener)|closet (?:door|rod)|lounge chair|kitchen (?:roll|towel)|(?:balcony|patio) door)/i;
 
+/** "The porch light" */
+function isBeforeFixture(before: string, after: string): boolean {
+  const nextWord = /^ ([a-z]+)/i.exec(after)?.[1] ?? '';
+  return (
+    /(?:^|\b(?:the|my|our) )$/i.test(before) &&
+    findCategoryTerms(nextWord).some(
+      ({ category, weight }) =>
+        weight > termWeights.weak && FIXTURE_CATEGORIES.includes(category),
+    )
+  );
+}
+
 function isRoomMention({ span, groups, before, after }: SpanMatch): boolean {
   if (
     (UNRELATED_PREFIX.test(before) && !UNIT_NUMBER_PREFIX.test(before)) ||
+    NEGATION_PREFIX.test(before) ||
+    UNAFFECTED_SUFFIX.test(after) ||
     OBJECT_NAME.test(span.text + after)
   ) {
     return false;
   }
-  const isAlone = before === '' && /^(?:$| ?[:–—-])/.test(after);
+  const isAlone =
+    before === '' &&
+    !DEPARTMENT_NAME.test(span.text) &&
+    /^(?:$| ?[:–—-])/.test(after);
   // "Front office" is more often a department than a room.
   const isQualified =
     span.text.length > (groups.ambiguous?.length ?? 0) &&
@@ -60,6 +88,7 @@ function isRoomMention({ span, groups, before, after }: SpanMatch): boolean {
   return (
     isQualified ||
     isAlone ||
+    isBeforeFixture(before, after) ||
     (INSIDE_PREFIX.test(before) && !/^ room/i.test(after))
   );
 }
@@ -88,6 +117,24 @@ function findRoomMentions(spans: Span[]): Span[] {
     .flatMap(span => findMatches(span, ROOM_MENTION))
     .filter(isRoomMention)
     .map(match => match.span);
+}
+
+/** A venue's own name for a room: "the Harbor Room", "Cedar Hall". */
+function findNamedRooms(sentences: Span[]): Span[] {
+  return sentences
+    .flatMap(sentence => findMatches(sentence, NAMED_ROOM))
+    .filter(
+      ({ groups: { name = '' } }) =>
+        !functionWords.has(name.toLowerCase()) && scoreRequest(name) === 0,
+    )
+    .map(match => match.span);
+}
+
+function findCorrectedRoom(sentences: Span[]): Span | undefined {
+  return sentences
+    .flatMap(sentence => findMatches(sentence, ROOM_MENTION))
+    .filter(isRoomMention)
+    .findLast(({ before }) => CORRECTION_PREFIX.test(before))?.span;
 }
 
 export function extractRoom(
@@ -122,8 +169,10 @@ export function extractRoom(
     ...roomParts.filter(
       ({ text }) => scoreRequest(text) < 3 && !NOT_A_ROOM.test(text),
     ),
+    findCorrectedRoom(ticket.sentences),
     fullestMention,
-  ][0];
+    ...findNamedRooms(ticket.sentences),
+  ].find(Boolean);
   return span
     ? {
         value: formatSentenceCase(span.text).replace(

@@ -7,83 +7,64 @@ import {
   type Span,
 } from '../span';
 import type { Ticket } from '../ticket/parseTicket';
-import { genericHeadingWords } from '../vocabulary/boilerplate';
-import { functionWords, isEnglishWord } from '../vocabulary/english';
-import type { LabelKind } from '../vocabulary/labels';
 import { NUMBERED_ROOM_WORD, UNIT_WORD } from '../vocabulary/locations';
-import { GREETING, ORGANIZATION, REPORTING_VERB } from '../vocabulary/people';
+import { GREETING, REPORTING_VERB } from '../vocabulary/people';
 import { compilePattern, splitWords } from '../vocabulary/terms';
+import {
+  INSTRUCTION,
+  NO_FAULT,
+  PLEASANTRY,
+  PRAISE,
+  PRONOUN_ONLY,
+} from '../vocabulary/titleCues';
 import { DATE_EXPRESSION } from './dateExpression';
 import { DEADLINE_PHRASE } from './dueDate';
+import { isGenericHeading, isPhrase } from './headings';
 import { formatSentenceCase } from './letterCase';
+import { rankSentence } from './rankSentence';
 import { scoreRequest } from './requestTerms';
 
 const MAX_TITLE_LENGTH = 90;
 /** Only this much of a sentence is examined, which bounds the cost of the patterns below. */
 const MAX_SENTENCE_LENGTH = 1000;
 
-const ranks = { title: 10, specificSubject: 5, vagueSubject: 1.7 };
-const bonuses = { description: 1.2, fullSentence: 0.1, deadline: 0.05 };
-
 const UNIT = String.raw`(?:(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\.? ?#?[a-z]?-?\d[\w-]{0,6}|#\d{1,4}[a-z]?|\d{1,3}[a-h])\b`;
 /** What stands before the problem: "Re:", a ticket key, "Hi, could you", "Ann reports that". */
 const LEAD_IN = compilePattern`^(?:(?:
   (?:re|fwd?|urgent|fyi|issue|problem|subject|title|summary) ?[:!-]|\[[^\]]{1,30}\]|[a-z]{2,6}-\d{2,8}\b|${UNIT}(?! (?:is|has|needs))|
-  (?:${GREETING}|um|uh|yeah|so|also|and|but|because|just|please|pls|plz|kindly|the|my|our|a|an|there (?:is|are)|there['’]?s|
+  (?:${PRAISE.source}|${GREETING}|um|uh|yeah|so|also|and|but|because|just|please|pls|plz|kindly|the|my|our|a|an|there (?:is|are)|there['’]?s|
   (?:can|could|would) (?:you|u|we|someone|somebody)|(?:i|we)(?: have|['’]ve)(?: got| noticed)?(?= an? | no )|i think|(?:i|we) noticed(?: that)?|
   .{0,60}?\b(?:to (?:let you know|report|mention|say|flag)|letting you know|calling (?:about|because)|heads up)(?: that)?|
-  (?:\S{1,20} ){0,6}?(?=${REPORTING_VERB})(?:reports|is (?:reporting|complaining)|reported(?! by)|says|said|states|mentioned|(?:called|rang|complained) about)(?: that)?(?= .{12}))(?![\w/'’-])
+  (?!.{0,30}\b(?:sign|display|screen|label|panel|thermostat) .{0,30}says)(?:\S{1,20} ){0,6}?(?=${REPORTING_VERB})(?:reports|is (?:reporting|complaining)|reported(?! by)|says|said|states|mentioned|(?:called|rang|complained) about)(?: that)?(?= .{12}))(?![\w/'’-])
   )[\s,:!.–—-]*){1,8}`;
 const CLAUSE_SEPARATOR =
   /[,;:!?](?= )| [-–—] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and (?:i|we))\b)/i;
 const OMITTED_PHRASES = [
-  DEADLINE_PHRASE,
+  compilePattern`(?<!\b(?:is|are|was) )${DEADLINE_PHRASE.source}`,
   compilePattern`\b(?:since|on) ${DATE_EXPRESSION}`,
   compilePattern`\b(?:in|at|for) ${UNIT}(?!['’])`,
   /https?:\S+|\p{Extended_Pictographic}\ufe0f?/u,
 ].map(pattern => new RegExp(pattern, `${pattern.flags}g`));
-const PLEASANTRY = compilePattern`^(?:${GREETING}[^,]{0,20}, )?(?:thanks|thank you|sorry|apologies|(?:i )?hope)\b(?!.*(?:\bbut\b|[,;]))`;
-const COMPANY_NAME = compilePattern`\b${ORGANIZATION}\b|&|@|\.com\b`;
-const TRADE_NAME =
-  /^(?:plumbing|electrical|hvac|heating|appliances?|cleaning|pest control|general)(?: (?:issue|problem|request|repair))?$/i;
-
-/** True for "New maintenance request #12" and for a company's or a trade's name. */
-export function isGenericHeading(text: string): boolean {
+function scoreClause({ text }: Span): number {
+  if (isGenericHeading(text) || PLEASANTRY.test(text) || NO_FAULT.test(text)) {
+    return 0;
+  }
   const score = scoreRequest(text);
-  const hasContent = splitWords(text).some(
-    word =>
-      !genericHeadingWords.has(word) &&
-      !functionWords.has(word) &&
-      /^\p{L}{2,}$/u.test(word),
-  );
-  return (
-    !hasContent ||
-    TRADE_NAME.test(text) ||
-    (score !== 3 && score !== 1 && COMPANY_NAME.test(text))
-  );
+  return score === 2 && INSTRUCTION.test(text) ? 3 : score;
 }
 
-/** Tells a phrase from a name, a brand or a stray word. Four words count as one in any language. */
-function isPhrase(text: string): boolean {
-  const words = splitWords(text).filter(
-    word => word.length > 1 && !/\d/.test(word),
-  );
+/** True for the second clause of "swap mattress, stained" and "the sign is old, take it down". */
+function needsPreviousClause({ text }: Span, previousScore: number): boolean {
   return (
-    scoreRequest(text) > 0 ||
-    words.length >= 4 ||
-    (words.length >= 2 &&
-      words.some(word => isEnglishWord(word) && !genericHeadingWords.has(word)))
+    PRONOUN_ONLY.test(text) ||
+    (previousScore === 1 && splitWords(text).length <= 2)
   );
 }
 
 /** The clause that states the problem best, with the clauses after it that add to it. */
 function selectClauses(sentence: Span): Span {
   const clauses = splitSpan(sentence, CLAUSE_SEPARATOR);
-  const scores = clauses.map(clause =>
-    isGenericHeading(clause.text) || PLEASANTRY.test(clause.text)
-      ? 0
-      : scoreRequest(clause.text),
-  );
+  const scores = clauses.map(scoreClause);
   const firstIndex = scores.findIndex(
     score => score >= Math.min(2, Math.max(...scores)),
   );
@@ -96,8 +77,16 @@ function selectClauses(sentence: Span): Span {
   }
   const end = clauses[lastIndex]!.start + clauses[lastIndex]!.text.length;
   const isTooLong = end - clauses[firstIndex]!.start > MAX_TITLE_LENGTH;
+  const isFragment =
+    firstIndex > 0 &&
+    !scores.includes(3) &&
+    needsPreviousClause(clauses[firstIndex]!, scores[firstIndex - 1]!);
   const first =
-    clauses[isTooLong ? Math.max(firstIndex, scores.indexOf(3)) : firstIndex]!;
+    clauses[
+      isTooLong
+        ? Math.max(firstIndex, scores.indexOf(3))
+        : firstIndex - Number(isFragment)
+    ]!;
   return sliceSpan(
     sentence,
     first.start - sentence.start,
@@ -127,26 +116,6 @@ function createTitle(span: Span): Extracted {
     content.text,
   );
   return { value: formatTitle(text), span: content };
-}
-
-/** `kind` is that of the label which the sentence follows. Plain sentences rank by `scoreRequest`, 0 to 3. */
-function rankSentence({ text }: Span, kind?: LabelKind): number {
-  const score = scoreRequest(text);
-  if (kind === 'title') {
-    return ranks.title + Math.min(score, 2);
-  }
-  if (kind === 'subject') {
-    return score >= 2 ? ranks.specificSubject : ranks.vagueSubject;
-  }
-  if (PLEASANTRY.test(text)) {
-    return score / 3;
-  }
-  return (
-    score +
-    (kind === 'description' ? bonuses.description : 0) +
-    (splitWords(text).length > 2 ? bonuses.fullSentence : 0) +
-    (score === 2 && DEADLINE_PHRASE.test(text) ? bonuses.deadline : 0)
-  );
 }
 
 export function extractTitle(ticket: Ticket): Extracted | null {

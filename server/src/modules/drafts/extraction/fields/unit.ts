@@ -8,129 +8,105 @@ import {
 } from '../span';
 import { getFieldValues, type Ticket } from '../ticket/parseTicket';
 import {
-  EQUIPMENT_WORD,
-  MEASURE_WORD,
-  NUMBERED_ROOM_WORD,
-  REFERENCE_WORD,
-  ROOM_NOUN,
-  ROOM_PURPOSE,
-  STREET_WORD,
-  UNIT_WORD,
-} from '../vocabulary/locations';
-import { MONTH, numberWords } from '../vocabulary/deadlines';
-import { compilePattern } from '../vocabulary/terms';
+  CORRECTION_PREFIX,
+  NEGATION_PREFIX,
+  UNAFFECTED_SUFFIX,
+} from '../vocabulary/corrections';
+import { numberWords } from '../vocabulary/deadlines';
+import { INSTRUCTION } from '../vocabulary/titleCues';
+import * as cues from '../vocabulary/unitCues';
 import { scoreRequest } from './requestTerms';
 import type { SiteUnits } from './siteUnits';
 
-export const LOCATION_SEPARATOR = /[,;>›»()/:]| [-–—] |[–—]/;
-
-const END = String.raw`(?![\w'’%°]|[/:.-]\d)`;
-/** 4, 4B, 4-B, B-14, PH2, 12-304 and 2.14, but not an ordinal or a time. */
-const IDENTIFIER = String.raw`(?:[a-z]{1,2}-?)?\d{1,5}(?:[-.]\d{1,4}|[a-z]\d{1,3})?(?!(?:st|nd|rd|th|am|pm)\b)(?:-?[a-z]{1,2}| [b-h](?= ?[,.]|$))?${END}`;
-const LETTER_IDENTIFIER = String.raw`(?:ph-?[a-z]?|[b-hj-t]|a(?= ?[,.)]|$| (?:is|has)\b))(?![\w'’/-])`;
-/** "four b", as a voicemail transcript spells it. */
-const SPOKEN_IDENTIFIER = String.raw`(?<=(?:apartment|apt|unit|flat|number) )(?:${numberWords.join('|')})(?: [b-h]| a(?=[,.]))?(?![\w-]| (?:of|hundred|oh|${numberWords.join('|')})\b)`;
-/** Has a digit and a letter, so it can be a unit without "unit" before it. */
-const MIXED_IDENTIFIER = String.raw`(?:\d{1,4}-?[a-hjnrsw]|[a-h]-?\d{2,4})${END}`;
-
-const WHOLE_IDENTIFIER = compilePattern`^(?:no\.? ?|# ?)?(?<value>${IDENTIFIER}|[a-z]|ph-?[a-z])\.?$`;
-const LEADING_IDENTIFIER = compilePattern`^#? ?(?<value>${IDENTIFIER})`;
-const AFTER_UNIT_WORD = compilePattern`\b(?<word>${UNIT_WORD}|${NUMBERED_ROOM_WORD})(?:\.? ?(?:number|no\b\.?|#)[ :]{0,2}|\.? (?:is |\()?(?=\d)|\.? |[.-]?(?=\d))(?<value>${IDENTIFIER}|${SPOKEN_IDENTIFIER}|${LETTER_IDENTIFIER})`;
-const AFTER_NUMBER_SIGN = compilePattern`(?<!\b(?:building|bldg|floor|${ROOM_NOUN}) ?)# ?(?<value>${IDENTIFIER})`;
-const WITHOUT_UNIT_WORD = [
-  // "#302", but not "PO #302"
-  compilePattern`(?<!\b(?:${REFERENCE_WORD}|${ROOM_NOUN}|room)\W{0,3})(?<!\w)# ?(?=\d{1,3}(?!\d)|[a-z])(?<value>${IDENTIFIER})`,
-  // "from number 9"
-  compilePattern`(?:\b(?:in|at|from|of) |\((?=n))(?:# ?|number |no\.? ?)(?<value>${IDENTIFIER})`,
-  // "in 7C"
-  compilePattern`(?:^|\b(?:in|at|from|for|of|to) |[(,@] ?|[-–—] )(?<value>${MIXED_IDENTIFIER})(?! \d+%)`,
-  // "guest in 1512"
-  compilePattern`\b(?:in|from|guest|tenant|resident) (?!(?:19|20)\d\d)(?<value>\d{2,4})${END}(?! (?:to \d|(?:\w+ ){1,2}${STREET_WORD}\b))`,
-  // "204 has no heat"
-  compilePattern`^(?<value>\d{2,4})(?= (?:${ROOM_NOUN}|has|needs|says|reports|called|is)\b)`,
-];
-
-const ROOM_SUFFIX = compilePattern`^ (?:\w+ )?(?:${ROOM_NOUN}|room|bath)$`;
-const ZIP_CODE_OR_LEVEL = /^(?:\d{5}|l\d+$)/i;
-const QUANTITY = compilePattern`^ ?${MEASURE_WORD}\b`;
-const EQUIPMENT = compilePattern`(?<!\bno )\b${EQUIPMENT_WORD} $`;
-const NAMED_ROOM = compilePattern`\b(?:${ROOM_PURPOSE}|parking|a) $`;
-const NUMBERED_ROOM = compilePattern`^${NUMBERED_ROOM_WORD}$`;
-const STREET_ADDRESS = compilePattern`\d (?:[\w.]{1,20} ){0,3}${STREET_WORD}\b`;
-const OTHER_NUMBER_PREFIX = compilePattern`(?:\b(?:${REFERENCE_WORD}|${MONTH}|${UNIT_WORD}(?: to| as)?)\W{1,3}|[/:.$-])$`;
-const OTHER_NUMBER_SUFFIX = compilePattern`^(?:[/:.-]\d|(?: \w+){1,2} ${STREET_WORD}\b)`;
-const BUSINESS_ADDRESS =
-  /\b(?:suite|ste|(?:business|industrial|trading|retail) (?:park|estate|centre))\b/i;
-const OWN_UNIT_PREFIX =
-  /\b(?:i['’]?m|i am|we['’]?re|we are|live|staying|my|our|into)(?: \w+)?,? (?:in |at )?$/i;
-const OTHER_UNIT_PREFIX =
-  /\b(?:neighbou?rs?(?: \w+)?|upstairs|(?:coming|comes|be|it['’]?s) from|near|next to|opposite|across from|not|keys? (?:is |are )?(?:with|at)(?: \w+)?|used to \w+|moved (?:out of|from))[ ,(]{1,2}(?:in |at )?$/i;
-
 function isUnitMention({ groups, before, after }: SpanMatch): boolean {
   const word = groups.word?.toLowerCase() ?? '';
-  if (QUANTITY.test(after)) {
+  if (cues.QUANTITY.test(after)) {
     return false;
   }
   if (word === 'unit') {
-    return !EQUIPMENT.test(before);
+    return !cues.EQUIPMENT.test(before);
   }
   return !(
-    (NUMBERED_ROOM.test(word) || word === 'lot') &&
-    NAMED_ROOM.test(before)
+    (cues.NUMBERED_ROOM.test(word) || word === 'lot') &&
+    cues.NAMED_ROOM.test(before)
+  );
+}
+
+function isOtherUnit({ before, after }: SpanMatch): boolean {
+  return (
+    cues.OTHER_UNIT_PREFIX.test(before) ||
+    NEGATION_PREFIX.test(before) ||
+    UNAFFECTED_SUFFIX.test(after)
   );
 }
 
 /** False for a quantity, a house or reference number, and part of a date or phone number. */
-export function canBeUnit({ before, after }: SpanMatch): boolean {
+export function canBeUnit(mention: SpanMatch): boolean {
+  const { before, after } = mention;
   return (
-    !QUANTITY.test(after) &&
-    !OTHER_UNIT_PREFIX.test(before) &&
-    !OTHER_NUMBER_PREFIX.test(before) &&
-    !OTHER_NUMBER_SUFFIX.test(after)
+    !cues.QUANTITY.test(after) &&
+    !isOtherUnit(mention) &&
+    !cues.OTHER_NUMBER_PREFIX.test(before) &&
+    !cues.OTHER_NUMBER_SUFFIX.test(after)
+  );
+}
+
+function scoreMention({ before, after, groups }: SpanMatch): number {
+  return (
+    4 * Number(CORRECTION_PREFIX.test(before)) +
+    2 * Number(cues.OWN_UNIT_PREFIX.test(before)) -
+    2 * Number(/^ (?:above|upstairs|next door)\b/i.test(after)) -
+    Number(cues.STORED_ITEM_PREFIX.test(before)) -
+    Number(cues.NUMBERED_ROOM.test(groups.word ?? '')) / 2 +
+    Number(groups.word !== undefined)
   );
 }
 
 function findUnitMentions(spans: Span[], patterns: RegExp[]): Span[] {
-  const mentions = patterns
-    .flatMap(pattern => spans.flatMap(span => findMatches(span, pattern)))
-    .filter(
-      mention =>
-        isUnitMention(mention) && !OTHER_UNIT_PREFIX.test(mention.before),
-    );
-  const best = findBest(
-    mentions,
-    ({ before, after, groups }) =>
-      2 * Number(OWN_UNIT_PREFIX.test(before)) -
-      2 * Number(/^ (?:above|upstairs|next door)\b/i.test(after)) -
-      Number(NUMBERED_ROOM.test(groups.word ?? '')) / 2 +
-      Number(groups.word !== undefined),
+  // Between equal mentions, the one in the sentence that states the problem wins.
+  const sentenceBonuses = spans.map(
+    ({ text }) => (scoreRequest(text) + Number(INSTRUCTION.test(text))) / 10,
   );
+  const mentions = patterns.flatMap(pattern =>
+    spans.flatMap((span, index) =>
+      findMatches(span, pattern)
+        .filter(match => isUnitMention(match) && !isOtherUnit(match))
+        .map(match => ({
+          span: match.span,
+          score: scoreMention(match) + sentenceBonuses[index]!,
+        })),
+    ),
+  );
+  const best = findBest(mentions, mention => mention.score);
   return best ? [best.span] : [];
 }
 
 /** A company's own address, in a letterhead or signature, is not where the work is. */
 function isBusinessAddress({ text }: Span): boolean {
   return (
-    BUSINESS_ADDRESS.test(text) &&
-    (STREET_ADDRESS.test(text) || /park|estate/i.test(text)) &&
+    cues.BUSINESS_ADDRESS.test(text) &&
+    (cues.STREET_ADDRESS.test(text) || /park|estate/i.test(text)) &&
     scoreRequest(text) < 3
   );
 }
 
 function findIdentifierParts(value: Span): Span[] {
-  return splitSpan(value, LOCATION_SEPARATOR)
-    .flatMap(part => findMatches(part, WHOLE_IDENTIFIER))
+  return splitSpan(value, cues.LOCATION_SEPARATOR)
+    .flatMap(part => findMatches(part, cues.WHOLE_IDENTIFIER))
     .map(match => match.span)
     .reverse();
 }
 
 function findLabelledUnits(value: Span, siteUnits: SiteUnits): Span[] {
-  const leading = STREET_ADDRESS.test(value.text)
+  const leading = cues.STREET_ADDRESS.test(value.text)
     ? []
-    : findMatches(value, LEADING_IDENTIFIER);
+    : findMatches(value, cues.LEADING_IDENTIFIER);
   return [
     ...(siteUnits.findSpelling(value.text) ? [value] : []),
-    ...findUnitMentions([value], [AFTER_UNIT_WORD, AFTER_NUMBER_SIGN]),
+    ...findUnitMentions(
+      [value],
+      [cues.AFTER_UNIT_WORD, cues.AFTER_NUMBER_SIGN],
+    ),
     ...findIdentifierParts(value),
     ...leading.filter(isUnitMention).map(match => match.span),
   ];
@@ -143,13 +119,24 @@ function findBareIdentifiers(ticket: Ticket): Span[] {
     findIdentifierParts(address).filter(part => part.start > address.start),
   );
   const leadingParts = locations
-    .flatMap(value => findMatches(value, LEADING_IDENTIFIER))
-    .filter(({ after }) => ROOM_SUFFIX.test(after));
+    .flatMap(value => findMatches(value, cues.LEADING_IDENTIFIER))
+    .filter(({ after }) => cues.ROOM_SUFFIX.test(after));
   return [
     ...locations.flatMap(findIdentifierParts),
     ...addressParts,
     ...leadingParts.map(match => match.span),
-  ].filter(({ text }) => /\d/.test(text) && !ZIP_CODE_OR_LEVEL.test(text));
+  ].filter(({ text }) => /\d/.test(text) && !cues.ZIP_CODE_OR_LEVEL.test(text));
+}
+
+/** With no cue, two identifiers are ambiguous. */
+function findOnlyIdentifier(sentences: Span[]): Span[] {
+  const mentions = sentences.flatMap(sentence =>
+    findMatches(sentence, cues.STANDALONE_IDENTIFIER),
+  );
+  const isAmbiguous =
+    sentences.flatMap(sentence => findMatches(sentence, /\b\d{1,2}[a-h]\b/i))
+      .length > 1;
+  return isAmbiguous ? [] : mentions.filter(canBeUnit).map(match => match.span);
 }
 
 function formatIdentifier(text: string): string {
@@ -172,21 +159,25 @@ export function extractUnit(
   );
   const contactLines = [
     ...getFieldValues(ticket, 'occupant', 'reporter', 'sender'),
-    ...ticket.signature.filter(line => !BUSINESS_ADDRESS.test(line.text)),
+    ...ticket.signature.filter(line => !cues.BUSINESS_ADDRESS.test(line.text)),
   ];
-  const allPatterns = [AFTER_UNIT_WORD, ...WITHOUT_UNIT_WORD];
+  const allPatterns = [cues.AFTER_UNIT_WORD, ...cues.WITHOUT_UNIT_WORD];
 
   const [span] = [
     ...getFieldValues(ticket, 'unit').flatMap(value =>
       findLabelledUnits(value, siteUnits),
     ),
-    ...findUnitMentions(locations, [AFTER_UNIT_WORD, AFTER_NUMBER_SIGN]),
+    ...findUnitMentions(locations, [
+      cues.AFTER_UNIT_WORD,
+      cues.AFTER_NUMBER_SIGN,
+    ]),
     ...findBareIdentifiers(ticket),
     ...findUnitMentions(sentences, allPatterns),
     ...findUnitMentions(contactLines, allPatterns),
     ...[...locations, ...sentences]
       .flatMap(text => siteUnits.findNamedUnits(text))
       .map(unit => unit.span),
+    ...findOnlyIdentifier(sentences),
   ];
   if (!span) {
     return null;

@@ -1,10 +1,11 @@
+import { isGenericHeading } from '../fields/headings';
 import { scoreRequest } from '../fields/requestTerms';
 import { splitSpan, type Span } from '../span';
 import type { Transcript } from '../transcript/transcript';
 import { FOOTER_START, RELATED_LIST_CAPTION } from '../vocabulary/boilerplate';
 import type { LabelKind } from '../vocabulary/labels';
 import { SIGN_OFF } from '../vocabulary/people';
-import { compilePattern } from '../vocabulary/terms';
+import { compilePattern, splitWords } from '../vocabulary/terms';
 import { parseWholeName } from '../fields/personName';
 import { MONTH } from '../vocabulary/deadlines';
 import { isPlaceholder } from './classifyLabel';
@@ -45,8 +46,9 @@ const MIN_WRAPPED_LINE_LENGTH = 60;
 
 const SIGNATURE_START = compilePattern`^(?:--|${SIGN_OFF}[ ,.!]*)$`;
 const RESOLVED =
-  /\b(?:was|is|been|got|for) (?:fixed|fixing|repaired|repairing|sorted|resolved)\b/i;
-const NEW_PROBLEM = /^(?:\w+,? )?(?:now|however|separately)\b(?!,? it\b)/i;
+  /\b(?:was|is|been|got|for|you) (?:fixed|fixing|repaired|repairing|replaced|replacing|sorted|sorting|resolved)\b/i;
+const NEW_PROBLEM =
+  /^(?:\w+,? )?(?:now|however|separately)\b(?!,? it\b)|^(?!it\b).{1,200}\b(?:now|though)\W{0,3}$/i;
 const FOOTER = compilePattern`^\W?${FOOTER_START}`;
 const RELATED_LIST = compilePattern`^(?:${RELATED_LIST_CAPTION})(?: (?:at|for|in) [a-z ]{1,30})?[ :(\d)]*$`;
 const SENTENCE_END = compilePattern`(?<=[!?]|(?<!\b(?:apt|ste|rm|bldg|no|mr|mrs|ms|dr|st|approx|[ap]\.m|(?<![/-])[a-z]))\.) (?!(?<=\b${MONTH}\. )\d)`;
@@ -161,6 +163,18 @@ function parseMessage(
         value: splitSpan(value, SHORT_VALUE_END)[0]!,
       });
     }
+  }
+  if (
+    message.sentences.every(
+      ({ text }) => scoreRequest(text) === 0 || isGenericHeading(text),
+    )
+  ) {
+    // The request may stand under a label that is normally ignored, such as "Instructions".
+    message.sentences.push(
+      ...getFieldValues(message, 'other').filter(
+        ({ text }) => scoreRequest(text) === 3 && splitWords(text).length > 3,
+      ),
+    );
   }
   message.sentences = removeResolvedProblems(message.sentences);
   message.sender ??= getFieldValues(message, 'sender')[0] ?? null;

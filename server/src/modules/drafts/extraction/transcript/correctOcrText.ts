@@ -34,6 +34,7 @@ export function correctOcrText(text: string): string {
       /\b0(?=['’]?[A-Za-z]{3})|(?<=[A-Z])0(?=[A-Z]{2})|(?<=[A-Z]{2})0(?=[A-Z])/g,
       'O',
     )
+    .replace(/(?<=[a-z] )l(?=[nst]\b)/g, 'i')
     .replace(/\bl[a-z]+(?= [A-Z])|(?<=[A-Z][a-z]+ )l[a-z]+$|^l[a-z]+/g, word =>
       isEnglishWord(word) ? word : `I${word.slice(1)}`,
     )

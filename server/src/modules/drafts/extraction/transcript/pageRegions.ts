@@ -1,7 +1,7 @@
 import { getHorizontalOverlap } from '@siteroll/core/ocr/layout';
+import { isGenericHeading } from '../fields/headings';
 import { parsePersonName } from '../fields/personName';
 import { scoreRequest } from '../fields/requestTerms';
-import { isGenericHeading } from '../fields/title';
 import { findBest } from '../span';
 import { RELATED_LIST_CAPTION } from '../vocabulary/boilerplate';
 import { compilePattern, splitWords } from '../vocabulary/terms';

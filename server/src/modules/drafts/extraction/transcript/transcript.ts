@@ -16,6 +16,8 @@ export interface Transcript {
 export type TranscriptPart = Span | string;
 
 const IGNORED_CHARACTER = /[*`\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/;
+/** Each normalizes to one ASCII character, so source offsets stay valid. */
+const FULL_WIDTH_FORM = /[\uff01-\uff5e]/g;
 
 export function buildTranscript(
   lines: TranscriptPart[][],
@@ -30,7 +32,7 @@ export function buildTranscript(
     const plainText = text
       .replace(/[^\S\ufeff]|\p{Cc}/gu, ' ')
       .replace(/[‐‑]/g, '-')
-      .replaceAll('：', ':');
+      .replace(FULL_WIDTH_FORM, character => character.normalize('NFKC'));
     plainText.split('').forEach((character, index) => {
       const isRepeatedSpace = character === ' ' && characters.at(-1) === ' ';
       if (!isRepeatedSpace && !IGNORED_CHARACTER.test(character)) {

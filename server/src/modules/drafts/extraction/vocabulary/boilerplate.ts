@@ -11,6 +11,17 @@ export const genericHeadingWords = new Set(
     confirmation, attention, favor, favour, another, one, thing`),
 );
 
+/** Ends the name of a form. */
+export const FORM_WORD = buildAlternation(
+  `(?:event|work|service|job|repair) order, observation, report, form, sheet, log, checklist, slip, docket, record`,
+);
+
+/** Starts the name of a form. */
+export const FORM_TOPIC_WORD = buildAlternation(
+  `safety, hazard, fire, banquet, function, event, run, cleaning, grounds, electrical, plumbing, hvac, janitorial,
+  housekeeping, maintenance, site, daily, incident, inspection, fire door, setup, av`,
+);
+
 /** Starts a line that a mail program or a company adds to every message. */
 export const FOOTER_START =
   buildAlternation(`sent from (?:my|mail|outlook|yahoo), get outlook,

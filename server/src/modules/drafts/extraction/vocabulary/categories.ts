@@ -21,7 +21,7 @@ export const termsByCategory: Record<
       spigot, hose bib, shower, showerhead, tub, bathtub, drain, drainage, plughole, pipe, pipework, p trap,
       u bend, sump, sump pump, septic, stopcock, shutoff valve, water main, water line, supply line,
       water softener, water meter, water tank, no water, immersion, clog, unclog, unblock, backflow,
-      water leak, drinking fountain, water fountain, grease trap, mixer, diverter, lavatory, commode, wc, aerator, ballcock, waste pipe, hot tub, jacuzzi, gully, water pump, cold water, brown water`,
+      water leak, drinking fountain, water fountain, grease trap, mixer, diverter, lavatory, commode, wc, aerator, ballcock, waste pipe, hot tub, jacuzzi, angle stop, plunger, plunge, gully, water pump, cold water, brown water, water stain`,
     weak: 'leak, leaky, drip, flood, water, valve, overflow, puddle, bath, pump, backing up, backed up',
   },
   electrical: {
@@ -30,7 +30,7 @@ export const termsByCategory: Record<
       circuit, switch, dimmer, light, light fixture, light fitting, lamp, downlight, spotlight,
       floodlight, sconce, lantern, chandelier, pendant, ballast, bulb, lightbulb, ceiling fan, no power, power out,
       power cut, power outage, lost power, electricity, spark, flicker, wire, junction box, conduit,
-      doorbell, intercom, buzzer, entry phone, generator, ev charger, cover plate, faceplate, no lights, tube light, pull cord, isolator, extension lead, extension cord, power strip, power drop, wifi, wi fi, ethernet, motion sensor`,
+      doorbell, intercom, buzzer, entry phone, generator, ev charger, cover plate, faceplate, no lights, tube light, pull cord, isolator, extension lead, extension cord, power strip, power drop, wifi, wi fi, ethernet, motion sensor, hdmi, aerial, timer`,
     weak: 'power, plug, cable, electric, voltage, fan, panel, sensor',
   },
   hvac: {
@@ -52,52 +52,52 @@ export const termsByCategory: Record<
   },
   cleaning: {
     decisive: `clean, cleanup, mop, vacuum, hoover, scrub, sanitize, sanitise, disinfect, shampoo carpet,
-      pressure wash, power wash, jet wash, janitorial, degrease, wipe, spill, spilt`,
-    typical: `dirty, filthy, grime, vomit, urine, trash, garbage, rubbish, litter,
-      dumpster, recycling, bin, junk, graffiti, mold, mould, moldy, mouldy, mildew, sweep, dust, dusty,
-      tidy, mess, cobweb, fly tipping, soiled, limescale, shampoo, need washing, wash window, coffee stain, wine stain, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, haul away, bulky waste`,
-    weak: 'stain, smell, odor, odour, debris, sticky, grease, wash, polish, dumped, waste',
+      pressure wash, power wash, jet wash, janitorial, degrease, wipe, spill, spilt, haul away, fly tipping`,
+    typical: `dirty, filthy, grime, vomit, threw up, puke, cleaners, pine needle, urine, trash, garbage, rubbish, litter,
+      dumpster, recycling, bin, junk, graffiti, mold, mould, moldy, mouldy, mildew, sweep, swept, dust, dusty,
+      tidy, mess, cobweb, soiled, limescale, shampoo, need washing, wash window, window washed, coffee stain, wine stain, old mattress, dog waste, dog poop, feces, cigarette butt, broken glass, bulky waste`,
+    weak: 'stain, smell, odor, odour, debris, sticky, grease, wash, polish, dumped, waste, all over',
   },
   pest: {
     decisive: `pest, exterminator, infestation, infested, fumigate, mouse, mice, rat, rodent, roach,
       cockroach, ant, termite, bed bug, bedbug, flea, wasp, hornet, bee, beehive, silverfish, vermin,
-      raccoon, squirrel, possum, skunk, pigeon, gnat, maggot, yellow jacket, scorpion, droppings, woodworm, fox, snake, weevil`,
+      raccoon, squirrel, possum, skunk, pigeon, gnat, maggot, yellow jacket, scorpion, droppings, woodworm, fox, a snake, rattlesnake, weevil`,
     typical:
-      'bug, insect, spider, moth, flies, bat, nest, mosquito, bird, gopher',
-    weak: 'trap, bait, gnawed, chewed, bites, scratching noise',
+      'bug, insect, spider, moth, flies, bat, nest, mosquito, bird, gopher, dead animal, something died',
+    weak: 'trap, bait, gnawed, chewed, snake, bites, scratching noise',
   },
   repair: {
     decisive:
-      'carpentry, carpenter, joinery, joiner, handyman, glazier, roofer',
+      'carpentry, carpenter, joinery, joiner, handyman, glazier, painted shut',
     typical: `drywall, sheetrock, plasterboard, plaster, hinge, cabinet, cupboard, drawer, wardrobe,
       countertop, worktop, shelf, shelves, tile, grout, regrout, caulk, recaulk, sealant, reseal, silicone,
       mastic, window, pane, glazing, sash, blind, curtain, towel bar, towel rail, towel rack, mirror,
-      baseboard, skirting, architrave, floorboard, laminate, handrail, railing, banister, shingle, roof,
+      baseboard, skirting, architrave, floorboard, laminate, subfloor, soft spot, handrail, railing, banister, shingle, roof,
       flashing, siding, soffit, fascia, chimney, brickwork, masonry, garage door, door closer, shower door,
-      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold, shower curtain, curtain rod, shower rod, shower screen, skylight, closet door, closet rod, sliding door, screen door, door handle, door frame, doorknob, door stop, door sweep, gap under, grab bar, chair leg, table leg, broken chair, broken table, vinyl, hardwood, stucco, render, mortar, repoint, balustrade, tread, shutter, awning, ceiling tile, paper holder, backsplash, splashback, loft hatch, mailbox, letterbox`,
+      toilet seat, weatherstrip, weather strip, elevator, hole, crown molding, threshold, shower curtain, curtain rod, shower rod, shower screen, skylight, closet door, closet rod, sliding door, screen door, door handle, door frame, doorknob, door stop, door sweep, gap under, grab bar, chair leg, table leg, broken chair, broken table, vinyl, hardwood, stucco, render, mortar, repoint, balustrade, tread, shutter, awning, ceiling tile, paper holder, backsplash, splashback, loft hatch, mail slot, garage remote, door opener, tub cover`,
     weak: `door, wall, ceiling, floor, carpet, frame, handle, knob, screen, glass, stair, step, deck,
       gate, trim, track, lift, furniture, desk, bed, sofa, concrete, crack, broken, loose, stuck, torn,
-      damage, dent, chipped, warped, wobbly, wobble, squeak, rotten, scratch, gap, sagging`,
+      damage, dent, chipped, warped, wobbly, wobble, squeak, rotten, scratch, gap, sagging, knocked over, bent, snapped, ripped, came off, fell off, roofer, mailbox, letterbox`,
   },
   painting: {
     decisive:
-      'paint, repaint, painter, paintwork, redecorate, decorator, touch up, touchup',
+      'paint, repaint, paintwork, redecorate, decorator, touch up, touchup',
     typical:
-      'primer, prime, emulsion, varnish, restain, wallpaper, scuff, second coat, fresh coat, decorate, overspray, undercoat, restripe, parking line, line marking, brush mark, roller mark, mist coat',
+      'painter, primer, prime, emulsion, varnish, restain, wallpaper, scuff, second coat, fresh coat, decorate, overspray, undercoat, restripe, parking line, line marking, brush mark, roller mark, mist coat',
     weak: 'peeling, flaking, gloss, eggshell, coat',
   },
   locks: {
     decisive:
       'locksmith, rekey, re key, locked out, lockout, deadbolt, deadlock',
     typical: `lock, unlock, key, keycard, key card, fob, keypad, padlock, lockbox, card reader,
-      access card, the safe, room safe, strike plate, mortice, mortise, door entry, access control, key safe, door code, gate code, badge reader`,
+      access card, the safe, room safe, safe will, safe wont, strike plate, mortice, mortise, door entry, access control, key safe, door code, gate code, my code, access code, entry code, badge reader`,
     weak: 'latch, cylinder',
   },
   grounds: {
     decisive:
       'landscaping, landscaper, groundskeeping, gardener, mow, irrigation, prune',
     typical: `lawn, grass, hedge, tree, branch, limb, shrub, bush, weed, mulch, flower bed, flowerbed, leaf,
-      snow, plow, plough, shovel, icy, de ice, grit, gutter, downspout, downpipe, fence, pothole,
+      snow, plow, icicle, plough, shovel, icy, de ice, grit, gutter, downspout, downpipe, fence, pothole,
       sprinkler, overgrown, ivy, moss, paver, paving, rake, planter, turf, stump, sod, hedgerow, bramble, flower, gravel, playground, ice melt, black ice, dead leaves, wet leaves, fallen leaves, pool pump, pool chemical`,
     weak: `grounds, garden, yard, leaves, ice, salt, pool, driveway, sidewalk, pavement, walkway, path,
       parking lot, car park`,
@@ -108,7 +108,7 @@ export const termsByCategory: Record<
       exit sign, exit light, emergency light, gas leak, smell gas, gas smell, smell of gas, smell like gas,
       gas odor, asbestos, firestop, fire stopping`,
     typical: `unsafe, dangerous, detector, first aid, defibrillator, aed, guardrail, guard rail, egress,
-      evacuation, slippery, cctv, security camera, legionella, radon, scaffold, edge protection, sprinkler head, fire blanket, fire panel, pull station, panic bar, ppe, hard hat, toe board, rebar, unguarded, eyewash, syringe, needle, rotten egg`,
+      evacuation, slippery, cctv, security camera, legionella, radon, scaffold, edge protection, fire blanket, fire panel, pull station, panic bar, ppe, hard hat, toe board, rebar, unguarded, eyewash,  open trench, excavation, fire lane, tied off, harness, hydrant,syringe, needle, rotten egg`,
     weak: 'fire, smoke, alarm, gas, exit',
   },
   supplies: {
@@ -116,7 +116,7 @@ export const termsByCategory: Record<
       run out of, are out of, almost out of, need more, order more, buy, purchase, stock up, out of stock`,
     typical: `order, stock, refill, toilet paper, toilet roll, loo roll, paper towel, towel, linen, pillow,
       blanket, duvet, soap, toiletries, amenities, sanitizer, detergent, trash bag, bin bag,
-      bin liner, coffee pod, napkin, toner, printer paper, glove, tissue, dishwasher tablet, cleaning supplies, lanyard, name badge, wristband, stationery, bottled water, water bottle, tea bag, paper cup, bleach, more shampoo, no shampoo, extra shampoo, bathrobe, hanger, cutlery, ink`,
+      bin liner, coffee pod, napkin, toner, printer paper, glove, tissue, dishwasher tablet, cleaning supplies, lanyard, name badge, wristband, stationery, bottled water, water bottle, tea bag, paper cup, bleach, more shampoo, no shampoo, extra shampoo, bathrobe, hanger, cutlery, ink, firewood, propane, charcoal`,
     weak: 'battery, extra, cup, sheet, coffee',
   },
   setup: {
@@ -125,7 +125,7 @@ export const termsByCategory: Record<
     typical: `stage, podium, lectern, dance floor, banner, signage, backdrop, pipe and drape, bunting,
       centerpiece, centrepiece, tablecloth, seating, projector, microphone, mic, av, pa system, sound check,
       marquee, gazebo, tent, truss, rig, uplight, stanchion, easel, flip chart, assemble, rollaway, crib,
-      cot, registration desk, buffet, theater style, theatre style, classroom style, round table, trestle, place card, place setting, photo booth, coat check, red carpet, barricade, whiteboard, decoration, balloon, floral, head table, top table, cocktail table, banquet, u shape, dj, string light, fairy light, festoon`,
+      cot, registration desk, buffet, theater style, theatre style, classroom style, round table, rounds of, set table, set chair, place table, trestle, place card, place setting, photo booth, coat check, red carpet, barricade, whiteboard, decoration, balloon, floral, head table, top table, cocktail table, banquet, u shape, dj, string light, fairy light, festoon`,
     weak: 'table, chair, install, mount, hang, put up, lay out, booth, speaker, barrier, erect',
   },
 };
@@ -133,7 +133,8 @@ export const termsByCategory: Record<
 /** Phrases whose words would otherwise be taken for category terms. */
 export const NEUTRAL_TERMS = `work order, service order, event order, purchase order, job order,
   change order, repair order, maintenance order, out of order, in order, job sheet, ground floor,
-  first floor, second floor, third floor, top floor, front desk, help desk, tap to, tap here, my place`;
+  first floor, second floor, third floor, top floor, front desk, help desk, tap to, tap here, my place,
+  key back, key with, key at, key is at, key is with, get key, leave the key, key contact, wet paint, wire brush, like an oven, like a sauna`;
 
 /** Says that something is wrong, whatever the trade. */
 export const FAULT_TERMS = `broken, broke, crack, damage, leak, leaky, drip, clog, blocked, stuck, stick,
@@ -144,11 +145,14 @@ export const FAULT_TERMS = `broken, broke, crack, damage, leak, leaky, drip, clo
   shattered, smashed, snapped, hole, damp, empty, blank, error, cold, hot, warm, running, exposed,
   overgrown, scuff, scratch, droppings, everywhere, down, spill, sagging, uneven, incomplete, mold, mould, mildew,
   problem, trouble, packed in, playing up, acting up, barely, never, quit, died, losing, stiff, leaning,
-  burst, collapsed, cycling, pooling, gurgle, scrape, catches, draft, draught, freezing, busted`;
+  burst, collapsed, cycling, pooling, gurgle, scrape, catches, draft, draught, freezing, busted, dark, lost, seized, slam, squeal, drag, rub, split, knocked, lifting, wet, soaked,
+  hasnt, havent, wouldnt, didnt, cannot, unable, inoperable, inoperative, bad, gone, full, seep, sweating, frayed, faded, dented, swollen, missed, rotted,
+  puddle, bubbling, sharp, crumbling, buckled, sparking, smoking, rusted, corroded, detached, coming from`;
 
 /** Asks for work, whatever the trade. */
 export const ACTION_TERMS = `fix, repair, replace, install, remove, clean, clear, check, inspect, test,
   service, patch, paint, repaint, touch up, seal, reseal, caulk, adjust, tighten, secure, reattach, rehang,
   refit, reset, rekey, unblock, unclog, restock, refill, order, buy, bring, deliver, send, move, haul,
   collect, trim, mow, prune, treat, change, swap, mount, hang, assemble, set up, put up, tear down,
-  investigate, renew, schedule, book, need`;
+  investigate, renew, schedule, book, need, must, has to, post, rehung, fill, lower, raise, relocate, label, cover,
+  sand, oil, lubricate, drain down, take down, cut back, pick up`;

@@ -16,7 +16,7 @@ export const functionWords = new Set(
     ive, just, me, my, near, never, next, no, nobody, not, nothing, now, once, only, our, outside,
     over, per, really, she, should, since, some, somebody, someone, something, still, than, that,
     their, them, then, there, theres, these, they, this, those, too, under, until, us, very, was,
-    we, were, what, when, where, which, while, who, why, wont, would, yet, you, your`),
+    we, were, what, when, where, which, while, who, why, wont, would, yet, you, your, went, came, got, goes, gone`),
 );
 
 /** Abbreviations, slang and jargon that the word list lacks. */
@@ -27,7 +27,8 @@ export const informalWords = new Set(
     whatsapp, iphone, ipad, app, email, e-mail, inbox, voicemail, online, website, admin, auto,
     housekeeping, concierge, reopened, unassigned, tmrw, xx, mon, tue, tues, wed, thu, thur, thurs,
     fri, monday, tuesday, wednesday, thursday, friday, saturday, sunday, january, february, july,
-    september, october, november, december, feb, apr, aug, sep, sept, oct, nov, dec, christmas`),
+    september, october, november, december, feb, apr, aug, sep, sept, oct, nov, dec, christmas,
+    gracias, merci, danke, saludos, hola, pre, non, multi, semi, anti, walkthrough, handover, punchlist, snagging, changeover, checkin, signoff, dashboard, headcount`),
 );
 
 function listWords(levels: number[]): string[] {
@@ -42,6 +43,15 @@ const commonWords = new Set([
     word => word.length >= MIN_RARER_WORD_LENGTH,
   ),
 ]);
+
+/** "Reinspection", "refinisher": built from English parts, though not in the word list. */
+export function isDerivedWord(word: string): boolean {
+  const stem = /^(?:re|pre|un|non|sub|over|under)([a-z]{6,})$/.exec(word)?.[1];
+  return (
+    /[a-z]{4}(?:tion|ment|ness|ility)s?$/.test(word) ||
+    commonWords.has(stem ?? '')
+  );
+}
 
 /** `word` must be in lower case. */
 export function isEnglishWord(word: string): boolean {

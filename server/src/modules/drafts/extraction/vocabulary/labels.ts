@@ -18,6 +18,8 @@ export type LabelKind =
   /** Whoever entered the ticket, possibly for someone else. */
   | 'author'
   | 'sender'
+  | 'givenName'
+  | 'surname'
   | 'dueDate'
   /** A label whose value belongs in no draft field. */
   | 'other';
@@ -39,8 +41,9 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'dueDate',
     prefixes: `${WORK}, date, target, required, requested, expected, estimated, planned, desired,
-      preferred, must, be, to, resolution, completion, sla, new, revised, final, setup, fix, est, sched, scheduled, action`,
-    heads: `due, deadline, target, sla, no later than, not later than, completion, cutoff, needed, wanted, promised, timeframe, time limit,
+      preferred, must, be, to, resolution, completion, sla, new, next, revised, final, setup, fix, est, sched, scheduled, action`,
+    heads: `due, deadline, target, sla, no later than, not later than, completion, cutoff, (?<!(?:works?|repairs?|service|maintenance|action|setup|fix|item) )(?:needed|wanted|required),
+      promised, timeframe, time limit,
       required (?:on|for), sla (?:breach|expires|expiry),
       (?:complete|finish|fix|resolve|repair|rectify|remedy|correct|close|do|need|needed|required|ready|done|wanted|deliver|install|action|comply|abate|cure|set|set up|setup|close out|promised|expected|remediate|perform|in place|latest) (?:by|before|no later than|within),
       be (?:completed|finished|fixed|resolved|repaired|rectified|corrected) (?:by|before),
@@ -52,8 +55,8 @@ export const labelRules: LabelRule[] = [
     kind: 'reporter',
     prefixes: `${WORK}, name, of, first`,
     heads: `${RAISED_VERB} by, reporter, requester, requestor, originator, submitter, complainant,
-      caller, initiator, informant, notifier, who called, (?:requesting|reporting) (?:party|person),
-      (?:request|report|complaint) by, person reporting, who reported(?: it)?, on behalf of, request from, (?:requested|logged|raised|opened) for`,
+      caller, initiator, informant, notifier, who called, who asked, observer, (?:requesting|reporting) (?:party|person),
+      (?:request|report|complaint) by, person (?:reporting|calling), person (?:completing|making|filing) (?:the |this )?(?:report|request|form), rptd, who reported(?: it)?, on behalf of, request from, (?:requested|logged|raised|opened|submitted|reported|created) for`,
     suffixes: 'name, s, details, contact',
   },
   {
@@ -65,6 +68,16 @@ export const labelRules: LabelRule[] = [
     kind: 'sender',
     prefixes: 'message, voicemail, call, text',
     heads: 'from, sender',
+  },
+  {
+    kind: 'givenName',
+    prefixes: 'your, tenant, resident',
+    heads: '(?:first|given) name, forename',
+  },
+  {
+    kind: 'surname',
+    prefixes: 'your, tenant, resident',
+    heads: '(?:last|family) name, surname',
   },
   {
     kind: 'occupant',
@@ -113,7 +126,7 @@ export const labelRules: LabelRule[] = [
     kind: 'title',
     prefixes: `${WORK}, reported, nature, of, the, brief, main`,
     heads: `title, prob, summary, headline, issue, problem, fault, defect, snag, deficiency, complaint,
-      concern, trouble, what happened, nature of (?:the )?(?:request|work|repair), task, to do, todo, (?:short|brief) desc(?:ription)?, what(?: is| s)? wrong, what (?:is|s|seems to be) the (?:issue|problem),
+      concern, trouble, hazard, violation, what happened, nature of (?:the )?(?:request|work|repair), task, to do, todo, (?:short|brief) desc(?:ription)?, what(?: is| s)? wrong, what (?:is|s|seems to be) the (?:issue|problem),
       what needs (?:doing|fixing|attention), (?:work|works|repair|repairs|service) (?:requested|required|needed),
       work to be (?:done|performed)`,
     suffixes: 'name, reported, found, summary, title, s',
@@ -128,7 +141,7 @@ export const labelRules: LabelRule[] = [
   {
     kind: 'description',
     prefixes: `${WORK}, full, long, detailed, additional, more, further, tenant, resident, guest,
-      corrective, required, please, voicemail, setup`,
+      corrective, remedial, required, please, voicemail, setup`,
     heads: `description, desc, describe, details, detail, notes, note, comments, comment, remarks,
       message, body, text, observation, observations, finding, findings, scope, action, symptom,
       symptoms, transcript, transcription, requirements, reason, condition`,

@@ -21,10 +21,22 @@ export const MEASURE_WORD =
   percent, am, pm, o['’]?clock, gallons?, lit(?:er|re)s?, amps?, volts?, watts?, people, units,
   places, spots, pieces, business, working`);
 
+/** Before "90F", "20A" or "5G", these words make it a reading, a rating or a code. */
+export const MEASUREMENT_CUE =
+  buildAlternation(`at, to, on, no, or, of, x, it['’]?s, is, was, reads, reading, shows, showing, says, hit,
+  only, about, around, over, under, above, below, nearly, almost, like, rated, draws, size, type, error, code, level,
+  row, seat, section, phase, an?, the, not, than, and, within`);
+
 export const STREET_WORD =
   buildAlternation(`street, st, avenue, ave, road, rd, boulevard, blvd,
   lane, ln, drive, dr, way, court, ct, place, pl, parkway, pkwy, plaza, square, highway, hwy, row,
   terrace, crescent, close, circle, gardens, broadway`);
+
+/** Ends the name of a property or its operator, as in a letterhead. */
+export const PROPERTY_NAME_WORD =
+  buildAlternation(`court, commons, towers, village, gardens, plaza, manor, heights, mews, lofts, flats,
+  suites, lodge, villas, townhomes, condominiums, place, square, crossing, estate, ridge, meadows, wharf, cent(?:er|re),
+  club, motel, hostel, campus, living, rentals, association, hoa, partners, trust, holdings, department, authority`);
 
 export const REFERENCE_WORD =
   buildAlternation(`order, ticket, request, req, case, job, task, item,
@@ -35,7 +47,7 @@ export const REFERENCE_WORD =
 
 /** Names a room wherever it appears. */
 export const ROOM_NOUN =
-  buildAlternation(`kitchen, kitchenette, bathroom, bedroom, restroom,
+  buildAlternation(`kitchen, kitchenette, bathroom, bedroom, restroom, bdrm, bedrm, bathrm,
   washroom, cloakroom, en[- ]?suite, lounge, hallway, corridor, lobby, foyer, vestibule, atrium,
   stairwell, stairway, staircase, basement, cellar, attic, garage, pantry, closet, nursery, sunroom,
   mudroom, playroom, storeroom, stockroom, mailroom, boardroom, ballroom, classroom, showroom,
@@ -62,10 +74,15 @@ export const ROOM_PURPOSE =
   mechanical, electrical, meter, riser, sprinkler, server, comms, telecom, trash, garbage, refuse,
   bin, recycling, compactor, mail, package, parcel, bike, fitness, exercise, weight, yoga, steam,
   locker, changing, dressing, fitting, shower, wet, powder, bath, bed, rest, wash, men['’]?s,
-  women['’]?s, ladies['’]?, break, staff, lunch, breakfast, tea, conference, meeting, board, training,
+  women['’]?s, ladies['’]?, break, staff, lunch, breakfast, tea, conference, conf, mtg, mech, elec, meeting, board, training,
   seminar, breakout, function, banquet, party, community, common, club, game, games, rec, recreation,
   play, media, tv, music, reading, study, sun, garden, mud, boot, box, spare, bonus, great, green,
   press, control, waiting, reception, exam, treatment, copy, print, coat, luggage, pool, equipment`);
+
+/** Stands before "room" or "hall" without naming one. */
+export const ROOM_NON_NAME =
+  buildAlternation(`same, other, whole, entire, wrong, right, left, new, old, first, last, big, little,
+  guest, hotel, vacant, occupied, single, double, twin, king, queen, adjoining, corner, city, town, residence`);
 
 export const ROOM_MODIFIER =
   buildAlternation(`master, primary, main, guest, spare, second, third,

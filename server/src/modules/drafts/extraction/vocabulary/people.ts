@@ -46,11 +46,16 @@ export const ROLE =
   housekeeper, cleaner, caretaker, chef, student, buyer, purchaser, architect, coordinator,
   security, housekeeping, reception, front desk`);
 
+export const DEPARTMENT =
+  buildAlternation(`accounting, accounts, finance, payroll, hr, it, legal, marketing, sales, operations, ops,
+  leasing, catering, banquets, engineering, facilities, admin, concierge`);
+
 /** Marks a sender or heading as a company, a department or a system. */
 export const ORGANIZATION =
   buildAlternation(`inc, llc, llp, ltd, plc, corp, co(?! alarm| detector| monitor), company, group,
   management, properties, property, realty, lettings, estates, homes, housing, apartments, residences,
-  hotel, resort, inn, events, services, solutions, construction, contractors, builders, team,
+  hotel, resort, inn, events, services, solutions, construction, contractors, builders, dental, clinic, medical, capital, partners, associates,
+  consulting, studios, bakery, florists, pharmacy, logistics, holdings,  team,
   support, portal, system, notifications?, alerts?, bot, automated, automation, help ?desk,
   no-?reply, do-?not-?reply, mailer, online, web, website, app, api, scheduler, sensor, form`);
 
@@ -64,7 +69,7 @@ export const REPORTING_VERB =
 export const RAISED_VERB =
   buildAlternation(`reported, requested, raised, submitted, called in,
   phoned in, sent in, filed, flagged, noted, found, identified, observed, spotted, discovered,
-  asked, noticed, originated, initiated, lodged, notified, req['’]?d, req, rptd`);
+  asked, noticed, originated, initiated, lodged, notified, reopened, req['’]?d, req, rptd`);
 
 export const RECORDED_VERB =
   buildAlternation(`created, logged, opened, entered, added, posted,
@@ -79,4 +84,4 @@ export const SIGN_OFF =
   thank you(?: so much| very much| in advance)?, many thanks, thx, tks, ty, ta, cheers, best,
   (?:thanks (?:and|&) |kind |kindest |best |warm )?regards, rgds, best wishes, all the best, warmly,
   (?:yours )?sincerely, yours(?: faithfully| truly)?, respectfully, much appreciated, take care,
-  with thanks, signed`);
+  with thanks, signed, gracias, merci, danke, saludos`);
