@@ -4,6 +4,7 @@ import { createApiClient } from './api/apiClient';
 import { createTransport } from './api/transport';
 import { loadSessionStore } from './session/sessionStore';
 import { loadStateStore } from './storage/stateStore';
+import { removeDirectory } from './storage/storageDevice';
 
 type AppDevice = Pick<
   DeviceServices,
@@ -17,6 +18,10 @@ export async function loadAppServices(device: AppDevice, i18n: I18n) {
     loadSessionStore(device.keychain),
     loadStateStore(device.keyValueStore, 'device'),
   ]);
+  // The app can be killed during a sign-out, and a download can finish after one.
+  if (sessionStore.getState().session === null) {
+    await removeDirectory(device, 'cache');
+  }
   return {
     device,
     transport,

@@ -1,9 +1,13 @@
 import { authRoutes } from '@siteroll/core/contracts/auth';
+import { issueRoutes } from '@siteroll/core/contracts/issues';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
+import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 import { rename } from 'node:fs/promises';
+import { createI18n } from '../../src/i18n/createI18n';
+import { loadAppServices } from '../../src/services/appServices';
 import { reconcileSites } from '../../src/services/reconcileSites';
 import { startFaultProxy } from '../helpers/faultProxy';
 import { startHeadlessApp } from '../helpers/headlessApp';
@@ -69,6 +73,26 @@ describe('delivery', () => {
     expect(await listRecords(taskRoutes.list)).toMatchObject([
       { photoIds: [photoId] },
     ]);
+  });
+
+  test('a request that stalls on a lost connection is repeated on reconnection', async () => {
+    proxy.shouldStallRequest = () => proxy.requestLines.length === 1;
+    await app.addTask({ title: 'Leak' });
+    await waitUntil(() => proxy.requestLines.length === 1);
+    app.device.setOnline(false);
+    await reconnect();
+    expect(await listRecords(taskRoutes.list)).toHaveLength(1);
+  });
+
+  test('an image is uploaded from a path with no extension, which iOS does not re-encode', async () => {
+    const file = { area: 'temporary', path: 'scan.jpg' };
+    await app.device.files.writeBytes(file, jpegBytes);
+    const appendToForm = jest.spyOn(app.device.files, 'appendToForm');
+    await app.account.api.callRoute(photoRoutes.upload, {
+      params: { siteId: site.id },
+      file: { file, name: 'photo.jpg', mimeType: 'image/jpeg' },
+    });
+    expect(appendToForm.mock.calls[0][2].file.path).not.toContain('.');
   });
 
   test('edits of one record arrive in order', async () => {
@@ -182,6 +206,53 @@ describe('rejection', () => {
     ]);
   });
 
+  test('a task whose photo was deleted meanwhile is sent with its other photo', async () => {
+    const photoIds = await addPhotosOffline(2);
+    await reconnect();
+    await owner.callRoute(photoRoutes.delete, {
+      params: { siteId: site.id, photoId: photoIds[0] },
+    });
+    await app.addTask({ title: 'Leak', photoIds });
+    await app.waitUntilSent();
+    expect(await listRecords(taskRoutes.list)).toMatchObject([
+      { title: 'Leak', photoIds: [photoIds[1]] },
+    ]);
+  });
+
+  test('an issue whose photo no longer exists keeps its text', async () => {
+    const id = randomUUID();
+    const body = { id, title: 'Leak', description: 'Since Monday' };
+    await app.submitChange(issueRoutes.create, {
+      type: 'insert',
+      id,
+      body: { ...body, photoIds: [randomUUID()] },
+    });
+    await app.waitUntilSent();
+    expect(await listRecords(issueRoutes.list)).toMatchObject([
+      { ...body, photoIds: [] },
+    ]);
+  });
+
+  test('a rejected edit of the site does not block its records', async () => {
+    await app.submitChange(siteRoutes.update, {
+      type: 'update',
+      id: site.id,
+      body: { name: '' },
+    });
+    await app.addTask({ title: 'Leak' });
+    await waitUntil(() => app.listQueuedChanges().length === 1);
+    expect(await listRecords(taskRoutes.list)).toHaveLength(1);
+  });
+
+  test('an upload whose file is missing is rejected', async () => {
+    await addPhotosOffline(1);
+    await app.device.files.removePath(
+      app.listQueuedChanges()[0].request.upload.file,
+    );
+    app.device.setOnline(true);
+    expect((await waitForRejection()).rejection.code).toBe('file_missing');
+  });
+
   test('a change that a lapsed site rejects is sent after renewal', async () => {
     advanceServerClock(31);
     await app.addTask({ title: 'Leak' });
@@ -231,6 +302,20 @@ describe('session', () => {
     await app.addTask({ title: 'Leak' });
     await app.waitUntilSent();
     expect(app.sessionStore.getState().session.user.id).toBe(owner.id);
+  });
+
+  test('a sign-out while refreshed tokens are being stored takes effect', async () => {
+    const { saveSession, clearSession } = app.sessionStore.getState();
+    await Promise.all([saveSession(owner.session), clearSession()]);
+    expect(app.sessionStore.getState().session).toBeNull();
+    expect(await app.device.keychain.readSecret()).toBeNull();
+  });
+
+  test('a start with no session removes the cache that an interrupted sign-out left', async () => {
+    app.account.queryClient.setQueryData([owner.id, site.id, {}], 'response');
+    await app.sessionStore.getState().clearSession();
+    await loadAppServices(app.device, createI18n());
+    expect([...app.device.entries.keys()]).toEqual([]);
   });
 
   test('a revoked session signs out and keeps the queue', async () => {

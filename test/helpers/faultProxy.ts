@@ -7,10 +7,14 @@ export async function startFaultProxy(targetUrl) {
     targetUrl,
     requestLines: [],
     shouldDropResponse: _request => false,
+    shouldStallRequest: () => false,
   };
   const server = createServer((request, response) => {
     const { method, url, headers } = request;
     proxy.requestLines.push(`${method} ${url}`);
+    if (proxy.shouldStallRequest()) {
+      return;
+    }
     const upstreamRequest = sendRequest(
       proxy.targetUrl + url,
       { method, headers },

@@ -53,7 +53,8 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const { statusCode, code, message, fields } = convertToHttpError(error);
+  const { statusCode, code, message, fields, missingIds } =
+    convertToHttpError(error);
   const isClientAbort = error.name === 'AbortError' && reply.raw.destroyed;
   if (statusCode === 500 && !isClientAbort) {
     request.log.error({ err: error }, 'Request failed');
@@ -65,5 +66,5 @@ export function handleError(
       'content-type': 'application/json',
       'cache-control': 'no-store',
     })
-    .send({ code, message, fields } satisfies ErrorBody);
+    .send({ code, message, fields, missingIds } satisfies ErrorBody);
 }

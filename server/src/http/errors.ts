@@ -5,6 +5,7 @@ export class HttpError extends Error {
   readonly statusCode: number;
   readonly code: string;
   readonly fields?: Record<string, string>;
+  missingIds?: string[];
 
   constructor(
     statusCode: number,
@@ -33,12 +34,14 @@ export function createUnauthorizedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'Sign in to continue.');
 }
 
-export function createNotFoundError(): HttpError {
-  return new HttpError(
+export function createNotFoundError(missingIds?: string[]): HttpError {
+  const error = new HttpError(
     404,
     'not_found',
     'This was deleted, or you no longer have access to it.',
   );
+  error.missingIds = missingIds;
+  return error;
 }
 
 export function createFieldError(field: string, message: string): HttpError {

@@ -5,8 +5,10 @@ export const sync = {
     timeout: 'The server is taking too long to answer. Try again.',
     too_large: 'This file is too large for the server.',
     download_failed: 'This file couldn’t be downloaded.',
+    file_missing: 'This file is no longer on this phone.',
     unexpected: 'That didn’t work. Try again.',
   },
+  partialList: 'Only what’s saved on this phone. There may be more.',
   banner: {
     offline: 'Offline · showing what’s saved on this phone',
     offlineChanges_one:

@@ -8,12 +8,17 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly fields?: Record<string, string>;
+  readonly missingIds: string[];
 
-  constructor(status: number, { code, message, fields }: ErrorBody) {
+  constructor(
+    status: number,
+    { code, message, fields, missingIds = [] }: ErrorBody,
+  ) {
     super(message);
     this.status = status;
     this.code = code;
     this.fields = fields;
+    this.missingIds = missingIds;
   }
 }
 

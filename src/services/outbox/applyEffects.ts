@@ -65,3 +65,18 @@ export function applyEffects<Item extends SiteRecord>(
   }
   return [...recordsById.values()];
 }
+
+/** The version of a record that each effect removes (`delta` -1), and the one that it adds (`delta` 1). */
+export function listRecordDeltas<Item extends SiteRecord>(
+  effects: readonly Effect<Item>[],
+): { record: Item; delta: number }[] {
+  return effects.flatMap(effect => {
+    const { record, type } = effect;
+    return type === 'update'
+      ? [
+          { record, delta: -1 },
+          { record: { ...record, ...effect.fields }, delta: 1 },
+        ]
+      : { record, delta: type === 'delete' ? -1 : 1 };
+  });
+}

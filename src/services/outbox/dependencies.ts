@@ -20,19 +20,29 @@ export function listRecordIds(change: Change, type?: Effect['type']): string[] {
 /**
  * The queued changes that wait for no earlier one. A change waits for writes to its own records and to
  * the records it refers to. A delete also waits for the changes that refer to its record.
+ * A rejected edit blocks only later writes to its record, because every request refers to the site.
  */
 export function listUnblockedChanges(
   queuedChanges: readonly Change[],
 ): Change[] {
   const writtenIds = new Set<string>();
+  const insertedIds = new Set<string>();
+  const rejectedIds = new Set<string>();
   const referencedIds = new Set<string>();
+  const blocksReferences = (id: string) =>
+    insertedIds.has(id) || (writtenIds.has(id) && !rejectedIds.has(id));
   return queuedChanges.filter(change => {
     const recordIds = listRecordIds(change);
     const isBlocked =
-      [...recordIds, ...change.referencedIds].some(id => writtenIds.has(id)) ||
+      recordIds.some(id => writtenIds.has(id)) ||
+      change.referencedIds.some(blocksReferences) ||
       listRecordIds(change, 'delete').some(id => referencedIds.has(id));
     recordIds.forEach(id => writtenIds.add(id));
+    listRecordIds(change, 'insert').forEach(id => insertedIds.add(id));
     change.referencedIds.forEach(id => referencedIds.add(id));
+    if (change.rejection) {
+      recordIds.forEach(id => rejectedIds.add(id));
+    }
     return !isBlocked;
   });
 }

@@ -114,21 +114,29 @@ export async function loadOutbox(storage: ChangeStorage) {
     );
   }
 
+  function unlinkRecords(change: Change, ids: readonly string[]) {
+    return updateChange(removeReferences(change, ids));
+  }
+
   /** Edits of a record that the change creates are discarded with it; other changes lose their link to that record. */
   async function discardChange(discardedChange: Change): Promise<void> {
     const insertedIds = listRecordIds(discardedChange, 'insert');
-    const dependentChanges = listQueuedChanges().filter(
-      change =>
-        change.sequence > discardedChange.sequence &&
-        insertedIds.some(id => change.referencedIds.includes(id)),
-    );
-    for (const change of dependentChanges) {
-      const isEditOfRecord = insertedIds.some(id =>
-        change.request.path.includes(id),
+    // Looked up again after each step, because a nested discard also rewrites changes.
+    const findDependentChange = () =>
+      listQueuedChanges().find(
+        change =>
+          change.sequence > discardedChange.sequence &&
+          insertedIds.some(id => change.referencedIds.includes(id)),
       );
-      await (isEditOfRecord
+    for (
+      let change = findDependentChange();
+      change;
+      change = findDependentChange()
+    ) {
+      const { path } = change.request;
+      await (insertedIds.some(id => path.includes(id))
         ? discardChange(change)
-        : updateChange(removeReferences(change, insertedIds)));
+        : unlinkRecords(change, insertedIds));
     }
     await removeChanges([discardedChange]);
   }
@@ -139,6 +147,7 @@ export async function loadOutbox(storage: ChangeStorage) {
     addChange,
     acknowledgeChange,
     discardChange,
+    unlinkRecords,
     removeChanges,
     isSaved: (change: Change) => !unsavedIds.has(change.id),
     /** A response requested now reflects every change whose `ackSequence` is at most this. */

@@ -1,7 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import type { Connectivity } from '../../device/connectivity';
 import type { ApiClient } from '../api/apiClient';
-import { hasStatus, isRejection, NO_RESPONSE_STATUS } from '../api/apiError';
+import {
+  hasStatus,
+  isRejection,
+  NO_RESPONSE_STATUS,
+  type ApiError,
+} from '../api/apiError';
 import { createBackoff, type Backoff } from './backoff';
 import type { Change } from './change';
 import { listUnblockedChanges } from './dependencies';
@@ -32,25 +37,43 @@ export function startOutboxSender({
   // An unreachable server delays the whole queue; any other failure delays only its own change.
   const connectionBackoff = createBackoff(sendReadyChanges);
   const changeBackoffs = new Map<string, Backoff>();
+  const activeRequests = new Set<AbortController>();
   let isStopped = false;
 
+  function handleRejection(change: Change, error: ApiError): Promise<void> {
+    const { status, code, message, missingIds } = error;
+    if (change.request.method === 'DELETE' && status === 404) {
+      return outbox.acknowledgeChange(change);
+    }
+    // The result is the same as if the change had arrived before the linked record was deleted.
+    if (missingIds.some(id => change.referencedIds.includes(id))) {
+      return outbox.unlinkRecords(change, missingIds);
+    }
+    return outbox.rejectChange(change, { code, message });
+  }
+
   async function deliverChange(change: Change): Promise<void> {
+    const controller = new AbortController();
+    activeRequests.add(controller);
     try {
-      await api.sendRequest({ ...change.request, idempotencyKey: change.id });
+      await api.sendRequest({
+        ...change.request,
+        idempotencyKey: change.id,
+        signal: controller.signal,
+      });
     } catch (error) {
       if (!isRejection(error)) {
         throw error;
       }
-      const isAlreadyDeleted =
-        change.request.method === 'DELETE' && error.status === 404;
-      if (!isAlreadyDeleted) {
-        return outbox.rejectChange(change, {
-          code: error.code,
-          message: error.message,
-        });
-      }
+      return handleRejection(change, error);
+    } finally {
+      activeRequests.delete(controller);
     }
     return outbox.acknowledgeChange(change);
+  }
+
+  function abortRequests(): void {
+    activeRequests.forEach(controller => controller.abort());
   }
 
   function scheduleRetry(change: Change, error: unknown): void {
@@ -131,6 +154,10 @@ export function startOutboxSender({
   const unsubscribeFromOutbox = outbox.store.subscribe(sendReadyChanges);
   const unsubscribeFromConnectivity = connectivity.subscribe(isOnline => {
     store.setState({ isOnline });
+    // A request on a lost connection would hold its slot until its timeout, which is hours for a large file.
+    if (!isOnline) {
+      abortRequests();
+    }
     sendWithoutDelay();
   });
 
@@ -138,6 +165,7 @@ export function startOutboxSender({
     isStopped = true;
     unsubscribeFromOutbox();
     unsubscribeFromConnectivity();
+    abortRequests();
     resetBackoffs();
   }
 

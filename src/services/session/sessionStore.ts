@@ -1,4 +1,5 @@
 import type { Session } from '@siteroll/core/contracts/auth';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Keychain } from '../../device/keychain';
 
@@ -10,16 +11,20 @@ interface SessionState {
 
 export async function loadSessionStore(keychain: Keychain) {
   const secret = await keychain.readSecret();
+  // A sign-out during a token refresh must not be undone by the refresh's write.
+  const runInOrder = pLimit(1);
   return createStore<SessionState>(setState => ({
     session: secret === null ? null : (JSON.parse(secret) as Session),
-    async saveSession(session) {
-      await keychain.writeSecret(JSON.stringify(session));
-      setState({ session });
-    },
-    async clearSession() {
-      setState({ session: null });
-      await keychain.removeSecret();
-    },
+    saveSession: session =>
+      runInOrder(async () => {
+        await keychain.writeSecret(JSON.stringify(session));
+        setState({ session });
+      }),
+    clearSession: () =>
+      runInOrder(async () => {
+        setState({ session: null });
+        await keychain.removeSecret();
+      }),
   }));
 }
 

@@ -24,7 +24,7 @@ export async function requireLinkablePhotos(
     return;
   }
   const rows = await context.db
-    .select({ module: photos.module, isInLog: photos.isInLog })
+    .select({ id: photos.id, module: photos.module, isInLog: photos.isInLog })
     .from(photos)
     .where(
       and(
@@ -33,8 +33,11 @@ export async function requireLinkablePhotos(
         buildPhotoVisibility(context),
       ),
     );
-  if (rows.length < uniqueIds.length) {
-    throw createNotFoundError();
+  const missingIds = uniqueIds.filter(
+    id => !rows.some(row => row.id === id.toLowerCase()),
+  );
+  if (missingIds.length > 0) {
+    throw createNotFoundError(missingIds);
   }
   const canLink = rows.every(row =>
     row.isInLog ? isLogModule(module) : row.module === module,
