@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { ApiError, NO_RESPONSE_STATUS } from '../../src/services/api/apiError';
 import { createFileCache } from '../../src/services/cache/fileCache';
 import { createPhotoLoader } from '../../src/services/photos/photoLoader';
 
@@ -70,4 +71,49 @@ test('a cached photo is not downloaded again', async () => {
   await loadThumbnail('1');
 
   expect(downloadedIds).toEqual(['1']);
+});
+
+describe('a photo that was opened before its upload', () => {
+  const request = { siteId: 'site', photoId: '1', variant: 'image' };
+  const networkError = new ApiError(NO_RESPONSE_STATUS, {
+    code: 'unreachable',
+    message: '',
+  });
+  let contentsByPath, api, loader;
+
+  beforeEach(async () => {
+    contentsByPath = new Map();
+    const files = {
+      getUri: async ({ path }) => (contentsByPath.has(path) ? path : null),
+      copyFile: async (_source, { path }) =>
+        contentsByPath.set(path, 'local bytes'),
+    };
+    api = {
+      downloadFile: jest.fn(async (_route, _input, { path }) =>
+        contentsByPath.set(path, 'stored bytes'),
+      ),
+    };
+    const outbox = { findUpload: jest.fn().mockReturnValueOnce({ file: {} }) };
+    loader = createPhotoLoader(
+      { files },
+      { api, outbox, fileCache: createFileCache(files, 'cache') },
+    );
+    await loader.loadPhoto(request);
+  });
+
+  test('loads with the bytes that the server stores', async () => {
+    const { file } = await loader.loadPhoto(request);
+    expect(contentsByPath.get(file.path)).toBe('stored bytes');
+  });
+
+  test('loads offline with its local bytes', async () => {
+    api.downloadFile.mockRejectedValue(networkError);
+    const { file } = await loader.loadPhoto(request);
+    expect(contentsByPath.get(file.path)).toBe('local bytes');
+  });
+
+  test('fails an exact load offline', async () => {
+    api.downloadFile.mockRejectedValue(networkError);
+    await expect(loader.loadExactPhoto(request)).rejects.toBe(networkError);
+  });
 });

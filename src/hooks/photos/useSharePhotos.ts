@@ -18,7 +18,7 @@ export function useSharePhotos(): (photos: readonly Photo[]) => Promise<void> {
     { id, takenAt, unit }: Photo,
     index: number,
   ): Promise<NamedFile> {
-    const { file } = await loader.loadPhoto({
+    const { file } = await loader.loadExactPhoto({
       siteId: site.id,
       photoId: id,
       variant: 'image',

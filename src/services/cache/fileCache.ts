@@ -55,7 +55,18 @@ export function createFileCache(files: Files, directory: string) {
       pendingLoads.set(path, load);
       return load;
     },
-    evictFile: (key: FileCacheKey) => files.removePath(getLocation(key)),
+    async findFile(key: FileCacheKey): Promise<CachedFile | null> {
+      const file = getLocation(key);
+      const uri = await files.getUri(file);
+      return uri === null ? null : { file, uri };
+    },
+    /** A file that is still loading is removed when it arrives. */
+    evictFile(key: FileCacheKey): Promise<void> {
+      const file = getLocation(key);
+      const removeFile = () => files.removePath(file);
+      void pendingLoads.get(file.path)?.then(removeFile, () => undefined);
+      return removeFile();
+    },
   };
 }
 

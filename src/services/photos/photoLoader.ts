@@ -4,7 +4,8 @@ import pLimit from 'p-limit';
 import type { DeviceServices } from '../../device/deviceServices';
 import type { LocalFile } from '../../device/files';
 import type { Account } from '../account';
-import type { CachedFile } from '../cache/fileCache';
+import { hasStatus, NO_RESPONSE_STATUS } from '../api/apiError';
+import type { CachedFile, FileCacheKey } from '../cache/fileCache';
 
 export interface PhotoRequest {
   siteId: string;
@@ -17,23 +18,26 @@ const downloadRoutes = {
   image: photoRoutes.getImage,
 };
 
-function getCacheName({ photoId, variant }: PhotoRequest): string {
-  return `photos/${photoId}-${variant}.jpg`;
+function getCacheKey({ siteId, photoId, variant }: PhotoRequest): FileCacheKey {
+  return { siteId, name: `photos/${photoId}-${variant}.jpg` };
+}
+
+/** The server may re-encode an upload, so the image from before the upload has its own key. */
+function getPreUploadKey(request: PhotoRequest): FileCacheKey {
+  const { siteId, photoId, variant } = request;
+  return variant === 'image'
+    ? { siteId, name: `photos/${photoId}-upload.jpg` }
+    : getCacheKey(request);
 }
 
 function getRequestKey(request: PhotoRequest): string {
-  return `${request.siteId}/${getCacheName(request)}`;
+  return `${request.siteId}/${getCacheKey(request).name}`;
 }
 
 /** Provides a photo's local file: from the disk cache, else from the outbox, else from the server. */
 export function createPhotoLoader(
   { files, imageCodec }: Pick<DeviceServices, 'files' | 'imageCodec'>,
-  {
-    api,
-    outbox,
-    fileCache,
-    cacheDirectory,
-  }: Pick<Account, 'api' | 'outbox' | 'fileCache' | 'cacheDirectory'>,
+  { api, outbox, fileCache }: Pick<Account, 'api' | 'outbox' | 'fileCache'>,
 ) {
   // Separate queues, so that the viewer's image does not wait for a screen of thumbnails.
   const queues = { thumbnail: pLimit(5), image: pLimit(3) };
@@ -53,47 +57,79 @@ export function createPhotoLoader(
     await files.removePath(thumbnail.file);
   }
 
-  async function createFile(request: PhotoRequest, destination: LocalFile) {
+  function runInQueue(request: PhotoRequest, createFile: () => Promise<void>) {
     const key = getRequestKey(request);
-    const isNeeded = [...activeLoads].some(
-      load => load.key === key && !load.signal?.aborted,
-    );
-    if (!isNeeded) {
-      throw new Error(`Every load of ${key} was aborted`);
-    }
+    return queues[request.variant](() => {
+      const isNeeded = [...activeLoads].some(
+        load => load.key === key && !load.signal?.aborted,
+      );
+      if (!isNeeded) {
+        throw new Error(`Every load of ${key} was aborted`);
+      }
+      return createFile();
+    });
+  }
+
+  function loadFile(request: PhotoRequest): Promise<CachedFile> {
+    const route = downloadRoutes[request.variant];
     const downloadFile = () =>
-      api.downloadFile(
-        downloadRoutes[request.variant],
-        { params: request },
-        destination,
+      fileCache.loadFile(getCacheKey(request), destination =>
+        runInQueue(request, () =>
+          api.downloadFile(route, { params: request }, destination),
+        ),
       );
     const upload = outbox.findUpload(request.photoId);
+    if (!upload) {
+      return downloadFile();
+    }
     // The outbox removes its file when the server accepts it, which can happen during the copy.
-    await (upload
-      ? copyUpload(upload.file, request, destination).catch(downloadFile)
-      : downloadFile());
+    return fileCache
+      .loadFile(getPreUploadKey(request), destination =>
+        runInQueue(request, () =>
+          copyUpload(upload.file, request, destination),
+        ),
+      )
+      .catch(downloadFile);
+  }
+
+  /** Once the photo is uploaded, an image from this function has the photo's `sha256`. */
+  async function loadExactPhoto(
+    request: PhotoRequest,
+    signal?: AbortSignal,
+  ): Promise<CachedFile> {
+    const load = { key: getRequestKey(request), signal };
+    activeLoads.add(load);
+    try {
+      return await loadFile(request);
+    } finally {
+      activeLoads.delete(load);
+    }
+  }
+
+  /**
+   * With no connection, falls back to the image from before the upload. The file belongs to the cache.
+   * A queued download is skipped once the `signal` of every caller is aborted.
+   */
+  async function loadPhoto(
+    request: PhotoRequest,
+    signal?: AbortSignal,
+  ): Promise<CachedFile> {
+    const cachedFile = await loadExactPhoto(request, signal).catch(
+      async (error: unknown) => {
+        const fallback = await fileCache.findFile(getPreUploadKey(request));
+        if (fallback && hasStatus(error, NO_RESPONSE_STATUS)) {
+          return fallback;
+        }
+        throw error;
+      },
+    );
+    urisByKey.set(getRequestKey(request), cachedFile.uri);
+    return cachedFile;
   }
 
   return {
-    /** The file belongs to the cache. A queued download is skipped once the `signal` of every caller is aborted. */
-    async loadPhoto(
-      request: PhotoRequest,
-      signal?: AbortSignal,
-    ): Promise<CachedFile> {
-      const load = { key: getRequestKey(request), signal };
-      activeLoads.add(load);
-      try {
-        const cachedFile = await fileCache.loadFile(
-          { siteId: request.siteId, name: getCacheName(request) },
-          destination =>
-            queues[request.variant](createFile, request, destination),
-        );
-        urisByKey.set(load.key, cachedFile.uri);
-        return cachedFile;
-      } finally {
-        activeLoads.delete(load);
-      }
-    },
+    loadPhoto,
+    loadExactPhoto,
     /** The URI from an earlier load, so that a recycled list cell renders without a placeholder. */
     findUri: (request: PhotoRequest) => urisByKey.get(getRequestKey(request)),
     /** For a URI whose file was evicted from the cache. */
@@ -101,12 +137,10 @@ export function createPhotoLoader(
       urisByKey.delete(getRequestKey(request)),
     async evictPhoto(siteId: string, photoId: string): Promise<void> {
       for (const variant of ['thumbnail', 'image'] as const) {
-        const key = getRequestKey({ siteId, photoId, variant });
-        urisByKey.delete(key);
-        await files.removePath({
-          area: 'cache',
-          path: `${cacheDirectory}/${key}`,
-        });
+        const request = { siteId, photoId, variant };
+        urisByKey.delete(getRequestKey(request));
+        await fileCache.evictFile(getCacheKey(request));
+        await fileCache.evictFile(getPreUploadKey(request));
       }
     },
   };
