@@ -22,6 +22,7 @@ import {
   dragTouch,
   getCenter,
   pickFiles,
+  pinchTouch,
   readDeviceStorage,
 } from './helpers/device';
 import { expect, test as baseTest } from './helpers/fixtures';
@@ -233,6 +234,17 @@ test.describe('a payment photo with no recognized text', () => {
     await saveScreenshots(page, 'redaction-manual');
     await getRedactionCanvas(page).tap();
     await expect(confirmButton).toBeDisabled();
+  });
+
+  test('zooms with a pinch, which adds no box', async ({ page }) => {
+    await startBlankScan(page);
+    const canvas = getRedactionCanvas(page);
+    await pinchTouch(page, await getCenter(canvas), 60, 240);
+    await expect(getButton(page, 'Zoom out')).toBeVisible();
+    await expect(canvas).toHaveAccessibleName(
+      'Payment photo with 0 covered areas',
+    );
+    await saveScreenshots(page, 'redaction-zoomed');
   });
 
   test('is uploaded with a dragged box in its pixels', async ({

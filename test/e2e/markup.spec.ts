@@ -18,6 +18,7 @@ import {
   saveScreenshots,
   setOffline,
 } from './helpers/app';
+import { getCenter, pinchTouch } from './helpers/device';
 import { expect, test } from './helpers/fixtures';
 import {
   createSolidJpeg,
@@ -276,4 +277,40 @@ test('copies of photos with EXIF orientations 1 to 8 are upright and unmirrored'
     copies.map(async copy => getCornerColors(await client.downloadImage(copy))),
   );
   expect(cornerColors).toEqual(Array(8).fill(UPRIGHT_CORNERS));
+});
+
+test('a pinch zooms the photo and leaves no mark', async ({
+  page,
+  owner,
+  site,
+}) => {
+  const { canvas } = await openEditor(page, owner, site);
+  const center = await getCenter(canvas);
+  const { width } = await canvas.boundingBox();
+  await pinchTouch(page, center, 60, 240);
+  await expect
+    .poll(async () => (await canvas.boundingBox()).width)
+    .toBeGreaterThan(1.5 * width);
+  await expect(canvas).toHaveAccessibleName('Photo with 0 marks');
+});
+
+test('a stroke on the zoomed photo is saved under the finger', async ({
+  page,
+  owner,
+  site,
+}) => {
+  const { client, canvas } = await openEditor(page, owner, site);
+  await pressButton(page, 'Zoom in');
+  await dragAcross(canvas, [0.4, 0.45], [0.6, 0.45]);
+  await saveScreenshots(page, 'markup-zoomed');
+  await saveCopy(page);
+  const bounds = await findColorBounds(
+    (await downloadCopy(client)).bytes,
+    markupColors.red,
+  );
+  expect(bounds).toMatchObject({
+    left: expect.closeTo(0.4, 1.5),
+    right: expect.closeTo(0.6, 1.5),
+    top: expect.closeTo(0.45, 1.5),
+  });
 });

@@ -1,16 +1,17 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { Svg } from 'react-native-svg';
 import {
   useMarkGesture,
   type MarkInput,
 } from '../../hooks/markup/useMarkGesture';
-import { useFittedSize } from '../../hooks/photos/useFittedSize';
 import { isPointOnLabel, layOutLabel } from '../../services/markup/labelLayout';
 import type { Mark, Point, TextMark } from '../../services/markup/marks';
+import { maxFontScales } from '../../theme';
 import { PhotoImage } from '../photos/PhotoImage';
+import { ZoomableCanvas } from '../photos/ZoomableCanvas';
+import { Text } from '../ui';
 import { LabelMeasurer } from './LabelMeasurer';
 import { LabelShape, StrokeShape } from './MarkShapes';
 
@@ -29,7 +30,6 @@ export function MarkupCanvas({
 }: MarkupCanvasProps) {
   const { t } = useTranslation('markup');
   const { photoSize } = input;
-  const { scale, displaySize, handleAreaLayout } = useFittedSize(photoSize);
   const [widthsByText, setWidthsByText] = useState(new Map<string, number>());
   const labels = marks.filter(mark => mark.type === 'text');
 
@@ -45,9 +45,8 @@ export function MarkupCanvas({
     return label && { ...label, center: getLabelLayout(label).center };
   }
 
-  const { gesture, draggedMark } = useMarkGesture({
+  const { canvasInput, draggedMark } = useMarkGesture({
     ...input,
-    scale,
     findLabelAt,
   });
   const visibleMarks = draggedMark
@@ -55,7 +54,7 @@ export function MarkupCanvas({
     : marks;
 
   return (
-    <View style={styles.area} onLayout={handleAreaLayout}>
+    <View style={styles.area}>
       {[...new Set(labels.map(label => label.text))].map(text => (
         <LabelMeasurer
           key={text}
@@ -65,14 +64,23 @@ export function MarkupCanvas({
           }
         />
       ))}
-      {scale > 0 && (
-        <GestureDetector gesture={gesture}>
-          <View
-            accessible
-            role="img"
-            aria-label={t('canvasLabel', { count: marks.length })}
-            style={displaySize}
+      <ZoomableCanvas
+        label={t('canvasLabel', { count: marks.length })}
+        photoSize={photoSize}
+        input={canvasInput}
+        caption={
+          <Text
+            variant="caption"
+            tone="secondary"
+            align="center"
+            maxFontSizeMultiplier={maxFontScales.compact}
           >
+            {t(`hints.${input.tool}`)}
+          </Text>
+        }
+      >
+        {displaySize => (
+          <>
             <PhotoImage
               photoId={photoId}
               variant="image"
@@ -100,19 +108,14 @@ export function MarkupCanvas({
                 ),
               )}
             </Svg>
-          </View>
-        </GestureDetector>
-      )}
+          </>
+        )}
+      </ZoomableCanvas>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
+  area: { flex: 1, overflow: 'hidden' },
   overlay: { position: 'absolute', pointerEvents: 'none' },
 });

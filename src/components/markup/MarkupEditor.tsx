@@ -1,7 +1,6 @@
 import type { Photo } from '@siteroll/core/contracts/photos';
 import { useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Svg } from 'react-native-svg';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import { useSaveMarkup } from '../../hooks/markup/useSaveMarkup';
@@ -13,9 +12,8 @@ import type {
   MarkupTool,
   TextMark,
 } from '../../services/markup/marks';
-import { maxFontScales, spacing } from '../../theme';
 import { useDiscardConfirmation } from '../form';
-import { Banner, Screen, Text, TextButton, useToast } from '../ui';
+import { Banner, Screen, TextButton, useToast } from '../ui';
 import { ColorPalette } from './ColorPalette';
 import { LabelSheet } from './LabelSheet';
 import { MarkupCanvas } from './MarkupCanvas';
@@ -109,15 +107,6 @@ export function MarkupEditor({ photo }: { photo: Photo }) {
         onCommit={mark => dispatchHistoryAction({ type: 'upsert', mark })}
         onEditLabel={setEditedLabel}
       />
-      <Text
-        variant="caption"
-        tone="secondary"
-        align="center"
-        maxFontSizeMultiplier={maxFontScales.compact}
-        style={styles.hint}
-      >
-        {t(`hints.${tool}`)}
-      </Text>
       {editedLabel && (
         <LabelSheet
           label={editedLabel}
@@ -128,7 +117,3 @@ export function MarkupEditor({ photo }: { photo: Photo }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { padding: spacing.sm },
-});

@@ -4,37 +4,36 @@ import {
   createDraggedBox,
   toggleBoxAt,
 } from '@siteroll/core/redaction/manualBoxes';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
 import Svg, { Polygon } from 'react-native-svg';
 import type { JpegFile } from '../../device/imageCodec';
 import { useFileUri } from '../../hooks/app/useFileUri';
-import { useFittedSize } from '../../hooks/photos/useFittedSize';
+import type { CanvasInput } from '../../hooks/photos/useCanvasGestures';
+import type { Offset } from '../../services/photos/zoomGeometry';
 import type { PhotoRedactionPlan } from '../../services/redaction/planPhotoRedaction';
 import { markupColors, overlayColors, radii, useTheme } from '../../theme';
+import { ZoomableCanvas } from '../photos/ZoomableCanvas';
 
 const OUTLINE_WIDTH = 1.5;
+const MIN_DRAG_DISTANCE = 10;
 
 interface RedactionCanvasProps {
   photo: JpegFile;
   /** Null while OCR runs, which disables editing. */
   plan: PhotoRedactionPlan | null;
   manualBoxes: Quad[];
+  caption: ReactNode;
   onChange(manualBoxes: Quad[]): void;
 }
 
-/** Fits the photo into the available area and shows its boxes, which are in the photo's pixels. */
+/** Shows the photo and its boxes, which are in the photo's pixels. */
 export function RedactionCanvas({
   photo,
   plan,
   manualBoxes,
+  caption,
   onChange,
 }: RedactionCanvasProps) {
   const { t } = useTranslation('redaction');
@@ -44,94 +43,76 @@ export function RedactionCanvas({
   const dragStart = useRef<Point>([0, 0]);
 
   const photoSize = fitWithinEdge(photo, MAX_PHOTO_EDGE);
-  const { scale, displaySize, handleAreaLayout } = useFittedSize(photoSize);
   const automaticBoxes = plan?.quads ?? [];
   const outlinedBoxes = draggedBox ? [...manualBoxes, draggedBox] : manualBoxes;
 
-  function getPhotoPoint({ x, y }: { x: number; y: number }): Point {
-    return [x / scale, y / scale];
+  function createBoxTo({ x, y }: Offset): Quad {
+    return createDraggedBox(dragStart.current, [x, y], photoSize);
   }
 
-  const dragGesture = usePanGesture({
-    enabled: plan !== null,
-    disableReanimated: true,
-    maxPointers: 1,
-    onBegin: event => {
-      dragStart.current = getPhotoPoint(event);
-    },
-    onUpdate: event =>
-      setDraggedBox(
-        createDraggedBox(dragStart.current, getPhotoPoint(event), photoSize),
-      ),
-    onDeactivate: event =>
-      onChange([
-        ...manualBoxes,
-        createDraggedBox(dragStart.current, getPhotoPoint(event), photoSize),
-      ]),
-    onFinalize: () => setDraggedBox(null),
-  });
-  const tapGesture = useTapGesture({
-    enabled: plan !== null,
-    disableReanimated: true,
-    onActivate: event =>
+  const input: CanvasInput = {
+    isEnabled: plan !== null,
+    minDragDistance: MIN_DRAG_DISTANCE,
+    onTap: ({ x, y }) =>
       onChange(
-        toggleBoxAt(
-          getPhotoPoint(event),
-          manualBoxes,
-          plan?.lineQuads ?? [],
-          photoSize,
-        ),
+        toggleBoxAt([x, y], manualBoxes, plan?.lineQuads ?? [], photoSize),
       ),
-  });
-  const gesture = useCompetingGestures(dragGesture, tapGesture);
+    onDragStart({ x, y }) {
+      dragStart.current = [x, y];
+    },
+    onDragMove: point => setDraggedBox(createBoxTo(point)),
+    onDragEnd: point => onChange([...manualBoxes, createBoxTo(point)]),
+    onDragReset: () => setDraggedBox(null),
+  };
 
   return (
-    <View style={styles.area} onLayout={handleAreaLayout}>
-      {scale > 0 && (
-        <GestureDetector gesture={gesture}>
-          <View
-            accessible
-            role="img"
-            aria-label={t('photoLabel', {
-              count: automaticBoxes.length + manualBoxes.length,
-            })}
-            style={[
-              styles.photo,
-              displaySize,
-              { backgroundColor: colors.card },
-            ]}
-          >
-            {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
-            <Svg
-              {...displaySize}
+    <ZoomableCanvas
+      label={t('photoLabel', {
+        count: automaticBoxes.length + manualBoxes.length,
+      })}
+      photoSize={photoSize}
+      input={input}
+      caption={caption}
+    >
+      {displaySize => (
+        <View style={[styles.photo, { backgroundColor: colors.card }]}>
+          {uri && (
+            <Image
+              source={{ uri }}
+              resizeMethod="scale"
               style={StyleSheet.absoluteFill}
-              viewBox={`0 0 ${photoSize.width} ${photoSize.height}`}
-            >
-              {automaticBoxes.map((box, index) => (
-                <Polygon
-                  key={index}
-                  points={box.join(' ')}
-                  fill={overlayColors.black}
-                />
-              ))}
-              {outlinedBoxes.map((box, index) => (
-                <Polygon
-                  key={index}
-                  points={box.join(' ')}
-                  fill={overlayColors.black}
-                  stroke={markupColors.green}
-                  strokeWidth={OUTLINE_WIDTH / scale}
-                />
-              ))}
-            </Svg>
-          </View>
-        </GestureDetector>
+            />
+          )}
+          <Svg
+            {...displaySize}
+            style={StyleSheet.absoluteFill}
+            viewBox={`0 0 ${photoSize.width} ${photoSize.height}`}
+          >
+            {automaticBoxes.map((box, index) => (
+              <Polygon
+                key={index}
+                points={box.join(' ')}
+                fill={overlayColors.black}
+              />
+            ))}
+            {outlinedBoxes.map((box, index) => (
+              <Polygon
+                key={index}
+                points={box.join(' ')}
+                fill={overlayColors.black}
+                stroke={markupColors.green}
+                strokeWidth={
+                  (OUTLINE_WIDTH * photoSize.width) / displaySize.width
+                }
+              />
+            ))}
+          </Svg>
+        </View>
       )}
-    </View>
+    </ZoomableCanvas>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  photo: { borderRadius: radii.card, overflow: 'hidden' },
+  photo: { flex: 1, borderRadius: radii.card, overflow: 'hidden' },
 });

@@ -1,10 +1,5 @@
 import type { ImageSize } from '@siteroll/core/images/imageSize';
 import { useRef, useState } from 'react';
-import {
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
 import { createId } from '../../services/createId';
 import {
   clampToPhoto,
@@ -15,6 +10,7 @@ import {
   type StrokeMark,
   type TextMark,
 } from '../../services/markup/marks';
+import type { CanvasInput } from '../photos/useCanvasGestures';
 
 /** The movement, in points, that turns a tap into a drag. */
 const dragThresholds: Record<MarkupTool, number> = {
@@ -36,8 +32,6 @@ export interface MarkInput {
 }
 
 interface GestureOptions extends MarkInput {
-  /** Points on the screen per pixel of the photo. */
-  scale: number;
   findLabelAt(point: Point): TextMark | undefined;
 }
 
@@ -47,7 +41,6 @@ export function useMarkGesture({
   color,
   photoSize,
   isEnabled,
-  scale,
   findLabelAt,
   onCommit,
   onEditLabel,
@@ -55,21 +48,17 @@ export function useMarkGesture({
   const touch = useRef<Pick<StrokeMark, 'id' | 'points'>>(null);
   const [draggedMark, setDraggedMark] = useState<Mark>();
 
-  function getPhotoPoint({ x, y }: Point): Point {
-    return clampToPhoto({ x: x / scale, y: y / scale }, photoSize);
+  function beginDrag(point: Point) {
+    touch.current = { id: createId(), points: [point] };
   }
 
-  function beginDrag(position: Point) {
-    touch.current = { id: createId(), points: [getPhotoPoint(position)] };
-  }
-
-  function extendDrag(position: Point): Mark | undefined {
+  function extendDrag(point: Point): Mark | undefined {
     if (!touch.current) {
       return undefined;
     }
     const { id, points } = touch.current;
     const [start] = points;
-    const end = getPhotoPoint(position);
+    const end = clampToPhoto(point, photoSize);
     touch.current = { id, points: [...points, end] };
     if (tool !== 'text') {
       return { ...touch.current, type: tool, color };
@@ -86,16 +75,15 @@ export function useMarkGesture({
     );
   }
 
-  function endDrag(event: Point & { canceled: boolean }) {
-    const mark = extendDrag(event);
-    if (mark && !event.canceled) {
+  function endDrag(point: Point) {
+    const mark = extendDrag(point);
+    if (mark) {
       onCommit(mark);
     }
   }
 
-  function handleTap(position: Point) {
+  function handleTap(point: Point) {
     const id = createId();
-    const point = getPhotoPoint(position);
     if (tool === 'text') {
       onEditLabel(
         findLabelAt(point) ?? {
@@ -111,24 +99,14 @@ export function useMarkGesture({
     }
   }
 
-  const dragGesture = usePanGesture({
-    enabled: isEnabled,
-    disableReanimated: true,
-    maxPointers: 1,
-    minDistance: dragThresholds[tool],
-    onBegin: event => beginDrag(event),
-    onUpdate: event => setDraggedMark(extendDrag(event)),
-    onDeactivate: event => endDrag(event),
-    onFinalize: () => setDraggedMark(undefined),
-  });
-  const tapGesture = useTapGesture({
-    enabled: isEnabled,
-    disableReanimated: true,
-    onActivate: event => handleTap(event),
-  });
-
-  return {
-    gesture: useCompetingGestures(dragGesture, tapGesture),
-    draggedMark,
+  const canvasInput: CanvasInput = {
+    isEnabled,
+    minDragDistance: dragThresholds[tool],
+    onTap: handleTap,
+    onDragStart: beginDrag,
+    onDragMove: point => setDraggedMark(extendDrag(point)),
+    onDragEnd: endDrag,
+    onDragReset: () => setDraggedMark(undefined),
   };
+  return { canvasInput, draggedMark };
 }

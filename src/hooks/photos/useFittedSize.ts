@@ -7,6 +7,7 @@ export function useFittedSize({ width, height }: ImageSize) {
   const [area, setArea] = useState<ImageSize>({ width: 0, height: 0 });
   const scale = Math.min(area.width / width, area.height / height);
   return {
+    area,
     scale,
     displaySize: { width: width * scale, height: height * scale },
     handleAreaLayout: (event: LayoutChangeEvent) =>

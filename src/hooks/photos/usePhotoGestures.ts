@@ -12,10 +12,10 @@ import {
   clampZoom,
   NO_ZOOM,
   scaleZoom,
+  TOGGLE_ZOOM_SCALE,
   type Offset,
 } from '../../services/photos/zoomGeometry';
 
-const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 24;
 /** A swipe changes the page when its distance, projected by its velocity, passes this fraction of the width. */
 const SWIPE_FRACTION = 0.25;
@@ -57,7 +57,7 @@ export function usePhotoGestures(
 
   function toggleZoomAt(point: Offset) {
     'worklet';
-    const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+    const scale = zoom.get().scale > 1 ? 1 : TOGGLE_ZOOM_SCALE;
     zoom.set(withTiming(getScaledZoom(scale, point)));
     scheduleOnRN(setIsZoomed, scale > 1);
   }

@@ -1,6 +1,7 @@
 export const device = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
+  panHint: 'Move around with two fingers',
   imageErrors: {
     notAnImage: 'This file isn’t a photo.',
     truncated: 'This photo is damaged or incomplete. Try the original file.',

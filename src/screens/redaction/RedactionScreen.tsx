@@ -99,27 +99,30 @@ export function RedactionScreen({ route }: ScreenProps<'Redaction'>) {
           plan={plan}
           manualBoxes={manualBoxes}
           onChange={setManualBoxes}
+          caption={
+            plan ? (
+              <Text variant="caption" tone="secondary" align="center">
+                {t('hint')}
+              </Text>
+            ) : (
+              <ProgressBar
+                label={t('status.recognizing.title')}
+                value={progress * 100}
+                maximum={100}
+              />
+            )
+          }
         />
-        <View style={styles.caption}>
-          {plan ? (
-            <Text variant="caption" tone="secondary" align="center">
-              {t('hint')}
-            </Text>
-          ) : (
-            <ProgressBar
-              label={t('status.recognizing.title')}
-              value={progress * 100}
-              maximum={100}
-            />
-          )}
-        </View>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, gap: spacing.md, padding: spacing.lg },
-  // Two lines of the hint, so the photo keeps its size when it replaces the progress bar.
-  caption: { minHeight: 36, justifyContent: 'center' },
+  body: {
+    flex: 1,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -2,6 +2,9 @@ import type { ImageSize } from '@siteroll/core/images/imageSize';
 
 export const MAX_ZOOM_SCALE = 6;
 
+/** The scale that the zoom button and a double tap select. */
+export const TOGGLE_ZOOM_SCALE = 2.5;
+
 export interface Offset {
   x: number;
   y: number;
@@ -44,5 +47,25 @@ export function scaleZoom(
     scale,
     x: focus.x + (zoom.x - focus.x) * ratio,
     y: focus.y + (zoom.y - focus.y) * ratio,
+  };
+}
+
+/** Converts a position in `viewport` to the pixels of a photo that is fitted to it and then zoomed. */
+export function convertToPhotoPoint(
+  position: Offset,
+  zoom: Zoom,
+  photo: ImageSize,
+  viewport: ImageSize,
+): Offset {
+  const displayScale =
+    zoom.scale *
+    Math.min(viewport.width / photo.width, viewport.height / photo.height);
+  return {
+    x:
+      photo.width / 2 +
+      (position.x - viewport.width / 2 - zoom.x) / displayScale,
+    y:
+      photo.height / 2 +
+      (position.y - viewport.height / 2 - zoom.y) / displayScale,
   };
 }
