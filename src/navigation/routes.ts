@@ -58,7 +58,7 @@ export type RootStackParamList = {
 
   // Tasks
   Tasks: { assigneeId?: string } | undefined;
-  TaskDetail: RecordParams;
+  TaskDetail: RecordParams & { opensPhotoSource?: boolean };
   TaskEdit: RecordParams;
   TaskCreate: Partial<
     Pick<

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { isBeside, parsePdf } from '../helpers/pdf';
+import { createPhotoClient } from '../helpers/photoClient';
 import {
   getButton,
   getVisibleText,
@@ -216,4 +217,28 @@ test('send list: the text is available offline once the board has loaded', async
   await pressButton(page, 'Send list');
   await getRadio(page, 'Theo · 3').click();
   await expect(getVisibleText(page, EXPECTED_TEXT)).toBeVisible();
+});
+
+test('send list: of 100 photos, 12 are mounted and the rest open in a sheet', async ({
+  page,
+  board,
+}) => {
+  const client = createPhotoClient(board.owner, board.site);
+  for (const title of ['Paint the hall', 'Paint the stairs']) {
+    const photoIds = [];
+    while (photoIds.length < 49) {
+      photoIds.push((await client.uploadPhoto()).id);
+    }
+    await board.createTask({ title, photoIds, assigneeId: board.theo.id });
+  }
+  await openBoard(page, board.owner);
+  await pressButton(page, 'Send list');
+  await getRadio(page, 'Theo · 5').click();
+  await expect(page.getByRole('checkbox')).toHaveCount(12);
+  await pressButton(page, 'See all 100 photos');
+  await page.getByRole('checkbox', { name: /^Photo 14:/ }).click();
+  await expect(
+    page.getByRole('dialog', { name: 'Photos · 99 attached' }),
+  ).toBeVisible();
+  await saveScreenshots(page, 'send-list-all-photos');
 });

@@ -1,4 +1,5 @@
 import { renderScene } from '../../dev/demo/images/renderScene';
+import { createPlainJpeg } from '../helpers/testImages';
 import {
   getButton,
   getVisibleText,
@@ -8,6 +9,7 @@ import {
 } from './helpers/app';
 import { pickDate, pickFiles } from './helpers/device';
 import { expect } from './helpers/fixtures';
+import { pickFromLibrary } from './helpers/photos';
 import { getRadio, openBoard, selectOption, test } from './helpers/tasks';
 
 const MOVE_LEAK_LABEL = 'Move “Leak under bathroom sink”';
@@ -167,5 +169,35 @@ test('acceptance 11: on a lapsed site, tasks are visible and editing is disabled
   await saveScreenshots(page, 'tasks-detail-lapsed');
   await expect(board.createTask({ title: 'New task' })).rejects.toThrow(
     'site_lapsed',
+  );
+});
+
+test('completing a task on the board offers its "after" photo', async ({
+  page,
+  board,
+}) => {
+  await openBoard(page, board.theo);
+  await selectOption(page, MOVE_LEAK_LABEL, 'Complete');
+  await saveScreenshots(page, 'board-completed');
+  await pressButton(page.getByRole('status'), '“After” photo');
+  await pickFromLibrary(page, { 'after.jpg': await createPlainJpeg() });
+  await expect
+    .poll(async () => (await board.getTask(board.leakTask)).afterPhotoIds)
+    .toHaveLength(1);
+});
+
+test('a toast hides no control of an open sheet', async ({ page, board }) => {
+  await openBoard(page, board.theo);
+  await selectOption(page, MOVE_LEAK_LABEL, 'In Progress');
+  const toast = page.getByRole('status');
+  await pressButton(page, 'Move “Damp patch above sofa”');
+  const firstOption = page.getByRole('dialog').getByRole('radio').first();
+  await firstOption.click({ trial: true });
+  // On a slow machine the toast can have timed out, so this does not wait for it.
+  const toastBottoms = await toast.evaluateAll(elements =>
+    elements.map(element => element.getBoundingClientRect().bottom),
+  );
+  expect(Math.max(...toastBottoms)).toBeLessThan(
+    (await firstOption.boundingBox()).y,
   );
 });

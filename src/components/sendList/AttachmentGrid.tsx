@@ -1,7 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import type {
   Attachment,
   ListPhoto,
@@ -9,9 +10,12 @@ import type {
 } from '../../services/sendList/buildSendList';
 import { opacities, spacing } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
-import { getFeedbackStyle, OverlayBadge, Section } from '../ui';
+import { Button, getFeedbackStyle, OverlayBadge, Section, Sheet } from '../ui';
 
 const TILE_PADDING = spacing.xs / 2;
+const COLUMN_COUNT = 3;
+/** Further photos are in a virtualized list, because each mounted tile downloads and decodes an image. */
+const MAX_INLINE_PHOTOS = 12;
 
 interface AttachmentTileProps {
   photo: ListPhoto;
@@ -71,29 +75,64 @@ export function AttachmentGrid({
   failedAttachments,
   onChange,
 }: AttachmentGridProps) {
-  const { t } = useTranslation('sendList');
+  const { t } = useTranslation(['sendList', 'common']);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const title = t('photosTitle', { count: list.attachments.length });
   const numbersById = new Map(
     list.attachments.map(({ id, number }) => [id, number]),
   );
+
+  function renderTile(photo: ListPhoto) {
+    return (
+      <AttachmentTile
+        key={photo.id}
+        photo={photo}
+        number={numbersById.get(photo.id)}
+        hasFailed={failedAttachments.some(({ id }) => id === photo.id)}
+        onPress={() => onChange([photo.id], numbersById.has(photo.id))}
+      />
+    );
+  }
+
   return (
-    <Section title={t('photosTitle', { count: list.attachments.length })}>
+    <Section title={title}>
       <View style={styles.grid}>
-        {list.photos.map(photo => (
-          <AttachmentTile
-            key={photo.id}
-            photo={photo}
-            number={numbersById.get(photo.id)}
-            hasFailed={failedAttachments.some(({ id }) => id === photo.id)}
-            onPress={() => onChange([photo.id], numbersById.has(photo.id))}
-          />
-        ))}
+        {list.photos.slice(0, MAX_INLINE_PHOTOS).map(renderTile)}
       </View>
+      {list.photos.length > MAX_INLINE_PHOTOS && (
+        <Button
+          variant="secondary"
+          label={t('seeAllPhotos', { count: list.photos.length })}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={closeSheet}
+        title={title}
+        layout="fixed"
+        action={{ label: t('common:actions.done'), onPress: closeSheet }}
+      >
+        <FlatList
+          data={list.photos}
+          numColumns={COLUMN_COUNT}
+          initialNumToRender={6}
+          windowSize={3}
+          contentContainerStyle={styles.sheetGrid}
+          renderItem={({ item }) => renderTile(item)}
+        />
+      </Sheet>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_PADDING },
+  sheetGrid: {
+    paddingHorizontal: spacing.lg - TILE_PADDING,
+    paddingBottom: spacing.lg,
+  },
   tile: { width: '33.33%', padding: TILE_PADDING },
   thumbnail: { width: '100%', aspectRatio: 1 },
   excluded: { opacity: opacities.disabled },

@@ -6,13 +6,15 @@ import { OptionSheet } from '../ui';
 
 interface MoveSheetProps {
   task: Task;
+  /** For a screen that has no button of its own for the "after" photo. */
+  offersAfterPhoto?: boolean;
   onClose(): void;
 }
 
 /** Open while mounted. */
-export function MoveSheet({ task, onClose }: MoveSheetProps) {
+export function MoveSheet({ task, offersAfterPhoto, onClose }: MoveSheetProps) {
   const { t } = useTranslation('tasks');
-  const moveTask = useMoveTask();
+  const moveTask = useMoveTask({ offersAfterPhoto });
   return (
     <OptionSheet
       isOpen

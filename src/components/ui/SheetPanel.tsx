@@ -1,4 +1,4 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -9,7 +9,7 @@ import { radii, sizes, spacing, useTheme, type Tone } from '../../theme';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { useSheetToastOffset } from './ToastProvider';
+import { useToastsAboveSheet } from './ToastProvider';
 import type { Action } from './types';
 import { useBackButton } from './useBackButton';
 import { useSheetAnimation } from './useSheetAnimation';
@@ -55,8 +55,7 @@ export function SheetPanel({
     onExited,
   });
   useBackButton(isActive, onClose);
-  const [footerHeight, setFooterHeight] = useState(0);
-  useSheetToastOffset(isActive ? footerHeight : 0);
+  useToastsAboveSheet(isOpen);
 
   return (
     <View
@@ -129,16 +128,7 @@ export function SheetPanel({
               children
             )}
           </IsInSheetContext>
-          {footer ? (
-            <View
-              style={styles.footer}
-              onLayout={event =>
-                setFooterHeight(event.nativeEvent.layout.height)
-              }
-            >
-              {footer}
-            </View>
-          ) : null}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -11,7 +11,7 @@ import type { Action } from './types';
 export interface ToastOptions {
   message: string;
   isError?: boolean;
-  /** Adds an Undo button, in place of `action`. */
+  /** Adds an Undo button, after `action`. */
   onUndo?(): void;
   action?: Action;
 }
@@ -29,13 +29,12 @@ export function Toast({
 }: ToastProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const button = onUndo
-    ? { label: t('actions.undo'), onPress: onUndo }
-    : action;
+  const undoAction = onUndo && { label: t('actions.undo'), onPress: onUndo };
+  const buttons = [action, undoAction].filter(button => button !== undefined);
 
-  function handlePress() {
+  function handlePress(button: Action) {
     onDismiss();
-    button?.onPress();
+    button.onPress();
   }
 
   return (
@@ -53,7 +52,14 @@ export function Toast({
       <Text variant="button" weight="medium" style={styles.message}>
         {message}
       </Text>
-      {button && <TextButton label={button.label} onPress={handlePress} />}
+      {buttons.map(button => (
+        <TextButton
+          key={button.label}
+          label={button.label}
+          isCompact={buttons.length > 1}
+          onPress={() => handlePress(button)}
+        />
+      ))}
     </View>
   );
 }

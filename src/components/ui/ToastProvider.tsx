@@ -19,7 +19,7 @@ const LONG_DURATION_MS = 7000;
 interface ToastController {
   showToast(options: ToastOptions): void;
   setOffset(offset: number): void;
-  setSheetOffset(offset: number): void;
+  setSheetCount(getNextCount: (sheetCount: number) => number): void;
 }
 
 const ToastContext = createContext<ToastController | null>(null);
@@ -35,16 +35,15 @@ export function ToastProvider({ children }: ToastProviderProps) {
   );
   const [toast, setToast] = useState<ToastOptions | null>(null);
   const [offset, setOffset] = useState(0);
-  const [sheetOffset, setSheetOffset] = useState(0);
+  const [sheetCount, setSheetCount] = useState(0);
   const controller = useMemo(
-    () => ({ showToast: setToast, setOffset, setSheetOffset }),
+    () => ({ showToast: setToast, setOffset, setSheetCount }),
     [],
   );
   const hasButton = Boolean(toast?.onUndo ?? toast?.action);
-  const bottom =
-    Math.max(insets.bottom, keyboardHeight) +
-    Math.max(offset, sheetOffset) +
-    spacing.md;
+  const bottom = Math.max(insets.bottom, keyboardHeight) + offset + spacing.md;
+  const position =
+    sheetCount > 0 ? { top: insets.top + spacing.xs } : { bottom };
 
   useEffect(() => {
     if (!toast) {
@@ -65,7 +64,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
           style={[
             styles.container,
             !hasButton && styles.nonInteractive,
-            { bottom },
+            position,
           ]}
         >
           <ThemeProvider preference="dark">
@@ -99,16 +98,16 @@ export function useToastOffset(offset: number): void {
   }, [controller, navigation, offset]);
 }
 
-/** Raises toasts by `offset` until the calling sheet unmounts. */
-export function useSheetToastOffset(offset: number): void {
+/** Moves toasts to the top of the screen while the calling sheet is open, so that they hide none of its controls. */
+export function useToastsAboveSheet(isOpen: boolean): void {
   const controller = useContext(ToastContext);
   useEffect(() => {
-    if (offset === 0) {
+    if (!isOpen) {
       return undefined;
     }
-    controller?.setSheetOffset(offset);
-    return () => controller?.setSheetOffset(0);
-  }, [controller, offset]);
+    controller?.setSheetCount(sheetCount => sheetCount + 1);
+    return () => controller?.setSheetCount(sheetCount => sheetCount - 1);
+  }, [controller, isOpen]);
 }
 
 const styles = StyleSheet.create({

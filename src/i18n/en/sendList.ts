@@ -10,6 +10,7 @@ export const sendList = {
     'The tasks or photo numbers changed after you edited this text.',
   resetText: 'Reset text',
   photosTitle: 'Photos · {{count, number}} attached',
+  seeAllPhotos: 'See all {{count, number}} photos',
   photoLabel: 'Photo {{number}}: {{title}}',
   excludedPhotoLabel: 'Left out: {{title}}',
   excluded: 'Left out',

@@ -25,7 +25,12 @@ import { useUnsentMarkups } from '../../hooks/photos/useUnsentMarkups';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
 
-function TaskDetail({ task }: { task: LocalRecord<Task> }) {
+interface TaskDetailProps {
+  task: LocalRecord<Task>;
+  opensPhotoSource?: boolean;
+}
+
+function TaskDetail({ task, opensPhotoSource }: TaskDetailProps) {
   const { t } = useTranslation('tasks');
   const navigation = useAppNavigation();
   const canEdit = usePermission('tasks', 'write');
@@ -34,7 +39,7 @@ function TaskDetail({ task }: { task: LocalRecord<Task> }) {
   const moveTask = useMoveTask();
   const picker = usePickPhotos();
   const [openSheet, setOpenSheet] = useState<'move' | 'photoSource' | null>(
-    null,
+    opensPhotoSource ? 'photoSource' : null,
   );
   const closeSheet = () => setOpenSheet(null);
   const openPhotoSource = () => setOpenSheet('photoSource');
@@ -110,7 +115,12 @@ export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const addUnsentMarkups = useUnsentMarkups();
   return (
     <RecordLoader query={useTask(route.params.id)} title={t('detail.title')}>
-      {task => <TaskDetail task={addUnsentMarkups(task)} />}
+      {task => (
+        <TaskDetail
+          task={addUnsentMarkups(task)}
+          opensPhotoSource={route.params.opensPhotoSource}
+        />
+      )}
     </RecordLoader>
   );
 }

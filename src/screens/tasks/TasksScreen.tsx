@@ -98,7 +98,11 @@ export function TasksScreen({ navigation, route }: ScreenProps<'Tasks'>) {
         />
       )}
       {taskToMove && (
-        <MoveSheet task={taskToMove} onClose={() => setTaskToMove(null)} />
+        <MoveSheet
+          task={taskToMove}
+          offersAfterPhoto
+          onClose={() => setTaskToMove(null)}
+        />
       )}
     </SiteScreen>
   );
