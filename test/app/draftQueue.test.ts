@@ -150,3 +150,11 @@ test('discarding a card deletes its photo, and undo restores both', async () => 
   expect(listCards()).toEqual(cards);
   expect(await device.files.getUri(cards[1].photo.file)).not.toBeNull();
 });
+
+test('a draft whose task was queued before an interruption is removed', async () => {
+  await startBatch(2);
+  await queue.store.removeSavedItems([
+    { effects: [{ type: 'insert', record: { id: '0' } }] },
+  ]);
+  expect(queue.store.getState().items.map(item => item.id)).toEqual(['1']);
+});

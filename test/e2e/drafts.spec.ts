@@ -267,6 +267,24 @@ test('offline: a submitted ticket waits for the connection', async ({
   await expect(page.getByRole('article')).toHaveCount(1);
 });
 
+test('offline: a waiting ticket is drafted on Home, which links to its card', async ({
+  page,
+}) => {
+  await setOffline(page, true);
+  await submitTicket(page, TICKET);
+  await expect(getVisibleText(page, 'Waiting for a connection')).toBeVisible();
+  await page.reload();
+  await expect(
+    getButton(page, '1 draft task is still to be read'),
+  ).toBeVisible();
+  await setOffline(page, false);
+  const banner = getButton(page, '1 draft task isn’t saved yet · Review');
+  await expect(banner).toBeVisible();
+  await saveScreenshots(page, 'home-drafts');
+  await banner.click();
+  await expect(page.getByRole('article')).toHaveCount(1);
+});
+
 test('a payment photo is redacted before it is sent for drafting', async ({
   page,
   listRecords,

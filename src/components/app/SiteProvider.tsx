@@ -11,6 +11,7 @@ import { useRouteQuery } from '../../hooks/data/useRouteQuery';
 import { useEditedSites } from '../../hooks/sites/useEditedSites';
 import { CurrentSiteContext, SiteListContext } from '../../hooks/sites/useSite';
 import { reconcileSites } from '../../services/reconcileSites';
+import { SiteBackgroundJobs } from './SiteBackgroundJobs';
 
 /** How soon an idle app notices a change of access or of day. */
 const REFRESH_INTERVAL_MS = 30_000;
@@ -62,7 +63,10 @@ export function SiteProvider({ children }: { children: ReactNode }) {
 
   return (
     <SiteListContext value={siteList}>
-      <CurrentSiteContext value={currentSite}>{children}</CurrentSiteContext>
+      <CurrentSiteContext value={currentSite}>
+        {currentSite && <SiteBackgroundJobs />}
+        {children}
+      </CurrentSiteContext>
     </SiteListContext>
   );
 }

@@ -1,7 +1,7 @@
-import { homeRoutes, type TileSummary } from '@siteroll/core/contracts/home';
+import type { TileSummary } from '@siteroll/core/contracts/home';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useApiQuery } from '../../hooks/data/useApiQuery';
+import { useTileSummaries } from '../../hooks/home/useTileSummaries';
 import { getSiteAccess } from '../../hooks/sites/usePermission';
 import { useSite, useToday } from '../../hooks/sites/useSite';
 import { formatShortDay } from '../../i18n/formatters';
@@ -22,8 +22,7 @@ export function ModuleTiles() {
   const navigation = useAppNavigation();
   const today = useToday();
   const tileKeys = listVisibleTileKeys(getSiteAccess(useSite()));
-  const summaries: Partial<Record<TileKey, TileSummary>> =
-    useApiQuery(homeRoutes.getTileSummaries).data ?? {};
+  const summaries: Partial<Record<TileKey, TileSummary>> = useTileSummaries();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
 

@@ -11,8 +11,10 @@ import { useSite } from '../../hooks/sites/useSite';
 import { useAppNavigation } from '../../navigation/routes';
 import { invalidateSite } from '../../services/cache/queryClient';
 import { useTheme } from '../../theme';
+import { DraftsBanner } from '../drafts/DraftsBanner';
 import { IntroductionPrompt } from '../guide/IntroductionPrompt';
 import { LatestPhotos } from '../photos/LatestPhotos';
+import { StagedUploadBanner } from '../photos/StagedUploadBanner';
 import { SiteScreen } from '../site/SiteScreen';
 import { Button, ButtonRow } from '../ui';
 import { AttentionSection } from './AttentionSection';
@@ -63,6 +65,8 @@ export function SiteHome({ attentionList }: { attentionList: AttentionList }) {
     >
       <SiteSummary />
       <IntroductionPrompt />
+      <StagedUploadBanner isInline />
+      <DraftsBanner />
       <AttentionSection list={attentionList} />
       <LatestPhotos />
       <ModuleTiles />

@@ -7,7 +7,6 @@ import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { Section } from '../ui';
 import { PhotoThumbnail } from './PhotoThumbnail';
-import { StagedUploadBanner } from './StagedUploadBanner';
 import { ThumbnailFrame } from './ThumbnailFrame';
 
 const PHOTO_COUNT = 10;
@@ -23,42 +22,40 @@ export function LatestPhotos() {
   const photos = items.slice(0, PHOTO_COUNT);
   const photoIds = photos.map(photo => photo.id);
 
+  if (!canRead || (!isLoading && photos.length === 0)) {
+    return null;
+  }
   return (
-    <>
-      <StagedUploadBanner isInline />
-      {canRead && (isLoading || photos.length > 0) && (
-        <Section
-          title={t('latest')}
-          action={{
-            label: t('title'),
-            onPress: () => navigation.navigate('Photos'),
-          }}
-        >
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.scrollView}
-            contentContainerStyle={styles.row}
-          >
-            {photos.map(({ id, thumbhash, caption, unit }, index) => (
-              <PhotoThumbnail
-                key={id}
-                photoId={id}
-                thumbhash={thumbhash}
-                label={caption || t('numberedPhoto', { number: index + 1 })}
-                badge={unit === null ? undefined : { label: unit }}
-                onPress={() => openPhoto(id, photoIds)}
-                style={styles.thumbnail}
-              />
-            ))}
-            {isLoading &&
-              Array.from({ length: PLACEHOLDER_COUNT }, (_item, index) => (
-                <ThumbnailFrame key={index} style={styles.thumbnail} />
-              ))}
-          </ScrollView>
-        </Section>
-      )}
-    </>
+    <Section
+      title={t('latest')}
+      action={{
+        label: t('title'),
+        onPress: () => navigation.navigate('Photos'),
+      }}
+    >
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.row}
+      >
+        {photos.map(({ id, thumbhash, caption, unit }, index) => (
+          <PhotoThumbnail
+            key={id}
+            photoId={id}
+            thumbhash={thumbhash}
+            label={caption || t('numberedPhoto', { number: index + 1 })}
+            badge={unit === null ? undefined : { label: unit }}
+            onPress={() => openPhoto(id, photoIds)}
+            style={styles.thumbnail}
+          />
+        ))}
+        {isLoading &&
+          Array.from({ length: PLACEHOLDER_COUNT }, (_item, index) => (
+            <ThumbnailFrame key={index} style={styles.thumbnail} />
+          ))}
+      </ScrollView>
+    </Section>
   );
 }
 

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { QueryStatus } from '../../hooks/data/queryStatus';
 import { spacing } from '../../theme';
+import { Banner } from '../ui';
 import { QueryFallback } from './QueryFallback';
 
 export interface RecordListViewProps<Row> extends FlashListProps<Row> {
@@ -21,6 +23,7 @@ export function RecordListView<Row extends { id: string }>({
   isBelowFilters,
   ...listProps
 }: RecordListViewProps<Row>) {
+  const { t } = useTranslation(['sync', 'common']);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshList() {
@@ -33,24 +36,40 @@ export function RecordListView<Row extends { id: string }>({
     return <QueryFallback query={list}>{emptyState}</QueryFallback>;
   }
   return (
-    <FlashList
-      keyExtractor={row => row.id}
-      contentContainerStyle={
-        isBelowFilters ? styles.contentBelowFilters : styles.content
-      }
-      keyboardShouldPersistTaps="handled"
-      // Otherwise a record added at the top appears above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={2}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
-      {...listProps}
-    />
+    <>
+      {list.error && (
+        <View style={styles.notice}>
+          <Banner
+            isInline
+            tone="neutral"
+            message={t('partialList')}
+            action={{
+              label: t('common:actions.retry'),
+              onPress: () => list.refetch(),
+            }}
+          />
+        </View>
+      )}
+      <FlashList
+        keyExtractor={row => row.id}
+        contentContainerStyle={
+          isBelowFilters ? styles.contentBelowFilters : styles.content
+        }
+        keyboardShouldPersistTaps="handled"
+        // Otherwise a record added at the top appears above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={2}
+        refreshing={isRefreshing}
+        onRefresh={refreshList}
+        {...listProps}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   content: { padding: spacing.lg },
   contentBelowFilters: { padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -13,23 +13,37 @@ function compareByDueDate(left: Bill, right: Bill): number {
   return (left.dueDate + left.id).localeCompare(right.dueDate + right.id);
 }
 
-const statusRules = {
+export const billListOptions = {
   unpaid: {
+    query: { status: 'unpaid' },
     filter: (bill: Bill) => bill.paidAt === null,
     compare: compareByDueDate,
     loadsAllPages: true,
   },
   paid: {
+    query: { status: 'paid' },
     filter: (bill: Bill) => bill.paidAt !== null,
     compare: (left: Bill, right: Bill) => compareByDueDate(right, left),
   },
-};
+} as const;
 
-export function useBillsByStatus(status: keyof typeof statusRules) {
-  return useRecordList(billCollection, billRoutes.list, {
-    query: { status },
-    ...statusRules[status],
-  });
+export function useBillsByStatus(status: keyof typeof billListOptions) {
+  return useRecordList(
+    billCollection,
+    billRoutes.list,
+    billListOptions[status],
+  );
+}
+
+export function getMonthListOptions(month: CalendarMonth) {
+  return {
+    query: {
+      startDate: getDateInMonth(month, 1),
+      endDate: getDateInMonth(month, 31),
+    },
+    compare: compareByDueDate,
+    loadsAllPages: true,
+  };
 }
 
 export function useBillsOfMonth(month: CalendarMonth) {
@@ -38,13 +52,8 @@ export function useBillsOfMonth(month: CalendarMonth) {
     [month],
   );
   return useRecordList(billCollection, billRoutes.list, {
-    query: {
-      startDate: getDateInMonth(month, 1),
-      endDate: getDateInMonth(month, 31),
-    },
+    ...getMonthListOptions(month),
     filter,
-    compare: compareByDueDate,
-    loadsAllPages: true,
   });
 }
 

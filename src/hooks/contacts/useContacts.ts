@@ -11,12 +11,18 @@ function compareContacts(left: Contact, right: Contact): number {
   return compareNames(left.name, right.name);
 }
 
+export const contactListOptions = {
+  query: { limit: limits.pageSize },
+  compare: compareContacts,
+  loadsAllPages: true,
+};
+
 export function useContactList() {
-  return useRecordList(contactCollection, contactRoutes.list, {
-    query: { limit: limits.pageSize },
-    compare: compareContacts,
-    loadsAllPages: true,
-  });
+  return useRecordList(
+    contactCollection,
+    contactRoutes.list,
+    contactListOptions,
+  );
 }
 
 export function useContact(contactId: string) {

@@ -3,17 +3,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import { hasStatus } from '../../services/api/apiError';
-import { findCachedRecord } from '../../services/cache/findCachedRecord';
+import { findCachedRecord } from '../../services/cache/cachedRecords';
 import {
   applyEffects,
   type LocalRecord,
 } from '../../services/outbox/applyEffects';
 import type { Collection, SiteRecord } from '../../services/outbox/collection';
-import { useAccount } from '../app/useAccount';
-import { useSite } from '../sites/useSite';
 import { getQueryStatus, type QueryStatus } from './queryStatus';
 import { useLocalEffects } from './useLocalEffects';
-import { useRouteQuery, type SiteRouteParams } from './useRouteQuery';
+import {
+  useCacheContext,
+  useRouteQuery,
+  type SiteRouteParams,
+} from './useRouteQuery';
 
 export interface RecordQuery<Item> extends QueryStatus {
   /** Undefined while loading, after an error, and once the record is deleted. */
@@ -29,8 +31,7 @@ export function useRecord<
   route: Route,
   params: SiteRouteParams<Route>,
 ): RecordQuery<Item> & { ackSequence: number } {
-  const { userId, queryClient } = useAccount();
-  const siteId = useSite().id;
+  const context = useCacheContext();
   const { queryOptions, fetchResponse } = useRouteQuery(route, { params });
   const { path } = queryOptions.queryKey[2];
   const recordId = path.slice(path.lastIndexOf('/') + 1);
@@ -38,14 +39,18 @@ export function useRecord<
   const result = useQuery({
     ...queryOptions,
     queryFn: ({ signal }) => fetchResponse<Item>(signal),
-    initialData: () =>
-      findCachedRecord(queryClient, { userId, siteId, recordId }, collection),
+    initialData: () => findCachedRecord(context, collection, recordId),
     initialDataUpdatedAt: 0,
   });
+  // When the refetch fails, a list may hold a later copy than the last response.
+  const listResponse = result.isError
+    ? findCachedRecord(context, collection, recordId, result.dataUpdatedAt)
+    : undefined;
+  const response = listResponse ?? result.data;
   const serverRecord = hasStatus(result.error, 403, 404)
     ? undefined
-    : result.data?.body;
-  const ackSequence = result.data?.ackSequence ?? 0;
+    : response?.body;
+  const ackSequence = response?.ackSequence ?? 0;
   const effects = useLocalEffects(collection, ackSequence);
 
   const record = useMemo(() => {

@@ -1,8 +1,16 @@
 import type { Page } from '@siteroll/core/api/pagination';
 import type { RouteContract } from '@siteroll/core/api/route';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useId, useMemo } from 'react';
 import type { z } from 'zod';
+import { isRejection } from '../../services/api/apiError';
+import { listCachedRecords } from '../../services/cache/cachedRecords';
+import {
+  createListQuery,
+  getOldestAckSequence,
+  listRecords,
+  scrolledQueryHashes,
+} from '../../services/cache/listQuery';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
 import {
   buildLocalList,
@@ -11,9 +19,14 @@ import {
 import type { Collection, SiteRecord } from '../../services/outbox/collection';
 import { getQueryStatus, type QueryStatus } from './queryStatus';
 import { useLocalEffects } from './useLocalEffects';
-import { useRouteQuery, type RouteQueryOptions } from './useRouteQuery';
+import {
+  useCacheContext,
+  useRouteQuery,
+  type RouteQueryOptions,
+} from './useRouteQuery';
 
 export interface RecordList<Item> extends QueryStatus {
+  /** Incomplete while `error` is set: the matching records that other cached lists hold. */
   items: LocalRecord<Item>[];
   hasMore: boolean;
   loadMore(): void;
@@ -28,43 +41,79 @@ export function useRecordList<
 >(
   collection: Collection<Item>,
   route: Route,
-  {
-    filter,
-    compare,
-    loadsAllPages,
-    ...options
-  }: RouteQueryOptions<Route> & ListRules<Item> & { loadsAllPages?: boolean },
+  options: RouteQueryOptions<Route> &
+    ListRules<Item> & { loadsAllPages?: boolean },
 ): RecordList<Item> {
-  const { queryOptions, fetchResponse } = useRouteQuery(route, options, {
-    collection: collection.name,
-    isPaged: true,
-  });
+  const { filter, compare, loadsAllPages } = options;
+  const context = useCacheContext();
+  const { queryOptions } = useRouteQuery(route, options);
+  const listQuery = createListQuery(context, collection, route, options);
   const result = useInfiniteQuery({
     ...queryOptions,
-    queryFn: ({ signal, pageParam }) =>
-      fetchResponse<Page<Item>>(signal, pageParam ?? undefined),
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.body.nextCursor,
+    ...listQuery,
+    meta: { ...queryOptions.meta, ...listQuery.meta },
   });
-  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = result;
-  const ackSequence = data?.pages[0]?.ackSequence ?? 0;
+  const { data, hasNextPage, isRefetching, fetchNextPage, refetch } = result;
+
+  const usesFallback =
+    !data &&
+    result.errorUpdateCount > 0 &&
+    !isRejection(result.error) &&
+    filter !== undefined &&
+    !loadsAllPages;
+  const { body: records, ackSequence } = useMemo(
+    () =>
+      usesFallback
+        ? listCachedRecords(context, collection)
+        : {
+            body: data ? listRecords(data) : [],
+            ackSequence: data?.pages[0]?.ackSequence ?? 0,
+          },
+    [usesFallback, context, collection, data],
+  );
   const effects = useLocalEffects(collection, ackSequence);
+  const items = useMemo(
+    () =>
+      buildLocalList(
+        records,
+        effects,
+        { filter, compare },
+        hasNextPage && !loadsAllPages,
+      ),
+    [records, effects, filter, compare, hasNextPage, loadsAllPages],
+  );
 
-  const items = useMemo(() => {
-    const records = data?.pages.flatMap(page => page.body.items) ?? [];
-    return buildLocalList(
-      records,
-      effects,
-      { filter, compare },
-      hasNextPage && !loadsAllPages,
-    );
-  }, [data, effects, filter, compare, hasNextPage, loadsAllPages]);
+  const componentId = useId();
+  const queryHash = hashKey(listQuery.queryKey);
+  useEffect(
+    () => () => {
+      scrolledQueryHashes.delete(componentId);
+    },
+    [componentId, queryHash],
+  );
 
-  const loadMore = useCallback(() => {
-    if (hasNextPage && !isFetchingNextPage) {
-      void fetchNextPage();
+  const loadMore = useCallback(async () => {
+    if (hasNextPage) {
+      scrolledQueryHashes.set(componentId, queryHash);
+      // Loading a page would cancel the refetch and leave the earlier pages stale.
+      if (isRefetching) {
+        await refetch({ cancelRefetch: false });
+      }
+      await fetchNextPage({ cancelRefetch: false });
     }
-  }, [hasNextPage, isFetchingNextPage, fetchNextPage]);
+  }, [
+    hasNextPage,
+    isRefetching,
+    componentId,
+    queryHash,
+    refetch,
+    fetchNextPage,
+  ]);
+
+  const refetchFromStart = useCallback(() => {
+    scrolledQueryHashes.delete(componentId);
+    return refetch();
+  }, [componentId, refetch]);
 
   const needsNextPage =
     loadsAllPages && hasNextPage && !result.isFetching && !result.isError;
@@ -76,8 +125,12 @@ export function useRecordList<
 
   // A list that must be whole is still loading, or has failed, while a page is missing.
   const isIncomplete = loadsAllPages && hasNextPage;
-  const status = getQueryStatus(
-    isIncomplete ? { ...result, data: undefined } : result,
-  );
-  return { ...status, items, hasMore: hasNextPage, loadMore, ackSequence };
+  return {
+    ...getQueryStatus(isIncomplete ? { ...result, data: undefined } : result),
+    refetch: refetchFromStart,
+    items,
+    hasMore: hasNextPage,
+    loadMore,
+    ackSequence: data ? getOldestAckSequence(data) : 0,
+  };
 }

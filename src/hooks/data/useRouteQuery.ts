@@ -1,15 +1,11 @@
-import {
-  buildPath,
-  type RouteContract,
-  type RouteParams,
-  type RouteQueryInput,
+import type {
+  RouteContract,
+  RouteParams,
+  RouteQueryInput,
 } from '@siteroll/core/api/route';
-import { useContext } from 'react';
-import {
-  ACCOUNT_SCOPE,
-  type ApiQueryKey,
-  type CachedResponse,
-} from '../../services/cache/queryKeys';
+import { useContext, useMemo } from 'react';
+import type { CacheContext } from '../../services/cache/cachedRecords';
+import { createRouteQuery } from '../../services/cache/routeQuery';
 import { useAccount } from '../app/useAccount';
 import { CurrentSiteContext } from '../sites/useSite';
 import { useIsScreenFocused } from './useIsScreenFocused';
@@ -31,6 +27,15 @@ export interface RouteQueryOptions<Route extends RouteContract> {
 
 const UNPERSISTED_GC_TIME_MS = 60_000;
 
+export function useCacheContext(): CacheContext {
+  const { userId, api, outbox, queryClient } = useAccount();
+  const siteId = useContext(CurrentSiteContext)?.site.id;
+  return useMemo(
+    () => ({ userId, siteId, api, outbox, queryClient }),
+    [userId, siteId, api, outbox, queryClient],
+  );
+}
+
 /** The query options and the request that plain and paged queries share. */
 export function useRouteQuery<Route extends RouteContract>(
   route: Route,
@@ -41,29 +46,12 @@ export function useRouteQuery<Route extends RouteContract>(
     isPersisted = true,
     refetchIntervalMs,
   }: RouteQueryOptions<Route>,
-  keyFields: Pick<ApiQueryKey[2], 'collection' | 'isPaged'> = {},
 ) {
-  const { userId, api, outbox } = useAccount();
-  const siteId = useContext(CurrentSiteContext)?.site.id;
-  const path = buildPath(route.path, { ...(siteId && { siteId }), ...params });
-  const scope =
-    siteId && typeof route.access === 'object' ? siteId : ACCOUNT_SCOPE;
-  const queryKey: ApiQueryKey = [userId, scope, { path, query, ...keyFields }];
-
-  async function fetchResponse<Body>(
-    signal: AbortSignal,
-    cursor?: string,
-  ): Promise<CachedResponse<Body>> {
-    const ackSequence = outbox.getAckSequence();
-    const body = await api.sendRequest({
-      method: route.method,
-      path,
-      query: { ...(query as object), cursor },
-      signal,
-    });
-    return { body: body as Body, ackSequence };
-  }
-
+  const { queryKey, fetchResponse } = createRouteQuery(
+    useCacheContext(),
+    route,
+    { params, query },
+  );
   const queryOptions = {
     queryKey,
     enabled: isEnabled,

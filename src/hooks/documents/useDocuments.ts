@@ -45,12 +45,18 @@ function useFileEviction({
   }, [fileCache, siteId, items, isComplete]);
 }
 
+export const documentListOptions = {
+  query: { limit: limits.pageSize },
+  compare: compareDocuments,
+  loadsAllPages: true,
+};
+
 export function useDocumentList() {
-  const list = useRecordList(documentCollection, documentRoutes.list, {
-    query: { limit: limits.pageSize },
-    compare: compareDocuments,
-    loadsAllPages: true,
-  });
+  const list = useRecordList(
+    documentCollection,
+    documentRoutes.list,
+    documentListOptions,
+  );
   useFileEviction(list);
   return list;
 }

@@ -15,12 +15,18 @@ function compareItems(left: InventoryItem, right: InventoryItem): number {
 }
 
 /** Loads every page, so that filters and the shopping list are complete and work offline. */
+export const inventoryListOptions = {
+  query: { limit: limits.pageSize },
+  compare: compareItems,
+  loadsAllPages: true,
+};
+
 export function useInventoryList() {
-  return useRecordList(inventoryCollection, inventoryRoutes.list, {
-    query: { limit: limits.pageSize },
-    compare: compareItems,
-    loadsAllPages: true,
-  });
+  return useRecordList(
+    inventoryCollection,
+    inventoryRoutes.list,
+    inventoryListOptions,
+  );
 }
 
 export function useInventoryItem(itemId: string) {

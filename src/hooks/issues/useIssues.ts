@@ -6,8 +6,9 @@ import { useRecordList } from '../data/useRecordList';
 
 export const issueCollection = defineCollection<Issue>('issues');
 
-const listRules = {
+export const issueListOptions = {
   open: {
+    query: { status: 'open' },
     filter: (issue: Issue) => issue.status === 'open',
     compare: createKeyComparator<Issue>(
       'desc',
@@ -15,19 +16,21 @@ const listRules = {
     ),
   },
   resolved: {
+    query: { status: 'resolved' },
     filter: (issue: Issue) => issue.status === 'resolved',
     compare: createKeyComparator<Issue>(
       'desc',
       issue => `${issue.resolvedAt} ${issue.id}`,
     ),
   },
-};
+} as const;
 
 export function useIssueList(status: Issue['status']) {
-  return useRecordList(issueCollection, issueRoutes.list, {
-    query: { status },
-    ...listRules[status],
-  });
+  return useRecordList(
+    issueCollection,
+    issueRoutes.list,
+    issueListOptions[status],
+  );
 }
 
 export function useIssue(issueId: string) {

@@ -20,13 +20,15 @@ function compareLedgers(left: Ledger, right: Ledger): number {
   );
 }
 
+export const ledgerListOptions = {
+  compare: compareLedgers,
+  loadsAllPages: true,
+};
+
 /** Every ledger of the open site, with queued changes applied. Empty until the last page arrives, so a total is never partial. */
 export function useLedgers(): QueryStatus & { ledgers: LocalRecord<Ledger>[] } {
   const { items, hasMore, ackSequence, isLoading, error, refetch } =
-    useRecordList(ledgerCollection, ledgerRoutes.list, {
-      compare: compareLedgers,
-      loadsAllPages: true,
-    });
+    useRecordList(ledgerCollection, ledgerRoutes.list, ledgerListOptions);
   const paymentEffects = useLocalEffects(paymentCollection, ackSequence);
   const ledgers = useMemo(
     () =>

@@ -27,16 +27,26 @@ const compareEntries = createKeyComparator<ServiceEntry>(
   entry => `${entry.servicedAt} ${entry.createdAt} ${entry.id}`,
 );
 
+export const scheduleListOptions = {
+  query: { limit: limits.pageSize },
+  compare: compareSchedules,
+  loadsAllPages: true,
+};
+
 export function useScheduleList() {
-  return useRecordList(scheduleCollection, scheduleRoutes.list, {
-    query: { limit: limits.pageSize },
-    compare: compareSchedules,
-    loadsAllPages: true,
-  });
+  return useRecordList(
+    scheduleCollection,
+    scheduleRoutes.list,
+    scheduleListOptions,
+  );
 }
 
 export function useSchedule(scheduleId: string) {
   return useRecord(scheduleCollection, scheduleRoutes.get, { scheduleId });
+}
+
+export function getServiceLogOptions(scheduleId?: string) {
+  return { query: { scheduleId }, compare: compareEntries };
 }
 
 /** The entries of one schedule or, without `scheduleId`, of the whole site. */
@@ -46,9 +56,8 @@ export function useServiceLog(scheduleId?: string) {
     [scheduleId],
   );
   return useRecordList(serviceCollection, serviceEntryRoutes.list, {
-    query: { scheduleId },
+    ...getServiceLogOptions(scheduleId),
     filter,
-    compare: compareEntries,
   });
 }
 

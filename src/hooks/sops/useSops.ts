@@ -10,11 +10,13 @@ function compareSops(left: Sop, right: Sop): number {
   return compareNames(left.title, right.title);
 }
 
+export const sopListOptions = {
+  compare: compareSops,
+  loadsAllPages: true,
+};
+
 export function useSopList() {
-  return useRecordList(sopCollection, sopRoutes.list, {
-    compare: compareSops,
-    loadsAllPages: true,
-  });
+  return useRecordList(sopCollection, sopRoutes.list, sopListOptions);
 }
 
 export function useSop(sopId: string) {

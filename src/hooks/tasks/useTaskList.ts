@@ -15,6 +15,21 @@ import { taskCollection } from './collections';
 
 const SHARED_PAGE_SIZE = 100;
 
+export const sharedListOptions = {
+  unfinished: {
+    query: { state: 'unfinished', limit: SHARED_PAGE_SIZE },
+    compare: compareByDueDate,
+  },
+  complete: {
+    query: { state: 'complete', limit: SHARED_PAGE_SIZE },
+    compare: compareByCompletion,
+  },
+} as const;
+
+function getSharedListOptions(state: TaskFilter['state']) {
+  return sharedListOptions[state === 'complete' ? 'complete' : 'unfinished'];
+}
+
 interface TaskListOptions {
   isEnabled?: boolean;
   loadsAllPages?: boolean;
@@ -40,7 +55,7 @@ function useListRules({
   );
   return {
     filter,
-    compare: state === 'complete' ? compareByCompletion : compareByDueDate,
+    compare: getSharedListOptions(state).compare,
   };
 }
 
@@ -54,10 +69,7 @@ export function useSharedTaskList(
 ): RecordList<Task> {
   return useRecordList(taskCollection, taskRoutes.list, {
     ...useListRules(filter),
-    query: {
-      state: filter.state === 'complete' ? 'complete' : 'unfinished',
-      limit: SHARED_PAGE_SIZE,
-    },
+    query: getSharedListOptions(filter.state).query,
     isEnabled,
   });
 }

@@ -5,7 +5,7 @@ import { useRecordList } from '../data/useRecordList';
 
 export const todoCollection = defineCollection<Todo>('todos');
 
-const listOptions = {
+export const todoListOptions = {
   open: {
     query: { done: 'false' },
     filter: (todo: Todo) => !todo.done,
@@ -25,6 +25,10 @@ const listOptions = {
   },
 };
 
-export function useTodoList(status: keyof typeof listOptions) {
-  return useRecordList(todoCollection, todoRoutes.list, listOptions[status]);
+export function useTodoList(status: keyof typeof todoListOptions) {
+  return useRecordList(
+    todoCollection,
+    todoRoutes.list,
+    todoListOptions[status],
+  );
 }

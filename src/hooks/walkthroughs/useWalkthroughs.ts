@@ -49,11 +49,17 @@ function applySegmentEffects(
   };
 }
 
+export const walkthroughListOptions = {
+  query: { limit: PAGE_SIZE },
+  compare: compareWalkthroughs,
+};
+
 export function useWalkthroughList() {
-  const list = useRecordList(walkthroughCollection, walkthroughRoutes.list, {
-    query: { limit: PAGE_SIZE },
-    compare: compareWalkthroughs,
-  });
+  const list = useRecordList(
+    walkthroughCollection,
+    walkthroughRoutes.list,
+    walkthroughListOptions,
+  );
   const effects = useLocalEffects(segmentCollection, list.ackSequence);
   const items = useMemo(
     () => list.items.map(item => applySegmentEffects(item, effects)),

@@ -40,6 +40,12 @@ export const drafts = {
     discardRestTitle: 'Discard the {{count}} not read?',
     discardRestMessage: 'Photos taken here are not kept anywhere else.',
   },
+  banner: {
+    unsaved_one: '{{count}} draft task isn’t saved yet · Review',
+    unsaved_other: '{{count}} draft tasks aren’t saved yet · Review',
+    queued_one: '{{count}} draft task is still to be read',
+    queued_other: '{{count}} draft tasks are still to be read',
+  },
   card: {
     fallbackTitle: {
       photo: 'Follow up on this photo',

@@ -5,20 +5,20 @@ import type {
   QueryKey,
 } from '@tanstack/react-query';
 import type { KeyValueStore } from '../../device/keyValueStore';
-import type { ApiQueryKey } from './queryKeys';
+import { LEADING_PAGE_COUNT } from './listQuery';
+import {
+  joinChunks,
+  listChunkKeys,
+  MAX_CHUNK_COUNT,
+  splitIntoChunks,
+} from './queryChunks';
+import { ACCOUNT_SCOPE, type ApiQueryKey } from './queryKeys';
 
-/** Increment when a response shape changes incompatibly; entries of other versions are dropped and fetched again. */
-const CACHE_VERSION = 1;
-
-/** A UTF-16 code unit takes at most three UTF-8 bytes, so an entry stays under 1 MB. */
-const MAX_ENTRY_LENGTH = 330_000;
-const MAX_TOTAL_LENGTH = 4_000_000;
-const MAX_PERSISTED_PAGES = 5;
+/** Limits the JSON that the app parses when it starts. */
+const MAX_TOTAL_LENGTH = 6_000_000;
 
 interface PersistedQuery {
-  version: number;
   queryKey: QueryKey;
-  updatedAt: number;
   data: unknown;
 }
 
@@ -26,26 +26,18 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
-/** Keeps as many leading pages as fit. Returns null when not even one does. */
-function serializeQuery({ queryKey, state }: Query): string | null {
-  for (let pageCount = MAX_PERSISTED_PAGES; pageCount > 0; pageCount -= 1) {
-    const data = isInfiniteData(state.data)
+function serializeQuery({ queryKey, state, meta }: Query): string[] {
+  const data =
+    isInfiniteData(state.data) && !meta?.loadsAllPages
       ? {
-          pages: state.data.pages.slice(0, pageCount),
-          pageParams: state.data.pageParams.slice(0, pageCount),
+          pages: state.data.pages.slice(0, LEADING_PAGE_COUNT),
+          pageParams: state.data.pageParams.slice(0, LEADING_PAGE_COUNT),
         }
       : state.data;
-    const json = JSON.stringify({
-      version: CACHE_VERSION,
-      queryKey,
-      updatedAt: state.dataUpdatedAt,
-      data,
-    } satisfies PersistedQuery);
-    if (json.length <= MAX_ENTRY_LENGTH) {
-      return json;
-    }
-  }
-  return null;
+  return splitIntoChunks(
+    JSON.stringify({ queryKey, data } satisfies PersistedQuery),
+    state.dataUpdatedAt,
+  );
 }
 
 /** Restores the most recently fetched queries as stale data, and evicts the rest. */
@@ -54,52 +46,58 @@ export async function restoreQueries(
   keyValueStore: KeyValueStore,
   directory: string,
 ): Promise<void> {
-  const entries = (await keyValueStore.getEntries(`${directory}/`))
-    .map(([key, json]) => ({
-      key,
-      length: json.length,
-      ...(JSON.parse(json) as PersistedQuery),
-    }))
-    .sort((left, right) => right.updatedAt - left.updatedAt);
-  const evictedKeys: string[] = [];
+  const entries = await keyValueStore.getEntries(`${directory}/`);
+  const storedQueries = joinChunks(entries).sort(
+    (left, right) => right.updatedAt - left.updatedAt,
+  );
+  const evictedKeys = new Set(entries.map(([key]) => key));
   let totalLength = 0;
-  for (const entry of entries) {
-    totalLength += entry.length;
-    if (entry.version === CACHE_VERSION && totalLength <= MAX_TOTAL_LENGTH) {
-      queryClient.setQueryData(entry.queryKey, entry.data, {
-        updatedAt: entry.updatedAt,
-      });
-    } else {
-      evictedKeys.push(entry.key);
+  for (const { keys, updatedAt, json } of storedQueries) {
+    // No site opens without the site list.
+    const isRequired = keys[0]?.startsWith(`${directory}/${ACCOUNT_SCOPE}/`);
+    if (isRequired || totalLength + json.length <= MAX_TOTAL_LENGTH) {
+      const { queryKey, data } = JSON.parse(json) as PersistedQuery;
+      queryClient.setQueryData(queryKey, data, { updatedAt });
+      totalLength += json.length;
+      keys.forEach(key => evictedKeys.delete(key));
     }
   }
   await queryClient.invalidateQueries();
-  await keyValueStore.removeItems(evictedKeys);
+  await keyValueStore.removeItems([...evictedKeys]);
 }
 
-/** Stores each query in its own entry as it is fetched. Returns the unsubscribe function. */
+/** Stores each query as it is fetched, until it is removed from the cache. Returns the unsubscribe function. */
 export function persistQueries(
   queryClient: QueryClient,
   keyValueStore: KeyValueStore,
   directory: string,
 ): () => void {
-  return queryClient.getQueryCache().subscribe(event => {
-    if (
-      event.type !== 'updated' ||
-      event.action.type !== 'success' ||
-      event.query.meta?.isPersisted === false
-    ) {
-      return;
-    }
-    const [, scope] = event.query.queryKey as ApiQueryKey;
-    const key = `${directory}/${scope}/${event.query.queryHash}`;
-    const json = serializeQuery(event.query);
-    const write =
-      json === null
-        ? keyValueStore.removeItems([key])
-        : keyValueStore.setItem(key, json);
-    write.catch((error: unknown) =>
+  function writeChunks({ queryKey, queryHash }: Query, chunks: string[]) {
+    const [, scope] = queryKey as ApiQueryKey;
+    const keys = listChunkKeys(
+      `${directory}/${scope}/${queryHash}`,
+      MAX_CHUNK_COUNT,
+    );
+    // Started together, so that the writes of two responses do not interleave.
+    Promise.all([
+      ...keys.map(
+        (key, index) =>
+          chunks[index] && keyValueStore.setItem(key, chunks[index]),
+      ),
+      keyValueStore.removeItems(keys.slice(chunks.length)),
+    ]).catch((error: unknown) =>
       console.warn('Failed to persist a query', error),
     );
+  }
+
+  return queryClient.getQueryCache().subscribe(event => {
+    if (event.query.meta?.isPersisted === false) {
+      return;
+    }
+    if (event.type === 'updated' && event.action.type === 'success') {
+      writeChunks(event.query, serializeQuery(event.query));
+    } else if (event.type === 'removed') {
+      writeChunks(event.query, []);
+    }
   });
 }

@@ -1,6 +1,8 @@
 import { createTemporaryPath } from '../../device/fileNames';
 import type { Files, LocalFile } from '../../device/files';
 import type { Account } from '../account';
+import type { Change } from '../outbox/change';
+import { listRecordIds } from '../outbox/dependencies';
 import type { DraftItem } from './draftItem';
 
 export interface DraftState {
@@ -101,6 +103,17 @@ export function createDraftStore(
     );
   }
 
+  /** Finishes a save that was interrupted after its task was queued. A second save would be rejected. */
+  async function removeSavedItems(changes: readonly Change[]): Promise<void> {
+    const insertedIds = new Set(
+      changes.flatMap(change => listRecordIds(change, 'insert')),
+    );
+    const savedItems = getState().items.filter(({ id }) => insertedIds.has(id));
+    if (savedItems.length > 0) {
+      await removeItems(savedItems);
+    }
+  }
+
   /** Removes the item, and returns the function that restores it. */
   async function discardItem(item: DraftItem): Promise<() => Promise<void>> {
     const index = getState().items.findIndex(({ id }) => id === item.id);
@@ -116,6 +129,7 @@ export function createDraftStore(
     addItems,
     updateItem,
     removeItems,
+    removeSavedItems,
     discardItem,
   };
 }
