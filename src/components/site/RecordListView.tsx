@@ -35,41 +35,40 @@ export function RecordListView<Row extends { id: string }>({
   if (listProps.data.length === 0) {
     return <QueryFallback query={list}>{emptyState}</QueryFallback>;
   }
-  return (
-    <>
-      {list.error && (
-        <View style={styles.notice}>
-          <Banner
-            isInline
-            tone="neutral"
-            message={t('partialList')}
-            action={{
-              label: t('common:actions.retry'),
-              onPress: () => list.refetch(),
-            }}
-          />
-        </View>
-      )}
-      <FlashList
-        keyExtractor={row => row.id}
-        contentContainerStyle={
-          isBelowFilters ? styles.contentBelowFilters : styles.content
-        }
-        keyboardShouldPersistTaps="handled"
-        // Otherwise a record added at the top appears above the viewport.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={2}
-        refreshing={isRefreshing}
-        onRefresh={refreshList}
-        {...listProps}
+  const partialListNotice = list.error && (
+    <View style={styles.notice}>
+      <Banner
+        isInline
+        tone="info"
+        message={t('partialList')}
+        action={{
+          label: t('common:actions.retry'),
+          onPress: () => list.refetch(),
+        }}
       />
-    </>
+    </View>
+  );
+  return (
+    <FlashList
+      keyExtractor={row => row.id}
+      contentContainerStyle={
+        isBelowFilters ? styles.contentBelowFilters : styles.content
+      }
+      keyboardShouldPersistTaps="handled"
+      // Otherwise a record added at the top appears above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      ListHeaderComponent={partialListNotice}
+      {...listProps}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  notice: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   content: { padding: spacing.lg },
   contentBelowFilters: { padding: spacing.lg, paddingTop: spacing.xs },
 });

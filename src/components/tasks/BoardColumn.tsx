@@ -88,7 +88,11 @@ export function BoardColumn(props: BoardColumnProps) {
     <View role="group" aria-label={t(`states.${state}`)} style={styles.column}>
       <RecordListView
         // A refresh also covers the counts and the other columns.
-        list={{ ...list, refetch: () => invalidateSite(queryClient, site.id) }}
+        list={{
+          ...list,
+          refetch: () =>
+            Promise.all([list.refetch(), invalidateSite(queryClient, site.id)]),
+        }}
         data={list.items}
         emptyState={<EmptyColumn {...props} />}
         contentContainerStyle={styles.content}
