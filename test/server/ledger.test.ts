@@ -1,6 +1,7 @@
 import { homeRoutes } from '@siteroll/core/contracts/home';
 import { ledgerRoutes } from '@siteroll/core/contracts/ledger';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
+import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { randomUUID } from 'node:crypto';
 import { createLedgerClient } from '../helpers/ledgerClient';
 import { createPhotoClient } from '../helpers/photoClient';
@@ -15,12 +16,12 @@ let site;
 
 beforeAll(async () => {
   server = await startTestServer();
-  server.clock.setTime(new Date(`${TODAY}T12:00:00Z`));
 });
 
 afterAll(() => server.stop());
 
 beforeEach(async () => {
+  server.clock.setTime(new Date(`${TODAY}T12:00:00Z`));
   owner = await server.createUser();
   site = await server.createSite(owner, { timeZone: 'UTC', units: ['4B'] });
 });
@@ -304,5 +305,43 @@ describe('Home', () => {
       params: { siteId: site.id },
     });
     expect(summaries.ledger).toEqual({ count: 1 });
+  });
+});
+
+describe('Home, after an earlier request', () => {
+  let ledger;
+
+  async function listItems() {
+    return (await owner.callRoute(homeRoutes.listAttentionItems)).items;
+  }
+
+  beforeEach(async () => {
+    ledger = await createLedger({ startMonth: '2026-06', unit: '4B' });
+    expect(await listItems()).toHaveLength(1);
+  });
+
+  test('follows a payment and its deletion', async () => {
+    const payment = await ledger.createPayment({ month: '2026-06' });
+    expect(await listItems()).toHaveLength(0);
+    await ledger.callRoute(ledgerRoutes.deletePayment, undefined, payment.id);
+    expect(await listItems()).toHaveLength(1);
+  });
+
+  test('includes a new ledger', async () => {
+    await createLedger({ startMonth: '2026-06' });
+    expect(await listItems()).toHaveLength(2);
+  });
+
+  test('includes a new month', async () => {
+    server.clock.setTime(new Date('2026-07-02T12:00:00Z'));
+    expect(await listItems()).toHaveLength(2);
+  });
+
+  test('shows a renamed unit', async () => {
+    await owner.callRoute(siteRoutes.update, {
+      params: { siteId: site.id },
+      body: { unitRenames: [{ formerName: '4B', currentName: '4C' }] },
+    });
+    expect(await listItems()).toMatchObject([{ unit: '4C' }]);
   });
 });

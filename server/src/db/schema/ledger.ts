@@ -40,6 +40,8 @@ export const ledgers = pgTable(
     lateRule: jsonb().$type<LateRule>(),
     termsChanges: jsonb().$type<TermsChange[]>().notNull().default([]),
     feeOverrides: jsonb().$type<FeeOverride[]>().notNull().default([]),
+    /** Replaced on every write to the ledger or its payments, which invalidates the cached debts. */
+    revision: uuid().notNull().defaultRandom(),
     createdAt: isoTimestamp().notNull(),
   },
   table => [

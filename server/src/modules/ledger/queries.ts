@@ -1,12 +1,18 @@
 import type { Page } from '@siteroll/core/api/pagination';
 import type { Ledger } from '@siteroll/core/contracts/ledgerRecords';
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/database';
 import { createKeyset } from '../../db/keyset';
 import { ledgerPayments, ledgers } from '../../db/schema/ledger';
 import { matchSiteRecord } from '../../db/siteRecords';
 import { requireRow } from '../../http/errors';
 import type { SiteContext } from '../../http/routeHandler';
+
+export type LedgerRevision = Pick<
+  typeof ledgers.$inferSelect,
+  'siteId' | 'id' | 'payerName' | 'unit' | 'revision'
+>;
 
 // The cast to text keeps the amount out of a JSON number.
 const paymentsQuery = sql`
@@ -52,6 +58,30 @@ export async function listLedgersOfSites(
   return selectLedgers(db).where(inArray(ledgers.siteId, siteIds));
 }
 
+export async function listLedgersByIds(
+  db: Database,
+  siteId: string,
+  ledgerIds: string[],
+): Promise<(Ledger & LedgerRevision)[]> {
+  if (ledgerIds.length === 0) {
+    return [];
+  }
+  return selectLedgers(db).where(
+    and(eq(ledgers.siteId, siteId), inArray(ledgers.id, ledgerIds)),
+  );
+}
+
+export async function listLedgerRevisions(
+  db: Database,
+  siteIds: string[],
+): Promise<LedgerRevision[]> {
+  const { siteId, id, payerName, unit, revision } = ledgers;
+  return db
+    .select({ siteId, id, payerName, unit, revision })
+    .from(ledgers)
+    .where(inArray(siteId, siteIds));
+}
+
 export async function getLedger(
   { db, site }: SiteContext,
   ledgerId: string,
@@ -62,17 +92,16 @@ export async function getLedger(
 }
 
 /**
- * Serializes the writes to one ledger until the transaction ends. The read is a second
- * statement, so that it sees the payments committed while the first waited for the lock.
+ * Starts a new revision, and serializes the writes to one ledger until the transaction ends. The read
+ * is a second statement, so that it sees the payments committed while the first waited for the lock.
  */
 export async function lockLedger(
   context: SiteContext,
   ledgerId: string,
 ): Promise<Ledger> {
   await context.db
-    .select({ id: ledgers.id })
-    .from(ledgers)
-    .where(matchSiteRecord(ledgers, context.site.id, ledgerId))
-    .for('update');
+    .update(ledgers)
+    .set({ revision: randomUUID() })
+    .where(matchSiteRecord(ledgers, context.site.id, ledgerId));
   return getLedger(context, ledgerId);
 }
