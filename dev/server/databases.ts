@@ -29,9 +29,11 @@ async function runAdminQuery(
   return client.query(statement, values).finally(() => client.end());
 }
 
+/** Resolves with true if it created the database. */
 export async function createDatabaseIfMissing(
   databaseUrl: string,
-): Promise<void> {
+  templateName = 'template0',
+): Promise<boolean> {
   const databaseName = getDatabaseName(databaseUrl);
   const { rowCount } = await runAdminQuery(
     databaseUrl,
@@ -41,9 +43,10 @@ export async function createDatabaseIfMissing(
   if (rowCount === 0) {
     await runAdminQuery(
       databaseUrl,
-      `create database ${escapeIdentifier(databaseName)} encoding 'UTF8' template template0`,
+      `create database ${escapeIdentifier(databaseName)} encoding 'UTF8' template ${escapeIdentifier(templateName)}`,
     );
   }
+  return rowCount === 0;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

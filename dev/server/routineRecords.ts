@@ -46,7 +46,7 @@ const typeShares: [RecordType, number][] = [
   ['inventoryItem', 1],
   ['document', 1],
 ];
-const defaultTypes = typeShares.flatMap(([type, share]) =>
+const recordTypes = typeShares.flatMap(([type, share]) =>
   Array<RecordType>(share).fill(type),
 );
 
@@ -102,14 +102,11 @@ function buildRecord(
   }
 }
 
-/** Deterministic upkeep records from 2023 to 2026, in date order. Their types cycle through `types`. */
-export function buildRoutineRecords(
-  recordCount: number,
-  types = defaultTypes,
-): SeedRecord[] {
+/** Deterministic upkeep records from 2023 to 2026, in date order. */
+export function buildRoutineRecords(recordCount: number): SeedRecord[] {
   return Array.from({ length: recordCount }, (_value, index) =>
     buildRecord(
-      types[index % types.length]!,
+      recordTypes[index % recordTypes.length]!,
       index,
       addCalendarDays(
         FIRST_DATE,

@@ -1,7 +1,8 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
+import type { Session } from '@siteroll/core/contracts/auth';
 import path from 'node:path';
 
-function writeKeychain(secret) {
+function writeKeychain(secret: string) {
   return new Promise((resolve, reject) => {
     const request = indexedDB.open('siteroll-keychain');
     request.onupgradeneeded = () => request.result.createObjectStore('secrets');
@@ -15,36 +16,44 @@ function writeKeychain(secret) {
 }
 
 /** Opens Home as `user`, or the target of a `siteroll://` link. */
-export async function openApp(page, user, link = '') {
+export async function openApp(
+  page: Page,
+  user: { session: Session },
+  link = '',
+) {
   await page.goto('/blank.html');
   await page.evaluate(writeKeychain, JSON.stringify(user.session));
   await page.goto(`/app.html${link.replace('siteroll://', '#/')}`);
 }
 
-export function openTile(page, tileKey) {
+export function openTile(page: Page, tileKey: string) {
   return page.getByTestId(`tile-${tileKey}`).getByRole('button').click();
 }
 
-export async function openModule(page, user, tileKey) {
+export async function openModule(
+  page: Page,
+  user: { session: Session },
+  tileKey: string,
+) {
   await openApp(page, user);
   await openTile(page, tileKey);
 }
 
-export function getButton(scope, name) {
+export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: typeof name === 'string' });
 }
 
-export function pressButton(scope, name) {
+export function pressButton(scope: Page | Locator, name: string | RegExp) {
   return getButton(scope, name).click();
 }
 
 /** Ignores the screens under the top one, which stay mounted. */
-export function getVisibleText(scope, text) {
+export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 /** Cuts only the API, so the app can still be reloaded, as an installed app can be restarted. */
-export async function setOffline(page, isOffline) {
+export async function setOffline(page: Page, isOffline: boolean) {
   if (isOffline) {
     await page.route('**/api/**', abortRequest);
     await page.addInitScript(() => {
@@ -62,12 +71,12 @@ export async function setOffline(page, isOffline) {
   }, isOffline);
 }
 
-function abortRequest(route) {
+function abortRequest(route: Route) {
   return route.abort('internetdisconnected');
 }
 
 /** With SCREENSHOT_DIRECTORY set, saves `<name>-light.png` and `<name>-dark.png` there. */
-export async function saveScreenshots(page, name) {
+export async function saveScreenshots(page: Page, name: string) {
   const directory = process.env.SCREENSHOT_DIRECTORY;
   if (!directory) {
     return;
@@ -77,7 +86,7 @@ export async function saveScreenshots(page, name) {
       page.evaluate(() => [...document.images].every(image => image.complete)),
     )
     .toBe(true);
-  for (const colorScheme of ['dark', 'light']) {
+  for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     // Sheets and images animate in from JavaScript, which Playwright cannot await.
     await page.waitForTimeout(400);
