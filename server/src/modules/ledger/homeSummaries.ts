@@ -1,23 +1,36 @@
 import type { TileSummary } from '@siteroll/core/contracts/home';
+import type { Charge, Ledger } from '@siteroll/core/contracts/ledgerRecords';
+import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
 import { formatMonthName } from '@siteroll/core/dates/formatMonthName';
+import { isOutstanding } from '@siteroll/core/ledger/charges';
+import { buildStatement } from '@siteroll/core/ledger/statement';
 import { createKeyComparator } from '@siteroll/core/lists/comparators';
+import { isPositiveAmount } from '@siteroll/core/money/amount';
 import { UNDATED_SORT_KEY } from '@siteroll/core/tasks/taskOrder';
 import type { AccountContext, SiteContext } from '../../http/routeHandler';
 import type { AttentionResult } from '../serverModule';
 import type { AuthorizedSite } from '../sites/authorizedSite';
-import { listLedgerDebts, type LedgerDebt } from './ledgerDebts';
+import { ChargeCache, type LedgerCharge } from './chargeCache';
+
+/** Empty when credits cover the outstanding charges. */
+function listOwedCharges(ledger: Ledger, today: CalendarDate): Charge[] {
+  const { lines, total } = buildStatement(ledger, today);
+  return isPositiveAmount(total) ? lines.filter(isOutstanding) : [];
+}
+
+const owedChargeCache = new ChargeCache(listOwedCharges);
 
 /** The opening balance has no due date and sorts last. */
-const compareDueDates = createKeyComparator<LedgerDebt>(
+const compareDueDates = createKeyComparator<LedgerCharge>(
   'asc',
-  ({ charge }) => charge.dueDate ?? UNDATED_SORT_KEY,
+  ({ charge, ledger }) => `${charge.dueDate ?? UNDATED_SORT_KEY} ${ledger.id}`,
 );
 
 export async function getTileSummary({
   db,
   site,
 }: SiteContext): Promise<TileSummary> {
-  const debts = await listLedgerDebts(db, [site]);
+  const debts = await owedChargeCache.listCharges(db, [site]);
   return { count: new Set(debts.map(debt => debt.ledger.id)).size };
 }
 
@@ -26,7 +39,7 @@ export async function listAttentionItems(
   sites: AuthorizedSite[],
   limit: number,
 ): Promise<AttentionResult> {
-  const debts = await listLedgerDebts(db, sites);
+  const debts = await owedChargeCache.listCharges(db, sites);
   const items = debts
     .sort(compareDueDates)
     .slice(0, limit)

@@ -51,11 +51,11 @@ export async function listLedgers(
   return keyset.buildPage(rows, limit);
 }
 
-export async function listLedgersOfSites(
+export async function listSiteLedgers(
   db: Database,
-  siteIds: string[],
-): Promise<(Ledger & { siteId: string })[]> {
-  return selectLedgers(db).where(inArray(ledgers.siteId, siteIds));
+  siteId: string,
+): Promise<Ledger[]> {
+  return selectLedgers(db).where(eq(ledgers.siteId, siteId));
 }
 
 export async function listLedgersByIds(

@@ -1,7 +1,9 @@
+import type { Charge, Ledger } from '@siteroll/core/contracts/ledgerRecords';
 import { hasPermission } from '@siteroll/core/access/permissions';
 import type { UpcomingItem } from '@siteroll/core/contracts/reminders';
 import {
   addCalendarDays,
+  type CalendarDate,
   countDaysBetween,
 } from '@siteroll/core/dates/calendarDate';
 import {
@@ -24,7 +26,7 @@ import { schedules } from '../../db/schema/maintenance';
 import { buildDueSortKey, tasks } from '../../db/schema/tasks';
 import type { AccountContext } from '../../http/routeHandler';
 import { createPendingOccurrences } from '../bills/series';
-import { listLedgersOfSites } from '../ledger/queries';
+import { ChargeCache } from '../ledger/chargeCache';
 import {
   listAuthorizedSites,
   type AuthorizedSite,
@@ -33,8 +35,8 @@ import {
 const HORIZON_DAYS = 30;
 const MAX_ITEM_COUNT = 500;
 
-function getHorizon(site: AuthorizedSite) {
-  return addCalendarDays(site.today, HORIZON_DAYS);
+function getHorizon(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, HORIZON_DAYS);
 }
 
 function matchUpcoming(
@@ -44,7 +46,7 @@ function matchUpcoming(
 ) {
   return and(
     eq(siteId, site.id),
-    between(dueDate, site.today, getHorizon(site)),
+    between(dueDate, site.today, getHorizon(site.today)),
   );
 }
 
@@ -112,35 +114,26 @@ async function listBills(
   return rows.map(row => ({ ...row, type: 'bill' }));
 }
 
+function listUpcomingCharges(ledger: Ledger, today: CalendarDate): Charge[] {
+  const horizon = getHorizon(today);
+  const months = listMonths(getCalendarMonth(today), getCalendarMonth(horizon));
+  return calculateCharges(ledger, months, today)
+    .filter(isOutstanding)
+    .filter(({ dueDate }) => dueDate && dueDate >= today && dueDate <= horizon);
+}
+
+const upcomingChargeCache = new ChargeCache(listUpcomingCharges);
+
 async function listLedgerCharges(
   { db }: AccountContext,
   sites: AuthorizedSite[],
 ): Promise<UpcomingItem[]> {
-  const ledgers = await listLedgersOfSites(
-    db,
-    sites.map(site => site.id),
+  const charges = await upcomingChargeCache.listCharges(db, sites);
+  return charges.flatMap(({ ledger, charge: { dueDate } }) =>
+    dueDate
+      ? { ...ledger, type: 'ledger', title: ledger.payerName, dueDate }
+      : [],
   );
-  return sites.flatMap(site => {
-    const horizon = getHorizon(site);
-    const months = listMonths(
-      getCalendarMonth(site.today),
-      getCalendarMonth(horizon),
-    );
-    return ledgers
-      .filter(ledger => ledger.siteId === site.id)
-      .flatMap(ledger =>
-        calculateCharges(ledger, months, site.today)
-          .filter(isOutstanding)
-          .flatMap(charge => charge.dueDate ?? [])
-          .filter(dueDate => dueDate >= site.today && dueDate <= horizon)
-          .map(dueDate => ({
-            ...ledger,
-            type: 'ledger' as const,
-            title: ledger.payerName,
-            dueDate,
-          })),
-      );
-  });
 }
 
 const sources = [

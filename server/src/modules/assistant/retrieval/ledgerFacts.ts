@@ -4,7 +4,7 @@ import { buildStatement } from '@siteroll/core/ledger/statement';
 import { getTerms } from '@siteroll/core/ledger/terms';
 import { isPositiveAmount } from '@siteroll/core/money/amount';
 import type { SiteContext } from '../../../http/routeHandler';
-import { listLedgersOfSites } from '../../ledger/queries';
+import { listSiteLedgers } from '../../ledger/queries';
 
 const MAX_MONTH_COUNT = 6;
 
@@ -22,7 +22,7 @@ export async function loadLedgerFacts({
   if (!hasPermission(site, { module: 'ledger', action: 'read' })) {
     return [];
   }
-  const ledgers = await listLedgersOfSites(db, [site.id]);
+  const ledgers = await listSiteLedgers(db, site.id);
   return ledgers.map(ledger => {
     const { lines, total } = buildStatement(ledger, site.today);
     const { monthlyAmount, dueDay } = getTerms(
