@@ -7,7 +7,7 @@ import { fileTypeFromBuffer } from 'file-type';
 import { HttpError } from '../../http/errors';
 import type { UploadedFile } from '../../http/parseUpload';
 import type { PdfParser } from '../../services/pdf/pdfParser';
-import { createThumbnail } from '../photos/processImage';
+import { createPreviews } from '../photos/processImage';
 import { rejectCorruptImage, validateImage } from '../photos/validateImage';
 
 interface FileDetails {
@@ -53,7 +53,8 @@ export async function inspectFile(
       await validateImage(bytes);
       return {
         mime,
-        thumbnail: await createThumbnail(bytes).catch(rejectCorruptImage),
+        thumbnail: (await createPreviews(bytes).catch(rejectCorruptImage))
+          .thumbnail,
       };
     case null:
       if (hasCorruptPdfHeader(name, mime)) {

@@ -7,7 +7,7 @@ import {
 } from '@siteroll/core/images/imageSize';
 import { getTakenAt } from '@siteroll/core/images/takenAt';
 import sharp, { type Metadata, type Sharp } from 'sharp';
-import { rgbaToThumbHash } from 'thumbhash';
+import { encodeThumbhash } from './encodeThumbhash';
 import { stripJpegMetadata } from './stripJpegMetadata';
 import { rejectCorruptImage, validateImage } from './validateImage';
 
@@ -18,8 +18,6 @@ export interface ProcessedImage extends ImageSize {
   thumbhash: string;
   exifTakenAt: string | null;
 }
-
-const THUMBHASH_EDGE = 24;
 
 function resizeWithin(image: Sharp, maxEdge: number): Sharp {
   return image.resize(maxEdge, maxEdge, {
@@ -53,23 +51,20 @@ async function normalizeImage(
   return { jpeg: data, width: info.width, height: info.height };
 }
 
-export function createThumbnail(bytes: Buffer): Promise<Buffer> {
-  return resizeWithin(openImage(bytes).autoOrient(), THUMBNAIL_EDGE)
+/** Both previews come from one decode of `bytes`. */
+export async function createPreviews(bytes: Buffer) {
+  const { data, info } = await resizeWithin(
+    openImage(bytes).autoOrient(),
+    THUMBNAIL_EDGE,
+  )
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY_PERCENT })
-    .toBuffer();
-}
-
-async function createPreviews(jpeg: Buffer) {
-  const thumbnail = await createThumbnail(jpeg);
-  const { data, info } = await resizeWithin(sharp(thumbnail), THUMBHASH_EDGE)
-    .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const thumbhash = Buffer.from(
-    rgbaToThumbHash(info.width, info.height, data),
-  ).toString('base64');
-  return { thumbnail, thumbhash };
+  const { width, height, channels } = info;
+  const thumbnail = await sharp(data, { raw: { width, height, channels } })
+    .jpeg({ quality: JPEG_QUALITY_PERCENT })
+    .toBuffer();
+  return { thumbnail, thumbhash: encodeThumbhash(data, info) };
 }
 
 /** Validates an upload by its content. An EXIF time with no offset is wall time in `timeZone`. */
