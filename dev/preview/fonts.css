@@ -14,3 +14,8 @@
   font-family: Inter-Bold;
   src: url('../../generated/fonts/Inter-Bold.ttf');
 }
+
+/* Each family has one weight, which a phone does not embolden. */
+:root {
+  font-synthesis: none;
+}

@@ -9,6 +9,7 @@ type WebSvg = Svg & { elementRef: RefObject<SVGSVGElement> };
 
 async function createFontStyle(): Promise<SVGStyleElement> {
   const style = document.createElementNS('http://www.w3.org/2000/svg', 'style');
+  style.append('text { font-synthesis: none; }');
   for (const { family, content } of await loadFontFiles()) {
     const base64 = fromByteArray(new Uint8Array(content));
     style.append(

@@ -66,6 +66,8 @@ export function LabelShape({
           y={baselineY}
           textAnchor="middle"
           fontFamily={fontFamilies.bold}
+          // Without a weight, SVG text on iOS takes the regular face of the family.
+          fontWeight="bold"
           fontSize={fontSize}
           fill={markupColors[textColorsByBackground[color]]}
         >
