@@ -3,6 +3,7 @@ import {
   getCalendarDate,
   type CalendarDate,
 } from '@siteroll/core/dates/calendarDate';
+import { createZonedFormatter } from '@siteroll/core/dates/zonedFormatter';
 import { isUnitCode } from '@siteroll/core/sites/unitNames';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -79,19 +80,15 @@ export function formatDue(
   return daysUntilDue === 0 ? t('due.today') : t('due.tomorrow');
 }
 
-const timeFormattersByZone: Record<string, Intl.DateTimeFormat> = {};
+const formatHourAndMinute = createZonedFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+});
 
 /** "9:12 AM", as the wall time in `timeZone`. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  timeFormattersByZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour: 'numeric',
-    minute: '2-digit',
-  });
   // Some ICU versions put U+202F before the day period.
-  return timeFormattersByZone[timeZone]
-    .format(new Date(instant))
-    .replace(/\s/g, ' ');
+  return formatHourAndMinute(instant, timeZone).replace(/\s/g, ' ');
 }
 
 /** "8 AM", from an hour between 0 and 23. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema } from '../api/pagination';
 import { defineRoute } from '../api/route';
-import { isTimeZone } from '../dates/calendarDate';
+import { isTimeZone, resolveTimeZone } from '../dates/zonedFormatter';
 import { limits } from '../limits';
 import { deduplicateUnits } from '../sites/unitList';
 import { plans } from '../subscriptions/products';
@@ -64,7 +64,8 @@ export const siteFieldsSchema = z.object({
   timeZone: z
     .string()
     .refine(
-      timeZone => /^[A-Z]/.test(timeZone) && isTimeZone(timeZone),
+      timeZone =>
+        /^[A-Z]/.test(timeZone) && isTimeZone(resolveTimeZone(timeZone)),
       'Choose another time zone.',
     ),
   currency: z

@@ -1,41 +1,22 @@
+import { createZonedFormatter } from './zonedFormatter';
+
 /** A day with no time or zone, as `YYYY-MM-DD`. String order is date order. */
 export type CalendarDate = string;
 
 const DAY_MS = 86_400_000;
 
-// Constructing a formatter costs far more than using one.
-const formattersByZone = new Map<string, Intl.DateTimeFormat>();
-
-function getFormatter(timeZone: string): Intl.DateTimeFormat {
-  let formatter = formattersByZone.get(timeZone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-    });
-    formattersByZone.set(timeZone, formatter);
-  }
-  return formatter;
-}
-
-export function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone }));
-  } catch {
-    return false;
-  }
-}
+const formatNumericDate = createZonedFormatter({
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
 
 /** The day on which `instant` falls in `timeZone`. */
 export function getCalendarDate(
   instant: Date | string | number,
   timeZone: string,
 ): CalendarDate {
-  const [month, day, year] = getFormatter(timeZone)
-    .format(new Date(instant))
-    .split('/');
+  const [month, day, year] = formatNumericDate(instant, timeZone).split('/');
   return `${year}-${month}-${day}`;
 }
 

@@ -1,13 +1,15 @@
 import { getCalendarDate } from './calendarDate';
+import { createZonedFormatter } from './zonedFormatter';
+
+const formatClockTime = createZonedFormatter({
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+});
 
 /** The time since midnight that clocks in `timeZone` show. */
 export function getClockTimeMs(instantMs: number, timeZone: string): number {
-  const clockTime = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour: 'numeric',
-    minute: 'numeric',
-    second: 'numeric',
-  }).format(instantMs);
+  const clockTime = formatClockTime(instantMs, timeZone);
   const [hour = 0, minute = 0, second = 0] = clockTime
     .split(':')
     .map(part => parseInt(part, 10));
