@@ -1,6 +1,8 @@
 import type { ImageFormat } from './imageFormat';
 
 export type ImageErrorCode =
+  /** The file has no content or does not exist. */
+  | 'empty'
   | 'notAnImage'
   /** The file is incomplete or corrupt. */
   | 'truncated'

@@ -1,4 +1,4 @@
-import { read, stat } from '@dr.pogodin/react-native-fs';
+import { stat } from '@dr.pogodin/react-native-fs';
 import { useCallback, useRef, useState, type ComponentRef } from 'react';
 import { WebView } from 'react-native-webview';
 import { assetPaths } from '../assetPaths';
@@ -6,9 +6,9 @@ import type { DocumentViewProps } from '../documentView';
 import { useViewerBridge } from '../useViewerBridge';
 import type { ViewerCommand } from '../viewerMessages';
 import { getAssetUri } from './assets';
+import { readBase64Chunks } from './chunkedReads';
 import { getAbsolutePath } from './paths';
 
-const CHUNK_BYTE_COUNT = 512 * 1024;
 const MAX_RESTART_COUNT = 3;
 
 const viewerSource = { uri: getAssetUri(assetPaths.viewerPage) };
@@ -27,10 +27,9 @@ function ViewerWebView({
   async function sendContent() {
     const path = getAbsolutePath(props.file);
     const { size } = await stat(path);
-    for (let offset = 0; offset < size; offset += CHUNK_BYTE_COUNT) {
-      const base64 = await read(path, CHUNK_BYTE_COUNT, offset, 'base64');
-      sendCommand({ type: 'chunk', base64 });
-    }
+    await readBase64Chunks(path, size, base64 =>
+      sendCommand({ type: 'chunk', base64 }),
+    );
   }
 
   const handleViewerMessage = useViewerBridge(props, {

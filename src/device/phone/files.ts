@@ -1,7 +1,8 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray } from 'base64-js';
 import { createTemporaryPath } from '../fileNames';
 import type { Files } from '../files';
+import { readFileBytes } from './chunkedReads';
 import { downloadToPath } from './downloadToPath';
 import {
   getAbsolutePath,
@@ -28,13 +29,8 @@ async function measureEntry(
 }
 
 export const files: Files = {
-  async readBytes(file, maxByteCount) {
-    const path = getAbsolutePath(file);
-    return toByteArray(
-      maxByteCount === undefined
-        ? await fileSystem.readFile(path, 'base64')
-        : await fileSystem.read(path, maxByteCount, 0, 'base64'),
-    );
+  readBytes(file, maxByteCount) {
+    return readFileBytes(getAbsolutePath(file), maxByteCount);
   },
 
   async writeBytes(file, bytes) {

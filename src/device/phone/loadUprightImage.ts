@@ -1,9 +1,7 @@
-import { read } from '@dr.pogodin/react-native-fs';
 import { detectImageFormat } from '@siteroll/core/images/imageFormat';
 import { parseImageMetadata } from '@siteroll/core/images/imageMetadata';
 import { fitWithinEdge } from '@siteroll/core/images/imageSize';
 import { getOrientationTransform } from '@siteroll/core/images/orientation';
-import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { Images, type Image } from 'react-native-nitro-image';
 import type { LocalFile } from '../files';
@@ -16,9 +14,7 @@ const JPEG_HEADER_BYTE_COUNT = 128 * 1024;
 const WHITE = { r: 1, g: 1, b: 1, a: 1 };
 
 async function readOrientation(source: LocalFile): Promise<number> {
-  const header = toByteArray(
-    await read(getAbsolutePath(source), JPEG_HEADER_BYTE_COUNT, 0, 'base64'),
-  );
+  const header = await files.readBytes(source, JPEG_HEADER_BYTE_COUNT);
   const bytes =
     detectImageFormat(header) === 'JPEG'
       ? header

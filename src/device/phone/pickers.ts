@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  exists,
   TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
 import {
@@ -11,6 +12,7 @@ import {
 import { Platform } from 'react-native';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import type { DocumentPicker } from '../documentPicker';
+import { createTemporaryPath } from '../fileNames';
 import type { LocalFile, NamedFile } from '../files';
 import type { PhotoPicker } from '../photoPicker';
 import { files } from './files';
@@ -40,8 +42,12 @@ async function importAsset({ uri, fileName, type }: Asset): Promise<NamedFile> {
   if (!uri) {
     throw new Error('launchImageLibrary returned an asset with no uri');
   }
+  // iOS writes no file for a photo that it cannot download from iCloud. That must not reject the other photos.
+  const path = convertUriToPath(uri);
   return {
-    file: await moveToTemporaryArea(convertUriToPath(uri), '.jpg'),
+    file: (await exists(path))
+      ? await moveToTemporaryArea(path, '.jpg')
+      : createTemporaryPath('.jpg'),
     name: fileName ?? 'photo',
     mimeType: type ?? UNKNOWN_MIME_TYPE,
   };

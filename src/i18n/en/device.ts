@@ -4,6 +4,8 @@ export const device = {
   panHint: 'Move around with two fingers',
   imageErrors: {
     notAnImage: 'This file isn’t a photo.',
+    empty:
+      'This photo is empty or couldn’t be downloaded. Check your connection and add it again.',
     truncated: 'This photo is damaged or incomplete. Try the original file.',
     tooLarge:
       'This photo is too large. The limit is {{megabytes}} MB and {{megapixels}} megapixels.',

@@ -21,7 +21,11 @@ export interface PreparedPhoto extends JpegFile {
 const universalFormats: ImageFormat[] = ['JPEG', 'PNG', 'WebP', 'GIF', 'BMP'];
 
 async function inspectSource(files: Files, source: LocalFile) {
-  if ((await files.getByteCount(source)) > limits.sourcePhotoBytes) {
+  const byteCount = await files.getByteCount(source);
+  if (byteCount === 0) {
+    throw new ImageError('empty', null);
+  }
+  if (byteCount > limits.sourcePhotoBytes) {
     throw new ImageError('tooLarge', null);
   }
   const bytes = await files.readBytes(source);

@@ -49,6 +49,12 @@ it('has no capture time for a file with no EXIF data', async () => {
   expect(takenAt).toBeNull();
 });
 
+it('rejects a file with no content', async () => {
+  await expect(prepareBytes(Buffer.alloc(0))).rejects.toMatchObject({
+    code: 'empty',
+  });
+});
+
 it('rejects a text file named .jpg', async () => {
   await expect(prepareBytes(Buffer.from('notes'))).rejects.toMatchObject({
     code: 'notAnImage',
