@@ -54,8 +54,16 @@ export const keyValueStore: KeyValueStore = {
 
 export const keychain: Keychain = {
   async readSecret() {
-    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({
+        service: KEYCHAIN_SERVICE,
+      });
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      // Android's keystore can lose its key. Rejecting would fail every start, while a sign-in replaces the entry.
+      console.warn('Failed to read the keychain', error);
+      return null;
+    }
   },
 
   async writeSecret(secret) {
