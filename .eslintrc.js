@@ -25,11 +25,13 @@ const phoneLibraries = {
     '@react-native-community/*',
     '@react-native-documents/*',
     '@react-native-voice/*',
+    '@sayem314/react-native-keep-awake',
     'onnxruntime-react-native',
     'react-native-get-random-values',
     'react-native-html-to-pdf',
     'react-native-image-picker',
     'react-native-keychain',
+    'react-native-localize',
     'react-native-nitro-*',
     'react-native-share',
     'react-native-vision-camera',
@@ -44,6 +46,35 @@ const iconIndex = {
   message:
     'Metro does not tree-shake. Import lucide-react-native/icons/<name>.',
 };
+
+/** Code that works in the browser preview and fails on a phone. */
+const browserOnlySyntax = [
+  {
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+    message: 'Hermes has only Intl.Collator, DateTimeFormat and NumberFormat.',
+  },
+  {
+    selector: 'MemberExpression[property.name="localeCompare"]',
+    message:
+      'Hermes constructs a collator for each call. Use @siteroll/core/lists/comparators.',
+  },
+  {
+    selector:
+      'CallExpression[callee.name=/^use(Pan|Pinch|Tap|LongPress|Fling|Rotation)Gesture$/] > ObjectExpression > SpreadElement',
+    message:
+      'The worklets plugin fails on a spread in a gesture configuration.',
+  },
+  {
+    selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+    message: 'VoiceOver adjusts only accessibilityRole="adjustable".',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+    message: 'A native Text ignores aria-live. Use accessibilityLiveRegion.',
+  },
+];
 
 function restrictImports(files, patterns, paths = []) {
   return {
@@ -71,6 +102,10 @@ module.exports = {
     'react-native/no-color-literals': 'error',
   },
   overrides: [
+    {
+      files: ['App.tsx', 'src/**', 'core/**'],
+      rules: { 'no-restricted-syntax': ['error', ...browserOnlySyntax] },
+    },
     restrictImports(['core/**'], [...hermesPatterns, appCode], builtinModules),
     restrictImports(['server/src/**'], [devAndTest, appCode]),
     restrictImports(

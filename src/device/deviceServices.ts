@@ -1,5 +1,6 @@
 import type { OcrModels } from '@siteroll/core/ocr/types';
 import type { ComponentType } from 'react';
+import type { ThemePreference } from '../theme';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
@@ -41,6 +42,8 @@ export interface DeviceServices {
   locale: Locale;
   DocumentView: ComponentType<DocumentViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Themes what the platform draws itself, such as pickers, scroll bars and the share sheet. */
+  applyNativeTheme(preference: ThemePreference): void;
   /** The first call loads the runtime and the models; later calls reuse them. */
   loadOcrModels(): Promise<OcrModels>;
   /** Absent in a build that cannot take purchases. */

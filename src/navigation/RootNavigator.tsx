@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { BackGestureProvider } from '../components/ui/BackGestureProvider';
 import { SheetHost } from '../components/ui/SheetHost';
 import { useTheme } from '../theme';
 import type { RootStackParamList } from './routes';
@@ -15,8 +16,19 @@ import type { PendingLink } from './usePendingLink';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // A sheet rendered beside a `Screen` also needs the account, site and navigation contexts.
-function renderScreenLayout({ children }: { children: ReactNode }) {
-  return <SheetHost>{children}</SheetHost>;
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactNode;
+}) {
+  const screen = screens.find(({ name }) => name === route.name);
+  return (
+    <BackGestureProvider isEnabled={screen?.options?.gestureEnabled ?? true}>
+      <SheetHost>{children}</SheetHost>
+    </BackGestureProvider>
+  );
 }
 
 export function RootNavigator({

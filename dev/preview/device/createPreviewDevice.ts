@@ -14,7 +14,14 @@ import { documentPicker, photoPicker } from './pickers';
 import { shareSheet } from './shareSheet';
 import { speechRecognizer } from './speechRecognizer';
 import { keychain, keyValueStore } from './storage';
-import { clipboard, connectivity, links, locale, wakeLock } from './system';
+import {
+  applyNativeTheme,
+  clipboard,
+  connectivity,
+  links,
+  locale,
+  wakeLock,
+} from './system';
 
 const importPrinter = () => import('./pdf/printHtml');
 
@@ -59,6 +66,7 @@ export async function createPreviewDevice({
     locale,
     DocumentView,
     DatePicker,
+    applyNativeTheme,
     loadOcrModels,
     billing: createLocalBilling(keyValueStore),
     notifier: 'Notification' in window ? notifier : undefined,

@@ -4,6 +4,7 @@ import type { Connectivity } from '../../../src/device/connectivity';
 import { hasAllowedScheme, type Links } from '../../../src/device/links';
 import { getDateOrder, type Locale } from '../../../src/device/locale';
 import type { WakeLock } from '../../../src/device/wakeLock';
+import type { ThemePreference } from '../../../src/theme';
 
 const currenciesByRegion: Record<string, string> = countryToCurrency;
 
@@ -61,3 +62,8 @@ export const wakeLock: WakeLock = {
     return () => request.then(sentinel => sentinel?.release());
   },
 };
+
+export function applyNativeTheme(preference: ThemePreference): void {
+  document.documentElement.style.colorScheme =
+    preference === 'system' ? 'light dark' : preference;
+}

@@ -18,9 +18,14 @@ export function SessionRoot() {
   );
   const [themePreference] = useThemePreference();
   const pendingLink = usePendingLink();
-  const { notifier } = useDevice();
+  const { notifier, applyNativeTheme } = useDevice();
   const isSignedIn = user !== undefined;
   const navigator = <RootNavigator isSignedIn={isSignedIn} {...pendingLink} />;
+
+  useEffect(
+    () => applyNativeTheme(themePreference),
+    [applyNativeTheme, themePreference],
+  );
 
   useEffect(() => {
     if (!isSignedIn) {

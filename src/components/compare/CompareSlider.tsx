@@ -84,7 +84,7 @@ export function CompareSlider({ pair, formatDate }: PairViewProps) {
         <GestureDetector gesture={gesture}>
           <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={t('sliderLabel', {
               before: formatDate(pair.before),
               after: formatDate(pair.after),

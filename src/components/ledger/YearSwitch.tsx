@@ -26,7 +26,7 @@ export function YearSwitch({ year, onYearChange }: YearSwitchProps) {
         onPress={() => onYearChange(year - 1)}
       />
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="bodyStrong"
         isTabular
         maxFontSizeMultiplier={maxFontScales.compact}

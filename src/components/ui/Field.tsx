@@ -30,7 +30,12 @@ export function Field({
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" tone="danger">
+        <Text
+          role="alert"
+          accessibilityLiveRegion="polite"
+          variant="caption"
+          tone="danger"
+        >
           {error}
         </Text>
       ) : null}

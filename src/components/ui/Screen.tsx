@@ -1,10 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import {
-  StatusBar,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -12,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useTheme } from '../../theme';
+import { ScreenStatusBar } from './ScreenStatusBar';
 import { Separator } from './Separator';
 import { SheetHost } from './SheetHost';
 import { TitleBar, type TitleBarProps } from './TitleBar';
@@ -45,7 +41,7 @@ export function Screen({
   children,
   ...titleBarProps
 }: ScreenProps) {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
@@ -63,9 +59,7 @@ export function Screen({
 
   return (
     <SheetHost>
-      <StatusBar
-        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
-      />
+      <ScreenStatusBar />
       <KeyboardAvoidingView
         behavior="padding"
         enabled={!isScrollable}

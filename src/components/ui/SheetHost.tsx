@@ -5,6 +5,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBackGestureLock } from './BackGestureProvider';
 import { SheetPanel, type SheetContentProps } from './SheetPanel';
 import { reduceSheetStack, type SheetStackAction } from './sheetStack';
 
@@ -26,6 +27,8 @@ export function SheetHost({ children }: SheetHostProps) {
     [],
   );
   const activeSheet = sheets.filter(sheet => sheet.isOpen).pop();
+  // A back swipe would remove the screen together with the unsaved input of its sheet.
+  useBackGestureLock(activeSheet !== undefined);
 
   return (
     <SheetHostContext value={dispatch}>

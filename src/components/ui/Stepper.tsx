@@ -36,7 +36,7 @@ export function Stepper({
     <Text
       variant={isLarge ? 'display' : 'bodyStrong'}
       isTabular
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       maxFontSizeMultiplier={maxFontScales.compact}
     >
       {value}

@@ -13,6 +13,7 @@ import { shareSheet } from './shareSheet';
 import { createSpeechRecognizer } from './speechRecognizer';
 import { keychain, keyValueStore } from './storage';
 import {
+  applyNativeTheme,
   clipboard,
   createConnectivity,
   links,
@@ -32,6 +33,7 @@ export function createPhoneDevice(serverUrl: string): DeviceServices {
     connectivity: createConnectivity(),
     speechRecognizer: createSpeechRecognizer(),
     loadOcrModels: pMemoize(createOcrModels),
+    applyNativeTheme,
     camera,
     clipboard,
     documentPicker,

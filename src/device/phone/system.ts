@@ -4,8 +4,9 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { getCurrencies, getLocales, getTimeZone } from 'react-native-localize';
+import type { ThemePreference } from '../../theme';
 import type { Clipboard } from '../clipboard';
 import type { Connectivity } from '../connectivity';
 import { hasAllowedScheme, type Links } from '../links';
@@ -51,6 +52,12 @@ export const locale: Locale = {
     dateOrder: getDateOrder(getLanguageTag()),
   }),
 };
+
+export function applyNativeTheme(preference: ThemePreference): void {
+  Appearance.setColorScheme(
+    preference === 'system' ? 'unspecified' : preference,
+  );
+}
 
 export const wakeLock: WakeLock = {
   acquireLock() {

@@ -4,14 +4,16 @@ import {
   getDateInMonth,
   type CalendarMonth,
 } from '@siteroll/core/dates/calendarMonth';
+import { createKeyComparator } from '@siteroll/core/lists/comparators';
 import { useCallback } from 'react';
 import { useRecord } from '../data/useRecord';
 import { useRecordList } from '../data/useRecordList';
 import { billCollection } from './billCollection';
 
-function compareByDueDate(left: Bill, right: Bill): number {
-  return (left.dueDate + left.id).localeCompare(right.dueDate + right.id);
-}
+const compareByDueDate = createKeyComparator<Bill>(
+  'asc',
+  ({ dueDate, id }) => `${dueDate} ${id}`,
+);
 
 export const billListOptions = {
   unpaid: {
