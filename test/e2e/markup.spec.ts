@@ -241,7 +241,7 @@ test('a member with Tasks but no Photo log marks up the photo of a task', async 
     member,
     buildRecordLink(site.id, { type: 'task', id: task.id }),
   );
-  await pressButton(page, 'Open photo 1');
+  await pressButton(page, 'Photo 1');
   await saveMarkedCopy(page);
 
   const { copy } = await downloadCopy(client);
