@@ -1,8 +1,8 @@
 import { mkdtemp, open, rm, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { addAbortSignal, pipeline, Readable } from 'node:stream';
-import { constants, crc32, createDeflateRaw } from 'node:zlib';
+import { addAbortSignal, Readable } from 'node:stream';
+import { constants, crc32, deflateRawSync } from 'node:zlib';
 import {
   encodeArchiveEnd,
   encodeDataDescriptor,
@@ -17,42 +17,40 @@ export interface ZipEntry extends Pick<EntryMetadata, 'path' | 'modifiedAt'> {
   isCompressible: boolean;
 }
 
-// `pipeline` destroys its last stream with the error, which the reader of that stream then throws.
-function ignorePipelineResult(): void {}
+const FINAL_DEFLATE_BLOCK = deflateRawSync('');
 
-/** Yields the header, content and descriptor of `entry`, and accumulates its checksum and sizes in `metadata`. */
+/**
+ * Flushed blocks concatenate into one deflate stream, which costs far less than a zlib stream per photo.
+ * Incompressible content is deflated too, because streaming readers reject a stored entry with a data descriptor.
+ */
+function deflateChunk(chunk: Buffer, isCompressible: boolean): Buffer {
+  return deflateRawSync(chunk, {
+    level: isCompressible ? constants.Z_BEST_SPEED : constants.Z_NO_COMPRESSION,
+    finishFlush: constants.Z_SYNC_FLUSH,
+  });
+}
+
+/** Yields the header, content and descriptor of an entry, and accumulates its checksum and sizes in `metadata`. */
 async function* encodeEntry(
   { content, isCompressible }: ZipEntry,
   metadata: EntryMetadata,
   signal: AbortSignal,
 ): AsyncGenerator<Buffer> {
-  async function* measureContent(chunks: AsyncIterable<Buffer>) {
-    for await (const chunk of chunks) {
+  // An error before the first read would be uncaught. That read throws it again.
+  addAbortSignal(signal, content).on('error', () => {});
+  try {
+    yield encodeLocalHeader(metadata);
+    for await (const chunk of content) {
+      const blocks = deflateChunk(chunk, isCompressible);
       metadata.checksum = crc32(chunk, metadata.checksum);
       metadata.size += chunk.length;
-      yield chunk;
+      metadata.compressedSize += blocks.length;
+      yield blocks;
     }
-  }
-
-  const header = encodeLocalHeader(metadata);
-  // Streaming readers reject a stored entry with a data descriptor, so every entry is deflated.
-  const deflater = createDeflateRaw({
-    level: isCompressible
-      ? constants.Z_DEFAULT_COMPRESSION
-      : constants.Z_NO_COMPRESSION,
-  });
-  pipeline(content, measureContent, deflater, ignorePipelineResult);
-  addAbortSignal(signal, content);
-  try {
-    yield header;
-    for await (const chunk of deflater) {
-      metadata.compressedSize += chunk.length;
-      yield chunk;
-    }
-    yield encodeDataDescriptor(metadata);
+    metadata.compressedSize += FINAL_DEFLATE_BLOCK.length;
+    yield Buffer.concat([FINAL_DEFLATE_BLOCK, encodeDataDescriptor(metadata)]);
   } finally {
     content.destroy();
-    deflater.destroy();
   }
 }
 
