@@ -1,3 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import { assistantMessages } from '../../server/src/db/schema/assistant';
+
+export async function insertChatMessage(server, site, user, text) {
+  const { db, now } = server.createContext();
+  await db.insert(assistantMessages).values({
+    siteId: site.id,
+    userId: user.id,
+    questionId: randomUUID(),
+    role: 'user',
+    text,
+    at: now,
+  });
+}
+
 /** The names of all tables that have a `site_id` column. */
 export async function listSiteTables(server) {
   const { rows } = await server.services.db.$client.query(

@@ -9,7 +9,11 @@ import { waitForCode } from '../helpers/mail';
 import { createPhotoClient } from '../helpers/photoClient';
 import { setUpSiteFixture } from '../helpers/setUpSiteFixture';
 import { createSiteClient } from '../helpers/siteClient';
-import { listFileKeys, listTablesContaining } from '../helpers/siteData';
+import {
+  insertChatMessage,
+  listFileKeys,
+  listTablesContaining,
+} from '../helpers/siteData';
 import { waitUntil } from '../helpers/waitUntil';
 
 const fixture = setUpSiteFixture('2027-03-10T15:00:00Z');
@@ -145,7 +149,7 @@ describe('account deletion', () => {
     expect(await listTablesContaining(server, site.id)).toEqual([]);
   });
 
-  test('leaves no row with the name, the address or a to-do of the user', async () => {
+  test('leaves no row with the name, the address, a to-do or a chat message of the user', async () => {
     const { server, site } = fixture;
     const member = await server.createMember(site, {
       displayName: 'Ana quillfeather',
@@ -158,7 +162,9 @@ describe('account deletion', () => {
     await server.anonymous.callRoute(authRoutes.requestCode, {
       body: { email: member.email },
     });
+    await insertChatMessage(server, site, member, 'Who is quillfeather?');
     expect(await listTablesContaining(server, 'quillfeather')).toEqual([
+      'assistant_messages',
       'idempotency_keys',
       'memberships',
       'one_time_codes',

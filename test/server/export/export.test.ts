@@ -11,6 +11,7 @@ import { createFileKey } from '../../../server/src/services/storage/fileStorage'
 import { downloadArchive } from '../../helpers/archive';
 import { createPhotoClient } from '../../helpers/photoClient';
 import { setUpSiteFixture } from '../../helpers/setUpSiteFixture';
+import { insertChatMessage } from '../../helpers/siteData';
 
 const fixture = setUpSiteFixture('2027-03-10T15:00:00Z');
 
@@ -174,6 +175,20 @@ describe('access', () => {
     });
     const content = joinContent(await exportSite());
     expect(content).toContain('Own errand');
+    expect(content).not.toContain('private');
+  });
+
+  test('the owner gets only their own assistant chat', async () => {
+    const { server, site, owner } = fixture;
+    await insertChatMessage(
+      server,
+      site,
+      await server.createMember(site),
+      'A private question',
+    );
+    await insertChatMessage(server, site, owner, 'Own question');
+    const content = joinContent(await exportSite());
+    expect(content).toContain('Own question');
     expect(content).not.toContain('private');
   });
 
