@@ -2,7 +2,7 @@ import { createSiteClient } from './siteClient';
 import { startTestServer } from './testServer';
 
 /** Registers Jest hooks that give the file one server, and each test a new site with clients for its owner and a member. */
-export function setUpSiteFixture(startTime) {
+export function setUpSiteFixture(startTime, serviceOverrides = {}) {
   const fixture = {
     async listFileKeys() {
       const { storage } = fixture.server.services;
@@ -15,7 +15,7 @@ export function setUpSiteFixture(startTime) {
   };
 
   beforeAll(async () => {
-    fixture.server = await startTestServer();
+    fixture.server = await startTestServer(serviceOverrides);
   });
 
   beforeEach(async () => {

@@ -10,6 +10,7 @@ import { createKeyset } from '../../db/keyset';
 import { assistantMessages } from '../../db/schema/assistant';
 import type { RouteContext, SiteContext } from '../../http/routeHandler';
 import { isSameRecord, listRecordSummaries } from '../search/recordSummaries';
+import { createVisibleTextGetter } from './visibleText';
 
 const PROMPT_MESSAGE_COUNT = 4;
 
@@ -43,7 +44,7 @@ function fetchMessagePage(
 }
 
 /** Citations show each record as it is now, and only while the user may open it. */
-async function resolveCitations(
+async function buildMessages(
   context: SiteContext,
   rows: MessageRow[],
 ): Promise<AssistantMessage[]> {
@@ -51,8 +52,10 @@ async function resolveCitations(
     context,
     rows.flatMap(row => row.citations),
   );
+  const getVisibleText = await createVisibleTextGetter(context);
   return rows.map(row => ({
     ...row,
+    text: getVisibleText(row),
     citations: row.citations.flatMap(
       link => summaries.find(summary => isSameRecord(summary, link)) ?? [],
     ),
@@ -63,7 +66,7 @@ export async function listMessages(
   context: RouteContext<typeof assistantRoutes.listMessages>,
 ) {
   const page = await fetchMessagePage(context, context.query);
-  return { ...page, items: await resolveCitations(context, page.items) };
+  return { ...page, items: await buildMessages(context, page.items) };
 }
 
 export async function deleteMessages(context: SiteContext): Promise<void> {
@@ -108,5 +111,5 @@ export async function saveExchange(
       .returning();
     return rows.filter(row => row.role === 'assistant');
   });
-  return getOnlyRow(await resolveCitations(context, answerRows));
+  return getOnlyRow(await buildMessages(context, answerRows));
 }

@@ -2,6 +2,7 @@ import {
   hasPermission,
   type SiteAccess,
 } from '@siteroll/core/access/permissions';
+import { logPhotoModules } from '@siteroll/core/photos/photoModules';
 import { and, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { photos } from '../../db/schema/photos';
 import { matchSiteRecord } from '../../db/siteRecords';
@@ -28,6 +29,10 @@ export function buildPhotoVisibility({
     return sql`true`;
   }
   const canReadLog = hasPermission(site, { module: 'photos', action: 'read' });
+  const canReadOwnUploads = hasPermission(site, {
+    module: logPhotoModules,
+    action: 'read',
+  });
   const linkConditions = modules
     .filter(
       ({ key }) => key && hasPermission(site, { module: key, action: 'read' }),
@@ -41,7 +46,7 @@ export function buildPhotoVisibility({
     );
   return sql`${or(
     canReadLog ? sql`${photos.isInLog}` : undefined,
-    eq(photos.uploadedBy, userId),
+    canReadOwnUploads ? eq(photos.uploadedBy, userId) : sql`false`,
     ...linkConditions,
   )}`;
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { assistantMessages } from '../../../db/schema/assistant';
+import { createVisibleTextGetter } from '../../assistant/visibleText';
 import { createCsvEntry } from '../csvEntry';
 import type { ExportSource } from '../exportContext';
 import { iterateTable } from '../iteratePages';
@@ -15,7 +16,7 @@ export const assistantSource: ExportSource = {
     yield createCsvEntry(context, 'my-assistant-chat.csv', pages, {
       Time: message => context.formatTime(message.at),
       From: message => (message.role === 'user' ? 'You' : 'Assistant'),
-      Message: message => message.text,
+      Message: await createVisibleTextGetter(context),
     });
   },
 };
