@@ -4,53 +4,108 @@ import type { PdfInspection, PdfParser, PdfText } from './pdfParser';
 
 const WORKER_COUNT = 2;
 const IDLE_TIMEOUT_MS = 60_000;
-/** Shorter than the app's request timeout. */
-const INSPECTION_TIMEOUT_MS = 15_000;
-const EXTRACTION_TIMEOUT_MS = 90_000;
-const MAX_HEAP_MEGABYTES = 512;
+const MEMORY_POLL_INTERVAL_MS = 50;
+const MEGABYTE = 1024 * 1024;
+
+interface PdfLimits {
+  /** The default is shorter than the app's request timeout. */
+  inspectionTimeoutMs?: number;
+  extractionTimeoutMs?: number;
+  /** How much the process may grow during one task. */
+  maxMemoryMegabytes?: number;
+}
+
+interface PdfTask {
+  name: 'inspectPdf' | 'extractPdfText';
+  input: unknown;
+  timeoutMs: number;
+  signal?: AbortSignal;
+}
+
+class PdfLimitError extends Error {
+  constructor(limit: string) {
+    super(`PDF parsing exceeded ${limit}`);
+  }
+}
 
 /** Parses in worker threads, so that a slow or malformed PDF cannot block other requests. */
-export function createPdfPool(logger: FastifyBaseLogger): PdfParser {
+export function createPdfPool(
+  logger: FastifyBaseLogger,
+  {
+    inspectionTimeoutMs = 15_000,
+    extractionTimeoutMs = 90_000,
+    maxMemoryMegabytes = 768,
+  }: PdfLimits = {},
+): PdfParser {
   const workers = createWorkerPool(__dirname, 'pdfWorker', {
     name: 'inspectPdf',
     maxThreads: WORKER_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
   });
   // pdf.js can reject after its task has ended. Piscina replaces that worker, but an unhandled event would end the process.
   workers.on('error', error =>
     logger.error({ err: error }, 'PDF worker failed'),
   );
 
+  /** Aborting a task terminates its thread, which frees its memory. */
+  async function runTask<Result>({
+    name,
+    input,
+    timeoutMs,
+    signal,
+  }: PdfTask): Promise<Result> {
+    const limiter = new AbortController();
+    const timer = setTimeout(
+      () => limiter.abort(new PdfLimitError(`timeoutMs=${timeoutMs}`)),
+      timeoutMs,
+    );
+    // A worker's heap limit does not count the typed arrays that streams are decompressed into.
+    const maxRss = process.memoryUsage.rss() + maxMemoryMegabytes * MEGABYTE;
+    const memoryPoll = setInterval(() => {
+      if (process.memoryUsage.rss() > maxRss) {
+        limiter.abort(
+          new PdfLimitError(`maxMemoryMegabytes=${maxMemoryMegabytes}`),
+        );
+      }
+    }, MEMORY_POLL_INTERVAL_MS);
+    try {
+      return (await workers.run(input, {
+        name,
+        signal: signal
+          ? AbortSignal.any([signal, limiter.signal])
+          : limiter.signal,
+      })) as Result;
+    } catch (error) {
+      limiter.signal.throwIfAborted();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+      clearInterval(memoryPoll);
+    }
+  }
+
   return {
     async inspectPdf(bytes) {
-      const signal = AbortSignal.timeout(INSPECTION_TIMEOUT_MS);
       try {
-        return (await workers.run(bytes, { signal })) as PdfInspection;
+        return await runTask<PdfInspection>({
+          name: 'inspectPdf',
+          input: bytes,
+          timeoutMs: inspectionTimeoutMs,
+        });
       } catch (error) {
-        const { code } = error as NodeJS.ErrnoException;
-        if (signal.aborted || code === 'ERR_WORKER_OUT_OF_MEMORY') {
+        if (error instanceof PdfLimitError) {
           return { status: 'overLimit' };
         }
         throw error;
       }
     },
-    async extractPdfText(request, callerSignal) {
-      const timeoutSignal = AbortSignal.timeout(EXTRACTION_TIMEOUT_MS);
-      const signal = AbortSignal.any([callerSignal, timeoutSignal]);
-      try {
-        return (await workers.run(request, {
-          name: 'extractPdfText',
-          signal,
-        })) as PdfText;
-      } catch (error) {
-        throw timeoutSignal.aborted
-          ? new Error(
-              `PDF text extraction exceeded timeoutMs=${EXTRACTION_TIMEOUT_MS}`,
-            )
-          : error;
-      }
-    },
+    extractPdfText: (request, signal) =>
+      runTask<PdfText>({
+        name: 'extractPdfText',
+        input: request,
+        timeoutMs: extractionTimeoutMs,
+        signal,
+      }),
     close: () => workers.destroy(),
   };
 }
