@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool, type PoolClient } from 'pg';
+import { DEADLOCK_DETECTED, getSqlState } from './sqlState';
 
 /** The pool or one transaction. Transactions start with `runInTransaction`, which exposes their client to the job queue. */
 export type Database<Client = Pool | PoolClient> = Omit<
@@ -10,6 +11,7 @@ export type Database<Client = Pool | PoolClient> = Omit<
 export type PooledDatabase = Database<Pool>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 // Drizzle caches column names per instance, so each connection keeps its instance.
 const databasesByClient = new WeakMap<PoolClient, Database>();
@@ -21,13 +23,15 @@ export function connectDatabase(databaseUrl: string): PooledDatabase {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Dates are parsed from their text form, which depends on these settings.
+    options: '-c TimeZone=UTC -c DateStyle=ISO',
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));
   return drizzle(pool, { casing: 'snake_case' });
 }
 
-export async function runInTransaction<Result>(
+async function attemptTransaction<Result>(
   db: PooledDatabase,
   runQueries: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
@@ -45,6 +49,26 @@ export async function runInTransaction<Result>(
     throw error;
   } finally {
     client.release();
+  }
+}
+
+/**
+ * Triggers and cascades lock rows in orders that no handler controls, so a deadlock victim is retried.
+ * `runQueries` must therefore be safe to run again.
+ */
+export async function runInTransaction<Result>(
+  db: PooledDatabase,
+  runQueries: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await attemptTransaction(db, runQueries);
+    } catch (error) {
+      const isDeadlock = getSqlState(error) === DEADLOCK_DETECTED;
+      if (!isDeadlock || attemptCount === MAX_TRANSACTION_ATTEMPTS) {
+        throw error;
+      }
+    }
   }
 }
 

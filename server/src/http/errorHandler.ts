@@ -1,17 +1,12 @@
 import type { ErrorBody } from '@siteroll/core/api/errorBody';
-import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseError } from 'pg';
+import {
+  DATA_EXCEPTION_CLASS,
+  FOREIGN_KEY_VIOLATION,
+  getSqlState,
+  UNIQUE_VIOLATION,
+} from '../db/sqlState';
 import { createNotFoundError, HttpError } from './errors';
-
-const FOREIGN_KEY_VIOLATION = '23503';
-const UNIQUE_VIOLATION = '23505';
-const DATA_EXCEPTION_CLASS = '22';
-
-export function getSqlState(error: unknown): string | undefined {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  return cause instanceof DatabaseError ? cause.code : undefined;
-}
 
 function convertToHttpError(error: FastifyError): HttpError {
   if (error instanceof HttpError) {

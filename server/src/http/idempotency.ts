@@ -1,7 +1,7 @@
 import { IDEMPOTENCY_KEY_HEADER } from '@siteroll/core/api/headers';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { getOnlyRow } from '../db/database';
+import { getOnlyRow, runInTransaction } from '../db/database';
 import { idempotencyKeys } from '../db/schema/requests';
 import { HttpError } from './errors';
 import type { SiteContext } from './routeHandler';
@@ -12,11 +12,11 @@ const MAX_KEY_LENGTH = 100;
  * Records the request's idempotency key in the transaction of the write. A repeated key waits for that
  * transaction and receives its response.
  */
-export async function applyOnce(
+async function applyOnce<Result>(
   { db, site, userId, now }: SiteContext,
   request: FastifyRequest,
-  applyWrite: () => Promise<unknown>,
-): Promise<unknown> {
+  applyWrite: () => Promise<Result>,
+): Promise<Result> {
   const key = request.headers[IDEMPOTENCY_KEY_HEADER];
   if (typeof key !== 'string') {
     return applyWrite();
@@ -50,7 +50,8 @@ export async function applyOnce(
         'This Idempotency-Key was already used for another request.',
       );
     }
-    return firstRequest.response ?? undefined;
+    // An expired response is sent as 204.
+    return (firstRequest.response ?? undefined) as Result;
   }
 
   const response = await applyWrite();
@@ -58,4 +59,20 @@ export async function applyOnce(
     await db.update(idempotencyKeys).set({ response }).where(matchesKey);
   }
   return response;
+}
+
+/** Runs `applyWrite` as one idempotent transaction. A handler must return the result unchanged. */
+export function runSiteWrite<
+  Context extends SiteContext & { request: FastifyRequest },
+  Result,
+>(
+  context: Context,
+  applyWrite: (transactionContext: Context) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(context.services.db, db => {
+    const transactionContext = { ...context, db };
+    return applyOnce(transactionContext, context.request, () =>
+      applyWrite(transactionContext),
+    );
+  });
 }

@@ -2,7 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { DatabaseError } from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
-import { getSqlState } from './errorHandler';
+import { getSqlState } from '../db/sqlState';
 
 /** The messages of query errors quote parameter values, so only the statement and SQLSTATE are logged. */
 function getLoggableMessage(error: Error): string {

@@ -68,7 +68,7 @@ type RouteResult<Route extends RouteContract> =
 interface RouteOptions<Params> {
   /** Counted per user, or per IP address on a public route. */
   rateLimit?: RateLimitRule;
-  /** For a slow write that must not hold a connection. It also ignores the idempotency key. */
+  /** For a slow write that must not hold a connection. The idempotency key applies only if the handler calls `runSiteWrite`. */
   skipTransaction?: boolean;
   /** For a site route with no `:siteId` in its path. */
   findSiteId?(db: Database, params: Params): Promise<string | undefined>;

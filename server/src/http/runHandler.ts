@@ -1,6 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { runInTransaction } from '../db/database';
-import { applyOnce } from './idempotency';
+import { runSiteWrite } from './idempotency';
 import type { BaseContext, RouteHandler } from './routeHandler';
 
 /** Runs the handler of an authorized, validated request. A write to a site is one idempotent transaction. */
@@ -34,11 +33,10 @@ export async function runHandler(
     handler.route.method !== 'GET' &&
     !handler.skipTransaction;
   const response = isSiteWrite
-    ? await runInTransaction(services.db, db => {
-        const transactionContext = { ...context, site, userId, db };
-        return applyOnce(transactionContext, request, () =>
-          handler.handleRequest(transactionContext),
-        );
+    ? await runSiteWrite({ ...context, site, userId }, transactionContext => {
+        // The keys of an attempt that was rolled back may still be in use.
+        obsoleteFileKeys.length = 0;
+        return handler.handleRequest(transactionContext);
       })
     : await handler.handleRequest(context);
 
