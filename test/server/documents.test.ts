@@ -1,6 +1,7 @@
 import { documentRoutes } from '@siteroll/core/contracts/documents';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
 import { limits } from '@siteroll/core/limits';
+import ExifReader from 'exifreader';
 import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { lease } from '../../dev/demo/documents/pdfContents';
@@ -205,4 +206,34 @@ test('deleting a document deletes its file and thumbnail', async () => {
   expect(await fixture.listFileKeys()).toHaveLength(2);
   await fixture.ownerClient.callRoute(documentRoutes.delete, { record });
   expect(await fixture.listFileKeys()).toEqual([]);
+});
+
+describe.each(['jpeg', 'png', 'webp', 'avif'])('a %s document', format => {
+  async function storeImage() {
+    const file = await sharp(await createCameraJpeg({ orientation: 6 }))
+      .keepExif()
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">GPSLatitude</x:xmpmeta>')
+      .toFormat(format)
+      .toBuffer();
+    const { bytes } = await downloadFile(await createDocument({}, file));
+    return { file, bytes };
+  }
+
+  const getLatitude = bytes => ExifReader.load(bytes).GPSLatitude;
+  const decodeUpright = bytes => sharp(bytes).autoOrient().raw().toBuffer();
+
+  test('loses its GPS position', async () => {
+    const { file, bytes } = await storeImage();
+    expect(getLatitude(file)).toBeDefined();
+    expect(getLatitude(bytes)).toBeUndefined();
+    expect((await sharp(bytes).metadata()).xmpAsString ?? '').not.toContain(
+      'GPS',
+    );
+  });
+
+  test('keeps its pixels and orientation', async () => {
+    const { file, bytes } = await storeImage();
+    const expectedPixels = await decodeUpright(file);
+    expect((await decodeUpright(bytes)).equals(expectedPixels)).toBe(true);
+  });
 });

@@ -62,7 +62,8 @@ export const documentRoutes = {
   getFile: defineRoute({
     method: 'GET',
     path: '/sites/:siteId/documents/:documentId/file',
-    summary: 'Download the file, byte for byte as it was uploaded',
+    summary:
+      'Download the file as it was uploaded; an image lacks its metadata',
     access: readAccess,
     response: 'stream',
   }),

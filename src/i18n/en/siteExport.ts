@@ -7,7 +7,7 @@ export const siteExport = {
   filesByDate: 'In a folder for each day',
   documents_one: '{{count, number}} document',
   documents_other: '{{count, number}} documents',
-  documentsHint: 'Exactly as they were added',
+  documentsHint: 'Each in its own format',
   spreadsheets: 'A spreadsheet for each list',
   spreadsheetsHint: 'CSV files, and any walkthrough PDFs',
   exclusions: {

@@ -6,10 +6,15 @@ import { createKeyset } from '../../db/keyset';
 import { documents } from '../../db/schema/documents';
 import { deleteSiteRecord, updateSiteRecord } from '../../db/siteRecords';
 import { createNotFoundError } from '../../http/errors';
-import { handleRoute, type SiteContext } from '../../http/routeHandler';
+import { runSiteWrite } from '../../http/idempotency';
+import {
+  handleRoute,
+  type RouteContext,
+  type SiteContext,
+} from '../../http/routeHandler';
 import { createFileKey } from '../../services/storage/fileStorage';
 import { resolveUnit } from '../sites/resolveUnit';
-import { inspectFile } from './inspectFile';
+import { inspectFile, type InspectedFile } from './inspectFile';
 import {
   matchVisibleDocuments,
   requireVisibleDocument,
@@ -77,22 +82,19 @@ const getThumbnail = handleRoute(documentRoutes.getThumbnail, async context => {
   return services.storage.readFile(row.thumbnailKey);
 });
 
-const createDocument = handleRoute(documentRoutes.create, async context => {
-  const { db, services, site, now, body, file } = context;
-  const fileName = body.fileName ?? file.name;
-  const { thumbnail, ...details } = await inspectFile(services.pdfParser, {
-    bytes: file.bytes,
-    name: fileName,
-  });
+async function insertDocument(
+  context: RouteContext<typeof documentRoutes.create>,
+  { bytes, thumbnail, ...details }: InspectedFile,
+) {
+  const { db, site, now, body } = context;
   const values = {
     ...body,
     ...details,
     siteId: site.id,
     unit: await resolveUnit(context, body.unit),
     isOwnerOnly: body.isOwnerOnly ?? isOwnerOnlyByDefault(body.type),
-    fileName,
-    byteCount: file.bytes.length,
-    fileKey: await storeFile(context, file.bytes),
+    byteCount: bytes.length,
+    fileKey: await storeFile(context, bytes),
     thumbnailKey:
       thumbnail && (await storeFile(context, Buffer.from(thumbnail))),
     addedAt: now,
@@ -100,7 +102,22 @@ const createDocument = handleRoute(documentRoutes.create, async context => {
   return buildDocument(
     getOnlyRow(await db.insert(documents).values(values).returning()),
   );
-});
+}
+
+const createDocument = handleRoute(
+  documentRoutes.create,
+  async context => {
+    const { services, body, file } = context;
+    const inspectedFile = await inspectFile(services.pdfParser, {
+      bytes: file.bytes,
+      name: body.fileName ?? file.name,
+    });
+    return runSiteWrite(context, transactionContext =>
+      insertDocument(transactionContext, inspectedFile),
+    );
+  },
+  { skipTransaction: true },
+);
 
 const updateDocument = handleRoute(documentRoutes.update, async context => {
   const { params, body } = context;

@@ -9,12 +9,18 @@ import type { UploadedFile } from '../../http/parseUpload';
 import type { PdfParser } from '../../services/pdf/pdfParser';
 import { createPreviews } from '../photos/processImage';
 import { rejectCorruptImage, validateImage } from '../photos/validateImage';
+import { stripImageMetadata } from './stripImageMetadata';
 
 interface FileDetails {
   mime: string;
   thumbnail?: Uint8Array | null;
   pageCount?: number;
   isPasswordProtected?: boolean;
+}
+
+export interface InspectedFile extends FileDetails {
+  fileName: string;
+  bytes: Buffer;
 }
 
 function rejectCorruptPdf(): never {
@@ -35,8 +41,8 @@ async function getPdfDetails(pdfParser: PdfParser, bytes: Buffer) {
     : { isPasswordProtected: inspection.status === 'passwordProtected' };
 }
 
-/** Validates an upload by its content. A password-protected PDF is accepted, because other apps can open it. */
-export async function inspectFile(
+/** A password-protected PDF is accepted, because other apps can open it. */
+async function getFileDetails(
   pdfParser: PdfParser,
   { bytes, name }: UploadedFile,
 ): Promise<FileDetails> {
@@ -64,4 +70,16 @@ export async function inspectFile(
         mime: (await fileTypeFromBuffer(bytes).catch(() => null))?.mime ?? mime,
       };
   }
+}
+
+/** Validates an upload by its content, and returns what is stored of it. */
+export async function inspectFile(
+  pdfParser: PdfParser,
+  file: UploadedFile,
+): Promise<InspectedFile> {
+  return {
+    ...(await getFileDetails(pdfParser, file)),
+    fileName: file.name,
+    bytes: await stripImageMetadata(file.bytes),
+  };
 }

@@ -1,0 +1,91 @@
+import { detectImageFormat } from '@siteroll/core/images/imageFormat';
+import sharp from 'sharp';
+import { stripJpegMetadata } from '../photos/stripJpegMetadata';
+import { validateImage } from '../photos/validateImage';
+
+const EXIF_PREFIX = Buffer.from('Exif\0\0');
+const JPEG_SIGNATURE_BYTE_COUNT = 2;
+/** The APP1 marker, and the length of a segment that holds `buildOrientationExif`. */
+const JPEG_EXIF_HEADER = Buffer.from('ffe10022', 'hex');
+
+/** A big-endian TIFF structure whose only tag is Orientation. */
+function buildOrientationExif(orientation = 1): Buffer {
+  return Buffer.from(
+    `4d4d002a0000000800010112000300000001000${orientation}000000000000`,
+    'hex',
+  );
+}
+
+/** Keeps the length of `block`, so the offsets of the container stay valid. */
+function overwriteBlock(bytes: Buffer, block: Buffer, content: Buffer): void {
+  const offset = bytes.indexOf(block);
+  if (offset >= 0) {
+    bytes.set(Buffer.concat([content], block.length), offset);
+  }
+}
+
+async function stripContainer(bytes: Buffer): Promise<Buffer> {
+  const { exif, xmp, orientation } = await validateImage(bytes);
+  const strippedBytes = Buffer.from(bytes);
+  if (exif) {
+    const tiffOffset = exif.indexOf(EXIF_PREFIX) === 0 ? EXIF_PREFIX.length : 0;
+    overwriteBlock(
+      strippedBytes,
+      exif.subarray(tiffOffset),
+      buildOrientationExif(orientation),
+    );
+  }
+  if (xmp) {
+    overwriteBlock(strippedBytes, xmp, Buffer.alloc(xmp.length, ' '));
+  }
+  return strippedBytes;
+}
+
+async function stripJpeg(bytes: Buffer): Promise<Buffer> {
+  const { orientation = 1 } = await validateImage(bytes);
+  const jpeg = stripJpegMetadata(bytes);
+  if (!jpeg) {
+    return sharp(bytes, { failOn: 'error' })
+      .autoOrient()
+      .jpeg({ quality: 95 })
+      .toBuffer();
+  }
+  if (orientation === 1) {
+    return jpeg;
+  }
+  return Buffer.concat([
+    jpeg.subarray(0, JPEG_SIGNATURE_BYTE_COUNT),
+    JPEG_EXIF_HEADER,
+    EXIF_PREFIX,
+    buildOrientationExif(orientation),
+    jpeg.subarray(JPEG_SIGNATURE_BYTE_COUNT),
+  ]);
+}
+
+/** PNG chunks are checksummed and may be compressed, so the image is encoded again, which is lossless. */
+async function stripPng(bytes: Buffer): Promise<Buffer> {
+  const { exif, xmp } = await validateImage(bytes);
+  return exif || xmp
+    ? sharp(bytes, { failOn: 'error' })
+        .autoOrient()
+        .keepIccProfile()
+        .png()
+        .toBuffer()
+    : bytes;
+}
+
+/** Removes EXIF and XMP, which can hold a GPS position, and keeps size and orientation. Other files are unchanged. */
+export async function stripImageMetadata(bytes: Buffer): Promise<Buffer> {
+  switch (detectImageFormat(bytes)) {
+    case 'JPEG':
+      return stripJpeg(bytes);
+    case 'PNG':
+      return stripPng(bytes);
+    case 'WebP':
+    case 'AVIF':
+    case 'HEIC':
+      return stripContainer(bytes);
+    default:
+      return bytes;
+  }
+}
