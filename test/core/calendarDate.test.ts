@@ -1,3 +1,4 @@
+import { convertWallTimeToInstant } from '@siteroll/core/dates/wallTime';
 import fc from 'fast-check';
 import {
   addCalendarDays,
@@ -31,4 +32,12 @@ test.each([
   ['2027-01-04', 3],
 ])('due date %s is %i days late on 2027-01-07', (dueDate, expected) => {
   expect(countDaysLate(dueDate, '2027-01-07')).toBe(expected);
+});
+
+test.each([
+  ['America/Santiago', '2026-09-06'],
+  ['Asia/Beirut', '2026-03-29'],
+])('a midnight that %s skips stays on its date', (timeZone, date) => {
+  const dayStart = convertWallTimeToInstant(`${date}T00:00:00`, timeZone);
+  expect(getCalendarDate(dayStart, timeZone)).toBe(date);
 });

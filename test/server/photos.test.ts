@@ -368,7 +368,42 @@ describe('replacement', () => {
 
     expect(
       (await client.callRoute(photoRoutes.getRelations, replacement)).photos,
-    ).toEqual([{ ...copy, originalId: replacement.id }]);
+    ).toMatchObject([{ batchId: copy.batchId, originalId: replacement.id }]);
+  });
+
+  test('markup copies, and their copies, get the boxes and keep their drawing', async () => {
+    const paintQuadrant = (gravity, background) =>
+      createQuadrantImage()
+        .composite([
+          {
+            gravity,
+            input: {
+              create: { width: 160, height: 120, channels: 3, background },
+            },
+          },
+        ])
+        .jpeg()
+        .toBuffer();
+    const drawing = await paintQuadrant('northwest', 'blue');
+    const photo = await client.uploadPhoto();
+    const copy = await client.uploadPhoto({ originalId: photo.id }, drawing);
+    await client.uploadPhoto({ originalId: copy.id }, drawing);
+
+    const replacement = await client.callRoute(photoRoutes.replace, photo, {
+      file: await paintQuadrant('southeast', 'black'),
+    });
+
+    const { photos } = await client.callRoute(
+      photoRoutes.getRelations,
+      replacement,
+    );
+    expect(photos).toHaveLength(2);
+    for (const redactedCopy of photos) {
+      expect(
+        await getCornerColors(await client.downloadImage(redactedCopy)),
+      ).toEqual(['blue', 'lime', 'blue', 'black']);
+    }
+    expect(await countStoredFiles()).toBe(6);
   });
 });
 

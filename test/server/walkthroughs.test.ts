@@ -189,6 +189,26 @@ it.each([
   },
 );
 
+it.each([
+  ['deleted', photoRoutes.delete, null],
+  ['redacted', photoRoutes.replace, null],
+  ['only viewed', photoRoutes.get, expect.any(String)],
+])(
+  'stores a queued PDF only if its photo still exists (photo %s)',
+  async (_name, route, expectedUrl) => {
+    const { photoClient, photo, walkthrough } = await createWithPhoto();
+    await photoClient.callRoute(route, photo, {
+      file: await createPlainJpeg(),
+    });
+    const { pdfUrl } = await fixture.memberClient.callRoute(routes.uploadPdf, {
+      record: walkthrough,
+      body: { photoIds: photo.id },
+      file: Buffer.from('%PDF-1.7'),
+    });
+    expect(pdfUrl).toEqual(expectedUrl);
+  },
+);
+
 it('rejects a file that is not a PDF and stores nothing', async () => {
   const response = await uploadPdf(await createWalkthrough(), '<html></html>');
   expect(response.status).toBe(400);

@@ -11,6 +11,7 @@ import {
   createTextSchema,
   createTitleSchema,
   idSchema,
+  inputTimestampSchema,
   timestampSchema,
 } from './fields';
 
@@ -91,7 +92,7 @@ export const billRoutes = {
     summary: 'Add a bill',
     access: { module: 'bills', action: 'write' },
     body: billFieldsSchema
-      .extend({ id: idSchema, paidAt: timestampSchema.nullable() })
+      .extend({ id: idSchema, paidAt: inputTimestampSchema.nullable() })
       .partial({
         id: true,
         payUrl: true,
@@ -107,7 +108,7 @@ export const billRoutes = {
     summary: 'Change a bill, mark it paid, or start or stop its recurrence',
     access: { module: 'bills', action: 'write' },
     body: createPatchSchema(
-      billFieldsSchema.extend({ paidAt: timestampSchema.nullable() }),
+      billFieldsSchema.extend({ paidAt: inputTimestampSchema.nullable() }),
     ),
     response: billSchema,
   }),

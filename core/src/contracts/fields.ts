@@ -6,13 +6,19 @@ export const idSchema = z.uuid().toLowerCase();
 
 export const timestampSchema = z.iso.datetime({ offset: true });
 
+function isInSupportedRange(isoText: string): boolean {
+  return isoText >= '1900' && isoText < '2200';
+}
+
+export const inputTimestampSchema = timestampSchema.refine(
+  isInSupportedRange,
+  'Use a time between 1900 and 2199.',
+);
+
 /** A day with no time or zone, as `YYYY-MM-DD`. */
 export const calendarDateSchema = z.iso
   .date('Choose a date.')
-  .refine(
-    date => date >= '1900' && date < '2200',
-    'Choose a date between 1900 and 2199.',
-  );
+  .refine(isInSupportedRange, 'Choose a date between 1900 and 2199.');
 
 export const moduleKeySchema = z.enum(moduleKeys);
 

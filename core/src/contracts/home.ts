@@ -8,7 +8,7 @@ export const MAX_ATTENTION_ITEMS = 500;
 /** What a module's tile says: a count such as unfinished tasks, or the date of its latest record. */
 const tileSummarySchema = z.object({
   count: z.number(),
-  date: calendarDateSchema.optional(),
+  date: z.iso.date().optional(),
 });
 
 const tileSummariesSchema = z.partialRecord(moduleKeySchema, tileSummarySchema);

@@ -6,6 +6,7 @@ import {
   createPatchSchema,
   createTitleSchema,
   idSchema,
+  inputTimestampSchema,
   noteSchema,
   timestampSchema,
   unitSchema,
@@ -90,7 +91,7 @@ export const issueRoutes = {
     body: createPatchSchema(
       issueFieldsSchema.extend({
         status: issueStatusSchema,
-        resolvedAt: timestampSchema,
+        resolvedAt: inputTimestampSchema,
         addPhotoIds: photoIdsSchema,
         removePhotoIds: photoIdsSchema,
       }),

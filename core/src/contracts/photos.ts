@@ -8,6 +8,7 @@ import {
   createPatchSchema,
   createTextSchema,
   idSchema,
+  inputTimestampSchema,
   timestampSchema,
   unitSchema,
 } from './fields';
@@ -63,10 +64,7 @@ const photoUploadSchema = z
     unit: unitSchema,
     caption: photoDetailsSchema.shape.caption,
     batchId: idSchema,
-    takenAt: timestampSchema.refine(
-      takenAt => takenAt >= '1900' && takenAt < '2200',
-      'Use a time between 1900 and 2199.',
-    ),
+    takenAt: inputTimestampSchema,
     originalId: idSchema,
     retakeOfId: idSchema,
     redacted: z.stringbool(),

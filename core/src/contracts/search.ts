@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../api/route';
 import { limits } from '../limits';
 import { taskStates } from '../tasks/states';
-import { calendarDateSchema, idSchema } from './fields';
+import { idSchema } from './fields';
 import { recordLinkSchema } from './recordLink';
 
 export const MAX_RESULTS_PER_TYPE = 100;
@@ -14,8 +14,8 @@ export const recordSummarySchema = recordLinkSchema.extend({
   status: z
     .enum([...taskStates, 'resolved', 'low', 'paid', 'unpaid'])
     .nullable(),
-  date: calendarDateSchema.nullable(),
-  dueDate: calendarDateSchema.nullable(),
+  date: z.iso.date().nullable(),
+  dueDate: z.iso.date().nullable(),
   photoId: idSchema.nullable(),
 });
 

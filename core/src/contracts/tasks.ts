@@ -10,6 +10,7 @@ import {
   createTextSchema,
   createTitleSchema,
   idSchema,
+  inputTimestampSchema,
   noteSchema,
   timestampSchema,
   unitSchema,
@@ -55,7 +56,7 @@ export const newTaskSchema = z.object({
 
 const taskPatchSchema = createPatchSchema(
   taskFieldsSchema.extend({
-    completedAt: timestampSchema.describe(
+    completedAt: inputTimestampSchema.describe(
       'With a move to `complete`: when the work was completed, if earlier than the request.',
     ),
     addPhotoIds: photoIdsSchema,

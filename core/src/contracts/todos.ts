@@ -5,6 +5,7 @@ import {
   createPatchSchema,
   createTitleSchema,
   idSchema,
+  inputTimestampSchema,
   timestampSchema,
 } from './fields';
 
@@ -39,7 +40,7 @@ export const todoRoutes = {
     access: { module: 'todos', action: 'write' },
     body: todoFieldsSchema.extend({
       id: idSchema.optional(),
-      createdAt: timestampSchema
+      createdAt: inputTimestampSchema
         .optional()
         .describe('Preserves the order of to-dos that were created offline.'),
     }),

@@ -6,6 +6,7 @@ import {
   createPatchSchema,
   createTitleSchema,
   idSchema,
+  inputTimestampSchema,
   noteSchema,
   timestampSchema,
   unitSchema,
@@ -25,7 +26,7 @@ const newSegmentSchema = z.object({
   id: idSchema.optional(),
   text: noteSchema.default(''),
   photoId: idSchema.nullable().default(null),
-  at: timestampSchema.optional(),
+  at: inputTimestampSchema.optional(),
 });
 
 const segmentSchema = segmentFieldsSchema.extend({
@@ -45,6 +46,17 @@ const walkthroughSchema = walkthroughFieldsSchema.extend({
   pdfStoredAt: timestampSchema.nullable(),
   createdBy: idSchema,
   createdByName: z.string(),
+});
+
+const pdfFieldsSchema = z.object({
+  photoIds: z
+    .string()
+    .transform(text => text.split(',').filter(Boolean))
+    .pipe(z.array(idSchema).max(limits.segmentsPerWalkthrough))
+    .optional()
+    .describe(
+      'The embedded photos, separated by commas. If one has since been deleted or redacted, the PDF is discarded.',
+    ),
 });
 
 export type Walkthrough = z.infer<typeof walkthroughSchema>;
@@ -81,8 +93,8 @@ export const walkthroughRoutes = {
       title: walkthroughFieldsSchema.shape.title.default('Walkthrough'),
       unit: unitSchema.nullable().default(null),
       summary: noteSchema.default(''),
-      startedAt: timestampSchema.optional(),
-      finishedAt: timestampSchema.optional(),
+      startedAt: inputTimestampSchema.optional(),
+      finishedAt: inputTimestampSchema.optional(),
       segments: z
         .array(newSegmentSchema)
         .max(limits.segmentsPerWalkthrough, SEGMENT_LIMIT_MESSAGE)
@@ -96,7 +108,7 @@ export const walkthroughRoutes = {
     summary: 'Change fields of a walkthrough, or finish it',
     access: writeAccess,
     body: createPatchSchema(
-      walkthroughFieldsSchema.extend({ finishedAt: timestampSchema }),
+      walkthroughFieldsSchema.extend({ finishedAt: inputTimestampSchema }),
     ),
     response: walkthroughSchema,
   }),
@@ -128,6 +140,7 @@ export const walkthroughRoutes = {
     summary: 'Store an exported PDF in place of the previous one',
     access: writeAccess,
     upload: { field: 'file', maxBytes: limits.documentBytes },
+    body: pdfFieldsSchema,
     response: walkthroughSchema,
   }),
   getPdf: defineRoute({

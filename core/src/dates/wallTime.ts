@@ -35,5 +35,14 @@ export function convertWallTimeToInstant(
   const wallTimeMs = Date.parse(`${wallTime}Z`);
   // The second step corrects an estimate on the other side of a daylight saving change.
   const estimateMs = wallTimeMs - getUtcOffsetMs(wallTimeMs, timeZone);
-  return new Date(wallTimeMs - getUtcOffsetMs(estimateMs, timeZone));
+  const offsetMs = getUtcOffsetMs(estimateMs, timeZone);
+  const instantMs = wallTimeMs - offsetMs;
+  // A time that the clocks skip moves forward, so that it stays on its date.
+  const isSkipped = getUtcOffsetMs(instantMs, timeZone) !== offsetMs;
+  return new Date(isSkipped ? Math.max(instantMs, estimateMs) : instantMs);
+}
+
+/** The first instant of `date` in `timeZone`, as an ISO string. */
+export function getDayStart(date: string, timeZone: string): string {
+  return convertWallTimeToInstant(`${date}T00:00:00`, timeZone).toISOString();
 }

@@ -49,7 +49,11 @@ export function useViewerActions(
     }
     const isConfirmed = await confirm({
       title: t('viewer.replaceTitle'),
-      message: t('viewer.replaceMessage'),
+      message: t(
+        photo.originalId
+          ? 'viewer.replaceCopyMessage'
+          : 'viewer.replaceMessage',
+      ),
       confirmLabel: t('viewer.replace'),
       isDestructive: true,
     });

@@ -5,6 +5,7 @@ import {
 } from '@siteroll/core/contracts/walkthroughs';
 import {
   getNextSegmentTime,
+  listPhotoIds,
   planSegments,
   type Capture,
 } from '@siteroll/core/walkthroughs/segments';
@@ -119,6 +120,7 @@ export function useWalkthroughActions() {
     const pdfStoredAt = new Date().toISOString();
     return submitChange(walkthroughRoutes.uploadPdf, {
       params: { walkthroughId: walkthrough.id },
+      body: { photoIds: listPhotoIds(walkthrough.segments).join(',') },
       file,
       label: t('changes.storePdf', { title: walkthrough.title }),
       effects: [walkthroughCollection.update(walkthrough, { pdfStoredAt })],

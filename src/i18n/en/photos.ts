@@ -139,7 +139,9 @@ export const photos = {
     redactDescription: 'Replace this photo with a covered copy',
     replaceTitle: 'Replace this photo?',
     replaceMessage:
-      'The uncovered photo is deleted for everyone. Marked-up copies need covering too.',
+      'The uncovered photo is deleted for everyone. Its marked-up copies get the same boxes.',
+    replaceCopyMessage:
+      'This uncovered copy is deleted for everyone. Its original stays as it is: cover the original to cover both.',
     replace: 'Replace',
     deleteName: 'Photo from {{day}}',
     deleteMessage:

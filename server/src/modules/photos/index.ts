@@ -7,8 +7,9 @@ import type { ServerModule } from '../serverModule';
 import { deleteDerivedFiles, deletePhotos } from './deletePhotos';
 import { getRelations } from './getRelations';
 import { listBatches } from './listBatches';
+import { listMonths } from './listMonths';
 import { openImageStream, readThumbnail } from './photoFiles';
-import { countLogPhotos, getPhoto, listMonths, listPhotos } from './queries';
+import { countLogPhotos, getPhoto, listPhotos } from './queries';
 import { replacePhoto } from './replacePhoto';
 import { setPhotosUnit, updatePhoto } from './updatePhotos';
 import { uploadPhoto } from './uploadPhoto';
@@ -16,7 +17,7 @@ import { uploadPhoto } from './uploadPhoto';
 export const photosModule: ServerModule = {
   key: 'photos',
   routes: [
-    handleRoute(photoRoutes.upload, uploadPhoto),
+    handleRoute(photoRoutes.upload, uploadPhoto, { skipTransaction: true }),
     handleRoute(photoRoutes.list, context =>
       listPhotos(context, context.query),
     ),

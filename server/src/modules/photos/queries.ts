@@ -4,12 +4,9 @@ import {
   type Photo,
   type PhotoUnitFilter,
 } from '@siteroll/core/contracts/photos';
-import {
-  addCalendarDays,
-  type CalendarDate,
-} from '@siteroll/core/dates/calendarDate';
-import { convertWallTimeToInstant } from '@siteroll/core/dates/wallTime';
-import { and, eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { addCalendarDays } from '@siteroll/core/dates/calendarDate';
+import { getDayStart } from '@siteroll/core/dates/wallTime';
+import { and, eq, gte, isNull, lt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { createKeyset } from '../../db/keyset';
 import { users } from '../../db/schema/accounts';
@@ -88,16 +85,19 @@ export async function listPhotos(
   query: RouteQuery<typeof photoRoutes.list>,
 ) {
   const { batchId, startDate, endDate, cursor, limit } = query;
-  const getDayStart = (date: CalendarDate) =>
-    convertWallTimeToInstant(`${date}T00:00:00`, site.timeZone).toISOString();
   const rows = await selectPhotos(db)
     .where(
       and(
         matchLogPhotos(site.id, query),
         batchId ? eq(photos.batchId, batchId) : undefined,
-        startDate ? gte(photos.takenAt, getDayStart(startDate)) : undefined,
+        startDate
+          ? gte(photos.takenAt, getDayStart(startDate, site.timeZone))
+          : undefined,
         endDate
-          ? lt(photos.takenAt, getDayStart(addCalendarDays(endDate, 1)))
+          ? lt(
+              photos.takenAt,
+              getDayStart(addCalendarDays(endDate, 1), site.timeZone),
+            )
           : undefined,
         logKeyset.getCondition(cursor),
       ),
@@ -105,27 +105,6 @@ export async function listPhotos(
     .orderBy(...logKeyset.orderBy)
     .limit(limit + 1);
   return logKeyset.buildPage(rows.map(addImageUrl), limit);
-}
-
-/** A loose index scan: one index lookup per month, however many photos each month has. */
-export async function listMonths(
-  { db, site }: SiteContext,
-  filter: PhotoUnitFilter,
-) {
-  const selectLatestMonth = (upperBound: SQL) => sql`(
-    select date_trunc('month', ${photos.takenAt}, ${site.timeZone})
-    from ${photos}
-    where ${matchLogPhotos(site.id, filter)} and ${photos.takenAt} < ${upperBound}
-    order by ${photos.takenAt} desc limit 1)`;
-  const { rows } = await db.execute<{ month: string }>(sql`
-    with recursive months (start_time) as (
-      select ${selectLatestMonth(sql`'infinity'`)}
-      union
-      select ${selectLatestMonth(sql`start_time`)} from months where start_time is not null
-    )
-    select to_char(start_time at time zone ${site.timeZone}, 'YYYY-MM') as month
-    from months where start_time is not null order by start_time desc`);
-  return { items: rows.map(row => row.month), nextCursor: null };
 }
 
 export async function countLogPhotos({

@@ -5,10 +5,16 @@ import { photos } from '../../db/schema/photos';
 import { matchSiteRecord } from '../../db/siteRecords';
 import { requireRow } from '../../http/errors';
 import type { RouteContext, SiteContext } from '../../http/routeHandler';
-import { deleteDerivedFiles, deletePhotos } from './deletePhotos';
+import { copyRedaction } from './copyRedaction';
+import {
+  deleteDerivedFiles,
+  deletePhotos,
+  type DeletionContext,
+} from './deletePhotos';
 import { storeImage } from './photoFiles';
-import { processImage } from './processImage';
+import { processImage, type ProcessedImage } from './processImage';
 import { getPhoto } from './queries';
+import type { PhotoRow } from './visibility';
 
 async function moveReferences(
   { db, site, modules }: SiteContext,
@@ -38,28 +44,72 @@ async function moveReferences(
     .where(and(matchesSite, arrayContains(photos.ancestorIds, [oldId])));
 }
 
-/** The copy gets a new id because phones cache images by id and would go on showing the unredacted one. */
-export async function replacePhoto(
-  context: RouteContext<typeof photoRoutes.replace>,
-): Promise<Photo> {
-  const { db, site, params, body, file } = context;
-  const { id = randomUUID() } = body;
-  const replacedPhoto = requireRow(
+/** The replacement gets a new id because phones cache images by id and would go on showing the unredacted one. */
+async function replaceImage(
+  context: DeletionContext,
+  photo: PhotoRow,
+  image: ProcessedImage,
+  id: string,
+): Promise<void> {
+  const imageColumns = await storeImage(context, image);
+  await context.db
+    .insert(photos)
+    .values({ ...photo, ...imageColumns, id, redacted: true });
+  await deleteDerivedFiles(context, photo.id);
+  await moveReferences(context, photo.id, id);
+  await deletePhotos(context, eq(photos.id, photo.id));
+}
+
+/** FOR UPDATE also blocks new references to the photo. */
+async function lockPhoto(
+  { db, site }: SiteContext,
+  photoId: string,
+): Promise<PhotoRow> {
+  return requireRow(
     await db
       .select()
       .from(photos)
-      .where(matchSiteRecord(photos, site.id, params.photoId))
+      .where(matchSiteRecord(photos, site.id, photoId))
       .for('update'),
   );
-  const imageColumns = await storeImage(
-    context,
-    await processImage(file.bytes, site.timeZone),
-  );
-  await db
-    .insert(photos)
-    .values({ ...replacedPhoto, ...imageColumns, id, redacted: true });
-  await deleteDerivedFiles(context, replacedPhoto.id);
-  await moveReferences(context, replacedPhoto.id, id);
-  await deletePhotos(context, eq(photos.id, replacedPhoto.id));
+}
+
+/** Markup copies show the same numbers, and tasks display and send them in place of the photo. */
+async function redactMarkupCopies(
+  context: DeletionContext,
+  photoId: string,
+  redactedJpeg: Buffer,
+): Promise<void> {
+  const { db, services, site } = context;
+  const rows = await db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(
+      and(
+        eq(photos.siteId, site.id),
+        arrayContains(photos.ancestorIds, [photoId]),
+      ),
+    );
+  for (const { id } of rows) {
+    // Selected in turn, because replacing a copy changes the rows of its own copies.
+    const copy = await lockPhoto(context, id);
+    const jpeg = await copyRedaction(
+      redactedJpeg,
+      await services.storage.readFile(copy.fileKey),
+    );
+    const image = await processImage(jpeg, site.timeZone);
+    await replaceImage(context, copy, image, randomUUID());
+  }
+}
+
+export async function replacePhoto(
+  context: RouteContext<typeof photoRoutes.replace>,
+): Promise<Photo> {
+  const { site, params, body, file } = context;
+  const { id = randomUUID() } = body;
+  const photo = await lockPhoto(context, params.photoId);
+  const image = await processImage(file.bytes, site.timeZone);
+  await replaceImage(context, photo, image, id);
+  await redactMarkupCopies(context, id, image.jpeg);
   return getPhoto(context, id);
 }

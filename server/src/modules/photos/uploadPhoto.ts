@@ -1,22 +1,29 @@
 import type { Photo, photoRoutes } from '@siteroll/core/contracts/photos';
 import { limits } from '@siteroll/core/limits';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { photos } from '../../db/schema/photos';
 import { createFieldError } from '../../http/errors';
+import { runSiteWrite } from '../../http/idempotency';
 import type { RouteContext, SiteContext } from '../../http/routeHandler';
 import { requirePermission } from '../sites/authorizedSite';
 import { resolveUnit } from '../sites/resolveUnit';
 import { storeImage } from './photoFiles';
 import { requireLinkablePhotos } from './photoLinks';
-import { processImage } from './processImage';
+import { processImage, type ProcessedImage } from './processImage';
 import { getPhoto } from './queries';
 import { requireVisiblePhoto, type PhotoRow } from './visibility';
+
+type UploadContext = RouteContext<typeof photoRoutes.upload>;
 
 async function requireBatchCapacity(
   { db, site }: SiteContext,
   batchId: string,
 ): Promise<void> {
+  // Concurrent uploads to one batch would otherwise all count the same rows.
+  await db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${site.id + batchId}, 0))`,
+  );
   const photoCount = await db.$count(
     photos,
     and(eq(photos.siteId, site.id), eq(photos.batchId, batchId)),
@@ -39,10 +46,11 @@ function getMarkupColumns(original: PhotoRow) {
   };
 }
 
-export async function uploadPhoto(
-  context: RouteContext<typeof photoRoutes.upload>,
+async function insertPhoto(
+  context: UploadContext,
+  image: ProcessedImage,
 ): Promise<Photo> {
-  const { db, site, userId, now, body, file } = context;
+  const { db, site, userId, now, body } = context;
   const { id = randomUUID(), caption, batchId, originalId, retakeOfId } = body;
   const original = originalId
     ? await requireVisiblePhoto(context, originalId)
@@ -55,7 +63,6 @@ export async function uploadPhoto(
     await requireBatchCapacity(context, batchId);
   }
 
-  const image = await processImage(file.bytes, site.timeZone);
   const imageColumns = await storeImage(context, image);
   const captureTime = body.takenAt ?? image.exifTakenAt;
   await db.insert(photos).values({
@@ -75,4 +82,12 @@ export async function uploadPhoto(
     ...(original && getMarkupColumns(original)),
   });
   return getPhoto(context, id);
+}
+
+/** The image is processed before the transaction, so that a burst of uploads does not exhaust the pool. */
+export async function uploadPhoto(context: UploadContext): Promise<Photo> {
+  const image = await processImage(context.file.bytes, context.site.timeZone);
+  return runSiteWrite(context, transactionContext =>
+    insertPhoto(transactionContext, image),
+  );
 }

@@ -4,6 +4,7 @@ import {
   getDocumentKind,
 } from '@siteroll/core/documents/documentFile';
 import { and, eq, inArray } from 'drizzle-orm';
+import { photos } from '../../db/schema/photos';
 import {
   walkthroughs,
   walkthroughSegments,
@@ -14,15 +15,32 @@ import {
   updateSiteRecord,
 } from '../../db/siteRecords';
 import { createFieldError, createNotFoundError } from '../../http/errors';
-import { handleRoute } from '../../http/routeHandler';
+import { handleRoute, type SiteContext } from '../../http/routeHandler';
 import { createFileKey } from '../../services/storage/fileStorage';
 import type { DeletionContext } from '../photos/deletePhotos';
 import { loadWalkthrough } from './queries';
 
+/** The lock makes a concurrent deletion or redaction wait, and then find the new PDF. */
+async function hasAllPhotos(
+  { db, site }: SiteContext,
+  photoIds: string[],
+): Promise<boolean> {
+  const rows = await db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.siteId, site.id), inArray(photos.id, photoIds)))
+    .for('key share');
+  return rows.length === new Set(photoIds).size;
+}
+
 const uploadPdf = handleRoute(walkthroughRoutes.uploadPdf, async context => {
-  const { services, site, params, file, now } = context;
+  const { services, site, params, body, file, now } = context;
   if (getDocumentKind(detectMimeType(file.bytes)) !== 'pdf') {
     throw createFieldError('file', 'This file isn’t a PDF.');
+  }
+  // Had this queued PDF arrived earlier, `deletePdfsWithPhoto` would have deleted it.
+  if (!(await hasAllPhotos(context, body.photoIds ?? []))) {
+    return loadWalkthrough(context, params.walkthroughId);
   }
   const row = await lockSiteRecord(context, walkthroughs, params.walkthroughId);
   const pdfKey = createFileKey(site.id);
