@@ -236,3 +236,17 @@ describe('Home', () => {
     });
   });
 });
+
+test('editing a service of a deleted schedule keeps the due date that it was for', async () => {
+  const schedule = await createSchedule(monthlyFields);
+  const record = await logService(schedule, '2027-01-30');
+  await fixture.ownerClient.callRoute(scheduleRoutes.delete, {
+    record: schedule,
+  });
+  expect(
+    await fixture.ownerClient.callRoute(serviceEntryRoutes.update, {
+      record,
+      body: { notes: 'Both filters' },
+    }),
+  ).toMatchObject({ fulfilledDueDate: '2027-01-30' });
+});

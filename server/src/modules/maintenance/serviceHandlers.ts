@@ -124,8 +124,9 @@ const updateEntry = handleRoute(serviceEntryRoutes.update, async context => {
   await updateSiteRecord(context, serviceEntries, entry.id, {
     ...body,
     unit,
-    fulfilledDueDate:
-      schedule && clampToNextDue(body.fulfilledDueDate, schedule),
+    fulfilledDueDate: schedule
+      ? clampToNextDue(body.fulfilledDueDate, schedule)
+      : undefined,
   });
   if (schedule) {
     await recalculateSchedule(context, schedule);

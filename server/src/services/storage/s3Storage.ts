@@ -15,6 +15,8 @@ import type { S3Config } from './storageConfig';
 const agentOptions = { maxSockets: 512 };
 
 function createS3Client(config: S3Config): S3Client {
+  // The warning is about later SDK releases; the pinned one supports Node 20.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   return new S3Client({
     endpoint: config.S3_URL,
     forcePathStyle: true,

@@ -28,7 +28,8 @@ export const issueSource: ExportSource = {
         issue.pastResolutions
           .map(
             ({ resolvedAt, actionTaken, reopenedAt }) =>
-              `${formatTime(resolvedAt)}: ${actionTaken} (reopened ${formatTime(reopenedAt)})`,
+              `${formatTime(resolvedAt)}: ${actionTaken}` +
+              (reopenedAt ? ` (reopened ${formatTime(reopenedAt)})` : ''),
           )
           .join('\n'),
       'Logged by': issue => getUserName(issue.createdBy),
