@@ -33,19 +33,27 @@ export async function streamAnswer(
   api: ApiClient,
   { siteId, body, signal, onText }: AnswerRequest,
 ): Promise<AssistantMessage> {
+  let request: XMLHttpRequest;
+
+  function emitText(): void {
+    const text = parseEvents(request.responseText)
+      .map(event => (event.type === 'text' ? event.text : ''))
+      .join('');
+    // An aborted request has lost its text by the time of its last progress event.
+    if (text !== '') {
+      onText(stripCitationMarkers(text));
+    }
+  }
+
   const responseText = await api.sendRequest({
     ...buildRequest(assistantRoutes.streamAnswer, { params: { siteId }, body }),
     signal,
     timeoutMs: ANSWER_TIMEOUT_MS,
     onDownloadProgress(progress) {
-      const request = (progress.event as { target: XMLHttpRequest }).target;
-      const text = parseEvents(request.responseText)
-        .map(event => (event.type === 'text' ? event.text : ''))
-        .join('');
-      // Progress events are throttled, and an aborted request has lost its text by the time of the last one.
-      if (text !== '') {
-        onText(stripCitationMarkers(text));
-      }
+      // axios throttles this callback to three calls a second, so later chunks are read from the request itself.
+      request = (progress.event as { target: XMLHttpRequest }).target;
+      request.onprogress = emitText;
+      emitText();
     },
   });
 
