@@ -45,15 +45,14 @@ beforeAll(async () => {
   ]);
 }, TIMEOUT_MS);
 
-// Together, the question sets exceed the rate limit.
-beforeEach(() => server.services.db.delete(rateLimits).execute());
-
 afterAll(async () => {
   await model.close();
   await server.stop();
 });
 
 async function getRecordLines(question) {
+  // The question sets exceed the rate limit.
+  await server.services.db.delete(rateLimits);
   await client.callRoute(assistantRoutes.deleteMessages);
   await client.callRoute(assistantRoutes.ask, { body: { question } });
   const { messages } = JSON.parse(model.requests.at(-1).rawBody);

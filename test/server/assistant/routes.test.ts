@@ -1,4 +1,5 @@
 import { assistantRoutes } from '@siteroll/core/contracts/assistant';
+import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { todoRoutes } from '@siteroll/core/contracts/todos';
 import { randomUUID } from 'node:crypto';
 import { insertRecords } from '../../../dev/server/insertRecords';
@@ -224,6 +225,68 @@ describe('answers', () => {
       expect(await listMessages()).toEqual([]);
     },
   );
+});
+
+describe('ranking', () => {
+  test.each([
+    ['a listed phrase', 'Any carbon monoxide?', 'CO reading'],
+    ['a separated phrasal verb', 'Did we kick anyone out?', 'Eviction'],
+    ['a compound typed as two words', 'Any wheel barrow?', 'Wheelbarrow'],
+    ['two words typed as a compound', 'Any doorframe?', 'Door frame'],
+    ['a broader term', 'Any pigeons?', 'Birds'],
+  ])('matches %s', async (_name, question, title) => {
+    await seedRecords(
+      { type: 'photo', title, date: '2024-01-01' },
+      { type: 'photo', title: 'Newer', date: '2026-01-01' },
+    );
+    expect((await askQuestion(question)).citations).toMatchObject([{ title }]);
+  });
+
+  test('includes contacts that share no word with the question', async () => {
+    await seedRecords({ type: 'contact', title: 'Blue Reef Aquariums' });
+    await askQuestion('Who feeds the fish?');
+    expect(getLastPrompt()).toContain('Blue Reef Aquariums');
+  });
+});
+
+describe('task history', () => {
+  let member, params;
+
+  beforeEach(async () => {
+    const [taskId] = await seedRecords({ type: 'task', title: 'Fix the gate' });
+    params = { siteId: site.id, taskId };
+    member = await server.createMember(site);
+    await createSiteClient(member, site).callRoute(taskRoutes.update, {
+      params,
+      body: { state: 'complete', dueDate: '2027-01-15' },
+    });
+  });
+
+  test('includes who changed a field', async () => {
+    await askQuestion('Was the gate postponed?');
+    expect(getLastPrompt()).toContain(
+      `${member.displayName} changed the due date from none to 2027-01-15 on 2027-01-12`,
+    );
+  });
+
+  test('includes who completed a task, after many later events', async () => {
+    for (let index = 0; index < 8; index += 1) {
+      await ownerClient.callRoute(taskRoutes.createComment, {
+        params,
+        body: { text: 'Thanks' },
+      });
+    }
+    await askQuestion('Who fixed the gate?');
+    expect(getLastPrompt()).toContain(
+      `${member.displayName} marked it complete on 2027-01-12`,
+    );
+  });
+
+  test('ranks first the task that the named person changed', async () => {
+    await seedRecords({ type: 'task', title: 'Newer', date: '2027-01-12' });
+    const answer = await askQuestion(`What did ${member.displayName} finish?`);
+    expect(answer.citations).toMatchObject([{ id: params.taskId }]);
+  });
 });
 
 describe('streaming', () => {

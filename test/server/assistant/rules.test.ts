@@ -6,6 +6,7 @@ import {
   isPersonNamed,
 } from '../../../server/src/modules/assistant/retrieval/namedEntities';
 import { parsePeriod } from '../../../server/src/modules/assistant/retrieval/parsePeriod';
+import { selectDiverseEntries } from '../../../server/src/modules/assistant/retrieval/selectDiverseEntries';
 import { createPassageSelector } from '../../../server/src/modules/assistant/retrieval/selectPassages';
 import { createSecretFilter } from '../../../server/src/services/secrets/secretFilter';
 
@@ -43,17 +44,25 @@ test.each([
 });
 
 test('masks a secret at any offset from a passage boundary', () => {
-  const keywords = [{ lexeme: 'boiler', alternatives: [], weight: 1 }];
+  const keywords = [{ terms: [{ lexemes: ['boiler'], weight: 1 }], weight: 1 }];
   const filter = createSecretFilter('');
   fc.assert(
     fc.property(fc.integer({ min: 1970, max: 2005 }), wordCount => {
       const text = `${'x '.repeat(wordCount)}gate code 44 71 by the boiler ${'y '.repeat(400)}`;
-      const passages = createPassageSelector(keywords, filter)(text);
+      const passages = createPassageSelector(keywords, filter)(text, true);
       expect(passages).toContain('boiler');
       expect(passages).not.toMatch(/\d/);
     }),
     { seed: 3 },
   );
+});
+
+test('selects a weaker match before the repeats of a stronger one run out', () => {
+  const entryIds = selectDiverseEntries([
+    { signals: [{ key: 'leak', score: 3 }], entryIds: [1, 2, 3, 4, 5] },
+    { signals: [{ key: 'flood', score: 2 }], entryIds: [6] },
+  ]);
+  expect(entryIds).toEqual([1, 2, 3, 6, 4, 5]);
 });
 
 test('strips a citation marker that is still streaming', () => {

@@ -53,6 +53,12 @@ export const searchEntries = pgTable(
     index('search_entries_occurred_index')
       .on(table.siteId, table.recordType, table.occurredAt, table.id)
       .where(sql`occurred_at is not null`),
+    // The assistant's present state query must imply this predicate.
+    index('search_entries_unfinished_index')
+      .on(table.siteId)
+      .where(
+        sql`status not in ('complete', 'resolved', 'paid') or due_date is not null or record_type = 'ledger'`,
+      ),
     // With fastupdate, every search would also scan the pending list.
     index('search_entries_lexemes_index')
       .using('gin', table.siteId, table.recordType, table.lexemes)

@@ -1,4 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Database } from '../../db/database';
 import type { SiteContext } from '../../http/routeHandler';
 
 const MAX_COMPLETION_COUNT = 40;
@@ -37,14 +38,31 @@ export async function parseQueryTerms(
   );
 }
 
-/** Holds when `vector` has a lexeme of every group. The tokenizer leaves no quote or backslash in a lexeme. */
+/** Returns a function that stems each word of any of `phrases`, as the index does. */
+export async function loadStemmer(
+  db: Database,
+  phrases: string[],
+): Promise<(phrase: string) => string> {
+  const words = [...new Set(phrases.flatMap(phrase => phrase.split(' ')))];
+  const { rows } = await db.execute<{ word: string; lexeme: string }>(
+    sql`select word, stem_search_word(word) as lexeme from unnest(${sql.param(words)}::text[]) as word`,
+  );
+  const lexemesByWord = new Map(rows.map(row => [row.word, row.lexeme]));
+  return phrase =>
+    phrase.replace(/\S+/g, word => lexemesByWord.get(word) ?? word);
+}
+
+/** A tsquery for a lexeme of every group. The tokenizer leaves no quote or backslash in a lexeme. */
+export function formatTextQuery(lexemeGroups: string[][]): string {
+  return lexemeGroups
+    .map(group => [...new Set(group)].map(lexeme => `'${lexeme}'`))
+    .map(group => `(${group.join(' | ')})`)
+    .join(' & ');
+}
+
 export function matchLexemes(
   vector: SQLWrapper,
   lexemeGroups: string[][],
 ): SQL {
-  const query = lexemeGroups
-    .map(group => [...new Set(group)].map(lexeme => `'${lexeme}'`))
-    .map(group => `(${group.join(' | ')})`)
-    .join(' & ');
-  return sql`${vector} @@ ${query}::tsquery`;
+  return sql`${vector} @@ ${formatTextQuery(lexemeGroups)}::tsquery`;
 }

@@ -129,6 +129,21 @@ export async function listEvents(
   return { items: await resolveUserNames(db, items), nextCursor };
 }
 
+/** Newest first. */
+export async function listEventsOfTasks(
+  { db, site }: SiteContext,
+  taskIds: string[],
+): Promise<TaskEvent[]> {
+  const rows = await db
+    .select()
+    .from(taskEvents)
+    .where(
+      and(eq(taskEvents.siteId, site.id), inArray(taskEvents.taskId, taskIds)),
+    )
+    .orderBy(...keyset.orderBy);
+  return resolveUserNames(db, rows);
+}
+
 export async function createComment(
   context: SiteContext,
   taskId: string,

@@ -5,31 +5,22 @@ import { memberships, sites } from '../../../db/schema/sites';
 import { requireRow } from '../../../http/errors';
 import type { SiteContext } from '../../../http/routeHandler';
 import { functionWords } from '../../drafts/extraction/vocabulary/english';
-import { parseQueryTerms } from '../../search/queryTerms';
-import { findSimilarLexemes } from '../../search/spelling';
 import { recordTypes } from '../../search/visibility';
 import {
   fillerWords,
+  peoplePattern,
   presentStatePattern,
   recordTypePatterns,
 } from '../vocabulary/questionWords';
+import { extractKeywords, type Keyword } from './keywords';
 import { findNamedUnits, isPersonNamed, splitWords } from './namedEntities';
 import { parsePeriod, type Period } from './parsePeriod';
-import { loadRelatedLexemes } from './relatedLexemes';
 
-const MAX_KEYWORD_COUNT = 16;
 const PREVIOUS_QUESTION_WEIGHT = 0.4;
 const FOLLOW_UP =
   /^(?:and|what about|how about)\b|\b(?:it|that|they|them|those|he|she|his|her|their)\b|^\S+$/i;
 
 const OWN_TASKS = /\bmy (?:\w+ )?(?:task|job)s?\b|\bassigned to me\b/i;
-
-export interface Keyword {
-  lexeme: string;
-  /** Synonyms and spelling corrections. */
-  alternatives: string[];
-  weight: number;
-}
 
 export interface QuestionAnalysis {
   keywords: Keyword[];
@@ -38,36 +29,9 @@ export interface QuestionAnalysis {
   types: RecordType[];
   period?: Period;
   isAboutPresentState: boolean;
+  isAboutPeople: boolean;
   /** True for "when are the gutters due?", false for "what is due in 4B?". */
   hasSubject: boolean;
-}
-
-async function extractKeywords(
-  context: SiteContext,
-  text: string,
-  weight: number,
-): Promise<Keyword[]> {
-  const terms = (await parseQueryTerms(context, text))
-    .filter(term => !term.isStopWord && !fillerWords.has(term.word))
-    .slice(0, MAX_KEYWORD_COUNT);
-  const getRelatedLexemes = await loadRelatedLexemes(
-    context.db,
-    terms.map(term => term.lexeme),
-    { includesTrades: recordTypePatterns.contact.test(text) },
-  );
-  const keywords: Keyword[] = [];
-  for (const { word, lexeme, completions } of terms) {
-    const relatedLexemes = getRelatedLexemes(lexeme);
-    const isKnownWord =
-      completions.length > 0 ||
-      relatedLexemes.length > 0 ||
-      presentStatePattern.test(word);
-    const alternatives = isKnownWord
-      ? relatedLexemes
-      : await findSimilarLexemes(context, word);
-    keywords.push({ lexeme, alternatives, weight });
-  }
-  return keywords;
 }
 
 async function loadUnits({ db, site }: SiteContext): Promise<string[]> {
@@ -125,10 +89,12 @@ export async function analyzeQuestion(
       ...(await extractKeywords(context, antecedent, PREVIOUS_QUESTION_WEIGHT)),
     );
   }
+  const personIds = await findNamedPersonIds(context, question);
   return {
     keywords,
     units: findNamedUnits(question, await loadUnits(context)),
-    personIds: await findNamedPersonIds(context, question),
+    personIds,
+    isAboutPeople: personIds.length > 0 || peoplePattern.test(question),
     hasSubject: hasSubjectWords(question),
     types: recordTypes.filter(type => recordTypePatterns[type].test(question)),
     period: parsePeriod(question, context.site.today),

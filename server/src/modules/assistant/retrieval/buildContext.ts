@@ -1,12 +1,10 @@
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
-import { eq, getTableColumns } from 'drizzle-orm';
-import { users } from '../../../db/schema/accounts';
-import { searchEntries } from '../../../db/schema/search';
 import type { SiteContext } from '../../../http/routeHandler';
 import type { SecretFilter } from '../../../services/secrets/secretFilter';
 import { createPendingOccurrences } from '../../bills/series';
 import type { QuestionAnalysis } from './analyzeQuestion';
-import { describeEntry, type ContextEntry } from './describeEntry';
+import { iterateEntries, type ContextEntry } from './contextEntries';
+import { describeEntry, type DetailLevel } from './describeEntry';
 import { loadLedgerFacts } from './ledgerFacts';
 import { loadPresentState } from './presentState';
 import { rankEntries } from './rankEntries';
@@ -16,30 +14,40 @@ import { createPassageSelector } from './selectPassages';
 export const RECORD_TOKEN_BUDGET = 2_400;
 /** Lower than for prose, because dates and numbers tokenize poorly. */
 export const CHARACTERS_PER_TOKEN = 3;
-const FIRST_SECTION_SHARES = { matches: 0.85, presentState: 0.6 };
-const TOP_RECORD_COUNT = 2;
+const MAX_CONTEXT_LENGTH = RECORD_TOKEN_BUDGET * CHARACTERS_PER_TOKEN;
+/** A section is full when it has less room than this. */
+const MIN_LINE_LENGTH = 120;
+const TOP_RECORD_COUNT = 3;
+
+type SectionName = 'matches' | 'presentState';
+
+interface Section {
+  name: SectionName;
+  lines: string[];
+}
 
 export interface RecordContext {
   /** The record at index `n` has the number `n + 1` in the lines. */
   sources: RecordLink[];
-  sections: { name: 'matches' | 'presentState'; lines: string[] }[];
+  sections: Section[];
   totals: string[];
 }
 
-/** Entries load one by one, because a body can be 200 kB and most candidates exceed the budget. */
-async function findEntry(
-  { db }: SiteContext,
-  entryId: number,
-): Promise<ContextEntry | undefined> {
-  const [entry] = await db
-    .select({
-      ...getTableColumns(searchEntries),
-      personName: users.displayName,
-    })
-    .from(searchEntries)
-    .leftJoin(users, eq(users.id, searchEntries.personId))
-    .where(eq(searchEntries.id, entryId));
-  return entry;
+function getFirstSectionShare(analysis: QuestionAnalysis): number {
+  if (!analysis.isAboutPresentState) {
+    return 0.9;
+  }
+  return analysis.hasSubject ? 0.4 : 0.8;
+}
+
+function getDetailLevel(
+  { isAboutPeople }: QuestionAnalysis,
+  isTopRecord: boolean,
+): DetailLevel {
+  if (isTopRecord) {
+    return 'full';
+  }
+  return isAboutPeople ? 'people' : 'brief';
 }
 
 /** Fills the token budget with the best matches and the site's present state. */
@@ -64,13 +72,17 @@ export async function buildContext(
     .filter(id => presentState.entryIds.includes(id));
   const entryIds = {
     matches: matchIds,
-    presentState: [...topStateIds, ...presentState.entryIds],
+    presentState: [...new Set([...topStateIds, ...presentState.entryIds])],
   };
   const sourcesByEntryId = new Map<number, RecordLink>();
   const selectPassages = createPassageSelector(analysis.keywords, filter);
   let usedLength = 0;
 
-  function buildLine(entry: ContextEntry, text: string): string {
+  function buildLine(entry: ContextEntry, isTopRecord: boolean): string | null {
+    const text = selectPassages(`${entry.title}\n${entry.body}`, isTopRecord);
+    if (!text) {
+      return null;
+    }
     const ledger = ledgers.find(
       ({ id }) => entry.recordType === 'ledger' && id === entry.recordId,
     );
@@ -78,33 +90,31 @@ export async function buildContext(
       { ...entry, details: ledger?.details ?? entry.details },
       text,
       context.site,
+      getDetailLevel(analysis, isTopRecord),
     );
     return `[${sourcesByEntryId.size + 1}] ${description}`;
   }
 
-  async function fillSection(name: keyof typeof entryIds, budgetShare: number) {
+  /** Skips a line that does not fit, because a later one may. */
+  async function fillSection(
+    name: SectionName,
+    maxLength: number,
+  ): Promise<Section> {
     const lines: string[] = [];
-    for (const entryId of entryIds[name]) {
-      const entry = sourcesByEntryId.has(entryId)
-        ? undefined
-        : await findEntry(context, entryId);
-      const text = entry && selectPassages(`${entry.title}\n${entry.body}`);
-      if (!entry || !text) {
-        continue;
+    const unusedIds = entryIds[name].filter(id => !sourcesByEntryId.has(id));
+    for await (const entry of iterateEntries(context, unusedIds)) {
+      const line = buildLine(entry, lines.length < TOP_RECORD_COUNT);
+      if (line && usedLength + line.length <= maxLength) {
+        usedLength += line.length;
+        lines.push(line);
+        sourcesByEntryId.set(entry.id, {
+          type: entry.recordType,
+          id: entry.recordId,
+        });
       }
-      const line = buildLine(entry, text);
-      if (
-        usedLength + line.length >
-        RECORD_TOKEN_BUDGET * CHARACTERS_PER_TOKEN * budgetShare
-      ) {
+      if (maxLength - usedLength < MIN_LINE_LENGTH) {
         break;
       }
-      usedLength += line.length;
-      lines.push(line);
-      sourcesByEntryId.set(entryId, {
-        type: entry.recordType,
-        id: entry.recordId,
-      });
     }
     return { name, lines };
   }
@@ -113,8 +123,11 @@ export async function buildContext(
     ? (['presentState', 'matches'] as const)
     : (['matches', 'presentState'] as const);
   const sections = [
-    await fillSection(firstName, FIRST_SECTION_SHARES[firstName]),
-    await fillSection(secondName, 1),
+    await fillSection(
+      firstName,
+      MAX_CONTEXT_LENGTH * getFirstSectionShare(analysis),
+    ),
+    await fillSection(secondName, MAX_CONTEXT_LENGTH),
   ];
   return {
     sections,

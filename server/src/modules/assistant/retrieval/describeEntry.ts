@@ -1,13 +1,10 @@
 import { escapeCitationMarkers } from '@siteroll/core/assistant/citationMarkers';
 import type { RecordType } from '@siteroll/core/contracts/recordLink';
 import { countDaysLate } from '@siteroll/core/dates/calendarDate';
-import type { searchEntries } from '../../../db/schema/search';
 import { getEntryDate } from '../../search/recordSummaries';
 import type { AuthorizedSite } from '../../sites/authorizedSite';
-
-export type ContextEntry = typeof searchEntries.$inferSelect & {
-  personName: string | null;
-};
+import type { ContextEntry } from './contextEntries';
+import { describeTaskHistory } from './taskHistory';
 
 const labelsByType: Record<
   RecordType,
@@ -34,16 +31,21 @@ const finalStatuses: ContextEntry['status'][] = [
   'paid',
 ];
 
+/** `brief` omits who logged a record or changed a task's state. `full` adds the rest of a task's history. */
+export type DetailLevel = 'brief' | 'people' | 'full';
+
 /** One line of the prompt: the entry's facts, then each line of `text` after a bar. */
 export function describeEntry(
   entry: ContextEntry,
   text: string,
   site: AuthorizedSite,
+  detailLevel: DetailLevel,
 ): string {
   const labels = labelsByType[entry.recordType];
   const date = getEntryDate(entry, site.timeZone);
   const lateDayCount = countDaysLate(entry.dueDate, site.today);
   const isFinal = finalStatuses.includes(entry.status);
+  const hasPeople = detailLevel !== 'brief';
   const facts = [
     labels.name,
     entry.unit && `unit ${entry.unit}`,
@@ -51,8 +53,15 @@ export function describeEntry(
     date && `${isFinal ? entry.status : labels.date} ${date}`,
     entry.dueDate && `due ${entry.dueDate}`,
     lateDayCount > 0 && `days late: ${lateDayCount}`,
-    entry.personName && `${labels.person ?? 'logged by'} ${entry.personName}`,
+    (hasPeople || (entry.recordType === 'task' && !isFinal)) &&
+      entry.personName &&
+      `${labels.person ?? 'logged by'} ${entry.personName}`,
     entry.details,
+    hasPeople &&
+      describeTaskHistory(entry.events, {
+        timeZone: site.timeZone,
+        isDetailed: detailLevel === 'full',
+      }),
   ];
   const line = `${facts.filter(Boolean).join(', ')}\n${text}`
     .split(/[\r\n]/)

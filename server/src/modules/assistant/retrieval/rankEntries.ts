@@ -1,114 +1,127 @@
-import { between, inArray, sql, type SQL } from 'drizzle-orm';
-import { getOnlyRow } from '../../../db/database';
+import type { RecordType } from '@siteroll/core/contracts/recordLink';
+import { count } from 'drizzle-orm';
 import { searchEntries } from '../../../db/schema/search';
 import type { SiteContext } from '../../../http/routeHandler';
-import { matchLexemes } from '../../search/queryTerms';
 import { matchVisibleEntries } from '../../search/visibility';
-import type { Keyword, QuestionAnalysis } from './analyzeQuestion';
+import type { QuestionAnalysis } from './analyzeQuestion';
+import type { Keyword } from './keywords';
+import { loadMatchGroups, type MatchGroup } from './matchGroups';
+import { selectDiverseEntries, type Signal } from './selectDiverseEntries';
+import { TERM_WEIGHTS, type Term } from './thesaurus';
 
-const MAX_CANDIDATE_COUNT = 2_000;
-const MAX_ENTRY_COUNT = 40;
-/** Each further entry with the same title, or of the same type, scores less, so that routine records leave room for others. */
-const SAME_TITLE_PENALTY = 0.1;
-const SAME_TYPE_PENALTY = sql`(case record_type when 'document' then 0.08 else 0.02 end)`;
+const TITLE_FACTOR = 1.3;
+/** For each doubling of a text's length, because a long text contains most words by chance. */
+const LENGTH_FACTOR = 0.9;
+/** On the scale of `calculateRarity`, where a term in one entry of 20 scores 3. */
+const ATTRIBUTE_SCORES = { hasUnit: 1.5, hasPerson: 4, isInPeriod: 4 };
+/** Multiply the rarity of a record type that the question names, or does not. */
+const TYPE_WEIGHTS = { named: 0.8, other: 0.2 };
 
-/** Applies to the best entry of each type that the question names. */
-const NAMED_TYPE_BOOST = 1.5;
-
-interface RankingSignal {
-  condition: SQL;
-  weight: SQL | number;
-}
-
-/** A long text contains most words by chance, so a match in it counts for less. */
-const lengthFactor = sql`power(greatest(length(${searchEntries.lexemes})::float / 40, 1), -0.15)`;
-
-function buildKeywordSignals({
-  lexeme,
-  alternatives,
-  weight,
-}: Keyword): RankingSignal[] {
-  const { lexemes, titleLexemes } = searchEntries;
-  const allForms = [[lexeme, ...alternatives]];
-  return [
-    {
-      condition: matchLexemes(lexemes, allForms),
-      weight: sql`${0.7 * weight} * ${lengthFactor}`,
-    },
-    { condition: matchLexemes(lexemes, [[lexeme]]), weight: 0.15 * weight },
-    { condition: matchLexemes(titleLexemes, allForms), weight: 0.3 * weight },
-  ];
-}
-
-function buildSignals(
-  { keywords, units, personIds, types, period }: QuestionAnalysis,
-  timeZone: string,
-): RankingSignal[] {
-  const { unit, personId, recordType, occurredOn, occurredAt } = searchEntries;
-  const entryDate = sql`coalesce(${occurredOn}, (${occurredAt} at time zone ${timeZone})::date)`;
-  return [
-    ...keywords.flatMap(buildKeywordSignals),
-    ...types.map(type => ({
-      condition: sql`${recordType} = ${type}`,
-      weight: 0.5,
-    })),
-    { condition: inArray(unit, units), weight: 0.3 },
-    { condition: inArray(personId, personIds), weight: 1 },
-    ...(period
-      ? [{ condition: between(entryDate, ...period), weight: 1 }]
-      : []),
-  ];
+function sumEntryCounts(groups: { entryCount: number }[]): number {
+  return groups.reduce((sum, group) => sum + group.entryCount, 0);
 }
 
 /** BM25's inverse document frequency. */
 function calculateRarity(matchCount: number, entryCount: number): number {
-  return Math.log(1 + (entryCount - matchCount + 0.5) / (matchCount + 0.5));
+  return Math.log((entryCount + 1) / (matchCount + 0.5));
 }
 
-/** The ids of the visible entries that best match the question. Among equals, the latest comes first. */
+function hasBit(mask: string, index: number): boolean {
+  return mask[index] === '1';
+}
+
+/** Returns a function that gives the signal of the best term of `keyword` that a group matches, if any. */
+function createKeywordScorer(
+  keyword: Keyword,
+  terms: Term[],
+  groups: MatchGroup[],
+  entryCount: number,
+): (group: MatchGroup) => Signal[] {
+  function getRarity(anyOfTerms: Term[]): number {
+    const indexes = anyOfTerms.map(term => terms.indexOf(term));
+    const matchedGroups = groups.filter(group =>
+      indexes.some(index => hasBit(group.termMask, index)),
+    );
+    return calculateRarity(sumEntryCounts(matchedGroups), entryCount);
+  }
+
+  // "Mend" is a rare term for a common concept, so both rarities count.
+  const conceptRarity = getRarity(
+    keyword.terms.filter(term => term.weight >= TERM_WEIGHTS.synonym),
+  );
+  const termScores = keyword.terms.map(term => {
+    const termRarity = getRarity([term]);
+    const rarity = (termRarity + Math.min(termRarity, conceptRarity)) / 2;
+    return {
+      index: terms.indexOf(term),
+      score: keyword.weight * term.weight * rarity,
+    };
+  });
+  return group =>
+    termScores
+      .filter(({ index }) => hasBit(group.termMask, index))
+      .map(({ index, score }) => ({
+        key: `term ${index}`,
+        score:
+          score *
+          (hasBit(group.titleTermMask, index)
+            ? TITLE_FACTOR
+            : LENGTH_FACTOR ** group.lengthClass),
+      }))
+      .sort((first, second) => second.score - first.score)
+      .slice(0, 1);
+}
+
+/** Every type has a score, so that spare room goes to the site's few procedures and contacts before its photos. */
+function listAttributeSignals(
+  group: MatchGroup,
+  namedTypes: RecordType[],
+  typeRarity: number,
+): Signal[] {
+  const typeWeight = namedTypes.includes(group.type)
+    ? TYPE_WEIGHTS.named
+    : TYPE_WEIGHTS.other;
+  const attributes = ['hasUnit', 'hasPerson', 'isInPeriod'] as const;
+  return [
+    { key: group.type, score: typeWeight * typeRarity },
+    ...attributes
+      .filter(attribute => group[attribute])
+      .map(attribute => ({
+        key: `${group.type} ${attribute}`,
+        score: ATTRIBUTE_SCORES[attribute],
+      })),
+  ];
+}
+
+/** The ids of the visible entries that are most likely to answer the question, best first. */
 export async function rankEntries(
   context: SiteContext,
   analysis: QuestionAnalysis,
 ): Promise<number[]> {
-  const { db, site } = context;
-  const signals = buildSignals(analysis, site.timeZone);
-  const isVisible = matchVisibleEntries(context);
-  const countExpressions = signals.map(
-    ({ condition }) => sql`count(*) filter (where ${condition})`,
+  const terms = analysis.keywords.flatMap(keyword => keyword.terms);
+  const groups = await loadMatchGroups(context, analysis, terms);
+  const typeCounts = await context.db
+    .select({ type: searchEntries.recordType, entryCount: count() })
+    .from(searchEntries)
+    .where(matchVisibleEntries(context))
+    .groupBy(searchEntries.recordType);
+  const entryCount = sumEntryCounts(typeCounts);
+  // The 1 keeps a score for photos on a site that has little else.
+  const getTypeRarity = (type: RecordType) =>
+    1 +
+    calculateRarity(
+      sumEntryCounts(typeCounts.filter(row => row.type === type)),
+      entryCount,
+    );
+  const scorers = analysis.keywords.map(keyword =>
+    createKeywordScorer(keyword, terms, groups, entryCount),
   );
-  const { entryCount, matchCounts } = getOnlyRow(
-    await db
-      .select({
-        entryCount: sql<number>`count(*)::int`,
-        matchCounts: sql<
-          number[]
-        >`array[${sql.join(countExpressions, sql`, `)}]::int[]`,
-      })
-      .from(searchEntries)
-      .where(isVisible),
-  );
-
-  const scoreTerms = signals.map(({ condition, weight }, index) => {
-    const rarity = calculateRarity(matchCounts[index] ?? 0, entryCount);
-    return sql`case when ${condition} then ${rarity}::float * (${weight})::float else 0 end`;
-  });
-  const { rows } = await db.execute<{ id: string }>(sql`
-    with candidates as (
-      select id, record_type, title, occurred_at, ${sql.join(scoreTerms, sql` + `)} as score
-      from search_entries where ${isVisible}
-      order by score desc, occurred_at desc limit ${MAX_CANDIDATE_COUNT}
-    ), title_adjusted as (
-      select id, record_type, occurred_at, score / (1 + ${SAME_TITLE_PENALTY}::float * row_number() over (
-        partition by record_type, title order by score desc, occurred_at desc)) as score
-      from candidates where score > 0
-    ), type_ranked as (
-      select id, record_type, score,
-        row_number() over (partition by record_type order by score desc, occurred_at desc) - 1 as type_rank
-      from title_adjusted
-    )
-    select id from type_ranked
-    order by score / (1 + ${SAME_TYPE_PENALTY} * type_rank)
-      * case when type_rank = 0 and record_type = any(${sql.param(analysis.types)}) then ${NAMED_TYPE_BOOST}::float else 1 end desc
-    limit ${MAX_ENTRY_COUNT}`);
-  return rows.map(row => Number(row.id));
+  const candidates = groups.map(group => ({
+    entryIds: group.entryIds,
+    signals: [
+      ...scorers.flatMap(listSignals => listSignals(group)),
+      ...listAttributeSignals(group, analysis.types, getTypeRarity(group.type)),
+    ],
+  }));
+  return selectDiverseEntries(candidates);
 }

@@ -3,8 +3,10 @@ import {
   type SecretFilter,
 } from '../../../services/secrets/secretFilter';
 import type { TextRange } from '../../../services/secrets/textRange';
+import { listBaseForms } from '../../drafts/extraction/vocabulary/terms';
 import { buildWordPattern } from '../../search/excerpts';
-import type { Keyword } from './analyzeQuestion';
+import type { Keyword } from './keywords';
+import type { Term } from './thesaurus';
 
 /** Up to 400 characters, ending at a sentence if possible, and otherwise at a word. */
 const PASSAGE = /.{1,400}$|.{150,398}[.!?]\s|.{150,399}\s|.{400}/gs;
@@ -14,8 +16,10 @@ const PARTLY_MASKED_WORD = /(?<!\S)\S{0,80}\[hidden\]\S*/g;
 const SECRET_CONTEXT_LENGTH = 500;
 /** A clause often continues in the passage after the one that has its heading. */
 const PRECEDING_PASSAGE_WEIGHT = 0.2;
-/** For the first and second long text. Later ones get one passage. */
-const PASSAGE_COUNTS = [5, 3];
+/** Besides the opening. Only the first long text among the top records gets the higher count. */
+const PASSAGE_COUNTS = { top: 5, other: 2 };
+/** A shorter lexeme, such as "ac", is the prefix of too many unrelated words. */
+const MIN_PREFIX_LENGTH = 4;
 
 /** Searches the surrounding text too, because a secret or its label may cross the boundary of the range. */
 function maskRange(
@@ -40,16 +44,39 @@ function maskRange(
   return maskedText + text.slice(offset, end);
 }
 
-/** A keyword's weight is divided among the passages that contain it, so "lease" counts for little within a lease. */
+function isFormOf(word: string, lexeme: string): boolean {
+  if (lexeme.length < MIN_PREFIX_LENGTH) {
+    return [word, ...listBaseForms(word)].includes(lexeme);
+  }
+  // The stem of "battery" is "batteri".
+  return word.startsWith(lexeme.replace(/i$/, ''));
+}
+
+/** A term's weight is divided among the passages that contain it, so "lease" counts for little within a lease. */
+function scoreTerm(term: Term, passageWords: string[][]): number[] {
+  const matchCounts = passageWords.map(words =>
+    Math.min(
+      ...term.lexemes.map(
+        lexeme => words.filter(word => isFormOf(word, lexeme)).length,
+      ),
+    ),
+  );
+  const passageCount = Math.max(matchCounts.filter(Boolean).length, 1);
+  return matchCounts.map(
+    matchCount => (term.weight * Math.sqrt(matchCount)) / passageCount,
+  );
+}
+
 function scorePassages(passages: string[], keywords: Keyword[]): number[] {
-  const keywordScores = keywords.map(({ lexeme, alternatives, weight }) => {
-    const pattern = buildWordPattern([lexeme, ...alternatives]);
-    const matchCounts = passages.map(
-      passage => passage.match(pattern)?.length ?? 0,
+  const keywordScores = keywords.map(({ terms, weight }) => {
+    const pattern = buildWordPattern(terms.flatMap(term => term.lexemes));
+    const passageWords = passages.map(
+      passage => passage.toLowerCase().match(pattern) ?? [],
     );
-    const passageCount = Math.max(matchCounts.filter(Boolean).length, 1);
-    return matchCounts.map(
-      matchCount => (weight * Math.sqrt(matchCount)) / passageCount,
+    const termScores = terms.map(term => scoreTerm(term, passageWords));
+    return passages.map(
+      (_passage, index) =>
+        weight * Math.max(...termScores.map(scores => scores[index] ?? 0)),
     );
   });
   return passages
@@ -67,7 +94,7 @@ function rankPassages(text: string, keywords: Keyword[]): TextRange[] {
   const matches = [...text.matchAll(PASSAGE)];
   const scores = scorePassages(
     matches.map(match => match[0]),
-    keywords,
+    matches.length > 1 ? keywords : [],
   );
   return matches
     .map((match, index) => ({
@@ -101,15 +128,17 @@ function joinPassages(
 export function createPassageSelector(
   keywords: Keyword[],
   filter: SecretFilter,
-): (text: string) => string | null {
+): (text: string, isTopRecord: boolean) => string | null {
   const selectedPassages = new Set<string>();
-  let longTextCount = 0;
 
-  return indexedText => {
+  return (indexedText, isTopRecord) => {
     const text = indexedText.replace(PARTLY_MASKED_WORD, SECRET_MASK);
     const ranges = rankPassages(text, keywords);
     const openingRanges = ranges.filter(range => range.start === 0);
-    const passageCount = PASSAGE_COUNTS[longTextCount] ?? 1;
+    const passageCount =
+      isTopRecord && selectedPassages.size === 0
+        ? PASSAGE_COUNTS.top
+        : PASSAGE_COUNTS.other;
     const bestRanges = ranges
       .filter(range => range.start > 0)
       .slice(0, passageCount);
@@ -123,7 +152,6 @@ export function createPassageSelector(
         return null;
       }
       passages.forEach(passage => selectedPassages.add(passage));
-      longTextCount += 1;
     }
     return joinPassages(text, [...openingRanges, ...bestRanges], filter);
   };

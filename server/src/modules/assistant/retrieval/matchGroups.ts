@@ -1,0 +1,125 @@
+import type { RecordType } from '@siteroll/core/contracts/recordLink';
+import { between, inArray, sql, type SQL } from 'drizzle-orm';
+import { searchEntries } from '../../../db/schema/search';
+import { taskEvents } from '../../../db/schema/tasks';
+import type { SiteContext } from '../../../http/routeHandler';
+import { formatTextQuery } from '../../search/queryTerms';
+import { matchVisibleEntries, recordTypes } from '../../search/visibility';
+import type { QuestionAnalysis } from './analyzeQuestion';
+import type { Period } from './parsePeriod';
+import type { Term } from './thesaurus';
+
+const MAX_GROUP_SIZE = 30;
+const NEWEST_ENTRY_COUNT = 500;
+const SHORT_TEXT_LEXEME_COUNT = 40;
+
+const undatedTypes: RecordType[] = [
+  'contact',
+  'sop',
+  'inventoryItem',
+  'schedule',
+  'ledger',
+  'bill',
+];
+
+/** Entries of one type that match a question in the same way, and so have the same score. */
+export type MatchGroup = {
+  type: RecordType;
+  /** A bit string that has a 1 at the index of each matched term. */
+  termMask: string;
+  titleTermMask: string;
+  /** How many times the length of a short text doubles to reach that of these entries. */
+  lengthClass: number;
+  hasUnit: boolean;
+  hasPerson: boolean;
+  isInPeriod: boolean;
+  entryCount: number;
+  /** Newest first, but each series of titles ("Invoice…", "Lease…") gives one entry before any gives two. */
+  entryIds: number[];
+};
+
+function matchPeople({ site }: SiteContext, personIds: string[]): SQL {
+  if (personIds.length === 0) {
+    return sql`false`;
+  }
+  return sql`(${inArray(searchEntries.personId, personIds)} or (record_type = 'task' and record_id in (
+    select task_id from task_events where site_id = ${site.id} and ${inArray(taskEvents.actorId, personIds)})))`;
+}
+
+function matchPeriod({ site }: SiteContext, period?: Period): SQL {
+  if (!period) {
+    return sql`false`;
+  }
+  const [startDate, endDate] = period;
+  const entryDate = sql`coalesce(occurred_on, (occurred_at at time zone ${site.timeZone})::date)`;
+  // The first range holds in every time zone, and lets the planner use an index.
+  return sql`(occurred_at between ${startDate}::date - 2 and ${endDate}::date + 3
+    and ${between(entryDate, startDate, endDate)})`;
+}
+
+/**
+ * Groups the visible entries that match any of `terms`. It adds the newest entries of each type, for the
+ * period and people named, and the undated ones, because a question may share no term with its answer.
+ */
+export async function loadMatchGroups(
+  context: SiteContext,
+  { units, personIds, period }: QuestionAnalysis,
+  terms: Term[],
+): Promise<MatchGroup[]> {
+  const isVisible = matchVisibleEntries(context);
+  const hasPerson = matchPeople(context, personIds);
+  const isInPeriod = matchPeriod(context, period);
+  const queries = terms.map(term =>
+    formatTextQuery(term.lexemes.map(lexeme => [lexeme])),
+  );
+  const emptyMask = '0'.repeat(terms.length);
+  const masks = terms.map((_term, index) =>
+    [...emptyMask].with(index, '1').join(''),
+  );
+  const columns = sql`id, record_type, occurred_at, split_part(title, ' ', 1) collate "C" as series,
+    length(lexemes) as lexeme_count,
+    ${inArray(searchEntries.unit, units)} is true as has_unit,
+    ${hasPerson} is true as has_person,
+    ${isInPeriod} is true as is_in_period`;
+  const groupKey = sql`term_mask, title_term_mask, length_class, has_unit, has_person, is_in_period, record_type`;
+  // OFFSET 0 makes the planner read the inverted index once for each term.
+  const { rows } = await context.db.execute<MatchGroup>(sql`
+    with matches as (
+      select ${columns}, mask, case when title_lexemes @@ query then mask else ${emptyMask} end as title_mask
+      from unnest(${sql.param(queries)}::tsquery[], ${sql.param(masks)}::varbit[]) as terms (query, mask),
+        lateral (select * from search_entries where ${isVisible} and lexemes @@ query offset 0) as search_entries
+      union all
+      select newest.*, ${emptyMask}, ${emptyMask}
+      from unnest(${sql.param(recordTypes)}::text[]) as entry_type, lateral (
+        select ${columns} from search_entries
+        where ${isVisible} and record_type = entry_type and occurred_at is not null
+          and ${period ? isInPeriod : true} and ${personIds.length > 0 ? hasPerson : true}
+        order by occurred_at desc limit ${NEWEST_ENTRY_COUNT}
+      ) as newest
+      union all
+      select ${columns}, ${emptyMask}, ${emptyMask} from search_entries
+      where ${isVisible} and ${inArray(searchEntries.recordType, undatedTypes)}
+    ), entries as (
+      select id, record_type, occurred_at, series, has_unit, has_person, is_in_period,
+        round(ln(greatest(lexeme_count::float / ${SHORT_TEXT_LEXEME_COUNT}, 1)) / ln(2)) as length_class,
+        bit_or(mask) as term_mask, bit_or(title_mask) as title_term_mask
+      from matches
+      group by id, record_type, occurred_at, series, lexeme_count, has_unit, has_person, is_in_period
+    ), groups as (
+      select ${groupKey}, array_agg(id) as ids, array_agg(series) as series_names, array_agg(occurred_at) as timestamps
+      from entries group by ${groupKey}
+    )
+    select record_type as type, term_mask as "termMask", title_term_mask as "titleTermMask",
+      length_class as "lengthClass", has_unit as "hasUnit", has_person as "hasPerson", is_in_period as "isInPeriod",
+      cardinality(ids) as "entryCount",
+      to_json(array(
+        select id from (
+          select * from unnest(ids, series_names, timestamps) as members (id, series, occurred_at)
+          order by occurred_at desc limit ${NEWEST_ENTRY_COUNT}
+        ) as newest
+        order by row_number() over (partition by series order by occurred_at desc, id desc), occurred_at desc, id desc
+        limit ${MAX_GROUP_SIZE}
+      )) as "entryIds"
+    from groups order by ${groupKey}`);
+  return rows;
+}

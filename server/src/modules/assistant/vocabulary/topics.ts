@@ -1,0 +1,102 @@
+/** General terms, and the specific terms that they cover. Each side suggests the other, more weakly than a synonym. */
+export const narrowerTerms = {
+  water: 'leak, damp, wet, drip, flood, puddle, pipe, burst',
+  flood: 'sump, burst, dehumidifier',
+  'water pressure': 'weak, trickle, aerator, booster, flow',
+  clog: 'snake, plunger, auger, jetting, slow drain',
+  septic: 'tank, sewage',
+  power: 'outage, blackout, breaker, outlet, generator, amp, volt',
+  air: 'ac, hvac, ventilation',
+  heating: 'radiator, thermostat, cold, warm, pilot',
+  energy: 'electricity, gas, epc, insulation, kwh',
+  utility: 'electricity, gas, sewer, internet, meter',
+  pest: 'mouse, mice, rat, rodent, droppings, bait, trap',
+  'pest, bug, insect':
+    'roach, cockroach, ant, bedbug, termite, wasp, flea, moth, fly, gnat, spider, mosquito, silverfish, beetle, woodworm, bite',
+  'pet, animal': 'dog, puppy, cat, kitten, rabbit, bark',
+  'animal, wildlife, critter':
+    'bird, pigeon, raccoon, squirrel, bat, fox, skunk, possum, snake, deer, mole, rodent',
+  dog: 'terrier, labrador, retriever, spaniel, poodle, bulldog, pit bull, leash',
+  bird: 'pigeon, gull, seagull, starling, nest, roost',
+  tree: 'branch, limb, stump, root, oak, maple, pine, ash, elm, birch, willow, sycamore',
+  'garden, plant': 'weed, hedge, shrub, mulch, ivy, knotweed, overgrown',
+  pool: 'chlorine, skimmer, backwash, swim, lifeguard',
+  chemical: 'chlorine, bleach, solvent, acid, ammonia, sds, coshh',
+  'hazard, hazardous, toxic, dangerous':
+    'asbestos, radon, lead paint, mold, contamination, unsafe',
+  'biohazard, bodily fluid':
+    'blood, vomit, urine, pee, poop, feces, needle, syringe, sharps',
+  appliance:
+    'fridge, refrigerator, stove, oven, dishwasher, washer, dryer, microwave, kettle, toaster',
+  furniture: 'sofa, couch, table, chair, bed, mattress, dresser, upholstery',
+  bed: 'mattress, linen, sheet, pillow, duvet, headboard',
+  floor: 'carpet, tile, laminate, vinyl, floorboard, hardwood, subfloor',
+  stone: 'marble, granite, quartz, slate, limestone, travertine',
+  metal: 'steel, iron, copper, brass, aluminum, aluminium, chrome, rebar',
+  door: 'hinge, latch, threshold, peephole, weatherstrip',
+  bathroom: 'shower, bath, toilet, vanity',
+  kitchen: 'stove, oven, fridge, dishwasher, countertop',
+  toilet: 'flush, flapper, fill valve, wax ring, urinal',
+  tap: 'cartridge, aerator, spout',
+  window: 'sill, screen, misted, fogged',
+  ceiling: 'overhead, above, upstairs',
+  'part, hardware, fixings': 'screw, bolt, nail, bracket, gasket, anchor, hook',
+  'toiletries, amenities':
+    'shampoo, soap, lotion, towel, toothpaste, welcome pack',
+  'clothes, clothing': 'coat, jacket, uniform, shirt, vest, boot, apron',
+  'belongings, valuables':
+    'wallet, purse, phone, laptop, jewelry, jewellery, ring, watch, bag',
+  'drink, refreshments': 'coffee, tea, juice, soda, beverage, snack',
+  'materials, aggregate':
+    'sand, gravel, topsoil, cement, lumber, brick, pallet',
+  key: 'fob, keycard, lockbox, rekey, lockout',
+  structural: 'foundation, beam, joist, subsidence, settlement, load bearing',
+  'tool, equipment, gear': 'drill, saw, hammer, wrench, ladder, mower, sander',
+  recycling: 'cardboard, compost, bottle, plastic',
+  fire: 'smoke, extinguisher, sprinkler, evacuation, candle',
+  emergency: 'evacuation, first aid, ambulance, after hours',
+  'crime, security': 'theft, burglary, vandalism, trespass, police, cctv',
+  injury: 'slip, fell, cut, burn, first aid, ambulance, stitches',
+  noise: 'music, party, bark, bang, rattle, hum, squeak, curfew',
+  'storm, weather':
+    'wind, windy, gust, gale, rain, downpour, snow, hail, lightning, thunder, hurricane, tornado',
+  summer: 'heatwave, cooling, shade',
+  'autumn, fall': 'leaves, rake',
+  winter: 'winterize, snow, ice, frost, freeze',
+  'holiday, decoration': 'christmas, wreath, halloween, balloon',
+  'dietary, diet': 'vegan, vegetarian, gluten, allergy, nut, halal, kosher',
+  'event, entertainment': 'concert, gig, festival, wedding, party, ceremony',
+  music: 'band, dj, amplified, playlist, curfew',
+  'guest, occupancy': 'boyfriend, girlfriend, partner, friend, roommate',
+  alteration: 'paint, decorate, fixture, drill, nail, shelf, wallpaper',
+  parking: 'car, vehicle, tow',
+  delivery: 'package, parcel, courier',
+  'money, budget': 'cost, price, fee, deposit, cash, expense',
+};
+
+/** The things and symptoms that each trade deals with. They suggest the trade, but not the reverse. */
+export const subjectsByTrade = {
+  'plumber, plumbing':
+    'plumber, plumbing, toilet, sink, tap, drain, pipe, leak, shower, bath, water, clog, flood',
+  'electrician, electrical': 'outlet, breaker, light, switch, outage, spark',
+  'heating, hvac, mechanical, gas engineer':
+    'boiler, radiator, thermostat, ac, gas, cold, vent',
+  appliance: 'fridge, stove, dishwasher, washer, dryer, microwave',
+  locksmith: 'key, lock, door',
+  'glazier, glazing': 'glazier, window, mirror',
+  'roofer, roofing': 'roofer, roof, gutter, chimney, skylight',
+  'carpenter, carpentry, joiner, joinery':
+    'carpenter, joiner, cabinet, shelf, wood, baseboard, deck',
+  'painter, painting, decorator': 'painter, paint, wallpaper, peel',
+  'mason, masonry, bricklayer': 'mason, bricklayer, brick, stone, chimney',
+  'pest, exterminator': 'mouse, roach, ant, bug, bedbug, wasp, termite',
+  'landscaping, gardener': 'tree, hedge, leaves, lawn, mow, weed',
+  'arborist, tree surgeon': 'tree, branch, stump',
+  'restoration, remediation, abatement': 'mold, flood, asbestos, damp',
+  'junk, hauling, clearance': 'trash, mattress, furniture, dumpster',
+  'lawyer, attorney, solicitor': 'evict, court, sue, lawsuit, dispute',
+  'accountant, cpa, bookkeeper': 'tax, books, payroll, vat',
+  insurance: 'claim, premium, deductible',
+  'rigger, rigging': 'rigger, truss, hoist',
+  'photographer, photography': 'photographer, photo, picture',
+};
