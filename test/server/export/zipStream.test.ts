@@ -51,6 +51,16 @@ test('any content round-trips through another ZIP implementation', async () => {
   );
 });
 
+test('a central directory of several writes lists every entry', async () => {
+  const entries = Array.from({ length: 250 }, (_value, index) =>
+    createEntry(`file ${index}`, []),
+  );
+  const archive = extractArchive(
+    await buffer(createZipStream(Readable.from(entries), signal)),
+  );
+  expect(Object.keys(archive)).toHaveLength(250);
+});
+
 test('destroying the archive closes the open entry and opens no other', async () => {
   const openedEntries = [];
   async function* generateEntries() {

@@ -17,6 +17,7 @@ export interface ZipEntry extends Pick<EntryMetadata, 'path' | 'modifiedAt'> {
   isCompressible: boolean;
 }
 
+const HEADERS_PER_WRITE = 100;
 const FINAL_DEFLATE_BLOCK = deflateRawSync('');
 
 /**
@@ -61,6 +62,7 @@ async function* encodeArchive(
 ): AsyncGenerator<Buffer> {
   let offset = 0;
   let entryCount = 0;
+  const pendingHeaders: Buffer[] = [];
   for await (const entry of entries) {
     const metadata = {
       ...entry,
@@ -73,9 +75,13 @@ async function* encodeArchive(
       offset += chunk.length;
       yield chunk;
     }
-    await directoryFile.appendFile(encodeDirectoryHeader(metadata));
     entryCount += 1;
+    pendingHeaders.push(encodeDirectoryHeader(metadata));
+    if (pendingHeaders.length === HEADERS_PER_WRITE) {
+      await directoryFile.appendFile(Buffer.concat(pendingHeaders.splice(0)));
+    }
   }
+  await directoryFile.appendFile(Buffer.concat(pendingHeaders));
   const { size } = await directoryFile.stat();
   yield* directoryFile.createReadStream({ start: 0 });
   yield encodeArchiveEnd({ entryCount, offset, size });
