@@ -81,8 +81,6 @@ export const files: Files = {
   },
 
   async appendToForm(form, field, { file, name, mimeType }) {
-    // Rejects for a missing file, which the request would report as a network failure.
-    await fileSystem.stat(getAbsolutePath(file));
     form.append(field, { uri: getFileUri(file), name, type: mimeType });
   },
 };

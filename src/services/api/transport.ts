@@ -8,7 +8,6 @@ import axios, {
 } from 'axios';
 import type { TFunction } from 'i18next';
 import type { DeviceServices } from '../../device/deviceServices';
-import { createTemporaryPath } from '../../device/fileNames';
 import type { DownloadRequest, LocalFile, NamedFile } from '../../device/files';
 import { ApiError, NO_RESPONSE_STATUS } from './apiError';
 
@@ -34,9 +33,6 @@ export type HttpDownload = Pick<HttpRequest, 'path' | 'query'> &
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const MIN_UPLOAD_BYTES_PER_MS = 4;
-
-/** React Native on iOS uploads such a file through its image loader, which re-encodes it at the highest quality. */
-const REENCODED_PATH_PATTERN = /\.(jpg|png)$/;
 
 /** Sends one HTTP request. A failure is an `ApiError`, unless the caller aborted or a local file is unreadable. */
 export function createTransport(
@@ -83,6 +79,9 @@ export function createTransport(
         byteCount: 0,
       };
     }
+    if ((await files.getUri(upload.file)) === null) {
+      throw createError(400, 'file_missing');
+    }
     const form = new FormData();
     for (const [name, value] of Object.entries(body ?? {})) {
       if (value !== undefined && value !== null) {
@@ -97,7 +96,7 @@ export function createTransport(
     };
   }
 
-  async function dispatchRequest(
+  async function sendRequest(
     request: HttpRequest,
     accessToken?: string,
   ): Promise<unknown> {
@@ -125,29 +124,6 @@ export function createTransport(
       throw isAxiosError(error) && !request.signal?.aborted
         ? convertError(error)
         : error;
-    }
-  }
-
-  async function sendRequest(
-    request: HttpRequest,
-    accessToken?: string,
-  ): Promise<unknown> {
-    const { upload } = request;
-    if (upload && (await files.getUri(upload.file)) === null) {
-      throw createError(400, 'file_missing');
-    }
-    if (!upload || !REENCODED_PATH_PATTERN.test(upload.file.path)) {
-      return dispatchRequest(request, accessToken);
-    }
-    const file = createTemporaryPath();
-    await files.copyFile(upload.file, file);
-    try {
-      return await dispatchRequest(
-        { ...request, upload: { ...upload, file } },
-        accessToken,
-      );
-    } finally {
-      await files.removePath(file);
     }
   }
 
