@@ -24,9 +24,11 @@ export function useOutboxActions() {
   /** The entry's change in its current form, unless it has been sent or is being sent. */
   function findIdleChange({ id }: OutboxEntry) {
     const { sendingChanges } = sender.store.getState();
-    return sendingChanges.some(change => change.id === id)
-      ? undefined
-      : outbox.listQueuedChanges().find(change => change.id === id);
+    const change = outbox.listQueuedChanges().find(queued => queued.id === id);
+    // The sender still lists a rejected change while it stores the rejection.
+    const isSending =
+      !change?.rejection && sendingChanges.some(sending => sending.id === id);
+    return isSending ? undefined : change;
   }
 
   async function sendEntries(entries: Entries) {
