@@ -1,24 +1,22 @@
 import { homedir } from 'node:os';
 import path from 'node:path';
-import { users } from '../server/src/db/schema/accounts';
+import { systemClock } from '../server/src/services/clock';
 import { runTextExtraction } from '../server/src/modules/search/extraction/runTextExtraction';
 import {
   createModelClient,
   modelConfigSchema,
 } from '../server/src/services/model/modelConfig';
-import { createBaseContext, startServer } from '../server/src/startServer';
-import { seedDemo } from './demo/seedDemo';
+import { startServer } from '../server/src/startServer';
+import { seedEmptyDatabase } from './demo/seedEmptyDatabase';
 import logins from './logins.json';
 import { createDevToolsPlugin } from './preview/devToolsPlugin';
 import { startDevPreview } from './preview/previewServer';
-import { createAdjustableClock } from './server/adjustableClock';
 import { createDevServices } from './server/createDevServices';
 import {
   createDatabaseIfMissing,
   devDatabaseUrl,
   getDatabaseName,
 } from './server/databases';
-import { createFactories } from './server/factories';
 import { startMailbox } from './server/mailbox';
 import { StubModel } from './server/stubModel';
 
@@ -38,38 +36,29 @@ function exitWithDatabaseHelp(error: Error & { code?: string }): never {
 async function runDevServer(): Promise<void> {
   await createDatabaseIfMissing(devDatabaseUrl).catch(exitWithDatabaseHelp);
   const mailbox = await startMailbox();
-  const clock = createAdjustableClock();
   // The database outlives a checkout, so its files are stored outside the checkout too.
   const storageDirectory = path.join(
     homedir(),
     '.siteroll',
     getDatabaseName(devDatabaseUrl),
   );
+  const options = {
+    databaseUrl: devDatabaseUrl,
+    storageDirectory,
+    smtpUrl: mailbox.smtpUrl,
+  };
+  await seedEmptyDatabase(options);
+
   const model =
     createModelClient(modelConfigSchema.parse(process.env)) ?? new StubModel();
   const services = await createDevServices(
-    {
-      databaseUrl: devDatabaseUrl,
-      storageDirectory,
-      smtpUrl: mailbox.smtpUrl,
-      clock,
-    },
+    { ...options, clock: systemClock },
     { model, runTextExtraction },
   );
   const server = await startServer(services, {
     host: '127.0.0.1',
     port: API_PORT,
   });
-
-  if ((await services.db.$count(users)) === 0) {
-    console.log('Seeding the demo sites…');
-    const createContext = () => createBaseContext(services);
-    await seedDemo({
-      clock,
-      createContext,
-      ...createFactories(server.url, createContext),
-    });
-  }
   await startDevPreview(server.url, PREVIEW_PORT, [
     createDevToolsPlugin(mailbox),
   ]);
