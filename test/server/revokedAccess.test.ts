@@ -1,7 +1,6 @@
 import { assistantRoutes } from '@siteroll/core/contracts/assistant';
 import { documentRoutes } from '@siteroll/core/contracts/documents';
 import { teamRoutes } from '@siteroll/core/contracts/team';
-import { insertRecords } from '../../dev/server/insertRecords';
 import { StubModel } from '../../dev/server/stubModel';
 import { downloadArchive } from '../helpers/archive';
 import { createPhotoClient } from '../helpers/photoClient';
@@ -43,16 +42,19 @@ describe.each([
   ['the chat', getChatText],
   ['an export', getExportedChatText],
 ])('an earlier answer in %s', (_name, getText) => {
-  let documentId;
+  let document;
 
   beforeEach(async () => {
-    const { server, site } = fixture;
-    [documentId] = await insertRecords(server.services.db, site, [
-      { type: 'document', title: 'Boiler warranty from Hartley' },
-    ]);
-    await createSiteClient(member, site).callRoute(assistantRoutes.ask, {
-      body: { question: 'Who gave the boiler warranty?' },
+    document = await fixture.ownerClient.callRoute(documentRoutes.create, {
+      body: { title: 'Boiler warranty from Hartley' },
+      file: Buffer.from('Valid for five years.'),
     });
+    await createSiteClient(member, fixture.site).callRoute(
+      assistantRoutes.ask,
+      {
+        body: { question: 'Who gave the boiler warranty?' },
+      },
+    );
   });
 
   test('stays when an unrelated module is disabled', async () => {
@@ -67,7 +69,7 @@ describe.each([
 
   test('is hidden when its source becomes owner-only', async () => {
     await fixture.ownerClient.callRoute(documentRoutes.update, {
-      record: { id: documentId },
+      record: document,
       body: { isOwnerOnly: true },
     });
     expect(await getText()).not.toContain('Hartley');

@@ -21,6 +21,11 @@ function createTooLargeError({ maxBytes }: UploadContract): HttpError {
   );
 }
 
+/** The text fields may add as much as a JSON body. */
+function isOversizedBody(byteCount: number, upload: UploadContract): boolean {
+  return byteCount > upload.maxBytes + limits.jsonBytes;
+}
+
 async function readParts(request: FastifyRequest, upload: UploadContract) {
   const fields: Record<string, unknown> = {};
   let file: UploadedFile | undefined;
@@ -41,16 +46,35 @@ async function readParts(request: FastifyRequest, upload: UploadContract) {
   return { fields, file };
 }
 
+/** The multipart parser reports an oversized part only at its end, and a chunked body may have none. */
+function rejectWhenOversized(
+  request: FastifyRequest,
+  upload: UploadContract,
+): Promise<never> {
+  let byteCount = 0;
+  return new Promise((_resolve, reject) => {
+    request.raw.on('data', (chunk: Buffer) => {
+      byteCount += chunk.length;
+      if (isOversizedBody(byteCount, upload)) {
+        reject(createTooLargeError(upload));
+      }
+    });
+  });
+}
+
 async function parseMultipart(request: FastifyRequest, upload: UploadContract) {
-  if (
-    Number(request.headers['content-length']) >
-    upload.maxBytes + limits.jsonBytes
-  ) {
+  if (isOversizedBody(Number(request.headers['content-length']), upload)) {
     throw createTooLargeError(upload);
   }
   try {
-    return await readParts(request, upload);
+    return await Promise.race([
+      readParts(request, upload),
+      rejectWhenOversized(request, upload),
+    ]);
   } catch (error) {
+    if (error instanceof HttpError) {
+      throw error;
+    }
     if (
       error instanceof request.server.multipartErrors.RequestFileTooLargeError
     ) {

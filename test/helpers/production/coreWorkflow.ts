@@ -10,6 +10,8 @@ import { createHttpClient } from '../../../dev/server/httpClient';
 import { createEmail, waitForCode, waitForMail } from '../mail';
 import { createPhotoClient } from '../photoClient';
 
+export const SIGN_UP_PASSWORD = 'walnut-harbor-52';
+
 const workOrderImage = readFileSync(
   path.join(__dirname, '../../fixtures/reading/work-orders/wo-01.jpg'),
 );
@@ -32,7 +34,7 @@ export function createRoundRobinClient(instances, session?) {
 
 export async function signUpUser(release, instances, email = createEmail()) {
   const anonymous = createRoundRobinClient(instances);
-  const body = { email, password: 'walnut-harbor-52', displayName: 'Sam Cole' };
+  const body = { email, password: SIGN_UP_PASSWORD, displayName: 'Sam Cole' };
   await anonymous.callRoute(authRoutes.signUp, { body });
   const code = await waitForCode(release, email);
   const session = await anonymous.callRoute(authRoutes.signUp, {

@@ -62,10 +62,14 @@ export async function createRelease() {
       runFile('sh', ['-euc', script], buildProcessOptions(settings)),
 
     /** Rejects with the exit code and output if the process exits before it listens. */
-    async startInstance(settings) {
+    async startInstance(settings, memoryCapMegabytes?) {
+      // The data limit also counts buffers and native allocations, which Node's heap limit does not.
+      const limitCommand = memoryCapMegabytes
+        ? `ulimit -d ${memoryCapMegabytes * 1024};`
+        : '';
       const child = spawn(
-        process.execPath,
-        ['dist/main.js'],
+        'sh',
+        ['-ec', `${limitCommand} exec "$0" dist/main.js`, process.execPath],
         buildProcessOptions(settings),
       );
       const instance = {

@@ -4,7 +4,7 @@ language plpgsql immutable strict as $$
 declare
   run_pattern constant text := '\d(?:[ \t\u00a0\u2009\u202f\u2013-]{0,3}\d){5,}';
 begin
-  content := regexp_replace(content, '\m\d{1,2}-\d{1,4}/\d{3,4}\M', '[hidden]', 'g');
+  content := regexp_replace(content, '\m(\d{1,2}-\d{1,4}/\d{3,4}|\d{4}(\.\d{4}){3})\M', '[hidden]', 'g');
   if content !~ run_pattern then
     return content;
   end if;
