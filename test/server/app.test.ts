@@ -65,6 +65,13 @@ test('the log omits the parameters of a failed query', async () => {
   expect(logLines.join()).not.toContain('private-marker');
 });
 
+test('the log omits e-mail addresses in errors', () => {
+  const error = new Error('550 <private-marker@example.com>: unknown user');
+  server.services.logger.error({ err: error }, 'Job failed');
+  expect(logLines.join()).toContain('unknown user');
+  expect(logLines.join()).not.toContain('private-marker');
+});
+
 test('a rate limit rejects requests until its window ends', async () => {
   const countRequest = () =>
     enforceRateLimit(server.services, 'key', {

@@ -39,7 +39,7 @@ export const sessionSchema = z.object({
   user: userSchema,
 });
 
-export const profileSchema = z.object({
+const profileSchema = z.object({
   displayName: displayNameSchema,
   accountType: accountTypeSchema.default('owner'),
 });

@@ -64,7 +64,6 @@ const scannedBillSchema = z.object({
 export type Bill = z.infer<typeof billSchema>;
 export type BillFields = z.output<typeof billFieldsSchema>;
 export type BillFieldsInput = z.input<typeof billFieldsSchema>;
-export type ScannedBill = z.infer<typeof scannedBillSchema>;
 
 export const billRoutes = {
   list: defineRoute({

@@ -15,7 +15,7 @@ import {
 
 export const MIN_LEDGER_YEAR = 2000;
 export const MAX_LEDGER_YEAR = 2099;
-export const FIRST_LEDGER_MONTH = `${MIN_LEDGER_YEAR}-01`;
+const FIRST_LEDGER_MONTH = `${MIN_LEDGER_YEAR}-01`;
 export const LAST_LEDGER_MONTH = `${MAX_LEDGER_YEAR}-12`;
 
 export const ledgerMonthSchema = z
@@ -119,7 +119,6 @@ export const feeChangeSchema = z.object({
   lateFee: amountSchema.nullable(),
 });
 
-export type LedgerDetails = z.output<typeof ledgerDetailsSchema>;
 export type NewLedger = z.output<typeof newLedgerSchema>;
 export type NewPayment = z.output<typeof newPaymentSchema>;
 export type Settlement = z.output<typeof settlementSchema>;

@@ -17,7 +17,7 @@ import { recordLinkSchema } from './recordLink';
 export const MAX_CAPTION_LENGTH = 1000;
 export const BATCH_PREVIEW_COUNT = 4;
 
-export const photoSchema = z.object({
+const photoSchema = z.object({
   id: idSchema,
   siteId: idSchema,
   unit: z.string().nullable(),

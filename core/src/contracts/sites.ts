@@ -21,7 +21,7 @@ export const siteKindSchema = z.enum(['property', 'event', 'project']);
 export const dateOrderSchema = z.enum(['mdy', 'dmy']);
 
 /** A site as one user sees it: `role` and `modules` come from that user's membership. */
-export const siteSchema = z.object({
+const siteSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   name: z.string(),
@@ -41,7 +41,7 @@ export const siteSchema = z.object({
 });
 
 /** What any member may know about another, for assignee pickers. */
-export const personSchema = z.object({
+const personSchema = z.object({
   id: idSchema,
   displayName: z.string(),
   role: z.enum(['owner', 'member']),

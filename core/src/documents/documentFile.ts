@@ -54,13 +54,13 @@ export function hasCorruptPdfHeader(fileName: string, mime: string): boolean {
   return /\.pdf$/i.test(fileName) && getDocumentKind(mime) === null;
 }
 
-/** In lower case and without the dot; empty when `fileName` has none. */
-export function getFileExtension(fileName: string): string {
+/** The extension in lower case and without the dot. A number, as in `lease.2027`, names no format. */
+export function getFormatSuffix(fileName: string): string {
   return /.\.([a-z][a-z\d]{0,7})$/i.exec(fileName)?.[1]?.toLowerCase() ?? '';
 }
 
 export function suggestTitle(fileName: string): string {
-  const extension = getFileExtension(fileName);
+  const extension = getFormatSuffix(fileName);
   const stem = extension ? fileName.slice(0, -extension.length - 1) : fileName;
   const title = stem
     .replace(/_|-(?!\d)/g, ' ')
@@ -79,7 +79,7 @@ export function correctFileExtension(fileName: string, mime: string): string {
   }
   const subtype = mime.slice(mime.indexOf('/') + 1);
   const extension = subtype === 'jpeg' ? 'jpg' : subtype;
-  return [subtype, extension].includes(getFileExtension(fileName))
+  return [subtype, extension].includes(getFormatSuffix(fileName))
     ? fileName
     : `${fileName}.${extension}`;
 }

@@ -48,7 +48,7 @@ function listOutstandingCharges(
   return calculateCharges(ledger, orderedMonths, today).filter(isOutstanding);
 }
 
-/** The oldest outstanding charge, which a payment for no particular month goes to. */
+/** The oldest outstanding charge, to which a payment with no month is allocated. */
 export function findNextChargeMonth(
   ledger: Ledger,
   today: CalendarDate,

@@ -10,10 +10,7 @@ export const logPhotoModules = [
 ] as const satisfies ModuleKey[];
 
 /** A photo added through one of these modules belongs to its record alone and never appears in the log. */
-export const recordPhotoModules = [
-  'sops',
-  'ledger',
-] as const satisfies ModuleKey[];
+const recordPhotoModules = ['sops', 'ledger'] as const satisfies ModuleKey[];
 
 export const photoModules = [
   ...logPhotoModules,

@@ -44,30 +44,15 @@ export function createKeyset<Row>(
     ).toString('base64url');
   }
 
-  const keyset = {
-    orderBy: expressions.map(expression =>
-      direction === 'asc' ? asc(expression) : desc(expression),
-    ),
+  const orderBy = expressions.map(direction === 'asc' ? asc : desc);
 
-    getCondition(cursor: string | undefined): SQL | undefined {
-      if (cursor === undefined) {
-        return undefined;
-      }
-      const operator = direction === 'asc' ? sql`>` : sql`<`;
-      return sql`(${sql.join(expressions, sql`, `)}) ${operator} ${decodeCursor(cursor)}`;
-    },
-
-    /** `rows` come from a query limited to `limit + 1`. */
-    buildPage<Item extends Row>(rows: Item[], limit: number): Page<Item> {
-      const items = rows.slice(0, limit);
-      const lastItem = items.at(-1);
-      return {
-        items,
-        nextCursor:
-          lastItem && rows.length > limit ? encodeCursor(lastItem) : null,
-      };
-    },
-  };
+  function matchRowsAfter(cursor: string | undefined): SQL | undefined {
+    if (cursor === undefined) {
+      return undefined;
+    }
+    const operator = direction === 'asc' ? sql`>` : sql`<`;
+    return sql`(${sql.join(expressions, sql`, `)}) ${operator} ${decodeCursor(cursor)}`;
+  }
 
   /** Runs `select`, a `$dynamic()` query with no condition, order or limit of its own. */
   async function fetchPage<Item extends Row>(
@@ -76,11 +61,17 @@ export function createKeyset<Row>(
     { cursor, limit }: { cursor?: string; limit: number },
   ): Promise<Page<Item>> {
     const rows = await select
-      .where(and(condition, keyset.getCondition(cursor)))
-      .orderBy(...keyset.orderBy)
+      .where(and(condition, matchRowsAfter(cursor)))
+      .orderBy(...orderBy)
       .limit(limit + 1);
-    return keyset.buildPage(rows, limit);
+    const items = rows.slice(0, limit);
+    const lastItem = items.at(-1);
+    return {
+      items,
+      nextCursor:
+        lastItem && rows.length > limit ? encodeCursor(lastItem) : null,
+    };
   }
 
-  return { ...keyset, fetchPage };
+  return { orderBy, fetchPage };
 }

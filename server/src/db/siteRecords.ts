@@ -1,18 +1,14 @@
 import { sql, type SQL } from 'drizzle-orm';
-import type {
-  AnyPgColumn,
-  PgTable,
-  PgUpdateSetSource,
-} from 'drizzle-orm/pg-core';
+import type { PgTable, PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { requireRow } from '../http/errors';
 import type { Database } from './database';
+import type { SiteRecordColumns, SiteTable } from './siteTable';
 
-type RecordColumns = { siteId: AnyPgColumn; id: AnyPgColumn };
-type RecordTable = PgTable & RecordColumns;
+type RecordTable = SiteTable<'id'>;
 type SiteScope = { db: Database; site: { id: string } };
 
 export function matchSiteRecord(
-  table: RecordColumns,
+  table: SiteRecordColumns,
   siteId: string,
   id: string,
 ): SQL {

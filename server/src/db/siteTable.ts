@@ -4,12 +4,16 @@ import {
   primaryKey,
   uuid,
   type AnyPgColumn,
+  type PgTable,
   type UpdateDeleteAction,
 } from 'drizzle-orm/pg-core';
 import { getTableName } from 'drizzle-orm';
 import { sites } from './schema/sites';
 
-interface SiteRecordColumns {
+export type SiteTable<Columns extends string = never> = PgTable &
+  Record<'siteId' | Columns, AnyPgColumn>;
+
+export interface SiteRecordColumns {
   siteId: AnyPgColumn;
   id: AnyPgColumn;
 }

@@ -1,7 +1,8 @@
 import type { ModuleKey } from '@siteroll/core/access/modules';
 import type { AttentionItem, TileSummary } from '@siteroll/core/contracts/home';
 import type { RecordType } from '@siteroll/core/contracts/recordLink';
-import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { SiteTable } from '../db/siteTable';
 import type {
   AccountContext,
   RouteHandler,
@@ -10,9 +11,6 @@ import type {
 import type { Job } from '../services/jobs/jobQueue';
 import type { DeletionContext } from './photos/deletePhotos';
 import type { AuthorizedSite } from './sites/authorizedSite';
-
-type SiteTable<Columns extends string> = PgTable &
-  Record<'siteId' | Columns, AnyPgColumn>;
 
 interface PhotoRecordSource {
   type: RecordType;

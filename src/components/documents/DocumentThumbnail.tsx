@@ -1,5 +1,5 @@
 import type { SiteDocument } from '@siteroll/core/contracts/documents';
-import { getFileExtension } from '@siteroll/core/documents/documentFile';
+import { getFormatSuffix } from '@siteroll/core/documents/documentFile';
 import FileText from 'lucide-react-native/icons/file-text';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { Image, StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ export function DocumentThumbnail({ document }: { document: SiteDocument }) {
             numberOfLines={1}
             allowFontScaling={false}
           >
-            {getFileExtension(document.fileName).toUpperCase()}
+            {getFormatSuffix(document.fileName).toUpperCase()}
           </Text>
         </>
       )}

@@ -6,7 +6,7 @@ import { sendCode } from './oneTimeCodes';
 import { signInWithPassword } from './passwordSignIn';
 import { refreshSession, revokeSession } from './sessions';
 
-/** Per IP address, so it must allow a whole crew on one network. Each e-mail address has stricter limits. */
+/** Per IP address, so it must allow a whole team behind one NAT. Each e-mail address has stricter limits. */
 const rateLimit = { maxRequests: 300, windowMinutes: 15 };
 
 export const authModule: ServerModule = {

@@ -30,7 +30,7 @@ export async function signInWithPassword(
   { email, password, ipAddress }: PasswordCredentials,
 ): Promise<Session> {
   const { db, services } = context;
-  // The stricter limit is per IP address, so that one stranger cannot lock the user out.
+  // The stricter limit is per IP address, so that another client cannot lock the user out.
   const clientKey = `password ${email} ${ipAddress}`;
   await enforceRateLimit(services, clientKey, {
     maxRequests: 10,

@@ -26,21 +26,16 @@ export async function listBills(context: RouteContext<typeof billRoutes.list>) {
       [bills.id, bill => bill.id],
     ],
   );
-  const rows = await db
-    .select()
-    .from(bills)
-    .where(
-      and(
-        eq(bills.siteId, site.id),
-        query.status && statusConditions[query.status],
-        query.startDate ? gte(bills.dueDate, query.startDate) : undefined,
-        query.endDate ? lte(bills.dueDate, query.endDate) : undefined,
-        keyset.getCondition(query.cursor),
-      ),
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(query.limit + 1);
-  return keyset.buildPage(rows, query.limit);
+  return keyset.fetchPage(
+    db.select().from(bills).$dynamic(),
+    and(
+      eq(bills.siteId, site.id),
+      query.status && statusConditions[query.status],
+      query.startDate ? gte(bills.dueDate, query.startDate) : undefined,
+      query.endDate ? lte(bills.dueDate, query.endDate) : undefined,
+    ),
+    query,
+  );
 }
 
 export async function getTileSummary(context: SiteContext) {

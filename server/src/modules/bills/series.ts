@@ -2,7 +2,10 @@ import {
   getNextDueDate,
   getRecurrenceHorizon,
 } from '@siteroll/core/bills/recurrence';
-import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
+import {
+  getDayOfMonth,
+  type CalendarDate,
+} from '@siteroll/core/dates/calendarDate';
 import {
   addCalendarMonths,
   getCalendarMonth,
@@ -19,7 +22,7 @@ import type { AuthorizedSite } from '../sites/authorizedSite';
 const MAX_BACKFILL_MONTHS = 12;
 
 function buildSchedule(dueDate: CalendarDate, today: CalendarDate) {
-  const dueDay = Number(dueDate.slice(-2));
+  const dueDay = getDayOfMonth(dueDate);
   const earliestMonth = addCalendarMonths(
     getCalendarMonth(today),
     -MAX_BACKFILL_MONTHS,
@@ -131,7 +134,7 @@ async function advanceSeries(
 }
 
 /**
- * Creates the occurrences that have come up. Reads call it instead of a job, so
+ * Creates the occurrences up to the horizon. Reads call it instead of a job, so
  * a list is right from midnight in the site's time zone. It starts its own
  * transaction, whose row locks keep concurrent requests from creating duplicates.
  */

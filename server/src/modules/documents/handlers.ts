@@ -7,12 +7,8 @@ import { documents } from '../../db/schema/documents';
 import { deleteSiteRecord, updateSiteRecord } from '../../db/siteRecords';
 import { createNotFoundError } from '../../http/errors';
 import { runSiteWrite } from '../../http/idempotency';
-import {
-  handleRoute,
-  type RouteContext,
-  type SiteContext,
-} from '../../http/routeHandler';
-import { createFileKey } from '../../services/storage/fileStorage';
+import { handleRoute, type RouteContext } from '../../http/routeHandler';
+import { storeFile } from '../../services/storage/fileStorage';
 import { resolveUnit } from '../sites/resolveUnit';
 import { inspectFile, type InspectedFile } from './inspectFile';
 import {
@@ -35,12 +31,6 @@ function buildDocument(row: DocumentRow) {
       documentId: row.id,
     }),
   };
-}
-
-async function storeFile({ services, site }: SiteContext, bytes: Buffer) {
-  const key = createFileKey(site.id);
-  await services.storage.writeFile(key, bytes);
-  return key;
 }
 
 const listDocuments = handleRoute(
@@ -86,7 +76,7 @@ async function insertDocument(
   context: RouteContext<typeof documentRoutes.create>,
   { bytes, thumbnail, ...details }: InspectedFile,
 ) {
-  const { db, site, now, body } = context;
+  const { db, services, site, now, body } = context;
   const values = {
     ...body,
     ...details,
@@ -94,9 +84,10 @@ async function insertDocument(
     unit: await resolveUnit(context, body.unit),
     isOwnerOnly: body.isOwnerOnly ?? isOwnerOnlyByDefault(body.type),
     byteCount: bytes.length,
-    fileKey: await storeFile(context, bytes),
+    fileKey: await storeFile(services.storage, site.id, bytes),
     thumbnailKey:
-      thumbnail && (await storeFile(context, Buffer.from(thumbnail))),
+      thumbnail &&
+      (await storeFile(services.storage, site.id, Buffer.from(thumbnail))),
     addedAt: now,
   };
   return buildDocument(

@@ -2,12 +2,10 @@ import type { Page } from '@siteroll/core/api/pagination';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable, SelectedFields } from 'drizzle-orm/pg-core';
 import { createKeyset } from '../../db/keyset';
+import type { SiteTable } from '../../db/siteTable';
 import type { SiteContext } from '../../http/routeHandler';
 
 const PAGE_SIZE = 200;
-
-type SiteTable<Columns extends string = never> = PgTable &
-  Record<'siteId' | Columns, AnyPgColumn>;
 
 type FieldValues<Fields extends Record<string, SQL>> = {
   [Name in keyof Fields]: Fields[Name]['_']['type'];

@@ -42,13 +42,13 @@ function selectLedgers(db: Database) {
 
 export async function listLedgers(
   { db, site }: SiteContext,
-  { cursor, limit }: { cursor?: string; limit: number },
+  query: { cursor?: string; limit: number },
 ): Promise<Page<Ledger>> {
-  const rows = await selectLedgers(db)
-    .where(and(eq(ledgers.siteId, site.id), keyset.getCondition(cursor)))
-    .orderBy(...keyset.orderBy)
-    .limit(limit + 1);
-  return keyset.buildPage(rows, limit);
+  return keyset.fetchPage(
+    selectLedgers(db).$dynamic(),
+    eq(ledgers.siteId, site.id),
+    query,
+  );
 }
 
 export async function listSiteLedgers(

@@ -34,23 +34,19 @@ export async function listBatches({
     .from(photos)
     .where(and(matchLogPhotos(site.id), eq(photos.batchId, photoBatches.id)))
     .as('contents');
-  const rows = await db
-    .select({
-      ...getTableColumns(photoBatches),
-      uploaderName: users.displayName,
-      units: contents.units,
-      previewPhotoIds: contents.previewPhotoIds,
-    })
-    .from(photoBatches)
-    .innerJoin(users, eq(users.id, photoBatches.uploadedBy))
-    .crossJoinLateral(contents)
-    .where(
-      and(
-        eq(photoBatches.siteId, site.id),
-        batchKeyset.getCondition(query.cursor),
-      ),
-    )
-    .orderBy(...batchKeyset.orderBy)
-    .limit(query.limit + 1);
-  return batchKeyset.buildPage(rows, query.limit);
+  return batchKeyset.fetchPage(
+    db
+      .select({
+        ...getTableColumns(photoBatches),
+        uploaderName: users.displayName,
+        units: contents.units,
+        previewPhotoIds: contents.previewPhotoIds,
+      })
+      .from(photoBatches)
+      .innerJoin(users, eq(users.id, photoBatches.uploadedBy))
+      .crossJoinLateral(contents)
+      .$dynamic(),
+    and(eq(photoBatches.siteId, site.id)),
+    query,
+  );
 }

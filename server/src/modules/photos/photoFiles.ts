@@ -5,7 +5,7 @@ import type { Database } from '../../db/database';
 import { photos } from '../../db/schema/photos';
 import { requireRow } from '../../http/errors';
 import type { RouteContext, SiteContext } from '../../http/routeHandler';
-import { createFileKey } from '../../services/storage/fileStorage';
+import { storeFile } from '../../services/storage/fileStorage';
 import { photoModules } from '@siteroll/core/photos/photoModules';
 import type { ProcessedImage } from './processImage';
 import { buildPhotoVisibility } from './visibility';
@@ -20,11 +20,9 @@ export async function storeImage(
   { services, site }: SiteContext,
   { jpeg, thumbnail, thumbhash, width, height }: ProcessedImage,
 ) {
-  const fileKey = createFileKey(site.id);
-  const thumbnailKey = createFileKey(site.id);
-  await Promise.all([
-    services.storage.writeFile(fileKey, jpeg),
-    services.storage.writeFile(thumbnailKey, thumbnail),
+  const [fileKey, thumbnailKey] = await Promise.all([
+    storeFile(services.storage, site.id, jpeg),
+    storeFile(services.storage, site.id, thumbnail),
   ]);
   const sha256 = createHash('sha256').update(jpeg).digest('hex');
   return {

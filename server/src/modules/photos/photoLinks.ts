@@ -3,9 +3,9 @@ import {
   type PhotoModule,
 } from '@siteroll/core/photos/photoModules';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { PhotoLinkTable } from '../../db/photoLinkTable';
 import { photos } from '../../db/schema/photos';
+import type { SiteRecordColumns, SiteTable } from '../../db/siteTable';
 import { createFieldError, createNotFoundError } from '../../http/errors';
 import type { SiteContext } from '../../http/routeHandler';
 import { buildPhotoVisibility } from './visibility';
@@ -50,11 +50,12 @@ export async function requireLinkablePhotos(
   }
 }
 
-type RecordColumns = Record<'siteId' | 'id', AnyPgColumn>;
-type LinkTable = PgTable &
-  Record<'siteId' | 'recordId' | 'photoId', AnyPgColumn>;
+type LinkTable = SiteTable<'recordId' | 'photoId'>;
 
-function matchRecordLinks(linkTable: LinkTable, recordTable: RecordColumns) {
+function matchRecordLinks(
+  linkTable: LinkTable,
+  recordTable: SiteRecordColumns,
+) {
   return and(
     eq(linkTable.siteId, recordTable.siteId),
     eq(linkTable.recordId, recordTable.id),
@@ -64,7 +65,7 @@ function matchRecordLinks(linkTable: LinkTable, recordTable: RecordColumns) {
 /** Maps each linked photo that has markup copies to the latest one. */
 export function buildMarkupIdsColumn(
   linkTable: LinkTable,
-  recordTable: RecordColumns,
+  recordTable: SiteRecordColumns,
 ): SQL<Record<string, string>> {
   const markupIdsQuery = sql`
     select jsonb_object_agg(${linkTable.photoId}, markup.id)
@@ -81,7 +82,7 @@ export function buildMarkupIdsColumn(
 export function createPhotoLinks(
   module: PhotoModule,
   linkTable: PhotoLinkTable,
-  recordTable: RecordColumns,
+  recordTable: SiteRecordColumns,
 ) {
   // Drizzle drops the table name from the top-level columns of a selected expression, so subqueries are nested.
   const photoIdsQuery = sql`

@@ -15,7 +15,7 @@ import { requireRow } from '../../http/errors';
 import type { SiteContext } from '../../http/routeHandler';
 import { matchVisiblePhoto } from './visibility';
 
-const logKeyset = createKeyset<Photo>('desc', [
+const logKeyset = createKeyset<Pick<Photo, 'takenAt' | 'id'>>('desc', [
   [photos.takenAt, photo => photo.takenAt],
   [photos.id, photo => photo.id],
 ]);
@@ -84,27 +84,25 @@ export async function listPhotos(
   { db, site }: SiteContext,
   query: RouteQuery<typeof photoRoutes.list>,
 ) {
-  const { batchId, startDate, endDate, cursor, limit } = query;
-  const rows = await selectPhotos(db)
-    .where(
-      and(
-        matchLogPhotos(site.id, query),
-        batchId ? eq(photos.batchId, batchId) : undefined,
-        startDate
-          ? gte(photos.takenAt, getDayStart(startDate, site.timeZone))
-          : undefined,
-        endDate
-          ? lt(
-              photos.takenAt,
-              getDayStart(addCalendarDays(endDate, 1), site.timeZone),
-            )
-          : undefined,
-        logKeyset.getCondition(cursor),
-      ),
-    )
-    .orderBy(...logKeyset.orderBy)
-    .limit(limit + 1);
-  return logKeyset.buildPage(rows.map(addImageUrl), limit);
+  const { batchId, startDate, endDate } = query;
+  const page = await logKeyset.fetchPage(
+    selectPhotos(db).$dynamic(),
+    and(
+      matchLogPhotos(site.id, query),
+      batchId ? eq(photos.batchId, batchId) : undefined,
+      startDate
+        ? gte(photos.takenAt, getDayStart(startDate, site.timeZone))
+        : undefined,
+      endDate
+        ? lt(
+            photos.takenAt,
+            getDayStart(addCalendarDays(endDate, 1), site.timeZone),
+          )
+        : undefined,
+    ),
+    query,
+  );
+  return { ...page, items: page.items.map(addImageUrl) };
 }
 
 export async function countLogPhotos({

@@ -2,13 +2,12 @@ import { moduleKeys } from '@siteroll/core/access/modules';
 import type { Site, siteRoutes } from '@siteroll/core/contracts/sites';
 import { TRIAL_DAYS } from '@siteroll/core/sites/subscriptionStatus';
 import { addHours } from 'date-fns/addHours';
-import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
-import { getOnlyRow, runInTransaction } from '../../db/database';
-import { users } from '../../db/schema/accounts';
+import { runInTransaction } from '../../db/database';
 import { memberships, sites } from '../../db/schema/sites';
 import { HttpError } from '../../http/errors';
 import type { RouteContext } from '../../http/routeHandler';
+import { getUser } from '../account/queries';
 import { getSite } from './queries';
 import { writeSecretNotes } from './secretNotes';
 
@@ -18,9 +17,7 @@ export async function createSite(
 ): Promise<Site> {
   const { userId, now } = context;
   const { id = randomUUID(), secretNotes, ...fields } = context.body;
-  const user = getOnlyRow(
-    await context.db.select().from(users).where(eq(users.id, userId)),
-  );
+  const user = await getUser(context);
   if (user.accountType !== 'owner') {
     throw new HttpError(
       403,

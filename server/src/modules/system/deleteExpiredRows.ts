@@ -11,7 +11,7 @@ export async function deleteExpiredRows({
   await db.delete(sessions).where(lt(sessions.expiresAt, now));
   await db.delete(oneTimeCodes).where(lt(oneTimeCodes.expiresAt, now));
   await db.delete(rateLimits).where(lt(rateLimits.resetsAt, now));
-  // The key stays, because a phone can retry months later. The response goes, because it copies a record.
+  // The key is kept, because a client can retry months later. The response is cleared, because it copies a record.
   await db
     .update(idempotencyKeys)
     .set({ response: null })

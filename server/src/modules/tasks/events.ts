@@ -110,22 +110,14 @@ async function resolveUserNames(
 export async function listEvents(
   { db, site }: SiteContext,
   taskId: string,
-  { cursor, limit }: RouteQuery<typeof taskRoutes.listEvents>,
+  query: RouteQuery<typeof taskRoutes.listEvents>,
 ): Promise<Page<TaskEvent>> {
   await getSiteRecord({ db, site }, tasks, taskId);
-  const rows = await db
-    .select()
-    .from(taskEvents)
-    .where(
-      and(
-        eq(taskEvents.siteId, site.id),
-        eq(taskEvents.taskId, taskId),
-        keyset.getCondition(cursor),
-      ),
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(limit + 1);
-  const { items, nextCursor } = keyset.buildPage(rows, limit);
+  const { items, nextCursor } = await keyset.fetchPage(
+    db.select().from(taskEvents).$dynamic(),
+    and(eq(taskEvents.siteId, site.id), eq(taskEvents.taskId, taskId)),
+    query,
+  );
   return { items: await resolveUserNames(db, items), nextCursor };
 }
 

@@ -7,7 +7,7 @@ import type {
 import { resolveFieldChanges } from '@siteroll/core/tasks/taskPatch';
 import { randomUUID } from 'node:crypto';
 import { tasks } from '../../db/schema/tasks';
-import { matchSiteRecord, updateSiteRecord } from '../../db/siteRecords';
+import { lockSiteRecord, updateSiteRecord } from '../../db/siteRecords';
 import type { SiteContext } from '../../http/routeHandler';
 import { resolveUnit } from '../sites/resolveUnit';
 import { insertEvents, listChangeEvents } from './events';
@@ -45,19 +45,14 @@ export async function updateTask(
   taskId: string,
   patch: TaskPatch,
 ): Promise<Task> {
-  const { db, site, now } = context;
   // The site and the membership are locked before the task, in the order of a unit rename and a member removal.
   const unit = await resolveUnit(context, patch.unit);
   const assigneeId = await resolveAssigneeId(context, patch.assigneeId);
-  await db
-    .select({ id: tasks.id })
-    .from(tasks)
-    .where(matchSiteRecord(tasks, site.id, taskId))
-    .for('no key update');
+  await lockSiteRecord(context, tasks, taskId);
   const previousTask = await getTask(context, taskId);
 
   await updateSiteRecord(context, tasks, taskId, {
-    ...resolveFieldChanges(previousTask, patch, now),
+    ...resolveFieldChanges(previousTask, patch, context.now),
     unit,
     assigneeId,
   });

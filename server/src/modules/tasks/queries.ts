@@ -70,24 +70,19 @@ export async function listTasks(
       .where(
         and(eq(taskPhotos.siteId, site.id), eq(taskPhotos.photoId, photoId)),
       );
-  const rows = await db
-    .select(taskColumns)
-    .from(tasks)
-    .where(
-      and(
-        eq(tasks.siteId, site.id),
-        state === 'unfinished'
-          ? ne(tasks.state, 'complete')
-          : matchFilterValue(tasks.state, state),
-        matchFilterValue(tasks.assigneeId, assigneeId),
-        matchFilterValue(tasks.unit, unit),
-        linkedTaskIds ? inArray(tasks.id, linkedTaskIds) : undefined,
-        keyset.getCondition(cursor),
-      ),
-    )
-    .orderBy(...keyset.orderBy)
-    .limit(limit + 1);
-  return keyset.buildPage(rows, limit);
+  return keyset.fetchPage(
+    db.select(taskColumns).from(tasks).$dynamic(),
+    and(
+      eq(tasks.siteId, site.id),
+      state === 'unfinished'
+        ? ne(tasks.state, 'complete')
+        : matchFilterValue(tasks.state, state),
+      matchFilterValue(tasks.assigneeId, assigneeId),
+      matchFilterValue(tasks.unit, unit),
+      linkedTaskIds ? inArray(tasks.id, linkedTaskIds) : undefined,
+    ),
+    { cursor, limit },
+  );
 }
 
 export async function getTask(

@@ -16,7 +16,7 @@ import {
 } from '../../db/siteRecords';
 import { createFieldError, createNotFoundError } from '../../http/errors';
 import { handleRoute, type SiteContext } from '../../http/routeHandler';
-import { createFileKey } from '../../services/storage/fileStorage';
+import { storeFile } from '../../services/storage/fileStorage';
 import type { DeletionContext } from '../photos/deletePhotos';
 import { loadWalkthrough } from './queries';
 
@@ -43,8 +43,7 @@ const uploadPdf = handleRoute(walkthroughRoutes.uploadPdf, async context => {
     return loadWalkthrough(context, params.walkthroughId);
   }
   const row = await lockSiteRecord(context, walkthroughs, params.walkthroughId);
-  const pdfKey = createFileKey(site.id);
-  await services.storage.writeFile(pdfKey, file.bytes);
+  const pdfKey = await storeFile(services.storage, site.id, file.bytes);
   await updateSiteRecord(context, walkthroughs, row.id, {
     pdfKey,
     pdfStoredAt: now,

@@ -3,7 +3,7 @@ import type { RecognitionOptions } from './textRecognizer';
 interface Job {
   priority: RecognitionOptions['priority'];
   /** Resolves the caller's promise on success. */
-  execute(signal: AbortSignal): Promise<void>;
+  runTask(signal: AbortSignal): Promise<void>;
   reject(reason: unknown): void;
 }
 
@@ -41,7 +41,7 @@ export class PriorityScheduler {
       const job: Job = {
         priority,
         reject,
-        execute: attemptSignal => task(attemptSignal).then(resolve),
+        runTask: attemptSignal => task(attemptSignal).then(resolve),
       };
       signal?.addEventListener(
         'abort',
@@ -110,7 +110,7 @@ export class PriorityScheduler {
   /** A job stays in the queue while it runs, so a preempted one keeps its position. */
   private async runJob(job: Job, signal: AbortSignal): Promise<void> {
     try {
-      await job.execute(signal);
+      await job.runTask(signal);
       this.removeJob(job);
     } catch (error) {
       if (signal.reason !== PREEMPTED) {

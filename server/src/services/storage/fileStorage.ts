@@ -21,3 +21,14 @@ export interface FileStorage {
 export function createFileKey(siteId: string): string {
   return `${siteId}/${randomUUID()}`;
 }
+
+/** Writes `bytes` under a new key, and returns that key. */
+export async function storeFile(
+  storage: FileStorage,
+  siteId: string,
+  bytes: Buffer,
+): Promise<string> {
+  const fileKey = createFileKey(siteId);
+  await storage.writeFile(fileKey, bytes);
+  return fileKey;
+}

@@ -5,7 +5,7 @@ import {
   taskPhotos,
   tasks,
 } from '../../../db/schema/tasks';
-import { createPhotoLinks } from '../../photos/photoLinks';
+import { afterPhotoLinks, photoLinks } from '../../tasks/photoLinks';
 import { createCsvEntry, formatEnumValue } from '../csvEntry';
 import type { ExportContext, ExportSource } from '../exportContext';
 import { iterateTable, selectParentTitle } from '../iteratePages';
@@ -15,9 +15,8 @@ function createTasksEntry(context: ExportContext) {
   const pages = iterateTable(context, tasks, {
     sortKeys: [buildDueSortKey(tasks.dueDate), tasks.createdAt, tasks.id],
     extraFields: {
-      photoIds: createPhotoLinks('tasks', taskPhotos, tasks).photoIdsColumn,
-      afterPhotoIds: createPhotoLinks('tasks', taskAfterPhotos, tasks)
-        .photoIdsColumn,
+      photoIds: photoLinks.photoIdsColumn,
+      afterPhotoIds: afterPhotoLinks.photoIdsColumn,
     },
   });
   return createCsvEntry(context, 'tasks.csv', pages, {
