@@ -33,7 +33,7 @@ const billsBySite: Record<'property' | 'event' | 'project', DemoBill[]> = {
       kind: 'invoice',
       payee: 'Ortega Plumbing',
       amount: '386.00',
-      dueDayOffset: -3,
+      dueDayOffset: -6,
       payUrl: 'ortega.example.com/pay',
     },
     {

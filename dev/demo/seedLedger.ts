@@ -12,8 +12,10 @@ interface DemoLedger extends Omit<
   RouteBodyInput<typeof ledgerRoutes.create>,
   'startMonth'
 > {
-  /** What was paid in each month from the first to the current one; null for nothing. */
-  monthlyPayments: (string | null)[];
+  /** What was paid in each month from the first to `lastMonth`. */
+  monthlyPayments: string[];
+  /** Defaults to the current month. */
+  lastMonth?: string;
   /** Attached to the last payment. */
   paymentPhotoId?: string;
 }
@@ -29,20 +31,24 @@ function repeatAmount(amount: string, count: number): string[] {
 async function createLedger(
   demo: DemoContext,
   site: { id: string },
-  { monthlyPayments, paymentPhotoId, ...fields }: DemoLedger,
+  {
+    monthlyPayments,
+    lastMonth = getMonth(demo, 0),
+    paymentPhotoId,
+    ...fields
+  }: DemoLedger,
 ) {
   const today = demo.getDate(0);
-  const startMonth = getMonth(demo, 1 - monthlyPayments.length);
+  const startMonth = addCalendarMonths(lastMonth, 1 - monthlyPayments.length);
   const ledger = await demo.owner.callRoute(ledgerRoutes.create, {
     params: { siteId: site.id },
     body: { ...fields, startMonth },
   });
   const params = { siteId: site.id, ledgerId: ledger.id };
-  const payments = monthlyPayments.flatMap((amount, index) =>
-    amount === null
-      ? []
-      : { amount, month: addCalendarMonths(startMonth, index) },
-  );
+  const payments = monthlyPayments.map((amount, index) => ({
+    amount,
+    month: addCalendarMonths(startMonth, index),
+  }));
   for (const payment of payments) {
     const dueDate = getDateInMonth(payment.month, ledger.dueDay);
     await demo.owner.callRoute(ledgerRoutes.createPayment, {
@@ -72,14 +78,18 @@ async function uploadPaperRecord(
 }
 
 async function seedProperty(demo: DemoContext): Promise<void> {
+  const yesterday = demo.getDate(-1);
   const lateRule = { graceDays: 5, flatFee: '50' };
   await createLedger(demo, demo.property, {
     payerName: 'K. Osei',
     unit: '1C',
     monthlyAmount: '1000',
     openingBalance: '500',
-    lateRule,
-    monthlyPayments: [...repeatAmount('1000', 8), '600', null],
+    // Due yesterday on any date, so that it is late without heading Home's list.
+    dueDay: Number(yesterday.slice(-2)),
+    lastMonth: getCalendarMonth(yesterday),
+    lateRule: { graceDays: 0, flatFee: '50' },
+    monthlyPayments: ['1500', ...repeatAmount('1000', 8), '600'],
     oldRecordPhotoId: await uploadPaperRecord(demo, demo.property, [
       'Rent book, Unit 1C',
       'Rent: 1,000 a month',
@@ -110,7 +120,7 @@ async function seedProperty(demo: DemoContext): Promise<void> {
     unit: '4B',
     monthlyAmount: '1180',
     lateRule: { graceDays: 3, percent: '5', maxFee: '75' },
-    monthlyPayments: [...repeatAmount('1180', 5), '3540'],
+    monthlyPayments: [...repeatAmount('1180', 5), '5310'],
   });
 }
 
