@@ -51,7 +51,8 @@ export function SegmentMenu({
         canCreateTask && {
           label: t('segment.makeTask'),
           icon: ListPlus,
-          onPress: () => startFromText(segment.text, segment.photoId),
+          onPress: () =>
+            startFromText(segment.text, segment.photoId, walkthrough.unit),
         },
         { label: t('segment.edit'), icon: Pencil, onPress: onEdit },
         buildMoveAction('previous'),

@@ -32,9 +32,17 @@ export function useStartDrafts() {
     startFromPhotos: (photoIds: readonly string[]) =>
       startDrafts(photoIds.map(photo => ({ photo }))),
     /** With blank `text`, the draft is made from the photo. */
-    startFromText: (text: string, photoId?: string | null) =>
+    startFromText: (
+      text: string,
+      photoId: string | null,
+      defaultUnit: string | null,
+    ) =>
       startDrafts([
-        { text: text.trim() || undefined, photo: photoId ?? undefined },
+        {
+          text: text.trim() || undefined,
+          photo: photoId ?? undefined,
+          defaultUnit,
+        },
       ]),
   };
 }

@@ -12,6 +12,8 @@ export interface DraftInput {
   text?: string;
   /** A string is the id of a photo in the log. */
   photo?: UnsavedPhoto | string;
+  /** The unit of the source record, used when the draft has none. */
+  defaultUnit?: string | null;
 }
 
 export interface DraftValues extends DraftFields {
@@ -31,13 +33,13 @@ export interface DraftItem extends DraftInput {
 }
 
 export function getDraftValues(
-  { draft, edits }: DraftItem,
+  { draft, edits, defaultUnit }: DraftItem,
   fallbackTitle: string,
 ): DraftValues {
   return {
     title: draft?.title ?? fallbackTitle,
     category: draft?.category ?? 'other',
-    unit: draft?.unit ?? null,
+    unit: draft?.unit ?? defaultUnit ?? null,
     room: draft?.room ?? null,
     reporter: draft?.reporter ?? null,
     dueDate: draft?.dueDate ?? null,
