@@ -63,7 +63,13 @@ export type RootStackParamList = {
   TaskCreate: Partial<
     Pick<
       Task,
-      'title' | 'description' | 'unit' | 'assigneeId' | 'state' | 'photoIds'
+      | 'title'
+      | 'description'
+      | 'unit'
+      | 'assigneeId'
+      | 'state'
+      | 'photoIds'
+      | 'issueId'
     >
   >;
   SendList: { personId?: string } | undefined;

@@ -139,6 +139,39 @@ test('modules: a task made from an issue has its fields and photos', async ({
     .toMatchObject([{ title, ...fields }]);
 });
 
+test('modules: an issue and its task link to each other', async ({
+  page,
+  owner,
+  site,
+}) => {
+  await openNewIssue(page, owner, site);
+  await pressButton(page, 'Make a task');
+  await page.getByLabel('Title', { exact: true }).fill('Call the plumber');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Call the plumber/);
+  await pressButton(page, /From this issue, still open/);
+
+  await expect(getButton(page, 'Resolve')).toBeVisible();
+});
+
+test('offline: a task is saved although its issue was deleted meanwhile', async ({
+  page,
+  owner,
+  site,
+}) => {
+  const client = createSiteClient(owner, site);
+  const record = await openNewIssue(page, owner, site);
+  await pressButton(page, 'Make a task');
+  await setOffline(page, true);
+  await pressButton(page, 'Save');
+  await client.callRoute(issueRoutes.delete, { record });
+  await setOffline(page, false);
+
+  await expect
+    .poll(() => client.listAllItems(taskRoutes.list))
+    .toMatchObject([{ title, issueId: null }]);
+});
+
 test("modules: an edit keeps another user's change to a different field", async ({
   page,
   server,

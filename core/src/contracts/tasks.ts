@@ -52,6 +52,7 @@ export const newTaskSchema = z.object({
   assigneeId: shape.assigneeId.default(null),
   state: shape.state.default('open'),
   photoIds: photoIdsSchema.default([]),
+  issueId: idSchema.nullable().default(null),
 });
 
 const taskPatchSchema = createPatchSchema(
@@ -68,6 +69,8 @@ const taskPatchSchema = createPatchSchema(
 const taskSchema = taskFieldsSchema.extend({
   id: idSchema,
   siteId: idSchema,
+  /** The issue that the task was created from. */
+  issueId: idSchema.nullable(),
   photoIds: z.array(idSchema),
   /** The entries of `photoIds` that show the finished work. */
   afterPhotoIds: z.array(idSchema),
@@ -136,6 +139,7 @@ export const taskRoutes = {
         .describe('An empty value selects the unassigned tasks.'),
       unit: unitFilterSchema,
       photoId: idSchema.optional(),
+      issueId: idSchema.optional(),
     }),
     response: createPageSchema(taskSchema),
   }),

@@ -7,6 +7,7 @@ export interface TaskFilter {
   assigneeId?: string | null;
   unit?: string | null;
   photoId?: string;
+  issueId?: string;
 }
 
 function matchesStateAndAssignee(
@@ -23,10 +24,11 @@ function matchesStateAndAssignee(
 }
 
 export function matchesTaskFilter(task: Task, filter: TaskFilter): boolean {
-  const { unit, photoId } = filter;
+  const { unit, photoId, issueId } = filter;
   return (
     matchesStateAndAssignee(task, filter) &&
     (unit === undefined || task.unit === unit) &&
+    (issueId === undefined || task.issueId === issueId) &&
     (photoId === undefined || task.photoIds.includes(photoId))
   );
 }

@@ -47,6 +47,7 @@ export function IssueFooter({ issue, onResolve }: IssueFooterProps) {
               description,
               unit,
               photoIds,
+              issueId: issue.id,
             })
           }
         />

@@ -47,11 +47,12 @@ function useListRules({
   assigneeId,
   unit,
   photoId,
+  issueId,
 }: TaskFilter): ListRules<Task> {
   const filter = useCallback(
     (task: Task) =>
-      matchesTaskFilter(task, { state, assigneeId, unit, photoId }),
-    [state, assigneeId, unit, photoId],
+      matchesTaskFilter(task, { state, assigneeId, unit, photoId, issueId }),
+    [state, assigneeId, unit, photoId, issueId],
   );
   return {
     filter,

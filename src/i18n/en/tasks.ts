@@ -83,6 +83,10 @@ export const tasks = {
   detail: {
     title: 'Task',
     blank: 'Not set',
+    issueStatuses: {
+      open: 'From this issue, still open',
+      resolved: 'From this issue, now resolved',
+    },
     completedAt: 'Completed {{time}}',
     deleteMessage:
       'Its comments and history go with it. Its photos stay in the photo log.',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IssueFooter } from '../../components/issues/IssueFooter';
 import { IssueStatusBadges } from '../../components/issues/IssueStatusBadges';
+import { IssueTasks } from '../../components/issues/IssueTasks';
 import { IssueTimeline } from '../../components/issues/IssueTimeline';
 import { ResolutionSheet } from '../../components/issues/ResolutionSheet';
 import { PhotoCarousel } from '../../components/photos/PhotoCarousel';
@@ -74,6 +75,7 @@ export function IssueDetailScreen({
           >
             <IssueTimeline issue={issue} />
           </Section>
+          <IssueTasks issueId={issue.id} />
           {editedIssue && (
             <ResolutionSheet
               issue={editedIssue}

@@ -29,6 +29,7 @@ export function TaskCreateScreen({
     assigneeId = null,
     state = 'open',
     photoIds = [],
+    issueId,
   } = route.params;
   const [photos, setPhotos] = useState<PhotoAttachment[]>(photoIds);
   const form = useZodForm(taskFieldsSchema, {
@@ -46,6 +47,7 @@ export function TaskCreateScreen({
   async function handleSubmit(fields: TaskFields) {
     const task = await createTask({
       ...fields,
+      issueId,
       photoIds: await uploadPhotos(photos, {
         module: 'tasks',
         unit: fields.unit,

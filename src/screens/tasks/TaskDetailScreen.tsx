@@ -13,6 +13,7 @@ import { MoveSheet } from '../../components/tasks/MoveSheet';
 import { TaskFieldRows } from '../../components/tasks/TaskFieldRows';
 import { TaskGallery } from '../../components/tasks/TaskGallery';
 import { TaskHistory } from '../../components/tasks/TaskHistory';
+import { TaskIssueLink } from '../../components/tasks/TaskIssueLink';
 import { TaskSummary } from '../../components/tasks/TaskSummary';
 import { Button, ButtonRow } from '../../components/ui';
 import { usePickPhotos } from '../../hooks/photos/usePickPhotos';
@@ -34,6 +35,7 @@ function TaskDetail({ task, opensPhotoSource }: TaskDetailProps) {
   const { t } = useTranslation('tasks');
   const navigation = useAppNavigation();
   const canEdit = usePermission('tasks', 'write');
+  const canReadIssues = usePermission('issues', 'read');
   const { deleteTask } = useTaskActions();
   const { addPhotos } = useTaskPhotos();
   const moveTask = useMoveTask();
@@ -98,6 +100,9 @@ function TaskDetail({ task, opensPhotoSource }: TaskDetailProps) {
         />
       )}
       <TaskFieldRows task={task} onEdit={openForm} />
+      {canReadIssues && task.issueId ? (
+        <TaskIssueLink issueId={task.issueId} />
+      ) : null}
       <TaskHistory task={task} />
       {openSheet === 'move' && <MoveSheet task={task} onClose={closeSheet} />}
       <PhotoSourceSheet

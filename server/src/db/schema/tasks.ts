@@ -25,7 +25,7 @@ import {
   createSiteRecordColumns,
 } from '../siteTable';
 import { users } from './accounts';
-
+import { issues } from './issues';
 import { memberships } from './sites';
 
 /** A query uses the due date indexes only if it repeats this expression. */
@@ -45,6 +45,7 @@ export const tasks = pgTable(
     reporter: text(),
     dueDate: date(),
     assigneeId: uuid(),
+    issueId: uuid(),
     state: text().$type<TaskState>().notNull(),
     createdBy: uuid()
       .notNull()
@@ -68,6 +69,10 @@ export const tasks = pgTable(
         columns: [table.assigneeId, table.siteId],
         foreignColumns: [memberships.userId, memberships.siteId],
       }).onDelete('set null (assignee_id)' as UpdateDeleteAction),
+      createSiteForeignKey(table, table.issueId, issues, 'set null'),
+      index('tasks_issue_index')
+        .on(table.siteId, table.issueId)
+        .where(sql`${table.issueId} is not null`),
       index('tasks_due_index').on(table.siteId, ...dueOrder),
       index('tasks_unfinished_due_index')
         .on(table.siteId, ...dueOrder)

@@ -14,6 +14,7 @@ import { insertEvents, listChangeEvents } from './events';
 import { afterPhotoLinks, photoLinks } from './photoLinks';
 import { getTask } from './queries';
 import { resolveAssigneeId } from './resolveAssigneeId';
+import { resolveIssueId } from './resolveIssueId';
 
 export async function createTask(
   context: SiteContext,
@@ -30,6 +31,7 @@ export async function createTask(
     siteId: site.id,
     unit: await resolveUnit(context, fields.unit),
     assigneeId: await resolveAssigneeId(context, fields.assigneeId),
+    issueId: await resolveIssueId(context, fields.issueId),
     createdBy: userId,
     createdAt: now,
     updatedAt: now,
