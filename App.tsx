@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,16 +7,15 @@ import { CrashScreen } from './src/components/app/CrashScreen';
 import { SessionRoot } from './src/components/app/SessionRoot';
 import { DeviceProvider } from './src/device/DeviceContext';
 import type { DeviceServices } from './src/device/deviceServices';
-import { createI18n } from './src/i18n/createI18n';
+import { I18nProvider } from './src/i18n/I18nProvider';
 import { ThemeProvider } from './src/theme';
 
 export function App({ services }: { services: DeviceServices }) {
-  const [i18n] = useState(createI18n);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
+          <I18nProvider>
             <DeviceProvider services={services}>
               <ThemeProvider preference="system">
                 <ErrorBoundary FallbackComponent={CrashScreen}>
@@ -28,7 +25,7 @@ export function App({ services }: { services: DeviceServices }) {
                 </ErrorBoundary>
               </ThemeProvider>
             </DeviceProvider>
-          </I18nextProvider>
+          </I18nProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

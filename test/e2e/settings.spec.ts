@@ -289,7 +289,7 @@ test('settings: About shows the version and the licenses of dependencies and ass
   await pressButton(page, /^About/);
   await expect(getVisibleText(page, manifest.version)).toBeVisible();
   await saveScreenshots(page, 'settings-about');
-  await pressButton(page, /^Licences/);
+  await pressButton(page, /^Licenses/);
   await saveScreenshots(page, 'settings-licenses');
   for (const name of [
     'zustand',

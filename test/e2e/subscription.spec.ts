@@ -138,7 +138,7 @@ test('the owner switches from the yearly to the monthly plan', async ({
 test('a cancelled purchase leaves the trial unchanged', async ({ page }) => {
   await openSubscription(page, 'cancelled');
   await pressButton(page, SUBSCRIBE_YEARLY);
-  await expect(page.getByText(/^Purchase cancelled/)).toBeVisible();
+  await expect(page.getByText(/^Purchase canceled/)).toBeVisible();
   await expect(getVisibleText(page, '30 days left')).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { getSiteAccess } from '../../hooks/sites/usePermission';
 import { useSiteList } from '../../hooks/sites/useSite';
+import { I18nProvider } from '../../i18n/I18nProvider';
 import { NoAccessScreen } from './NoAccessScreen';
 
 interface SiteGuardProps {
@@ -26,5 +27,9 @@ export function SiteGuard({ permission, children }: SiteGuardProps) {
       ...permission,
       allowWhenLapsed: true,
     });
-  return isAllowed ? children : <NoAccessScreen />;
+  return isAllowed ? (
+    <I18nProvider siteKind={currentSite.kind}>{children}</I18nProvider>
+  ) : (
+    <NoAccessScreen />
+  );
 }

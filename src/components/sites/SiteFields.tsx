@@ -1,6 +1,7 @@
 import { siteKindSchema } from '@siteroll/core/contracts/sites';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { I18nProvider } from '../../i18n/I18nProvider';
 import type { SiteForm } from '../../services/sites/siteForm';
 import { ControlledChipField, ControlledTextField } from '../form';
 import { Card } from '../ui';
@@ -39,7 +40,9 @@ export function SiteFields({ form, currencyHint }: SiteFieldsProps) {
           options={kindOptions}
         />
       </Card>
-      <UnitsField form={form} placeholder={t(`units.placeholders.${kind}`)} />
+      <I18nProvider siteKind={kind}>
+        <UnitsField form={form} placeholder={t(`units.placeholders.${kind}`)} />
+      </I18nProvider>
       <RegionFields control={control} currencyHint={currencyHint} />
     </>
   );

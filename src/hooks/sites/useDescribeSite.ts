@@ -7,5 +7,5 @@ export function useDescribeSite(): (site: Site) => string {
   return ({ kind, units }) =>
     units.length === 0
       ? t(`kinds.${kind}`)
-      : `${t(`kinds.${kind}`)} · ${t('unitCount', { count: units.length })}`;
+      : `${t(`kinds.${kind}`)} · ${t(kind === 'event' ? 'areaCount' : 'unitCount', { count: units.length })}`;
 }

@@ -21,7 +21,7 @@ export const drafts = {
   ticket: {
     label: 'Ticket text',
     placeholder:
-      'The kitchen tap in 4B is dripping. Can someone fix it by Friday?',
+      'The kitchen faucet in 4B is dripping. Can someone fix it by Friday?',
     paste: 'Paste',
     emptyClipboard: 'There is no text to paste. Copy the ticket first.',
     submit: 'Draft a task',

@@ -34,7 +34,7 @@ export const settings = {
     permanent: 'This can’t be undone.',
     label: 'Type “{{name}}” to confirm',
     mismatch: 'That doesn’t match “{{name}}”.',
-    planTitle: 'A paid plan is not cancelled',
+    planTitle: 'A paid plan is not canceled',
     planMessage:
       'Cancel it in the App Store or Google Play, or the store keeps charging you.',
   },
@@ -136,10 +136,10 @@ export const settings = {
     server: 'Server',
   },
   licenses: {
-    title: 'Licences',
+    title: 'Licenses',
     subtitle: 'The open-source work in Siteroll',
-    search: 'Search licences',
+    search: 'Search licenses',
     noText:
-      'Published under the {{license}} licence. The package includes no licence file.',
+      'Published under the {{license}} license. The package includes no license file.',
   },
 } as const;

@@ -2,6 +2,8 @@ export const sites = {
   kinds: { property: 'Property', event: 'Event', project: 'Project' },
   unitCount_one: '{{count, number}} unit',
   unitCount_other: '{{count, number}} units',
+  areaCount_one: '{{count, number}} area',
+  areaCount_other: '{{count, number}} areas',
   form: {
     createTitle: 'New site',
     editTitle: 'Edit site',

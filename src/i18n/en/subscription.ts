@@ -34,7 +34,7 @@ export const subscription = {
       message: 'Changes to the {{renewalPlanTitle}} on {{date}}.',
     },
     cancelled: {
-      badge: 'Cancelled',
+      badge: 'Canceled',
       title: '{{planTitle}}',
       message: 'Full access until {{date}}. You won’t be charged again.',
     },
@@ -74,7 +74,7 @@ export const subscription = {
   outcomes: {
     purchased: 'Thank you. Your plan is active.',
     restored: 'Your plan is restored.',
-    cancelled: 'Purchase cancelled. You weren’t charged.',
+    cancelled: 'Purchase canceled. You weren’t charged.',
     pending:
       'The store is waiting for approval or payment. Your plan starts once that goes through.',
     unconfirmed:
