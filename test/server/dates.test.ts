@@ -1,12 +1,16 @@
+import { assistantRoutes } from '@siteroll/core/contracts/assistant';
 import { homeRoutes } from '@siteroll/core/contracts/home';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
 import { searchRoutes } from '@siteroll/core/contracts/search';
 import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { walkthroughRoutes } from '@siteroll/core/contracts/walkthroughs';
+import { StubModel } from '../../dev/server/stubModel';
 import { createPhotoClient } from '../helpers/photoClient';
 import { setUpSiteFixture } from '../helpers/setUpSiteFixture';
 
-const fixture = setUpSiteFixture('2027-03-10T15:00:00Z');
+const fixture = setUpSiteFixture('2027-03-10T15:00:00Z', {
+  model: new StubModel(),
+});
 
 function uploadPhoto(takenAt) {
   return createPhotoClient(fixture.owner, fixture.site).uploadPhoto({
@@ -57,6 +61,15 @@ describe('in a time zone that PostgreSQL does not know', () => {
       photoRoutes.listMonths,
     );
     expect(items).toEqual(['2027-03', '2027-02', '2026-12']);
+  });
+
+  test('the assistant answers a question about a period', async () => {
+    await uploadPhoto('2027-02-10T00:00:00Z');
+    const { status } = await fixture.ownerClient.sendRequest(
+      assistantRoutes.ask,
+      { body: { question: 'Which photos were taken last month?' } },
+    );
+    expect(status).toBe(200);
   });
 });
 

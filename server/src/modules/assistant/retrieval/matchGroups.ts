@@ -1,5 +1,7 @@
 import type { RecordType } from '@siteroll/core/contracts/recordLink';
-import { between, inArray, sql, type SQL } from 'drizzle-orm';
+import { addCalendarDays } from '@siteroll/core/dates/calendarDate';
+import { getDayStart } from '@siteroll/core/dates/wallTime';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import { searchEntries } from '../../../db/schema/search';
 import { taskEvents } from '../../../db/schema/tasks';
 import type { SiteContext } from '../../../http/routeHandler';
@@ -51,10 +53,11 @@ function matchPeriod({ site }: SiteContext, period?: Period): SQL {
     return sql`false`;
   }
   const [startDate, endDate] = period;
-  const entryDate = sql`coalesce(occurred_on, (occurred_at at time zone ${site.timeZone})::date)`;
+  const startTime = getDayStart(startDate, site.timeZone);
+  const endTime = getDayStart(addCalendarDays(endDate, 1), site.timeZone);
   // The first range holds in every time zone, and lets the planner use an index.
   return sql`(occurred_at between ${startDate}::date - 2 and ${endDate}::date + 3
-    and ${between(entryDate, startDate, endDate)})`;
+    and coalesce(occurred_on between ${startDate} and ${endDate}, occurred_at >= ${startTime} and occurred_at < ${endTime}))`;
 }
 
 /**
