@@ -237,3 +237,28 @@ describe.each(['jpeg', 'png', 'webp', 'avif'])('a %s document', format => {
     expect((await decodeUpright(bytes)).equals(expectedPixels)).toBe(true);
   });
 });
+
+test('a HEIC document is accepted although it cannot be decoded', async () => {
+  const file = await sharp(await createPlainJpeg())
+    .avif({ effort: 0 })
+    .toBuffer();
+  file.write(
+    file.toString('latin1', 0, 32).replaceAll('avif', 'heic'),
+    'latin1',
+  );
+  expect(await createDocument({}, file)).toMatchObject({ mime: 'image/heic' });
+});
+
+test('a PNG document loses metadata that follows its pixel data', async () => {
+  const png = await sharp(await createPlainJpeg())
+    .png()
+    .toBuffer();
+  const endChunkOffset = png.length - 12;
+  const file = Buffer.concat([
+    png.subarray(0, endChunkOffset),
+    Buffer.from('\0\0\0\x03eXIfGPS\0\0\0\0'),
+    png.subarray(endChunkOffset),
+  ]);
+  const { bytes } = await downloadFile(await createDocument({}, file));
+  expect(bytes.equals(png)).toBe(true);
+});

@@ -3,9 +3,9 @@ import type { ImageFormat } from './imageFormat';
 const JPEG_FILL_BYTES = 0xffff;
 const JPEG_START_OF_SCAN = 0xffda;
 const JPEG_END_OF_IMAGE = 0xffd9;
-const PNG_SIGNATURE_BYTE_COUNT = 8;
+export const PNG_SIGNATURE_BYTE_COUNT = 8;
 /** The length, type and checksum fields. */
-const PNG_CHUNK_OVERHEAD = 12;
+export const PNG_CHUNK_OVERHEAD = 12;
 const PNG_END_CHUNK_TYPE = 0x49454e44;
 const RIFF_HEADER_BYTE_COUNT = 8;
 const BOX_HEADER_BYTE_COUNT = 8;

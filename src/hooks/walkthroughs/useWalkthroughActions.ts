@@ -120,7 +120,8 @@ export function useWalkthroughActions() {
     const pdfStoredAt = new Date().toISOString();
     return submitChange(walkthroughRoutes.uploadPdf, {
       params: { walkthroughId: walkthrough.id },
-      body: { photoIds: listPhotoIds(walkthrough.segments).join(',') },
+      // The last comma stops the outbox from unlinking a single id whose upload is discarded.
+      body: { photoIds: `${listPhotoIds(walkthrough.segments).join(',')},` },
       file,
       label: t('changes.storePdf', { title: walkthrough.title }),
       effects: [walkthroughCollection.update(walkthrough, { pdfStoredAt })],

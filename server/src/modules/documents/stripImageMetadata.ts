@@ -1,12 +1,17 @@
 import { detectImageFormat } from '@siteroll/core/images/imageFormat';
+import {
+  PNG_CHUNK_OVERHEAD,
+  PNG_SIGNATURE_BYTE_COUNT,
+} from '@siteroll/core/images/truncation';
 import sharp from 'sharp';
 import { stripJpegMetadata } from '../photos/stripJpegMetadata';
-import { validateImage } from '../photos/validateImage';
+import { readImageMetadata } from '../photos/validateImage';
 
 const EXIF_PREFIX = Buffer.from('Exif\0\0');
 const JPEG_SIGNATURE_BYTE_COUNT = 2;
 /** The APP1 marker, and the length of a segment that holds `buildOrientationExif`. */
 const JPEG_EXIF_HEADER = Buffer.from('ffe10022', 'hex');
+const PNG_METADATA_CHUNK_TYPES = ['eXIf', 'tEXt', 'zTXt', 'iTXt'];
 
 /** A big-endian TIFF structure whose only tag is Orientation. */
 function buildOrientationExif(orientation = 1): Buffer {
@@ -25,7 +30,7 @@ function overwriteBlock(bytes: Buffer, block: Buffer, content: Buffer): void {
 }
 
 async function stripContainer(bytes: Buffer): Promise<Buffer> {
-  const { exif, xmp, orientation } = await validateImage(bytes);
+  const { exif, xmp, orientation } = await readImageMetadata(bytes);
   const strippedBytes = Buffer.from(bytes);
   if (exif) {
     const tiffOffset = exif.indexOf(EXIF_PREFIX) === 0 ? EXIF_PREFIX.length : 0;
@@ -42,7 +47,7 @@ async function stripContainer(bytes: Buffer): Promise<Buffer> {
 }
 
 async function stripJpeg(bytes: Buffer): Promise<Buffer> {
-  const { orientation = 1 } = await validateImage(bytes);
+  const { orientation = 1 } = await readImageMetadata(bytes);
   const jpeg = stripJpegMetadata(bytes);
   if (!jpeg) {
     return sharp(bytes, { failOn: 'error' })
@@ -62,16 +67,20 @@ async function stripJpeg(bytes: Buffer): Promise<Buffer> {
   ]);
 }
 
-/** PNG chunks are checksummed and may be compressed, so the image is encoded again, which is lossless. */
-async function stripPng(bytes: Buffer): Promise<Buffer> {
-  const { exif, xmp } = await validateImage(bytes);
-  return exif || xmp
-    ? sharp(bytes, { failOn: 'error' })
-        .autoOrient()
-        .keepIccProfile()
-        .png()
-        .toBuffer()
-    : bytes;
+/** Metadata can also follow the pixel data, where a header parse does not find it. */
+function stripPng(bytes: Buffer): Buffer {
+  const strippedBytes = Buffer.from(bytes);
+  let byteCount = PNG_SIGNATURE_BYTE_COUNT;
+  let offset = PNG_SIGNATURE_BYTE_COUNT;
+  while (offset + PNG_CHUNK_OVERHEAD <= bytes.length) {
+    const chunkEnd = offset + PNG_CHUNK_OVERHEAD + bytes.readUInt32BE(offset);
+    const chunkType = bytes.toString('latin1', offset + 4, offset + 8);
+    if (!PNG_METADATA_CHUNK_TYPES.includes(chunkType)) {
+      byteCount += bytes.copy(strippedBytes, byteCount, offset, chunkEnd);
+    }
+    offset = chunkEnd;
+  }
+  return strippedBytes.subarray(0, byteCount);
 }
 
 /** Removes EXIF and XMP, which can hold a GPS position, and keeps size and orientation. Other files are unchanged. */

@@ -31,15 +31,20 @@ export function rejectCorruptImage(): never {
   );
 }
 
-/** Checks the format and size from the header, before any pixel is decoded. */
-export async function validateImage(bytes: Buffer): Promise<Metadata> {
-  requireSupportedFormat(bytes);
-  const metadata = await sharp(bytes, {
+/** Parses only the header. */
+export function readImageMetadata(bytes: Buffer): Promise<Metadata> {
+  return sharp(bytes, {
     failOn: 'error',
     limitInputPixels: false,
   })
     .metadata()
     .catch(rejectCorruptImage);
+}
+
+/** Checks the format and size from the header, before any pixel is decoded. */
+export async function validateImage(bytes: Buffer): Promise<Metadata> {
+  requireSupportedFormat(bytes);
+  const metadata = await readImageMetadata(bytes);
   if (metadata.width * metadata.height > limits.photoPixels) {
     throw new HttpError(
       413,
