@@ -7,7 +7,7 @@ import { ledgers } from '../../db/schema/ledger';
 import { deleteSiteRecord, updateSiteRecord } from '../../db/siteRecords';
 import type { RouteContext } from '../../http/routeHandler';
 import { deleteRecordPhotos } from '../photos/deletePhotos';
-import { requireLinkablePhotos } from '../photos/photoLinks';
+import { requireLinkablePhotos } from '../photos/requireLinkablePhotos';
 import { resolveUnit } from '../sites/resolveUnit';
 import { getLedger, lockLedger } from './queries';
 import { requireTrackedMonth, requireValidRange } from './validation';

@@ -8,7 +8,7 @@ import { deleteSiteRecord, updateSiteRecord } from '../../db/siteRecords';
 import { createFieldError, requireRow } from '../../http/errors';
 import type { RouteContext, SiteContext } from '../../http/routeHandler';
 import { deleteRecordPhotos } from '../photos/deletePhotos';
-import { requireLinkablePhotos } from '../photos/photoLinks';
+import { requireLinkablePhotos } from '../photos/requireLinkablePhotos';
 import { lockLedger } from './queries';
 import { requireTrackedMonth } from './validation';
 

@@ -1,40 +1,16 @@
 import type { photoRoutes } from '@siteroll/core/contracts/photos';
 import { and, eq, sql } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
 import type { Database } from '../../db/database';
 import { photos } from '../../db/schema/photos';
 import { requireRow } from '../../http/errors';
 import type { RouteContext, SiteContext } from '../../http/routeHandler';
-import { storeFile } from '../../services/storage/fileStorage';
 import { photoModules } from '@siteroll/core/photos/photoModules';
-import type { ProcessedImage } from './processImage';
 import { buildPhotoVisibility } from './visibility';
 
 type FileContext = RouteContext<typeof photoRoutes.getImage>;
 type FileKeysQuery = ReturnType<typeof prepareFileKeysQuery>;
 
 const queriesByDatabase = new WeakMap<Database, Map<string, FileKeysQuery>>();
-
-/** Writes the image and its thumbnail, and returns the columns that describe them. */
-export async function storeImage(
-  { services, site }: SiteContext,
-  { jpeg, thumbnail, thumbhash, width, height }: ProcessedImage,
-) {
-  const [fileKey, thumbnailKey] = await Promise.all([
-    storeFile(services.storage, site.id, jpeg),
-    storeFile(services.storage, site.id, thumbnail),
-  ]);
-  const sha256 = createHash('sha256').update(jpeg).digest('hex');
-  return {
-    fileKey,
-    thumbnailKey,
-    sha256,
-    thumbhash,
-    width,
-    height,
-    byteCount: jpeg.length,
-  };
-}
 
 function prepareFileKeysQuery(
   { db, site, modules }: SiteContext,

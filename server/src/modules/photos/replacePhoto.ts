@@ -11,7 +11,7 @@ import {
   deletePhotos,
   type DeletionContext,
 } from './deletePhotos';
-import { storeImage } from './photoFiles';
+import { storeImage } from './storeImage';
 import { processImage, type ProcessedImage } from './processImage';
 import { getPhoto } from './queries';
 import type { PhotoRow } from './visibility';

@@ -5,7 +5,7 @@ import {
   deleteRecordPhotos,
   type DeletionContext,
 } from '../photos/deletePhotos';
-import { requireLinkablePhotos } from '../photos/photoLinks';
+import { requireLinkablePhotos } from '../photos/requireLinkablePhotos';
 
 const stepsQuery = sql`
   select json_agg(

@@ -14,7 +14,7 @@ import {
 import { lockSiteRecord } from '../../db/siteRecords';
 import { createFieldError, requireRow } from '../../http/errors';
 import { handleRoute, type SiteContext } from '../../http/routeHandler';
-import { requireLinkablePhotos } from '../photos/photoLinks';
+import { requireLinkablePhotos } from '../photos/requireLinkablePhotos';
 import { matchSegments, segmentColumns } from './queries';
 
 export async function insertSegments(
