@@ -3,6 +3,7 @@ import {
   PNG_CHUNK_OVERHEAD,
   PNG_SIGNATURE_BYTE_COUNT,
 } from '@siteroll/core/images/truncation';
+import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { stripJpegMetadata } from '../photos/stripJpegMetadata';
 import { readImageMetadata } from '../photos/validateImage';
@@ -11,6 +12,8 @@ const EXIF_PREFIX = Buffer.from('Exif\0\0');
 const JPEG_SIGNATURE_BYTE_COUNT = 2;
 /** The APP1 marker, and the length of a segment that holds `buildOrientationExif`. */
 const JPEG_EXIF_HEADER = Buffer.from('ffe10022', 'hex');
+/** The signature and the IHDR chunk. */
+const PNG_HEADER_BYTE_COUNT = 33;
 const PNG_METADATA_CHUNK_TYPES = ['eXIf', 'tEXt', 'zTXt', 'iTXt'];
 
 /** A big-endian TIFF structure whose only tag is Orientation. */
@@ -68,7 +71,7 @@ async function stripJpeg(bytes: Buffer): Promise<Buffer> {
 }
 
 /** Metadata can also follow the pixel data, where a header parse does not find it. */
-function stripPng(bytes: Buffer): Buffer {
+function removeMetadataChunks(bytes: Buffer): Buffer {
   const strippedBytes = Buffer.from(bytes);
   let byteCount = PNG_SIGNATURE_BYTE_COUNT;
   let offset = PNG_SIGNATURE_BYTE_COUNT;
@@ -81,6 +84,28 @@ function stripPng(bytes: Buffer): Buffer {
     offset = chunkEnd;
   }
   return strippedBytes.subarray(0, byteCount);
+}
+
+function encodePngChunk(type: string, data: Buffer): Buffer {
+  const chunk = Buffer.alloc(PNG_CHUNK_OVERHEAD + data.length);
+  const content = Buffer.concat([Buffer.from(type), data]);
+  const contentOffset = chunk.writeUInt32BE(data.length);
+  chunk.set(content, contentOffset);
+  chunk.writeUInt32BE(crc32(content), contentOffset + content.length);
+  return chunk;
+}
+
+async function stripPng(bytes: Buffer): Promise<Buffer> {
+  const { orientation = 1 } = await readImageMetadata(bytes);
+  const png = removeMetadataChunks(bytes);
+  if (orientation === 1) {
+    return png;
+  }
+  return Buffer.concat([
+    png.subarray(0, PNG_HEADER_BYTE_COUNT),
+    encodePngChunk('eXIf', buildOrientationExif(orientation)),
+    png.subarray(PNG_HEADER_BYTE_COUNT),
+  ]);
 }
 
 /** Removes EXIF and XMP, which can hold a GPS position, and keeps size and orientation. Other files are unchanged. */
