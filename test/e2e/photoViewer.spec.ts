@@ -131,6 +131,19 @@ test('a photo links to its markup copy, which links back and to the task', async
   await expect(getButton(page, 'Treat the wall')).toBeVisible();
 });
 
+test('Make a task offers the unit of the photo', async ({
+  page,
+  owner,
+  photo,
+}) => {
+  await openViewer(page, owner, photo);
+  await pressButton(page, 'Make a task');
+
+  await expect(getButton(page, `Unit: ${photo.unit}`)).toBeVisible({
+    timeout: OCR_TIMEOUT_MS,
+  });
+});
+
 test('Make a task links the photo without copying it', async ({
   page,
   owner,

@@ -156,6 +156,7 @@ test('a segment becomes a task with its photo', async ({
     .toMatchObject([
       {
         title: expect.stringMatching(/hinge/i),
+        unit: walkthrough.unit,
         photoIds: [walkthrough.segments[0].photoId],
       },
     ]);

@@ -1,3 +1,4 @@
+import type { Photo } from '@siteroll/core/contracts/photos';
 import { limits } from '@siteroll/core/limits';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../components/ui';
@@ -29,8 +30,10 @@ export function useStartDrafts() {
   }
 
   return {
-    startFromPhotos: (photoIds: readonly string[]) =>
-      startDrafts(photoIds.map(photo => ({ photo }))),
+    startFromPhotos: (photos: readonly Photo[]) =>
+      startDrafts(
+        photos.map(({ id, unit }) => ({ photo: id, defaultUnit: unit })),
+      ),
     /** With blank `text`, the draft is made from the photo. */
     startFromText: (
       text: string,

@@ -48,7 +48,7 @@ export function SelectionActions({
 
   function draftTasks() {
     onDone();
-    void startFromPhotos(photos.map(photo => photo.id));
+    void startFromPhotos(photos);
   }
 
   return (

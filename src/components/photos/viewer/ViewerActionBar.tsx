@@ -44,7 +44,7 @@ export function ViewerActionBar({ photo }: { photo: Photo }) {
         canMakeTask && {
           label: t('viewer.makeTask'),
           icon: ScanText,
-          onPress: () => startFromPhotos([photoId]),
+          onPress: () => startFromPhotos([photo]),
         },
       ]}
     />
