@@ -70,6 +70,25 @@ test('camera shots upload as one batch with their unit and captions', async ({
   ]);
 });
 
+test('the owner of an event adds its first areas during an upload', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const site = await server.createSite(owner, { kind: 'event', units: [] });
+  await openPhotoLog(page, owner);
+  await pickFromLibrary(page, { 'stage.jpg': await createPlainJpeg() });
+  await pressButton(page, /^Add areas/);
+  await page.getByLabel('Areas to add').fill('Main stage');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Area: No area');
+  await page.getByRole('radio', { name: 'Main stage' }).click();
+  await pressButton(page, 'Upload 1 photo');
+
+  const photos = await waitForPhotos(createPhotoClient(owner, site), 1);
+  expect(photos).toMatchObject([{ unit: 'Main stage' }]);
+});
+
 test('shots survive a restart before Upload', async ({ page, owner, site }) => {
   await openPhotoLog(page, owner);
   await takeShots(page, 2);

@@ -205,6 +205,28 @@ test('send list: a person with no unfinished tasks gets an empty state', async (
   await saveScreenshots(page, 'send-list-empty');
 });
 
+test('send list: a task added from the empty state appears in that list', async ({
+  page,
+  board,
+}) => {
+  await openSendList(page, board.owner);
+  await getRadio(page, 'Jordan').click();
+  await pressButton(page, 'Add a task for Jordan');
+  await page.getByLabel('Title', { exact: true }).fill('Order keys');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('1. Order keys')).toBeVisible();
+});
+
+test('send list: an owner without a team is offered an invite', async ({
+  page,
+  owner,
+  site: _site,
+}) => {
+  await openSendList(page, owner);
+  await pressButton(page, 'Invite someone');
+  await expect(page.getByLabel('E-mail addresses')).toBeVisible();
+});
+
 test('send list: the text is available offline once the board has loaded', async ({
   page,
   board,

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAssigneeOptions } from '../../hooks/tasks/useTaskOptions';
+import { useInviteAction } from '../../hooks/team/useInviteAction';
 import { getFirstName } from '../../i18n/formatters';
 import { Button, OptionSheet } from '../ui';
 
@@ -16,6 +17,8 @@ export function AssignButton({ assigneeId, onChange }: AssignButtonProps) {
   const { t } = useTranslation('drafts');
   const options = useAssigneeOptions();
   const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+  const inviteAction = useInviteAction(closeSheet);
   const name =
     assigneeId && options.find(option => option.value === assigneeId)?.label;
 
@@ -32,8 +35,9 @@ export function AssignButton({ assigneeId, onChange }: AssignButtonProps) {
       />
       <OptionSheet
         isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
+        onClose={closeSheet}
         title={t('card.assignTitle')}
+        action={inviteAction}
         options={options}
         value={assigneeId}
         onSelect={onChange}

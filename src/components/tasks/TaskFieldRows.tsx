@@ -15,6 +15,7 @@ import { useToday } from '../../hooks/sites/useSite';
 import { useUnitOptions } from '../../hooks/sites/useUnitOptions';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { useAssigneeOptions } from '../../hooks/tasks/useTaskOptions';
+import { useInviteAction } from '../../hooks/team/useInviteAction';
 import { formatDay } from '../../i18n/formatters';
 import { OptionSheet, Row, RowGroup, Text } from '../ui';
 
@@ -46,6 +47,10 @@ export function TaskFieldRows({ task, onEdit }: TaskFieldRowsProps) {
   const unitOptions = useUnitOptions(task.unit);
   const [openPicker, setOpenPicker] = useState<FieldName | null>(null);
   const closePicker = () => setOpenPicker(null);
+  const inviteAction = useInviteAction(closePicker);
+  const visibleRows = fieldRows.filter(
+    ({ name }) => name !== 'unit' || unitOptions.length > 1,
+  );
 
   const valueLabels = {
     assigneeId:
@@ -65,7 +70,7 @@ export function TaskFieldRows({ task, onEdit }: TaskFieldRowsProps) {
   return (
     <>
       <RowGroup>
-        {fieldRows.map(({ name, icon, hasPicker }) => {
+        {visibleRows.map(({ name, icon, hasPicker }) => {
           const handlePress = hasPicker ? () => setOpenPicker(name) : onEdit;
           return (
             <Row
@@ -88,6 +93,7 @@ export function TaskFieldRows({ task, onEdit }: TaskFieldRowsProps) {
         isOpen={openPicker === 'assigneeId'}
         onClose={closePicker}
         title={t('fields.assigneeId')}
+        action={inviteAction}
         options={assigneeOptions}
         value={task.assigneeId}
         onSelect={assigneeId => saveField({ assigneeId })}

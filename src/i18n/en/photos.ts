@@ -78,6 +78,7 @@ export const photos = {
     paymentMessage:
       'Account, routing and card numbers are covered before it leaves this phone. If you stop partway, the photo is removed from this upload.',
     removed: 'Photo removed',
+    addUnitsHint: 'To file photos by where they were taken',
     takeMore: 'Take more',
     discardTitle_one: 'Discard this photo?',
     discardTitle_other: 'Discard these {{count}} photos?',

@@ -5,6 +5,10 @@ export const sendList = {
   emptyTitle: '{{name}} has nothing left to do',
   emptyMessage:
     'Unfinished tasks that are assigned to {{name}} will be listed here.',
+  addTask: 'Add a task for {{name}}',
+  noTeamTitle: 'No one to send a list to yet',
+  noTeamMessage:
+    'Once someone joins your team, assign them tasks and text them the list, with its photos.',
   messageTitle: 'Message',
   outdatedText:
     'The tasks or photo numbers changed after you edited this text.',

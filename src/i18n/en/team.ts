@@ -14,6 +14,7 @@ export const team = {
     label: 'E-mail addresses',
     placeholder: 'name@example.com',
     submit: 'Invite',
+    shortcut: 'Invite someone',
     accessTitle: 'What they’ll see',
     sitesTitle: 'Invite to',
     sites_one: 'This site',

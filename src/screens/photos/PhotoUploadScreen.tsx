@@ -7,23 +7,18 @@ import { useTranslation } from 'react-i18next';
 import { AddPhotosButtons } from '../../components/photos/AddPhotosButtons';
 import { PhotoPreviewSheet } from '../../components/photos/PhotoPreviewSheet';
 import { StagedPhotoCard } from '../../components/photos/StagedPhotoCard';
+import { UploadUnitField } from '../../components/photos/UploadUnitField';
 import { SiteScreen } from '../../components/site/SiteScreen';
-import {
-  Button,
-  EmptyState,
-  SelectField,
-  TextButton,
-} from '../../components/ui';
+import { Button, EmptyState, TextButton } from '../../components/ui';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import {
   useStagedUpload,
   type StagedPhoto,
 } from '../../hooks/photos/useStagedUpload';
 import { useUploadReview } from '../../hooks/photos/useUploadReview';
-import { useUnitOptions } from '../../hooks/sites/useUnitOptions';
 
 export function PhotoUploadScreen() {
-  const { t } = useTranslation(['photos', 'common', 'site']);
+  const { t } = useTranslation(['photos', 'common']);
   const showError = useErrorToast();
   const { photos, unit, setUnit, setCaption } = useStagedUpload();
   const { removePhoto, redactPhoto, submitUpload, discardUpload } =
@@ -32,7 +27,6 @@ export function PhotoUploadScreen() {
     mutationFn: submitUpload,
     onError: showError,
   });
-  const unitOptions = useUnitOptions(unit);
   const [previewedPhoto, setPreviewedPhoto] = useState<StagedPhoto | null>(
     null,
   );
@@ -72,14 +66,10 @@ export function PhotoUploadScreen() {
         />
       }
     >
-      {unitOptions.length > 1 && (
-        <SelectField
-          label={t('site:units.label')}
-          options={unitOptions}
-          value={unit}
-          onChange={nextUnit => setUnit(nextUnit).catch(showError)}
-        />
-      )}
+      <UploadUnitField
+        value={unit}
+        onChange={nextUnit => setUnit(nextUnit).catch(showError)}
+      />
       {photos.map((photo, index) => (
         <StagedPhotoCard
           key={photo.id}

@@ -1,22 +1,17 @@
 import { siteRoutes } from '@siteroll/core/contracts/sites';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDiscardConfirmation } from '../../components/form';
 import { AttachmentGrid } from '../../components/sendList/AttachmentGrid';
+import { EmptySendList } from '../../components/sendList/EmptySendList';
 import { MessageSection } from '../../components/sendList/MessageSection';
 import { NextRecipientBanner } from '../../components/sendList/NextRecipientBanner';
 import { ShareActions } from '../../components/sendList/ShareActions';
 import { QueryFallback } from '../../components/site/QueryFallback';
 import { SiteScreen } from '../../components/site/SiteScreen';
-import {
-  ChipGroup,
-  EmptyState,
-  RowGroup,
-  SwitchRow,
-} from '../../components/ui';
+import { ChipGroup, RowGroup, SwitchRow } from '../../components/ui';
 import { useAccount } from '../../hooks/app/useAccount';
 import { useApiQuery } from '../../hooks/data/useApiQuery';
 import { useSendList } from '../../hooks/sendList/useSendList';
@@ -49,7 +44,7 @@ function SendListComposer({
   const sharing = useShareList(list, message);
   useDiscardConfirmation(editedIds.some(id => !sharedIds.includes(id)));
 
-  const name = recipient.shortName;
+  const hasTeam = recipients.length > 1;
   const isReady = !query.isLoading && !query.error && list.entries.length > 0;
   const options = recipients.map(({ id, shortName, taskCount }) => ({
     value: id,
@@ -85,13 +80,15 @@ function SendListComposer({
 
   return (
     <SiteScreen title={t('title')} footer={isReady && footer}>
-      <ChipGroup
-        label={t('person')}
-        options={options}
-        value={recipient.id}
-        onChange={onSelect}
-        style={styles.chips}
-      />
+      {hasTeam && (
+        <ChipGroup
+          label={t('person')}
+          options={options}
+          value={recipient.id}
+          onChange={onSelect}
+          style={styles.chips}
+        />
+      )}
       {isReady ? (
         <>
           <MessageSection
@@ -118,12 +115,7 @@ function SendListComposer({
         </>
       ) : (
         <QueryFallback query={query}>
-          <EmptyState
-            icon={CircleCheck}
-            tone="brand"
-            title={t('emptyTitle', { name })}
-            message={t('emptyMessage', { name })}
-          />
+          <EmptySendList recipient={recipient} hasTeam={hasTeam} />
         </QueryFallback>
       )}
     </SiteScreen>
