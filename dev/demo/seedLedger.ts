@@ -81,6 +81,13 @@ async function seedProperty(demo: DemoContext): Promise<void> {
   const yesterday = demo.getDate(-1);
   const lateRule = { graceDays: 5, flatFee: '50' };
   await createLedger(demo, demo.property, {
+    payerName: 'R. Adeyemi',
+    unit: '1A',
+    monthlyAmount: '950',
+    // Eight months at once, so that the first grid is filled in January too.
+    monthlyPayments: [...repeatAmount('950', 11), '7600'],
+  });
+  await createLedger(demo, demo.property, {
     payerName: 'K. Osei',
     unit: '1C',
     monthlyAmount: '1000',
@@ -120,7 +127,7 @@ async function seedProperty(demo: DemoContext): Promise<void> {
     unit: '4B',
     monthlyAmount: '1180',
     lateRule: { graceDays: 3, percent: '5', maxFee: '75' },
-    monthlyPayments: [...repeatAmount('1180', 5), '5310'],
+    monthlyPayments: [...repeatAmount('1180', 5), '3540'],
   });
 }
 

@@ -46,7 +46,7 @@ test('modules: the owner adds, edits and deletes a bill', async ({
   await saveScreenshots(page, 'bill-form-errors');
 
   await getField('Last four digits of the account').fill('7729');
-  await pressButton(page, /^Kind/);
+  await pressButton(page, /^Type/);
   await page.getByRole('radio', { name: 'Invoice' }).click();
   await pickDate(getButton(page, /^Due date/), '2027-01-22');
   await pressButton(page, 'Save bill');

@@ -50,7 +50,7 @@ async function pickScenes(page, sceneNames) {
       buffer: await renderScene(name, { width: 320 }),
     })),
   );
-  await pickFiles(getButton(page, 'Choose photos'), files);
+  await pickFiles(getButton(page, 'Add from library'), files);
 }
 
 async function submitTicket(page, text) {
@@ -142,7 +142,7 @@ test('a photographed work order is stored only on Save, and survives a restart',
 }) => {
   const listFiles = () => readdir(server.storageDirectory, { recursive: true });
   const initialFiles = await listFiles();
-  await pickFiles(getButton(page, 'Choose photos'), [
+  await pickFiles(getButton(page, 'Add from library'), [
     'test/fixtures/reading/work-orders/wo-01.jpg',
   ]);
   const card = page.getByRole('article', {
@@ -295,7 +295,7 @@ test('a payment photo is redacted before it is sent for drafting', async ({
     request => (requestCount += Number(request.url().endsWith('/drafts'))),
   );
   await page.getByRole('switch', { name: /Payment photos/ }).click();
-  await pickFiles(getButton(page, 'Choose photos'), [
+  await pickFiles(getButton(page, 'Add from library'), [
     'test/fixtures/reading/payments/pay-08.jpg',
   ]);
   await expect(

@@ -87,7 +87,7 @@ test('reminders: a denied permission leaves them off and offers the system setti
   server,
 }) => {
   await enableReminders(page, server, 'denied');
-  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
   await expect(getSwitch(page, /^Remind me/)).not.toBeChecked();
   await saveScreenshots(page, 'reminders-denied');
 });

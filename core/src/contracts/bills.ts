@@ -17,7 +17,7 @@ import {
 
 const MAX_URL_LENGTH = 500;
 
-const kindSchema = z.enum(billKinds, 'Choose what kind of bill this is.');
+const kindSchema = z.enum(billKinds, 'Choose what type of bill this is.');
 
 export const billFieldsSchema = z.object({
   kind: kindSchema,

@@ -49,6 +49,8 @@ export function SignInHero() {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
+    // Keeps the form next to the hero on a tablet.
+    maxHeight: 520,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

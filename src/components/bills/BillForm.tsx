@@ -75,7 +75,11 @@ export function BillForm({
       onSubmit={onSubmit}
     >
       {children}
-      <ControlledTextField {...getFieldProps('payee')} autoCapitalize="words" />
+      <ControlledTextField
+        {...getFieldProps('payee')}
+        placeholder={t('payeePlaceholder')}
+        autoCapitalize="words"
+      />
       <ControlledSelectField {...getFieldProps('kind')} options={kindOptions} />
       <ControlledAmountField {...getFieldProps('amount')} />
       <ControlledDateField {...getFieldProps('dueDate')} today={today} />

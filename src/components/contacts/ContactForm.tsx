@@ -38,6 +38,7 @@ export function ContactForm({ contact }: { contact?: Contact }) {
         name="name"
         label={t('fields.name')}
         placeholder={t('fields.namePlaceholder')}
+        autoFocus={!contact}
         autoCapitalize="words"
         autoCorrect={false}
       />

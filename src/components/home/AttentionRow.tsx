@@ -1,17 +1,19 @@
 import { formatAmount } from '@siteroll/core/money/formatAmount';
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowWindow } from '../../hooks/app/useIsNarrowWindow';
 import type { AttentionEntry } from '../../hooks/home/useAttentionList';
 import { useFormatUnit } from '../../hooks/sites/useFormatUnit';
 import { getRecordAppearance } from '../../modules/recordAppearance';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { sizes } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
-import { DueBadge, Row } from '../ui';
+import { BadgeRow, DueBadge, Row } from '../ui';
 
 export function AttentionRow({ entry }: { entry: AttentionEntry }) {
   const { t } = useTranslation('home');
   const formatUnit = useFormatUnit();
   const openRecord = useOpenRecord();
+  const isNarrow = useIsNarrowWindow();
   const { item, site, today } = entry;
   const title = item.amount
     ? t('attention.titleWithAmount', {
@@ -19,6 +21,9 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
         amount: formatAmount(item.amount, site.currency),
       })
     : item.title;
+  const badge = item.dueDate ? (
+    <DueBadge dueDate={item.dueDate} today={today} />
+  ) : null;
 
   return (
     <Row
@@ -37,10 +42,10 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           />
         ) : undefined
       }
-      trailing={
-        item.dueDate && <DueBadge dueDate={item.dueDate} today={today} />
-      }
+      trailing={!isNarrow && badge}
       onPress={() => openRecord(item)}
-    />
+    >
+      {isNarrow && badge && <BadgeRow>{badge}</BadgeRow>}
+    </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { TileSummary } from '@siteroll/core/contracts/home';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/app/useIsNarrowWindow';
 import { useTileSummaries } from '../../hooks/home/useTileSummaries';
 import { getSiteAccess } from '../../hooks/sites/usePermission';
 import { useSite, useToday } from '../../hooks/sites/useSite';
@@ -15,16 +16,13 @@ import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { Card, IconWell, Section, Text } from '../ui';
 
-const MIN_THREE_COLUMN_WIDTH = 360;
-
 export function ModuleTiles() {
   const { t } = useTranslation('tiles');
   const navigation = useAppNavigation();
   const today = useToday();
   const tileKeys = listVisibleTileKeys(getSiteAccess(useSite()));
   const summaries: Partial<Record<TileKey, TileSummary>> = useTileSummaries();
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+  const columnCount = useIsNarrowWindow() ? 2 : 3;
 
   function describeTile(key: TileKey): string {
     const { count = 0, date } = summaries[key] ?? {};

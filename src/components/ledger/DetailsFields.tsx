@@ -19,6 +19,7 @@ export function DetailsFields({ children }: { children?: ReactNode }) {
         control={control}
         name="payerName"
         label={t('form.payerName')}
+        placeholder={t('form.payerNamePlaceholder')}
         autoCapitalize="words"
         autoCorrect={false}
       />

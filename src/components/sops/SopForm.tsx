@@ -45,6 +45,7 @@ export function SopForm({ sop }: { sop?: Sop }) {
       <ControlledTextField
         control={form.control}
         name="title"
+        autoFocus={!sop}
         label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
       />

@@ -62,7 +62,7 @@ function TaskCardView({
   const subtitle = joinDetails([
     task.unit && formatUnit(task.unit),
     task.room,
-    t(`categories.${task.category}`),
+    task.category === 'other' ? null : t(`categories.${task.category}`),
   ]);
 
   return (

@@ -25,7 +25,7 @@ export const bills = {
   },
   monthlyKind: '{{kind}} · Monthly',
   fields: {
-    kind: 'Kind',
+    kind: 'Type',
     payee: 'Payee',
     amount: 'Amount',
     dueDate: 'Due date',
@@ -33,6 +33,7 @@ export const bills = {
     accountLast4: 'Last four digits of the account',
     recurring: 'Repeats monthly',
   },
+  payeePlaceholder: 'Who the bill is from',
   optional: 'Optional',
   recurringHint: 'A new bill appears each month.',
   account: 'Account',

@@ -39,7 +39,7 @@ export const documents = {
     titlePlaceholder: 'Boiler warranty',
     type: 'Type',
     ownerOnlyHint: 'Your team won’t see this document.',
-    sharedHint: 'Team members with Documents can read it.',
+    sharedHint: 'Turn on to hide it from your team.',
   },
   ownerOnly: 'Owner only',
   preview: 'Document preview',

@@ -11,7 +11,7 @@ export const drafts = {
   },
   add: {
     title: 'Add more',
-    library: 'Choose photos',
+    library: 'Add from library',
     camera: 'Take photos',
     ticket: 'Paste ticket text',
     ticketHint: 'From an e-mail, a text or a portal',
@@ -80,6 +80,6 @@ export const drafts = {
     text: 'Read from this part of the text',
   },
   saved: 'Task saved',
-  openTask: 'Open',
+  openTask: 'View',
   discarded: 'Draft discarded',
 } as const;

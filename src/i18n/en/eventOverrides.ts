@@ -1,10 +1,10 @@
-/** Replaces these strings on an event's site, whose units are called areas. */
+/** Replaces these strings on an event's site, whose units are called areas and rooms spots. */
 export const eventOverrides = {
   compare: {
     singlePhotoHint:
       'It takes two photos of the same area to see what has changed.',
   },
-  drafts: { fields: { unit: 'Area' } },
+  drafts: { fields: { unit: 'Area', room: 'Spot' } },
   photoReport: {
     emptyMessage: 'Try another area or other dates.',
     overLimit:
@@ -22,6 +22,27 @@ export const eventOverrides = {
     },
     selection: { setUnit: 'Set area' },
     viewer: { edit: 'Edit caption and area' },
+  },
+  inventory: {
+    fields: {
+      namePlaceholder: 'e.g. Cable ties',
+      locationPlaceholder: 'e.g. Crew van',
+    },
+  },
+  issues: {
+    fields: {
+      titlePlaceholder: 'e.g. Power cut at the main stage',
+      actionSoFarPlaceholder: 'e.g. Started the spare generator',
+      actionTakenPlaceholder: 'e.g. Replaced the cable and tested it',
+    },
+  },
+  maintenance: {
+    schedule: {
+      namePlaceholder: 'e.g. Refuel the generator',
+      empty: {
+        message: 'Plan regular work, like refueling and safety checks.',
+      },
+    },
   },
   ledger: {
     empty: {
@@ -53,5 +74,5 @@ export const eventOverrides = {
       name: 'Area name',
     },
   },
-  tasks: { fields: { unit: 'Area' } },
+  tasks: { fields: { unit: 'Area', room: 'Spot' } },
 };

@@ -78,8 +78,10 @@ export const ledger = {
     exampleHint: 'Enter the monthly amount and a fee to see an example.',
   },
   form: {
+    createTitle: 'New payer',
     editTitle: 'Edit payer',
     payerName: 'Who pays',
+    payerNamePlaceholder: 'Person or company',
     trackedMonths: 'Months to track',
     startMonth: 'First month',
     startMonthHint: 'Earlier months stay untracked.',

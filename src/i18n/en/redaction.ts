@@ -23,7 +23,7 @@ export const redaction = {
         'This photo wasn’t fully read. Cover every account, routing and card number to go on.',
     },
   },
-  hint: 'Tap or drag over anything to cover it.\nTap a box you added to remove it.',
+  hint: 'Tap or drag to cover more.\nTap your box to remove it.',
   photoLabel_one: 'Payment photo with {{count, number}} covered area',
   photoLabel_other: 'Payment photo with {{count, number}} covered areas',
   undoBox: 'Undo last box',

@@ -4,12 +4,11 @@ export const reminders = {
   device: {
     section: 'On this phone',
     title: 'Remind me what’s due',
-    subtitle:
-      'Tasks, maintenance, bills and rent that you can open, on all your sites',
+    subtitle: 'Tasks, maintenance, bills and rent, on all your sites',
     unavailableTitle: 'This version of the app can’t show notifications',
     unavailableMessage: 'The morning e-mail below works in every version.',
     denied: 'Notifications are turned off for Siteroll.',
-    openSettings: 'Open settings',
+    openSettings: 'Open Settings',
     day: 'Day',
     onTheDay: 'On the day',
     dayBefore: 'The day before',

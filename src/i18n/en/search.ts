@@ -45,9 +45,9 @@ export const search = {
     ledger: 'Ledger',
   },
   statuses: {
-    resolved: 'resolved {{date}}',
-    paid: 'paid {{date}}',
+    resolved: 'Resolved {{date}}',
+    paid: 'Paid {{date}}',
     low: 'Reorder',
-    due: 'due {{date}}',
+    due: 'Due {{date}}',
   },
 } as const;

@@ -77,7 +77,7 @@ export const tasks = {
     roomPlaceholder: 'Where?',
     reporterPlaceholder: 'Who reported it?',
     descriptionPlaceholder: 'Anything that helps to get it done',
-    added: 'Added to {{state}}',
+    added: 'Task added to {{state}}',
     view: 'View',
   },
   detail: {

@@ -31,7 +31,7 @@ export function LedgerCreateScreen() {
   return (
     <FormScreen
       form={form}
-      title={t('addPayer')}
+      title={t('form.createTitle')}
       onSubmit={async ({ photo, ...fields }) => {
         const oldRecordPhotoId = await uploadPhoto(photo, 'oldRecords', fields);
         await createLedger({ ...fields, oldRecordPhotoId });

@@ -17,7 +17,11 @@ function listRegisteredScreenNames(): string[] {
 test.slow();
 
 test('accessibility: every registered screen has a visit', () => {
-  const visitedNames = [signedOutVisits, ...Object.values(demoVisits)]
+  const visitedNames = [
+    signedOutVisits,
+    emptySiteVisits,
+    ...Object.values(demoVisits),
+  ]
     .flat()
     .map(([name]) => name.split('-')[0]);
 

@@ -80,8 +80,6 @@ export const demoVisits: Record<string, Visit[]> = {
     ['Todos', 'To-do', pressTile('todos')],
     ['Walkthroughs', 'Walkthroughs', pressTile('walkthroughs')],
     ['WalkthroughDetail', 'Write-up', /Turnover check/],
-    ['WalkthroughRecorder', /walkthrough$/i, 'Back', installSpeechRecognition, 'Start a walkthrough', 'Start recording', waitForButton('Finish')],
-    ['Camera', 'Camera', 'Take photo'],
   ],
   'maintenance and inventory': [
     ['Maintenance', 'Maintenance', pressTile('maintenance')],
@@ -119,7 +117,7 @@ export const demoVisits: Record<string, Visit[]> = {
   ],
   'the ledger': [
     ['Ledger', 'Ledger', pressTile('ledger')],
-    ['LedgerCreate', 'Add payer', 'Add payer'],
+    ['LedgerCreate', 'New payer', 'Add payer'],
     ['LedgerDetail', 'K. Osei', 'Back', /K\. Osei/],
     ['LedgerEdit', 'Edit payer', 'Edit'],
     ['LedgerTerms', 'Change terms', 'Back', 'Change terms'],
@@ -148,7 +146,7 @@ export const emptySiteVisits: Visit[] = [
   ['Home-empty', 'Work'],
   ['Photos-empty', 'No photos yet', pressTile('photos')],
   ['Tasks-empty', 'No open tasks', pressTile('tasks')],
-  ['Walkthroughs-empty', 'No walkthroughs yet', pressTile('walkthroughs')],
+  ['SendList-empty', 'No one to send a list to yet', 'Send list'],
   ['Issues-empty', 'No open issues', pressTile('issues')],
   ['Maintenance-empty', 'No schedules yet', pressTile('maintenance')],
   ['Todos-empty', 'Nothing on your list', pressTile('todos')],
@@ -158,6 +156,9 @@ export const emptySiteVisits: Visit[] = [
   ['Contacts-empty', 'No contacts yet', pressTile('contacts')],
   ['Bills-empty', 'No bills yet', pressTile('bills')],
   ['Ledger-empty', 'No payers yet', pressTile('ledger')],
-  ['SecretNotes-empty', 'Protected notes', pressTile('secretNotes')],
+  ['SecretNotes-empty', 'No protected notes yet', pressTile('secretNotes'), 'Show notes'],
   ['Team-empty', 'Team', pressTile('team')],
+  ['Walkthroughs-empty', 'No walkthroughs yet', pressTile('walkthroughs')],
+  ['WalkthroughRecorder', 'Walkthrough', installSpeechRecognition, 'Start a walkthrough', 'Start recording'],
+  ['Camera', 'Camera', 'Take photo'],
 ];

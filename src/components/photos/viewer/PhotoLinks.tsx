@@ -5,7 +5,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import ImageIcon from 'lucide-react-native/icons/image';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useOpenPhoto } from '../../../hooks/photos/useOpenPhoto';
 import { usePhotoRelations } from '../../../hooks/photos/usePhotoRelations';
 import { useSite, useToday } from '../../../hooks/sites/useSite';
@@ -26,7 +26,12 @@ export function PhotoLinks({ photo }: { photo: Photo }) {
   const { originalId, retakeOfId } = photo;
 
   return (
-    <View style={styles.links}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.links}
+    >
       {records.map(record => (
         <Chip
           key={record.id}
@@ -67,10 +72,12 @@ export function PhotoLinks({ photo }: { photo: Photo }) {
           onPress={() => openPhoto(id)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  // The negative margin lets the chips scroll to the edges of the screen.
+  scroller: { marginHorizontal: -spacing.lg },
+  links: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
