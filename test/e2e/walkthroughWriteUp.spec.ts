@@ -40,6 +40,7 @@ async function seedWalkthrough(
   return createSiteClient(owner, site).callRoute(walkthroughRoutes.create, {
     body: {
       title,
+      unit: '4B',
       segments,
       summary: buildSummary(segments),
       finishedAt: new Date().toISOString(),
@@ -141,7 +142,7 @@ test('the words up to a tapped word move to the previous photo', async ({
     .toEqual([`${kitchenText} The paint`, 'is new.']);
 });
 
-test('a segment becomes a task with its photo', async ({
+test('a segment becomes a task with its photo and unit', async ({
   page,
   owner,
   site,
@@ -156,7 +157,7 @@ test('a segment becomes a task with its photo', async ({
     .toMatchObject([
       {
         title: expect.stringMatching(/hinge/i),
-        unit: walkthrough.unit,
+        unit: '4B',
         photoIds: [walkthrough.segments[0].photoId],
       },
     ]);

@@ -43,6 +43,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
         ) : undefined
       }
       trailing={!isNarrow && badge}
+      hasChevron={false}
       onPress={() => openRecord(item)}
     >
       {isNarrow && badge && <BadgeRow>{badge}</BadgeRow>}

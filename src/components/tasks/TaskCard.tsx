@@ -92,9 +92,11 @@ function TaskCardView({
           >
             {task.title}
           </Text>
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {subtitle}
-          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="secondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
           <View style={[styles.footer, isStacked && styles.besideMoveButton]}>
             <View style={styles.badges}>
               <TaskDateBadge task={task} />
