@@ -11,7 +11,7 @@ import type { QuestionAnalysis } from './analyzeQuestion';
 import type { Period } from './parsePeriod';
 import type { Term } from './thesaurus';
 
-const MAX_GROUP_SIZE = 30;
+const MAX_GROUP_SIZE = 60;
 const NEWEST_ENTRY_COUNT = 500;
 const SHORT_TEXT_LEXEME_COUNT = 40;
 

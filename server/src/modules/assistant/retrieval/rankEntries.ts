@@ -4,6 +4,7 @@ import { searchEntries } from '../../../db/schema/search';
 import type { SiteContext } from '../../../http/routeHandler';
 import { matchVisibleEntries } from '../../search/visibility';
 import type { QuestionAnalysis } from './analyzeQuestion';
+import { deferRedundantEntries } from './deferRedundantEntries';
 import type { Keyword } from './keywords';
 import { loadMatchGroups, type MatchGroup } from './matchGroups';
 import { selectDiverseEntries, type Signal } from './selectDiverseEntries';
@@ -14,8 +15,17 @@ const TITLE_FACTOR = 1.3;
 const LENGTH_FACTOR = 0.9;
 /** On the scale of `calculateRarity`, where a term in one entry of 20 scores 3. */
 const ATTRIBUTE_SCORES = { hasUnit: 1.5, hasPerson: 4, isInPeriod: 4 };
-/** Multiply the rarity of a record type that the question names, or does not. */
-const TYPE_WEIGHTS = { named: 0.8, other: 0.2 };
+/** Multiplies the rarity of a record type that the question names. */
+const NAMED_TYPE_WEIGHT = 0.8;
+/** The types that often answer a question without being named in it. */
+const unnamedTypeWeights: Partial<Record<RecordType, number>> = {
+  document: 0.35,
+  issue: 0.35,
+  sop: 0.3,
+  contact: 0.15,
+  inventoryItem: 0.15,
+};
+const DEFAULT_TYPE_WEIGHT = 0.05;
 
 function sumEntryCounts(groups: { entryCount: number }[]): number {
   return groups.reduce((sum, group) => sum + group.entryCount, 0);
@@ -72,18 +82,27 @@ function createKeywordScorer(
       .slice(0, 1);
 }
 
+function getTypeWeight(
+  { type, lengthClass }: MatchGroup,
+  namedTypes: RecordType[],
+): number {
+  if (namedTypes.includes(type)) {
+    return NAMED_TYPE_WEIGHT;
+  }
+  // A long text takes too much of the budget to be included without a match.
+  const weight = lengthClass === 0 ? unnamedTypeWeights[type] : undefined;
+  return weight ?? DEFAULT_TYPE_WEIGHT;
+}
+
 /** Every type has a score, so that spare room goes to the site's few procedures and contacts before its photos. */
 function listAttributeSignals(
   group: MatchGroup,
   namedTypes: RecordType[],
   typeRarity: number,
 ): Signal[] {
-  const typeWeight = namedTypes.includes(group.type)
-    ? TYPE_WEIGHTS.named
-    : TYPE_WEIGHTS.other;
   const attributes = ['hasUnit', 'hasPerson', 'isInPeriod'] as const;
   return [
-    { key: group.type, score: typeWeight * typeRarity },
+    { key: group.type, score: getTypeWeight(group, namedTypes) * typeRarity },
     ...attributes
       .filter(attribute => group[attribute])
       .map(attribute => ({
@@ -123,5 +142,8 @@ export async function rankEntries(
       ...listAttributeSignals(group, analysis.types, getTypeRarity(group.type)),
     ],
   }));
-  return selectDiverseEntries(candidates);
+  const entryIds = selectDiverseEntries(candidates);
+  // "What did we do last week?" and "What did Theo finish?" need similar records too.
+  const isListRequest = !analysis.hasSubject || analysis.personIds.length > 0;
+  return isListRequest ? entryIds : deferRedundantEntries(context, entryIds);
 }

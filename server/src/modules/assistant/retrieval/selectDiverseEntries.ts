@@ -1,5 +1,5 @@
 const MAX_CANDIDATE_COUNT = 1_000;
-const MAX_ENTRY_COUNT = 80;
+const MAX_ENTRY_COUNT = 300;
 /** Five selected entries halve the score of a signal that they share. */
 const REPETITION_PENALTY = 0.2;
 

@@ -39,7 +39,7 @@ export const recordTypePatterns: Record<RecordType, RegExp> = {
   schedule: /\b(?:schedule|maintenance|how often|next|serviced?)s?\b/i,
   service: /\b(?:serviced?|maintenance|last(?! (?:week|month|year)))\b/i,
   inventoryItem:
-    /\b(?:inventory|stock|supplies|how many|spare|low|reorder|restock|buy|shopping|running out|enough|kept|stored|where(?: is| are|['’]s)|have we got|do we (?:have|keep))\b/i,
+    /\b(?:inventory|stock|supplies|how many|spare|low|reorder|restock|buy|shopping|running out|(?:we|i) out of|enough|kept|stored|where(?: is| are|['’]s)|have we got|do we (?:have|keep))\b/i,
   document:
     /\b(?:document|lease|contract|warranty|permit|policy|manual|allowed|rule|paperwork|agreement|certificate|report|how (?:much|long|late|early|big)|what time|have to|can (?:they|we|(?:an? |the |my )?(?:tenant|resident|guest)))s?\b/i,
   sop: /\b(?:sop|procedure|checklist|steps|how (?:do|to|should)|what (?:do|should) (?:i|we)|what to do|supposed to|if)s?\b/i,
