@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Set here because a test's process.env is a copy that ONNX Runtime does not see.
 process.env.ORT_DISABLE_TELEMETRY = '1';
 
@@ -31,6 +33,8 @@ function createNodeProject(name, overrides) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Each worker's servers open up to 20 of PostgreSQL's default 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     createNodeProject('core'),
     createNodeProject('app'),

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import {
   chromiumLaunchOptions,
   phoneContextOptions,
@@ -9,7 +10,8 @@ export default defineConfig({
   globalSetup: './test/e2e/helpers/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: '75%',
+  // The cap keeps the workers' servers within PostgreSQL's default connection limit.
+  workers: Math.min(6, Math.ceil(availableParallelism() * 0.75)),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

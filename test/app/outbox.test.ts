@@ -53,7 +53,7 @@ async function addPhotosOffline(photoCount) {
   ).sort();
 }
 
-async function reconnect() {
+async function restoreConnection() {
   app.device.setOnline(true);
   await app.waitUntilSent();
 }
@@ -80,7 +80,7 @@ describe('delivery', () => {
     await app.addTask({ title: 'Leak' });
     await waitUntil(() => proxy.requestLines.length === 1);
     app.device.setOnline(false);
-    await reconnect();
+    await restoreConnection();
     expect(await listRecords(taskRoutes.list)).toHaveLength(1);
   });
 
@@ -90,7 +90,7 @@ describe('delivery', () => {
     await app.updateTask(taskId, { title: 'Second' });
     await app.updateTask(taskId, { title: 'Third' });
     await app.restart();
-    await reconnect();
+    await restoreConnection();
     expect(await listRecords(taskRoutes.list)).toMatchObject([
       { title: 'Third' },
     ]);
@@ -98,7 +98,7 @@ describe('delivery', () => {
 
   test('an accepted upload leaves no file in the outbox', async () => {
     await addPhotosOffline(1);
-    await reconnect();
+    await restoreConnection();
     await waitUntil(
       () => app.account.sender.store.getState().sendingChanges.length === 0,
     );
@@ -117,7 +117,7 @@ describe('storage', () => {
     await app.device.files.removePath({ area: 'cache', path: '' });
     await app.device.files.removePath({ area: 'temporary', path: '' });
     await app.restart();
-    await reconnect();
+    await restoreConnection();
     expect(await listPhotoIds()).toEqual(photoIds);
   });
 
@@ -126,7 +126,7 @@ describe('storage', () => {
     await rename(app.device.rootDirectory, `${app.device.rootDirectory}-moved`);
     app.device.rootDirectory += '-moved';
     await app.restart();
-    await reconnect();
+    await restoreConnection();
     expect(await listPhotoIds()).toEqual(photoIds);
   });
 
@@ -135,7 +135,7 @@ describe('storage', () => {
     await app.restart(await server.createMember(site));
     expect(app.listQueuedChanges()).toEqual([]);
     await app.restart(owner);
-    await reconnect();
+    await restoreConnection();
     expect(await listPhotoIds()).toEqual(photoIds);
   });
 
@@ -197,7 +197,7 @@ describe('rejection', () => {
 
   test('a task whose photo was deleted meanwhile is sent with its other photo', async () => {
     const photoIds = await addPhotosOffline(2);
-    await reconnect();
+    await restoreConnection();
     await owner.callRoute(photoRoutes.delete, {
       params: { siteId: site.id, photoId: photoIds[0] },
     });
@@ -277,7 +277,7 @@ describe('session', () => {
   test('three uploads that get 401 together share one refresh', async () => {
     const photoIds = await addPhotosOffline(3);
     advanceServerClock(1);
-    await reconnect();
+    await restoreConnection();
     expect(
       proxy.requestLines.filter(line => line === 'POST /auth/refresh'),
     ).toHaveLength(1);

@@ -27,9 +27,10 @@ export async function createTestDatabase(): Promise<string> {
 
 /** The real server on a free port, with its own database, storage directory and SMTP mailbox. */
 export async function startTestServer(overrides: Partial<ServerServices> = {}) {
+  const databaseUrl = await createTestDatabase();
   const mailbox = await startMailbox();
   const options = {
-    databaseUrl: await createTestDatabase(),
+    databaseUrl,
     storageDirectory: await mkdtemp(path.join(tmpdir(), 'siteroll-test-')),
     smtpUrl: mailbox.smtpUrl,
     clock: createAdjustableClock(),
