@@ -222,7 +222,8 @@ test('send list: an owner without a team is offered an invite', async ({
   owner,
   site: _site,
 }) => {
-  await openSendList(page, owner);
+  await openBoard(page, owner);
+  await pressButton(page, 'Send list');
   await pressButton(page, 'Invite someone');
   await expect(page.getByLabel('E-mail addresses')).toBeVisible();
 });
