@@ -38,7 +38,7 @@ export function RowContent({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="secondary" numberOfLines={3}>
+          <Text variant="caption" tone="secondary" numberOfLines={6}>
             {subtitle}
           </Text>
         ) : null}
