@@ -69,6 +69,7 @@ export function registerRoutes(
       method: route.method,
       url: route.path,
       config: { contract: route },
+      logLevel: handler.logLevel,
       schema: buildSchema(route),
       onRequest: async request => {
         request.authorization = await authorizeRequest(handler, request);

@@ -70,6 +70,8 @@ interface RouteOptions<Params> {
   rateLimit?: RateLimitRule;
   /** For a slow write that must not hold a connection. The idempotency key applies only if the handler calls `runSiteWrite`. */
   skipTransaction?: boolean;
+  /** `warn` omits the two log lines of each successful request. */
+  logLevel?: 'warn';
   /** For a site route with no `:siteId` in its path. */
   findSiteId?(db: Database, params: Params): Promise<string | undefined>;
 }

@@ -32,7 +32,9 @@ export const photosModule: ServerModule = {
     handleRoute(photoRoutes.getRelations, context =>
       getRelations(context, context.params.photoId),
     ),
-    handleRoute(photoRoutes.getThumbnail, context => readThumbnail(context)),
+    handleRoute(photoRoutes.getThumbnail, context => readThumbnail(context), {
+      logLevel: 'warn',
+    }),
     handleRoute(photoRoutes.getImage, openImageStream),
     handleRoute(photoRoutes.update, updatePhoto),
     handleRoute(photoRoutes.replace, replacePhoto),
