@@ -49,6 +49,7 @@ test('reusing a token after its successor revokes the session', async () => {
 
 test('sign-out revokes the access token at once', async () => {
   const { session } = await server.createUser();
+  expect(await getAccessStatus(session)).toBe(200);
   await server.anonymous.callRoute(authRoutes.signOut, { body: session });
   expect(await getAccessStatus(session)).toBe(401);
 });
@@ -70,4 +71,11 @@ test('a refresh token is not an access token', async () => {
   expect(await getAccessStatus({ accessToken: session.refreshToken })).toBe(
     401,
   );
+});
+
+test('an access token that was already used still expires', async () => {
+  const { session } = await server.createUser();
+  expect(await getAccessStatus(session)).toBe(200);
+  server.clock.setTime(addMinutes(new Date(), 16));
+  expect(await getAccessStatus(session)).toBe(401);
 });

@@ -10,7 +10,7 @@ import {
   type AuthorizedSite,
 } from '../modules/sites/authorizedSite';
 import {
-  verifyAccessToken,
+  createCachingVerifier,
   type AccessClaims,
 } from '../modules/auth/accessToken';
 import type { ServerServices } from '../services/serverServices';
@@ -24,6 +24,7 @@ export interface Authorization extends AccessClaims {
 /** Every request passes this check of session, membership, module, role and subscription before its body is read. */
 export function createAuthorizer(services: ServerServices) {
   const { db, clock } = services;
+  const verifyToken = createCachingVerifier(services);
   const matchesSession = eq(sessions.id, sql.placeholder('sessionId'));
   const sessionQuery = db
     .select({ id: sessions.id })
@@ -70,8 +71,7 @@ export function createAuthorizer(services: ServerServices) {
     if (access === 'public') {
       return undefined;
     }
-    const claims = await verifyAccessToken(
-      services,
+    const claims = await verifyToken(
       request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
     );
     if (access === 'account') {
