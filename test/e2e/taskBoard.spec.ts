@@ -42,6 +42,28 @@ test('tasks: a chip pages to its column', async ({ page, board }) => {
   await saveScreenshots(page, 'tasks-board-complete');
 });
 
+test('tasks: a long column scrolls and keeps few cards mounted', async ({
+  page,
+  board,
+}) => {
+  await Promise.all(
+    Array.from({ length: 60 }, (_item, index) =>
+      board.createTask({ title: `Task ${index}`, dueDate: '2027-02-01' }),
+    ),
+  );
+  await openBoard(page, board.owner);
+  const cards = getCards(page, 'Open');
+  await cards.first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(cards.filter({ hasText: 'Clean entry steps' })).toBeInViewport(
+      { timeout: 200 },
+    );
+  }).toPass();
+  expect(await cards.count()).toBeLessThan(40);
+});
+
 test('tasks: a tablet shows all five columns', async ({ page, demo }) => {
   await page.setViewportSize({ width: 820, height: 1100 });
   await openBoard(page, demo.owner);

@@ -103,5 +103,6 @@ export function PagedBoard({
 const styles = StyleSheet.create({
   chips: { marginTop: spacing.xs, marginBottom: -spacing.sm },
   columns: { paddingRight: NEXT_COLUMN_VISIBLE_WIDTH },
-  column: { flexGrow: 1, paddingLeft: spacing.lg },
+  // A list without a bounded height renders every card and loads every page.
+  column: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.lg },
 });
