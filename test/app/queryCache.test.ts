@@ -104,6 +104,20 @@ describe('a list with ten loaded pages', () => {
     expect(context.api.sendRequest).toHaveBeenCalledTimes(LEADING_PAGE_COUNT);
   });
 
+  test('does not store its leading pages again for a further page', async () => {
+    const setItem = jest.spyOn(device.keyValueStore, 'setItem');
+    await observer.fetchNextPage();
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test('stores its leading pages after a refetch', async () => {
+    serverRecords.unshift(createRecord(-1));
+    await observer.refetch();
+    expect(await listRestoredRecords()).toEqual(
+      serverRecords.slice(0, LEADING_PAGE_COUNT * PAGE_SIZE),
+    );
+  });
+
   test('has no gap and no repeat after an insert, a refetch and a further page', async () => {
     serverRecords.unshift(createRecord(-1));
     await observer.refetch();

@@ -26,6 +26,16 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data;
 }
 
+/** True when the last fetch appended a page that `serializeQuery` omits. */
+function hasFetchedTrailingPage({ state, meta }: Query): boolean {
+  return (
+    state.fetchMeta?.fetchMore !== undefined &&
+    !meta?.loadsAllPages &&
+    isInfiniteData(state.data) &&
+    state.data.pages.length > LEADING_PAGE_COUNT
+  );
+}
+
 function serializeQuery({ queryKey, state, meta }: Query): string[] {
   const data =
     isInfiniteData(state.data) && !meta?.loadsAllPages
@@ -95,7 +105,9 @@ export function persistQueries(
       return;
     }
     if (event.type === 'updated' && event.action.type === 'success') {
-      writeChunks(event.query, serializeQuery(event.query));
+      if (event.action.manual || !hasFetchedTrailingPage(event.query)) {
+        writeChunks(event.query, serializeQuery(event.query));
+      }
     } else if (event.type === 'removed') {
       writeChunks(event.query, []);
     }
