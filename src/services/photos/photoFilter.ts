@@ -1,9 +1,7 @@
 import type { Photo } from '@siteroll/core/contracts/photos';
-import {
-  getCalendarDate,
-  type CalendarDate,
-} from '@siteroll/core/dates/calendarDate';
+import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
 import { isLogModule } from '@siteroll/core/photos/photoModules';
+import { getCachedDate } from './getCachedDate';
 
 export interface PhotoFilter {
   /** Null selects the photos that have no unit. */
@@ -26,8 +24,8 @@ export function matchesPhotoFilter(
     isLogModule(photo.module) &&
     (unit === undefined || photo.unit === unit) &&
     (!batchId || photo.batchId === batchId) &&
-    (!startDate || getCalendarDate(photo.takenAt, timeZone) >= startDate) &&
-    (!endDate || getCalendarDate(photo.takenAt, timeZone) <= endDate)
+    (!startDate || getCachedDate(photo.takenAt, timeZone) >= startDate) &&
+    (!endDate || getCachedDate(photo.takenAt, timeZone) <= endDate)
   );
 }
 

@@ -1,9 +1,7 @@
 import type { Photo } from '@siteroll/core/contracts/photos';
-import {
-  getCalendarDate,
-  type CalendarDate,
-} from '@siteroll/core/dates/calendarDate';
+import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
 import type { LocalRecord } from '../outbox/applyEffects';
+import { getCachedDate } from './getCachedDate';
 
 /** The photos of one unit that were taken on one day. */
 export interface PhotoGroup {
@@ -17,16 +15,6 @@ export type PhotoGridRow = { id: string } & (
   | { type: 'group'; group: PhotoGroup }
   | { type: 'photos'; photos: Photo[] }
 );
-
-// Intl is slow on Hermes, and each new page regroups every loaded photo.
-const datesByInstant = new Map<string, CalendarDate>();
-
-function getCachedDate(instant: string, timeZone: string): CalendarDate {
-  const key = `${timeZone} ${instant}`;
-  const date = datesByInstant.get(key) ?? getCalendarDate(instant, timeZone);
-  datesByInstant.set(key, date);
-  return date;
-}
 
 /** `photos` are sorted by taken time. Groups are ordered by their first photo. */
 export function groupPhotos(
