@@ -193,6 +193,21 @@ test('scrolling loads further pages and keeps few tiles mounted', async ({
   expect(await getPhotoTiles(page).count()).toBeLessThan(80);
 });
 
+test('a tile shows a blurred preview while its thumbnail is missing', async ({
+  page,
+  owner,
+  site,
+}) => {
+  await createPhotoClient(owner, site).uploadPhoto();
+  await page.route('**/thumbnail', route => route.abort());
+  await openPhotoLog(page, owner);
+
+  await expect(getPhotoTiles(page).locator('img')).toHaveAttribute(
+    'src',
+    /^data:image\/png/,
+  );
+});
+
 test('a lapsed site offers no way to add photos', async ({
   page,
   server,

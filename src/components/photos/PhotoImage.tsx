@@ -1,6 +1,4 @@
-import { toByteArray } from 'base64-js';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useMemo } from 'react';
 import {
   Image,
   StyleSheet,
@@ -9,8 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { thumbHashToDataURL } from 'thumbhash';
-import { usePhotoLoader } from '../../hooks/photos/usePhotoLoader';
+import { usePhotoPlaceholder } from '../../hooks/photos/usePhotoPlaceholder';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import { useSite } from '../../hooks/sites/useSite';
 import type { PhotoRequest } from '../../services/photos/photoLoader';
@@ -71,20 +68,23 @@ export function PhotoImage({
 }: PhotoImageProps) {
   const openSiteId = useSite().id;
   const siteId = requestedSiteId ?? openSiteId;
-  const loader = usePhotoLoader();
   const thumbnail = usePhotoUri({ siteId, photoId, variant: 'thumbnail' });
-  const placeholderUri = useMemo(() => {
-    const isLoaded =
-      loader.findUri({ siteId, photoId, variant: 'thumbnail' }) !== undefined;
-    return thumbhash && !isLoaded
-      ? thumbHashToDataURL(toByteArray(thumbhash))
-      : undefined;
-  }, [loader, siteId, photoId, thumbhash]);
+  const placeholder = usePhotoPlaceholder(
+    thumbhash,
+    thumbnail.uri !== undefined,
+  );
 
   return (
-    <View aria-hidden style={[styles.container, style]}>
-      <ImageLayer uri={placeholderUri} resizeMode={resizeMode} />
-      {thumbnail.hasFailed && !placeholderUri && (
+    <View
+      aria-hidden
+      style={[
+        styles.container,
+        resizeMode === 'cover' && { backgroundColor: placeholder.color },
+        style,
+      ]}
+    >
+      <ImageLayer uri={placeholder.uri} resizeMode={resizeMode} />
+      {thumbnail.hasFailed && !thumbhash && (
         <Icon icon={ImageOff} tone="neutral" />
       )}
       <ImageLayer {...thumbnail} resizeMode={resizeMode} />

@@ -29,7 +29,9 @@ export function usePhotoUri({ siteId, photoId, variant }: PhotoRequest) {
     const controller = new AbortController();
     const { signal } = controller;
     loader.loadPhoto(request, signal).then(
-      () => signal.aborted || setResult({ request }),
+      // Photos that load within one frame share one commit.
+      () =>
+        requestAnimationFrame(() => signal.aborted || setResult({ request })),
       (loadError: unknown) =>
         signal.aborted || setResult({ request, error: loadError }),
     );
