@@ -171,5 +171,3 @@ export function startOutboxSender({
 
   return { store, sendWithoutDelay, stopSending };
 }
-
-export type OutboxSender = ReturnType<typeof startOutboxSender>;
