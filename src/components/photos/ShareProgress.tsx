@@ -4,6 +4,9 @@ import { ProgressBar, Text } from '../ui';
 
 export function ShareProgress({ loadedCount, totalCount }: LoadProgress) {
   const { t } = useTranslation('photos');
+  if (totalCount === 0) {
+    return null;
+  }
   const label = t('shareProgress', { loadedCount, totalCount });
   return (
     <>

@@ -71,7 +71,7 @@ export function ShareActions({
       {failedAttachments.length > 0 && (
         <FailureBanner attachments={failedAttachments} onExclude={onExclude} />
       )}
-      {progress && progress.totalCount > 0 && <ShareProgress {...progress} />}
+      {progress && <ShareProgress {...progress} />}
       <ButtonRow>
         <Button
           variant="secondary"

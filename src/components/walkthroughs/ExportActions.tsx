@@ -13,7 +13,7 @@ export function ExportActions({ walkthrough }: { walkthrough: Walkthrough }) {
   if (progress) {
     return (
       <>
-        {progress.totalCount > 0 && <ShareProgress {...progress} />}
+        <ShareProgress {...progress} />
         <Button
           variant="secondary"
           label={t('common:actions.cancel')}
