@@ -3,6 +3,7 @@ import type { AppServices } from './appServices';
 import { createFileCache } from './cache/fileCache';
 import { createQueryClient, createSiteInvalidator } from './cache/queryClient';
 import { persistQueries, restoreQueries } from './cache/queryPersister';
+import { watchMissingRecords } from './cache/watchMissingRecords';
 import { createChangeStorage } from './outbox/changeStorage';
 import { isQueued, loadOutbox } from './outbox/outbox';
 import { startOutboxSender } from './outbox/outboxSender';
@@ -30,6 +31,8 @@ export async function openAccount(
     keyValueStore,
     cacheDirectory,
   );
+  const fileCache = createFileCache(device.files, cacheDirectory);
+  const stopWatching = watchMissingRecords({ queryClient, outbox, fileCache });
   const scheduleInvalidation = createSiteInvalidator(queryClient);
   const sender = startOutboxSender({
     outbox,
@@ -55,6 +58,7 @@ export async function openAccount(
   async function closeAccount(): Promise<void> {
     sender.stopSending();
     stopPersisting();
+    stopWatching();
     const isSignedOut = sessionStore.getState().session?.user.id !== userId;
     if (isSignedOut) {
       await clearCache();
@@ -74,7 +78,7 @@ export async function openAccount(
     cacheDirectory,
     stateDirectory,
     outboxDirectory: changeStorage.directory,
-    fileCache: createFileCache(device.files, cacheDirectory),
+    fileCache,
     clearCache,
     eraseDeviceData,
     closeAccount,

@@ -1,5 +1,6 @@
 import type { Site } from '@siteroll/core/contracts/sites';
 import type { Account } from './account';
+import { evictForbiddenData } from './cache/evictForbiddenData';
 import { ACCOUNT_SCOPE } from './cache/queryKeys';
 import { removeDirectory, type StorageDevice } from './storage/storageDevice';
 
@@ -44,7 +45,7 @@ async function removeSiteData(
   await removeDirectory(device, `${account.stateDirectory}/${siteId}`);
 }
 
-/** Applies a freshly fetched site list: removes the data of sites that it lacks, and requeues the changes of renewed sites. */
+/** Applies a freshly fetched site list: removes the data of the sites and modules that it lacks, and requeues the changes of renewed sites. */
 export async function reconcileSites(
   device: StorageDevice,
   account: Account,
@@ -55,6 +56,12 @@ export async function reconcileSites(
     if (scope !== ACCOUNT_SCOPE && !sitesById.has(scope)) {
       await removeSiteData(device, account, scope);
     }
+  }
+  for (const site of sites.filter(({ role }) => role === 'member')) {
+    // A storage failure must not keep the new access from the screens. The next fetch tries again.
+    await evictForbiddenData(account, site).catch((error: unknown) =>
+      console.warn(`Failed to evict the data of site ${site.id}`, error),
+    );
   }
   for (const change of account.outbox.listQueuedChanges()) {
     const site = sitesById.get(change.siteId);

@@ -10,6 +10,7 @@ import {
 } from './helpers/app';
 import { readDeviceStorage, readShareSheet } from './helpers/device';
 import { expect, test } from './helpers/fixtures';
+import { callMembershipRoute } from './helpers/memberships';
 import { openPhotoLog, pickFromLibrary } from './helpers/photos';
 
 function getRows(page) {
@@ -31,17 +32,6 @@ async function queuePhotos(page, server, site) {
   await expect(getVisibleText(page, '2 photos added to the log')).toBeVisible();
   await pressButton(page, 'Offline · 2 changes will send when you reconnect');
   return member;
-}
-
-async function callMembershipRoute(owner, site, route, body?) {
-  const { items } = await owner.callRoute(teamRoutes.list, {
-    params: { siteId: site.id },
-  });
-  const membership = items.find(({ role }) => role === 'member');
-  await owner.callRoute(route, {
-    params: { siteId: site.id, membershipId: membership.id },
-    body,
-  });
 }
 
 test('outbox: a rejected change shows its reason and is sent by Retry', async ({

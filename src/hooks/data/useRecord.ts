@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import type { z } from 'zod';
 import { hasStatus } from '../../services/api/apiError';
 import { findCachedRecord } from '../../services/cache/cachedRecords';
+import { getRecordId } from '../../services/cache/queryKeys';
 import {
   applyEffects,
   type LocalRecord,
@@ -33,8 +34,7 @@ export function useRecord<
 ): RecordQuery<Item> & { ackSequence: number } {
   const context = useCacheContext();
   const { queryOptions, fetchResponse } = useRouteQuery(route, { params });
-  const { path } = queryOptions.queryKey[2];
-  const recordId = path.slice(path.lastIndexOf('/') + 1);
+  const recordId = getRecordId(queryOptions.queryKey);
 
   const result = useQuery({
     ...queryOptions,

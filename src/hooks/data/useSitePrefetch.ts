@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import {
   PREFETCH_MAX_AGE_MS,
   prefetchQueries,
-  removeForbiddenQueries,
 } from '../../services/cache/prefetch';
 import { useAccount } from '../app/useAccount';
 import { getSiteAccess } from '../sites/usePermission';
@@ -26,7 +25,6 @@ export function useSitePrefetch(): void {
   useEffect(() => {
     const access = getSiteAccess(site);
     const entries = listPrefetchEntries(month);
-    removeForbiddenQueries(context, access, entries);
     if (!isOnline) {
       return;
     }

@@ -5,6 +5,8 @@ import {
 } from '@siteroll/core/contracts/documents';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useDevice } from '../../device/DeviceContext';
+import type { LocalFile } from '../../device/files';
 import type { ApiQueryKey } from '../../services/cache/queryKeys';
 import {
   getDocumentCacheKey,
@@ -23,7 +25,8 @@ export function useDocumentFile(
   document: SiteDocument,
   variant: DocumentVariant,
 ) {
-  const { userId, api, fileCache } = useAccount();
+  const { files } = useDevice();
+  const { userId, api, outbox, fileCache } = useAccount();
   const [receivedByteCount, setReceivedByteCount] = useState(0);
   const route = downloadRoutes[variant];
   const params = { siteId: document.siteId, documentId: document.id };
@@ -33,16 +36,21 @@ export function useDocumentFile(
     { path: buildPath(route.path, params) },
   ];
 
-  const result = useQuery({
-    queryKey,
-    queryFn: () =>
-      fileCache.loadFile(getDocumentCacheKey(document, variant), destination =>
-        api.downloadFile(
+  function createFile(destination: LocalFile): Promise<void> {
+    const upload = variant === 'file' && outbox.findUpload(document.id);
+    return upload
+      ? files.copyFile(upload.file, destination)
+      : api.downloadFile(
           route,
           { params, onProgress: setReceivedByteCount },
           destination,
-        ),
-      ),
+        );
+  }
+
+  const result = useQuery({
+    queryKey,
+    queryFn: () =>
+      fileCache.loadFile(getDocumentCacheKey(document, variant), createFile),
     enabled: variant === 'file' || document.hasThumbnail,
     gcTime: 0,
     meta: { isPersisted: false },

@@ -13,7 +13,11 @@ export interface CachedFile {
   uri: string;
 }
 
-/** Copies of a site's files. They are removed at sign-out and when access to the site ends. */
+function joinPath(...segments: string[]): string {
+  return segments.filter(segment => segment !== '').join('/');
+}
+
+/** Copies of a site's files. They are removed at sign-out and when access to them ends. */
 export function createFileCache(files: Files, directory: string) {
   const pendingLoads = new Map<string, Promise<CachedFile>>();
 
@@ -40,6 +44,35 @@ export function createFileCache(files: Files, directory: string) {
     return { file, uri };
   }
 
+  /** A file that is still loading is removed when it arrives. */
+  function evictFile(key: FileCacheKey): Promise<void> {
+    const file = getLocation(key);
+    const removeFile = () => files.removePath(file);
+    void pendingLoads.get(file.path)?.then(removeFile, () => undefined);
+    return removeFile();
+  }
+
+  /** Evicts the matching files, stored or loading, directly under `subdirectory`. An empty one is the site's own directory. */
+  async function evictFiles(
+    siteId: string,
+    subdirectory: string,
+    shouldEvict: (fileName: string) => boolean,
+  ): Promise<void> {
+    const path = joinPath(directory, siteId, subdirectory);
+    const loadingNames = [...pendingLoads.keys()]
+      .filter(loadPath => loadPath.slice(0, loadPath.lastIndexOf('/')) === path)
+      .map(loadPath => loadPath.slice(path.length + 1));
+    for (const area of ['cache', 'persistent'] as const) {
+      const storedNames = await files.listDirectory({ area, path });
+      for (const fileName of [...storedNames, ...loadingNames]) {
+        if (shouldEvict(fileName)) {
+          const name = joinPath(subdirectory, fileName);
+          await evictFile({ siteId, name, area });
+        }
+      }
+    }
+  }
+
   return {
     /** Calls `createFile` only on a cache miss, and once for concurrent loads of one key. */
     loadFile(
@@ -60,13 +93,8 @@ export function createFileCache(files: Files, directory: string) {
       const uri = await files.getUri(file);
       return uri === null ? null : { file, uri };
     },
-    /** A file that is still loading is removed when it arrives. */
-    evictFile(key: FileCacheKey): Promise<void> {
-      const file = getLocation(key);
-      const removeFile = () => files.removePath(file);
-      void pendingLoads.get(file.path)?.then(removeFile, () => undefined);
-      return removeFile();
-    },
+    evictFile,
+    evictFiles,
   };
 }
 

@@ -101,22 +101,3 @@ export async function prefetchQueries(
     }
   }
 }
-
-/** Removes the lists, and the records under their paths, of the modules that the user may not read. */
-export function removeForbiddenQueries(
-  context: CacheContext,
-  access: SiteAccess,
-  entries: readonly PrefetchEntry[],
-): void {
-  const paths = entries
-    .filter(entry => !canRead(access, entry))
-    .map(entry => entry.createQuery(context).queryKey[2].path);
-  context.queryClient.removeQueries({
-    queryKey: [context.userId, context.siteId],
-    predicate: ({ queryKey, state }) =>
-      state.data !== undefined &&
-      paths.some(path =>
-        (queryKey as Partial<ApiQueryKey>)[2]?.path?.startsWith(path),
-      ),
-  });
-}

@@ -1,10 +1,12 @@
 import type {
   InfiniteData,
   Query,
+  QueryCacheNotifyEvent,
   QueryClient,
   QueryKey,
 } from '@tanstack/react-query';
 import type { KeyValueStore } from '../../device/keyValueStore';
+import { hasStatus } from '../api/apiError';
 import { LEADING_PAGE_COUNT } from './listQuery';
 import {
   joinChunks,
@@ -33,6 +35,15 @@ function hasFetchedTrailingPage({ state, meta }: Query): boolean {
     !meta?.loadsAllPages &&
     isInfiniteData(state.data) &&
     state.data.pages.length > LEADING_PAGE_COUNT
+  );
+}
+
+/** True when the query's record was deleted or the user lost access to it. */
+function isDenial(event: QueryCacheNotifyEvent): boolean {
+  return (
+    event.type === 'updated' &&
+    event.action.type === 'error' &&
+    hasStatus(event.action.error, 403, 404)
   );
 }
 
@@ -76,7 +87,7 @@ export async function restoreQueries(
   await keyValueStore.removeItems([...evictedKeys]);
 }
 
-/** Stores each query as it is fetched, until it is removed from the cache. Returns the unsubscribe function. */
+/** Stores each query as it is fetched, until it is denied or removed from the cache. Returns the unsubscribe function. */
 export function persistQueries(
   queryClient: QueryClient,
   keyValueStore: KeyValueStore,
@@ -108,7 +119,7 @@ export function persistQueries(
       if (event.action.manual || !hasFetchedTrailingPage(event.query)) {
         writeChunks(event.query, serializeQuery(event.query));
       }
-    } else if (event.type === 'removed') {
+    } else if (event.type === 'removed' || isDenial(event)) {
       writeChunks(event.query, []);
     }
   });

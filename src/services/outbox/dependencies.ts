@@ -1,13 +1,12 @@
+import { findIds } from '../findIds';
 import type { Change, ChangeInput } from './change';
 import type { Effect } from './collection';
-
-const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 export function listReferencedIds({
   path,
   body,
 }: ChangeInput['request']): string[] {
-  return [...new Set(JSON.stringify([path, body]).match(UUID_PATTERN))];
+  return findIds([path, body]);
 }
 
 /** The records that `change` writes; with `type`, only those with that type of effect. */
