@@ -5,7 +5,7 @@ import { deriveServerKeys } from '../../server/src/services/crypto/serverKeys';
 import { createJobQueue } from '../../server/src/services/jobs/jobQueue';
 import { createSmtpMailer } from '../../server/src/services/mail/mailer';
 import { createOcrPool } from '../../server/src/services/ocr/ocrPool';
-import { createPdfPool } from '../../server/src/services/pdf/pdfPool';
+import { createDocumentPool } from '../../server/src/services/documents/documentPool';
 import type { ServerServices } from '../../server/src/services/serverServices';
 import { createDirectoryStorage } from '../../server/src/services/storage/directoryStorage';
 import { createLocalStoreClient } from './localStoreClient';
@@ -37,7 +37,7 @@ export async function createDevServices(
       'Siteroll <no-reply@siteroll.example>',
     ),
     storage: await createDirectoryStorage(options.storageDirectory),
-    pdfParser: createPdfPool(logger),
+    documentParser: createDocumentPool(logger),
     stores: new Map([['local', createLocalStoreClient(options.clock)]]),
     textRecognizer: createOcrPool(),
     ...overrides,

@@ -8,7 +8,7 @@ import { createJobQueue } from './services/jobs/jobQueue';
 import { createSmtpMailer } from './services/mail/mailer';
 import { createModelClient } from './services/model/modelConfig';
 import { createOcrPool } from './services/ocr/ocrPool';
-import { createPdfPool } from './services/pdf/pdfPool';
+import { createDocumentPool } from './services/documents/documentPool';
 import type { ServerServices } from './services/serverServices';
 import { createStorage } from './services/storage/storageConfig';
 import { createStoreClients } from './services/stores/storeConfig';
@@ -27,7 +27,7 @@ async function createServices(config: Config): Promise<ServerServices> {
     logger,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     model: createModelClient(config),
-    pdfParser: createPdfPool(logger),
+    documentParser: createDocumentPool(logger),
     storage: await createStorage(config),
     stores: createStoreClients(config),
     textRecognizer: createOcrPool(),

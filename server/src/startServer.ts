@@ -46,7 +46,7 @@ export async function startServer(
       await app.close();
       await services.jobs.stopWorkers();
       await services.textRecognizer.close();
-      await services.pdfParser.close();
+      await services.documentParser.close();
       await services.db.$client.end();
     },
   };

@@ -25,8 +25,14 @@ export async function createTestDatabase(): Promise<string> {
   return databaseUrl;
 }
 
-/** The real server on a free port, with its own database, storage directory and SMTP mailbox. */
-export async function startTestServer(overrides: Partial<ServerServices> = {}) {
+/**
+ * The real server on a free port, with its own database, storage directory and SMTP mailbox.
+ * `prepareData` runs on the empty database, before the server migrates it.
+ */
+export async function startTestServer(
+  overrides: Partial<ServerServices> = {},
+  prepareData?: (services: ServerServices) => Promise<void>,
+) {
   const databaseUrl = await createTestDatabase();
   const mailbox = await startMailbox();
   const options = {
@@ -36,6 +42,7 @@ export async function startTestServer(overrides: Partial<ServerServices> = {}) {
     clock: createAdjustableClock(),
   };
   let services = await createDevServices(options, overrides);
+  await prepareData?.(services);
   let runningServer = await startServer(services, {
     host: '127.0.0.1',
     port: 0,

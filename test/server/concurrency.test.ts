@@ -26,10 +26,10 @@ test('a write that PostgreSQL aborts as a deadlock victim is retried', async () 
 });
 
 test('PDFs that are being inspected hold no database connection', async () => {
-  const { db, pdfParser } = fixture.server.services;
+  const { db, documentParser } = fixture.server.services;
   const uploadCount = db.$client.options.max + 1;
   const inspectPdf = jest
-    .spyOn(pdfParser, 'inspectPdf')
+    .spyOn(documentParser, 'inspectPdf')
     .mockImplementation(async () => {
       await waitUntil(() => inspectPdf.mock.calls.length === uploadCount);
       return { status: 'overLimit' };

@@ -1,5 +1,6 @@
 import { assistantRoutes } from '@siteroll/core/contracts/assistant';
 import { documentRoutes } from '@siteroll/core/contracts/documents';
+import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { teamRoutes } from '@siteroll/core/contracts/team';
 import { StubModel } from '../../dev/server/stubModel';
 import { downloadArchive } from '../helpers/archive';
@@ -73,6 +74,37 @@ describe.each([
       body: { isOwnerOnly: true },
     });
     expect(await getText()).not.toContain('Hartley');
+  });
+});
+
+describe('an answer from the photo of a task, for a member without the photo log', () => {
+  let photo, task, answer;
+
+  beforeEach(async () => {
+    await setModules(['assistant', 'tasks']);
+    photo = await createPhotoClient(fixture.owner, fixture.site).uploadPhoto({
+      caption: 'Boiler from Hartley',
+    });
+    task = await fixture.ownerClient.callRoute(taskRoutes.create, {
+      body: { title: 'Inspect', photoIds: [photo.id] },
+    });
+    answer = await createSiteClient(member, fixture.site).callRoute(
+      assistantRoutes.ask,
+      { body: { question: 'Who made the boiler?' } },
+    );
+  });
+
+  test('quotes and cites the photo', () => {
+    expect(answer.text).toContain('Hartley');
+    expect(answer.citations.map(({ id }) => id)).toContain(photo.id);
+  });
+
+  test('is hidden when the photo is removed from the task', async () => {
+    await fixture.ownerClient.callRoute(taskRoutes.update, {
+      record: task,
+      body: { removePhotoIds: [photo.id] },
+    });
+    expect(await getChatText()).not.toContain('Hartley');
   });
 });
 

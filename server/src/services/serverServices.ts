@@ -6,7 +6,7 @@ import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
 import type { ModelClient } from './model/modelClient';
 import type { TextRecognizer } from './ocr/textRecognizer';
-import type { PdfParser } from './pdf/pdfParser';
+import type { DocumentParser } from './documents/documentParser';
 import type { FileStorage } from './storage/fileStorage';
 import type { StoreClients } from './stores/storeClient';
 
@@ -24,7 +24,7 @@ export interface ServerServices {
   mailer: Mailer;
   /** Absent when no model server is configured. */
   model?: ModelClient;
-  pdfParser: PdfParser;
+  documentParser: DocumentParser;
   storage: FileStorage;
   stores: StoreClients;
   textRecognizer: TextRecognizer;

@@ -10,6 +10,7 @@ import { insertRecords } from '../../../dev/server/insertRecords';
 import { createLogger } from '../../../server/src/http/logging';
 import { runTextExtraction } from '../../../server/src/modules/search/extraction/runTextExtraction';
 import { createFileKey } from '../../../server/src/services/storage/fileStorage';
+import { createDocx, createXlsx } from '../../helpers/officeFiles';
 import { createSiteClient } from '../../helpers/siteClient';
 import { startTestServer } from '../../helpers/testServer';
 import { waitUntil } from '../../helpers/waitUntil';
@@ -59,6 +60,24 @@ test('indexes the scanned page and the text pages of one PDF', async () => {
   pdf.insertPage(1, [scan.width, scan.height]).drawImage(scan);
   const { id } = await createDocument(await pdf.save());
   expect(await waitForResult('norvale pets')).toMatchObject({ id });
+});
+
+test('indexes the lines and tables of a Word file', async () => {
+  const { id } = await createDocument(
+    createDocx(`
+      <w:p><w:r><w:t>Quiet</w:t><w:br/><w:t>ho</w:t></w:r><w:r><w:rPr><w:b/></w:rPr><w:t>urs</w:t></w:r></w:p>
+      <w:tbl><w:tr>
+        <w:tc><w:p><w:r><w:t>Parking</w:t></w:r></w:p></w:tc><w:tc><w:p><w:r><w:t>Garage</w:t></w:r></w:p></w:tc>
+      </w:tr></w:tbl>`),
+  );
+  expect(await waitForResult('quiet hours parking garage')).toMatchObject({
+    id,
+  });
+});
+
+test('indexes the cells of an Excel file, adjacent numbers included', async () => {
+  const { id } = await createDocument(createXlsx([['Okafor', 1250, 1375]]));
+  expect(await waitForResult('okafor 1375')).toMatchObject({ id });
 });
 
 test('indexes a text file that is queued behind missing and malformed files', async () => {

@@ -1,3 +1,4 @@
+import { issueRoutes } from '@siteroll/core/contracts/issues';
 import { recordModules } from '@siteroll/core/contracts/recordLink';
 import { searchRoutes } from '@siteroll/core/contracts/search';
 import { taskRoutes } from '@siteroll/core/contracts/tasks';
@@ -152,8 +153,8 @@ describe('index maintenance', () => {
   });
 
   test('applies an edit', async () => {
-    const [id] = await seedRecords({ type: 'task', title: 'Gutter' });
-    await fixture.ownerClient.callRoute(taskRoutes.update, {
+    const [id] = await seedRecords({ type: 'issue', title: 'Gutter' });
+    await fixture.ownerClient.callRoute(issueRoutes.update, {
       record: { id },
       body: { title: 'Chimney' },
     });
@@ -207,6 +208,51 @@ describe('index maintenance', () => {
     );
     expect(await findTitles('hinge')).toEqual([]);
     expect(await findTitles('disposal')).toEqual(['Move-out']);
+  });
+});
+
+describe('task history', () => {
+  async function createEditedTask(fields, ...patches) {
+    const { callRoute } = fixture.ownerClient;
+    const record = await callRoute(taskRoutes.create, {
+      body: { title: 'Task', ...fields },
+    });
+    for (const body of patches) {
+      await callRoute(taskRoutes.update, { record, body });
+    }
+  }
+
+  test.each([
+    ['title', 'Gutter', 'Chimney'],
+    ['description', 'Bring a ladder', ''],
+    ['category', 'plumbing', 'repair'],
+    ['unit', '4B', '2A'],
+    ['room', 'Pantry', null],
+    ['reporter', 'Rosa', 'Imani'],
+  ])('finds a task by its earlier %s', async (field, earlierValue, value) => {
+    await createEditedTask({ [field]: earlierValue }, { [field]: value });
+    const { groups } = await searchSite(earlierValue);
+    const { excerpt } = groups[0].items[0];
+    expect(excerpt.map(part => part.text).join('')).toContain(
+      `Earlier ${field}: ${earlierValue}`,
+    );
+  });
+
+  test('does not list a restored value as an earlier one', async () => {
+    await createEditedTask(
+      { title: 'Gutter' },
+      { title: 'Chimney' },
+      { title: 'Gutter' },
+    );
+    expect(await dumpIndex()).not.toContain('Earlier title: Gutter');
+  });
+
+  test('keeps an account number of an earlier value out of the index', async () => {
+    await createEditedTask(
+      { description: 'Card 4111 1111 1111 9876' },
+      { description: '' },
+    );
+    expect(await dumpIndex()).not.toContain('9876');
   });
 });
 

@@ -1,3 +1,4 @@
+import type { ModuleKey } from '@siteroll/core/access/modules';
 import type { RecordType } from '@siteroll/core/contracts/recordLink';
 import type { RecordSummary } from '@siteroll/core/contracts/search';
 import { sql } from 'drizzle-orm';
@@ -19,7 +20,7 @@ import { createSiteIdColumn } from '../siteTable';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
-/** One row for each searchable record. Only the triggers of the search index migration write it. */
+/** One row for each searchable record. Only the triggers of the search migrations write it. */
 export const searchEntries = pgTable(
   'search_entries',
   {
@@ -35,6 +36,8 @@ export const searchEntries = pgTable(
     status: text().$type<NonNullable<RecordSummary['status']>>(),
     /** The assignee of a task, or the user who logged the record. */
     personId: uuid(),
+    /** Of a photo: the modules whose records link to it, or to a photo of which it is a markup copy. */
+    linkModules: text().$type<ModuleKey>().array(),
     occurredAt: isoTimestamp(),
     /** Set for a record that has a calendar date, which no time zone may shift. */
     occurredOn: date(),

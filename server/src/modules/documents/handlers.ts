@@ -99,7 +99,7 @@ const createDocument = handleRoute(
   documentRoutes.create,
   async context => {
     const { services, body, file } = context;
-    const inspectedFile = await inspectFile(services.pdfParser, {
+    const inspectedFile = await inspectFile(services.documentParser, {
       bytes: file.bytes,
       name: body.fileName ?? file.name,
     });

@@ -6,7 +6,7 @@ import {
 import { fileTypeFromBuffer } from 'file-type';
 import { HttpError } from '../../http/errors';
 import type { UploadedFile } from '../../http/parseUpload';
-import type { PdfParser } from '../../services/pdf/pdfParser';
+import type { DocumentParser } from '../../services/documents/documentParser';
 import { createPreviews } from '../photos/processImage';
 import { rejectCorruptImage, validateImage } from '../photos/validateImage';
 import { stripImageMetadata } from './stripImageMetadata';
@@ -31,8 +31,8 @@ function rejectCorruptPdf(): never {
   );
 }
 
-async function getPdfDetails(pdfParser: PdfParser, bytes: Buffer) {
-  const inspection = await pdfParser.inspectPdf(bytes);
+async function getPdfDetails(documentParser: DocumentParser, bytes: Buffer) {
+  const inspection = await documentParser.inspectPdf(bytes);
   if (inspection.status === 'corrupt') {
     rejectCorruptPdf();
   }
@@ -43,7 +43,7 @@ async function getPdfDetails(pdfParser: PdfParser, bytes: Buffer) {
 
 /** A password-protected PDF is accepted, because other apps can open it. */
 async function getFileDetails(
-  pdfParser: PdfParser,
+  documentParser: DocumentParser,
   { bytes, name }: UploadedFile,
 ): Promise<FileDetails> {
   if (bytes.length === 0) {
@@ -54,7 +54,7 @@ async function getFileDetails(
     case 'text':
       return { mime };
     case 'pdf':
-      return { mime, ...(await getPdfDetails(pdfParser, bytes)) };
+      return { mime, ...(await getPdfDetails(documentParser, bytes)) };
     case 'image':
       await validateImage(bytes);
       return {
@@ -74,11 +74,11 @@ async function getFileDetails(
 
 /** Validates an upload by its content, and returns what is stored of it. */
 export async function inspectFile(
-  pdfParser: PdfParser,
+  documentParser: DocumentParser,
   file: UploadedFile,
 ): Promise<InspectedFile> {
   return {
-    ...(await getFileDetails(pdfParser, file)),
+    ...(await getFileDetails(documentParser, file)),
     fileName: file.name,
     bytes: await stripImageMetadata(file.bytes),
   };

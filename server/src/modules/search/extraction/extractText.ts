@@ -3,6 +3,7 @@ import { buildLayout, getLayoutText } from '@siteroll/core/ocr/layout';
 import { documents } from '../../../db/schema/documents';
 import { photos } from '../../../db/schema/photos';
 import { matchSiteRecord } from '../../../db/siteRecords';
+import type { OfficeFormat } from '../../../services/documents/documentParser';
 import { ImageDecodeError } from '../../../services/ocr/textRecognizer';
 import type { ServerServices } from '../../../services/serverServices';
 import {
@@ -15,6 +16,12 @@ import {
 const MIN_LINE_CONFIDENCE = 0.7;
 const MAX_UTF8_BYTES_PER_CHARACTER = 4;
 const MAX_PAGE_NUMBER = 500;
+
+const officeFormatsByMime: Record<string, OfficeFormat> = {
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document':
+    'docx',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': 'xlsx',
+};
 
 async function findFile(
   { db }: ServerServices,
@@ -32,7 +39,11 @@ async function findFile(
     .from(documents)
     .where(matchSiteRecord(documents, siteId, recordId));
   return (
-    document && { key: document.fileKey, kind: getDocumentKind(document.mime) }
+    document && {
+      key: document.fileKey,
+      kind:
+        getDocumentKind(document.mime) ?? officeFormatsByMime[document.mime],
+    }
   );
 }
 
@@ -79,9 +90,17 @@ export async function extractText(
       };
     case 'image':
       return { text: await recognizeImageText(services, bytes, signal) };
+    case 'docx':
+    case 'xlsx':
+      return {
+        text: await services.documentParser.extractOfficeText(
+          { bytes, format: file.kind },
+          signal,
+        ),
+      };
     case 'pdf': {
       const { text, scannedPage, nextPageNumber } =
-        await services.pdfParser.extractPdfText(
+        await services.documentParser.extractPdfText(
           {
             bytes,
             firstPageNumber: task.nextPageNumber,

@@ -17,7 +17,14 @@ export interface PdfText {
   nextPageNumber?: number;
 }
 
-export interface PdfParser {
+export type OfficeFormat = 'docx' | 'xlsx';
+
+export interface OfficeTextRequest {
+  bytes: Uint8Array;
+  format: OfficeFormat;
+}
+
+export interface DocumentParser {
   /** `overLimit` means that parsing exceeded its time or memory limit, so the file may still be valid. */
   inspectPdf(bytes: Uint8Array): Promise<PdfInspection>;
   /** Stops after the first scanned page. A file that is not `readable` has no text. */
@@ -25,5 +32,10 @@ export interface PdfParser {
     request: PdfTextRequest,
     signal: AbortSignal,
   ): Promise<PdfText>;
+  /** A malformed file has no text. */
+  extractOfficeText(
+    request: OfficeTextRequest,
+    signal: AbortSignal,
+  ): Promise<string>;
   close(): Promise<void>;
 }

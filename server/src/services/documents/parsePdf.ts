@@ -1,12 +1,10 @@
-// pdf.js uses language features that Node 20 lacks. The polyfills apply only to this thread.
-import 'core-js/stable';
 import {
   JPEG_QUALITY_PERCENT,
   MAX_PHOTO_EDGE,
   THUMBNAIL_EDGE,
 } from '@siteroll/core/images/imageSize';
 import { getDocumentProxy, getResolvedPDFJS, renderPageAsImage } from 'unpdf';
-import type { PdfInspection, PdfText, PdfTextRequest } from './pdfParser';
+import type { PdfInspection, PdfText, PdfTextRequest } from './documentParser';
 
 type PdfProxy = Awaited<ReturnType<typeof getDocumentProxy>>;
 

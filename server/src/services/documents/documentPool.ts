@@ -1,13 +1,13 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { createWorkerPool } from '../workerPool';
-import type { PdfInspection, PdfParser, PdfText } from './pdfParser';
+import type { PdfInspection, DocumentParser, PdfText } from './documentParser';
 
 const WORKER_COUNT = 2;
 const IDLE_TIMEOUT_MS = 60_000;
 const MEMORY_POLL_INTERVAL_MS = 50;
 const MEGABYTE = 1024 * 1024;
 
-interface PdfLimits {
+interface ParsingLimits {
   /** The default is shorter than the app's request timeout. */
   inspectionTimeoutMs?: number;
   extractionTimeoutMs?: number;
@@ -15,36 +15,36 @@ interface PdfLimits {
   maxMemoryMegabytes?: number;
 }
 
-interface PdfTask {
-  name: 'inspectPdf' | 'extractPdfText';
+interface ParsingTask {
+  name: 'inspectPdf' | 'extractPdfText' | 'extractOfficeText';
   input: unknown;
   timeoutMs: number;
   signal?: AbortSignal;
 }
 
-class PdfLimitError extends Error {
+class ParsingLimitError extends Error {
   constructor(limit: string) {
-    super(`PDF parsing exceeded ${limit}`);
+    super(`Document parsing exceeded ${limit}`);
   }
 }
 
-/** Parses in worker threads, so that a slow or malformed PDF cannot block other requests. */
-export function createPdfPool(
+/** Parses in worker threads, so that a slow or malformed file cannot block other requests. */
+export function createDocumentPool(
   logger: FastifyBaseLogger,
   {
     inspectionTimeoutMs = 15_000,
     extractionTimeoutMs = 90_000,
     maxMemoryMegabytes = 768,
-  }: PdfLimits = {},
-): PdfParser {
-  const workers = createWorkerPool(__dirname, 'pdfWorker', {
+  }: ParsingLimits = {},
+): DocumentParser {
+  const workers = createWorkerPool(__dirname, 'documentWorker', {
     name: 'inspectPdf',
     maxThreads: WORKER_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
   });
   // pdf.js can reject after its task has ended. Piscina replaces that worker, but an unhandled event would end the process.
   workers.on('error', error =>
-    logger.error({ err: error }, 'PDF worker failed'),
+    logger.error({ err: error }, 'Document worker failed'),
   );
 
   /** Aborting a task terminates its thread, which frees its memory. */
@@ -53,10 +53,10 @@ export function createPdfPool(
     input,
     timeoutMs,
     signal,
-  }: PdfTask): Promise<Result> {
+  }: ParsingTask): Promise<Result> {
     const limiter = new AbortController();
     const timer = setTimeout(
-      () => limiter.abort(new PdfLimitError(`timeoutMs=${timeoutMs}`)),
+      () => limiter.abort(new ParsingLimitError(`timeoutMs=${timeoutMs}`)),
       timeoutMs,
     );
     // A worker's heap limit does not count the typed arrays that streams are decompressed into.
@@ -64,7 +64,7 @@ export function createPdfPool(
     const memoryPoll = setInterval(() => {
       if (process.memoryUsage.rss() > maxRss) {
         limiter.abort(
-          new PdfLimitError(`maxMemoryMegabytes=${maxMemoryMegabytes}`),
+          new ParsingLimitError(`maxMemoryMegabytes=${maxMemoryMegabytes}`),
         );
       }
     }, MEMORY_POLL_INTERVAL_MS);
@@ -93,7 +93,7 @@ export function createPdfPool(
           timeoutMs: inspectionTimeoutMs,
         });
       } catch (error) {
-        if (error instanceof PdfLimitError) {
+        if (error instanceof ParsingLimitError) {
           return { status: 'overLimit' };
         }
         throw error;
@@ -102,6 +102,13 @@ export function createPdfPool(
     extractPdfText: (request, signal) =>
       runTask<PdfText>({
         name: 'extractPdfText',
+        input: request,
+        timeoutMs: extractionTimeoutMs,
+        signal,
+      }),
+    extractOfficeText: (request, signal) =>
+      runTask<string>({
+        name: 'extractOfficeText',
         input: request,
         timeoutMs: extractionTimeoutMs,
         signal,

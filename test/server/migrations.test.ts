@@ -1,0 +1,125 @@
+import { searchRoutes } from '@siteroll/core/contracts/search';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createFactories } from '../../dev/server/factories';
+import { insertRecords } from '../../dev/server/insertRecords';
+import journal from '../../server/src/db/migrations/meta/_journal.json';
+import { taskEvents, taskPhotos } from '../../server/src/db/schema/tasks';
+import { runTextExtraction } from '../../server/src/modules/search/extraction/runTextExtraction';
+import { storeFile } from '../../server/src/services/storage/fileStorage';
+import { createBaseContext } from '../../server/src/startServer';
+import {
+  createDocx,
+  createXlsx,
+  DOCX_MIME_TYPE,
+  XLSX_MIME_TYPE,
+} from '../helpers/officeFiles';
+import { createSiteClient } from '../helpers/siteClient';
+import { startTestServer } from '../helpers/testServer';
+import { waitUntil } from '../helpers/waitUntil';
+
+const MIGRATIONS_DIRECTORY = path.join(
+  __dirname,
+  '../../server/src/db/migrations',
+);
+const FIRST_RELEASE_MIGRATION_COUNT = 5;
+
+let server, site;
+
+async function migrateToFirstRelease(db) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'siteroll-migrations-'));
+  await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
+  const entries = journal.entries.slice(0, FIRST_RELEASE_MIGRATION_COUNT);
+  await writeFile(
+    path.join(directory, 'meta/_journal.json'),
+    JSON.stringify({ ...journal, entries }),
+  );
+  await migrate(drizzle(db.$client), { migrationsFolder: directory });
+  await rm(directory, { recursive: true });
+}
+
+async function seedFirstRelease(services) {
+  const { db, storage, publicUrl } = services;
+  await migrateToFirstRelease(db);
+  const context = createBaseContext(services);
+  const factories = createFactories(publicUrl, () => context);
+  site = await factories.createSite(await factories.createUser());
+  const siteId = site.id;
+
+  const buildDocument = async (title, mime, bytes) => ({
+    type: 'document',
+    title,
+    columns: { mime, fileKey: await storeFile(storage, siteId, bytes) },
+  });
+  const [taskId, photoId] = await insertRecords(db, site, [
+    { type: 'task', title: 'Chimney' },
+    { type: 'photo', title: 'Roof linked' },
+    { type: 'photo', title: 'Roof unlinked' },
+    await buildDocument(
+      'Word file',
+      DOCX_MIME_TYPE,
+      createDocx('<w:p><w:r><w:t>Subletting</w:t></w:r></w:p>'),
+    ),
+    await buildDocument('Excel file', XLSX_MIME_TYPE, createXlsx([['Okafor']])),
+  ]);
+  await insertRecords(db, site, [
+    {
+      type: 'photo',
+      title: 'Roof markup',
+      columns: { originalId: photoId, ancestorIds: [photoId] },
+    },
+  ]);
+  await db.insert(taskPhotos).values({ siteId, recordId: taskId, photoId });
+  await db.insert(taskEvents).values({
+    siteId,
+    taskId,
+    type: 'title',
+    value: 'Chimney',
+    previousValue: 'Gutter',
+    actorId: site.ownerId,
+    createdAt: context.now,
+  });
+  // The first release dequeued these files with no text.
+  await db.$client.query('update file_texts set due_at = null');
+}
+
+beforeAll(async () => {
+  server = await startTestServer({ runTextExtraction }, seedFirstRelease);
+});
+
+afterAll(() => server.stop());
+
+async function findTitles(text, modules) {
+  const member = await server.createMember(site, { modules });
+  const { groups } = await createSiteClient(member, site).callRoute(
+    searchRoutes.search,
+    { query: { text } },
+  );
+  return groups.flatMap(group => group.items.map(item => item.title)).sort();
+}
+
+describe('a database of the first release', () => {
+  test('has the history of its tasks indexed', async () => {
+    expect(await findTitles('gutter', ['tasks'])).toEqual(['Chimney']);
+  });
+
+  test('has the links of its photos indexed', async () => {
+    expect(await findTitles('roof', ['tasks'])).toEqual([
+      'Roof linked',
+      'Roof markup',
+    ]);
+  });
+
+  test.each([
+    ['Word file', 'subletting'],
+    ['Excel file', 'okafor'],
+  ])('has the text of its %s indexed', async (expectedTitle, text) => {
+    const title = await waitUntil(
+      async () => (await findTitles(text, ['documents']))[0],
+    );
+    expect(title).toBe(expectedTitle);
+  });
+});
