@@ -197,6 +197,21 @@ describe('account deletion', () => {
     ).toBe('Deleted user');
   });
 
+  test('records the unassignment in the history of each task', async () => {
+    const { callRoute } = fixture.ownerClient;
+    const member = await fixture.server.createMember(fixture.site);
+    const record = await callRoute(taskRoutes.create, {
+      body: { title: 'Leak', assigneeId: member.id },
+    });
+    await member.callRoute(accountRoutes.delete);
+    const { items } = await callRoute(taskRoutes.listEvents, { record });
+    expect(items[0]).toMatchObject({
+      type: 'assigneeId',
+      previousValue: 'Deleted user',
+      value: null,
+    });
+  });
+
   test('frees the address for a new account', async () => {
     const { server, owner } = fixture;
     const { email } = owner;

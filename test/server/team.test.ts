@@ -16,6 +16,7 @@ import {
 } from '../helpers/mail';
 import { createPhotoClient } from '../helpers/photoClient';
 import { startTestServer } from '../helpers/testServer';
+import { waitForBlockedQuery } from '../helpers/waitForBlockedQuery';
 import { waitUntil } from '../helpers/waitUntil';
 
 const signUpFields = { displayName: 'Ana Ruiz', password: 'first-password' };
@@ -306,6 +307,69 @@ describe('members', () => {
         params: { ...params, taskId: task.id },
       }),
     ).toMatchObject({ assigneeId: null });
+  });
+
+  describe('the history of a task', () => {
+    const unassignmentEvent = {
+      type: 'assigneeId',
+      actorName: 'Jordan Lee',
+      previousValue: 'Theo Marsh',
+      value: null,
+    };
+
+    function createTask(fields) {
+      return owner.callRoute(taskRoutes.create, {
+        params,
+        body: { title: 'Leak', ...fields },
+      });
+    }
+
+    async function listEvents(task) {
+      const { items } = await owner.callRoute(taskRoutes.listEvents, {
+        params: { siteId: task.siteId, taskId: task.id },
+      });
+      return items;
+    }
+
+    test.each(['open', 'complete'])(
+      'records the removal of its assignee when it is %s',
+      async state => {
+        const task = await createTask({ assigneeId: member.id, state });
+        await removeMember(member);
+        expect(await listEvents(task)).toMatchObject([
+          unassignmentEvent,
+          { type: 'created' },
+        ]);
+      },
+    );
+
+    test('records a removal that starts during the assignment', async () => {
+      const task = await createTask();
+      const pool = server.services.db.$client;
+      const client = await pool.connect();
+      await client.query('begin');
+      await client.query('update tasks set assignee_id = $1 where id = $2', [
+        member.id,
+        task.id,
+      ]);
+      const removal = removeMember(member);
+      await waitForBlockedQuery(pool);
+      await client.query('commit');
+      client.release();
+      await removal;
+      expect((await listEvents(task))[0]).toMatchObject(unassignmentEvent);
+    });
+
+    test('is unchanged when its assignee is removed from another site', async () => {
+      const otherSite = await server.createSite(owner);
+      await server.addMembership(otherSite, member);
+      const task = await owner.callRoute(taskRoutes.create, {
+        params: { siteId: otherSite.id },
+        body: { title: 'Leak', assigneeId: member.id },
+      });
+      await removeMember(member);
+      expect(await listEvents(task)).toMatchObject([{ type: 'created' }]);
+    });
   });
 
   test('removal keeps their name on their photos', async () => {

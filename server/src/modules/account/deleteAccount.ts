@@ -5,6 +5,7 @@ import { memberships, sites } from '../../db/schema/sites';
 import type { AccountContext } from '../../http/routeHandler';
 import { deleteSite } from '../sites/deleteSite';
 import { lockEmails } from '../team/activation';
+import { deleteMemberships } from '../team/memberships';
 import { getUser, revokeAllSessions, updateUser } from './queries';
 
 /** Call it in a transaction. Records in other owners' sites refer to the user row, so that row is anonymized. */
@@ -30,11 +31,12 @@ export async function deleteAccount(context: AccountContext): Promise<void> {
     await deleteSite(context, site.id);
   }
 
+  await deleteMemberships(context, eq(memberships.userId, userId));
+
   const userColumns = [
     ...modules.flatMap(module => module.privateUserColumns ?? []),
     // Their stored responses copy private records.
     idempotencyKeys.userId,
-    memberships.userId,
   ];
   for (const column of userColumns) {
     await db.delete(column.table).where(eq(column, userId));

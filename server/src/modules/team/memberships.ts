@@ -4,7 +4,12 @@ import { and, desc, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { users } from '../../db/schema/accounts';
 import { memberships } from '../../db/schema/sites';
 import { HttpError, requireRow } from '../../http/errors';
-import type { BaseContext, SiteContext } from '../../http/routeHandler';
+import type {
+  AccountContext,
+  BaseContext,
+  SiteContext,
+} from '../../http/routeHandler';
+import { unassignTasks } from '../tasks/unassignTasks';
 import { buildJoinUrl } from './joinPage';
 
 /** The owner first, then members by name, then invites by address. */
@@ -64,11 +69,29 @@ export async function setModules(
   return requireRow(await listMemberships(context, matchesId));
 }
 
-/** The foreign key of `tasks.assignee_id` unassigns the member's tasks. */
+/** Unassigns the members' tasks first, because the foreign key would do so with no entry in their history. */
+export async function deleteMemberships(
+  context: AccountContext,
+  condition: SQL,
+): Promise<void> {
+  // FOR UPDATE waits for an assignment in progress, and blocks a new one.
+  const rows = await context.db
+    .select()
+    .from(memberships)
+    .where(condition)
+    .for('update');
+  for (const { siteId, userId } of rows) {
+    if (userId) {
+      await unassignTasks(context, siteId, userId);
+    }
+  }
+  await context.db.delete(memberships).where(condition);
+}
+
 export async function deleteMembership(
   context: SiteContext,
   membershipId: string,
 ): Promise<void> {
   await lockMembership(context, membershipId);
-  await context.db.delete(memberships).where(eq(memberships.id, membershipId));
+  await deleteMemberships(context, eq(memberships.id, membershipId));
 }
