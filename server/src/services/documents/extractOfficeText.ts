@@ -1,6 +1,5 @@
-import { htmlToText } from 'html-to-text';
-import mammoth from 'mammoth';
-import readExcelFile, { type Row } from 'read-excel-file/node';
+// The parsers are imported on first use, so that they do not delay a worker that starts for a PDF upload.
+import type { Row } from 'read-excel-file/node';
 import type { OfficeTextRequest } from './documentParser';
 
 /** With fewer spaces, the numbers of adjacent cells would be masked as one account number. */
@@ -8,10 +7,14 @@ const CELL_SEPARATOR = ' '.repeat(4);
 
 /** Converts through HTML, because `extractRawText` omits footnotes and joins the words around a line break. */
 async function extractWordText(buffer: Buffer): Promise<string> {
-  const { value: html } = await mammoth.convertToHtml(
-    { buffer },
-    { convertImage: mammoth.images.imgElement(async () => ({ src: '' })) },
-  );
+  const { default: mammoth } = await import('mammoth');
+  const { htmlToText } = await import('html-to-text');
+  const { value: html } = await mammoth
+    .convertToHtml(
+      { buffer },
+      { convertImage: mammoth.images.imgElement(async () => ({ src: '' })) },
+    )
+    .catch(() => ({ value: '' }));
   return htmlToText(html, { wordwrap: false });
 }
 
@@ -25,7 +28,8 @@ function formatRow(row: Row): string {
 }
 
 async function extractExcelText(buffer: Buffer): Promise<string> {
-  const sheets = await readExcelFile(buffer);
+  const { default: readExcelFile } = await import('read-excel-file/node');
+  const sheets = await readExcelFile(buffer).catch(() => []);
   return sheets
     .flatMap(({ sheet, data }) => [sheet, ...data.map(formatRow)])
     .filter(line => line !== '')
@@ -38,5 +42,5 @@ export function extractOfficeText({
   bytes,
   format,
 }: OfficeTextRequest): Promise<string> {
-  return extractors[format](Buffer.from(bytes)).catch(() => '');
+  return extractors[format](Buffer.from(bytes));
 }
