@@ -1,5 +1,6 @@
 import { backUpFiles, restoreFiles } from './admin/files';
 import { extendPlan, listOwnerSites } from './admin/plans';
+import { stripStoredMetadata } from './admin/stripStoredMetadata';
 import { parseConfig, type Config } from './config';
 import type { PooledDatabase } from './db/database';
 import { exitWithError, openDatabase } from './entryPoint';
@@ -37,6 +38,12 @@ const commands: Command[] = [
     parameterNames: ['DIRECTORY'],
     runCommand: async ({ db, config }, directory) =>
       restoreFiles(db, await createStorage(config), directory),
+  },
+  {
+    name: 'strip-metadata',
+    parameterNames: [],
+    runCommand: async ({ db, config }) =>
+      stripStoredMetadata(db, await createStorage(config)),
   },
 ];
 

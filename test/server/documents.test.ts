@@ -6,7 +6,16 @@ import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { lease } from '../../dev/demo/documents/pdfContents';
 import { renderPdf } from '../../dev/demo/documents/renderPdf';
+import { insertRecords } from '../../dev/server/insertRecords';
+import { stripStoredMetadata } from '../../server/src/admin/stripStoredMetadata';
+import { storeFile } from '../../server/src/services/storage/fileStorage';
 import { createEncryptedPdf } from '../helpers/createEncryptedPdf';
+import {
+  createBoxImage,
+  createTaggedGif,
+  createTiff,
+  POSITION_MARKER,
+} from '../helpers/imagesWithMetadata';
 import { setUpSiteFixture } from '../helpers/setUpSiteFixture';
 import { createSiteClient } from '../helpers/siteClient';
 import {
@@ -261,4 +270,78 @@ test('a PNG document loses metadata that follows its pixel data', async () => {
   ]);
   const { bytes } = await downloadFile(await createDocument({}, file));
   expect(bytes.equals(png)).toBe(true);
+});
+
+describe.each([
+  ['little-endian TIFF', () => createTiff()],
+  ['big-endian TIFF', () => createTiff({ isBigEndian: true })],
+  ['BigTIFF', () => createTiff({ isBigTiff: true })],
+  ['GIF', createTaggedGif],
+])('a %s document', (_name, createFile) => {
+  const decodePages = bytes => sharp(bytes, { pages: -1 }).raw().toBuffer();
+
+  test('loses every byte of its position', async () => {
+    const file = await createFile();
+    const { bytes } = await downloadFile(await createDocument({}, file));
+    expect(file.includes(POSITION_MARKER)).toBe(true);
+    expect(bytes.includes(POSITION_MARKER)).toBe(false);
+  });
+
+  test('keeps the pixels of every page', async () => {
+    const file = await createFile();
+    const { bytes } = await downloadFile(await createDocument({}, file));
+    const expectedPixels = await decodePages(file);
+    expect((await decodePages(bytes)).equals(expectedPixels)).toBe(true);
+  });
+});
+
+test('a TIFF document keeps its orientation', async () => {
+  const { bytes } = await downloadFile(await createDocument({}, createTiff()));
+  expect(await sharp(bytes).metadata()).toMatchObject({ orientation: 3 });
+});
+
+test.each([
+  ['JPEG 2000', 'jP  '],
+  ['JPEG XL', 'JXL '],
+])('a %s document loses only its metadata boxes', async (_name, signature) => {
+  const { bytes } = await downloadFile(
+    await createDocument({}, createBoxImage(signature, 'codestream')),
+  );
+  expect(bytes.includes(POSITION_MARKER)).toBe(false);
+  expect(bytes.includes('codestream')).toBe(true);
+});
+
+test.each([
+  ['is truncated', () => createTiff().subarray(0, -20)],
+  ['has a cycle of pages', () => createTiff({ isCyclic: true })],
+])('a TIFF that %s is rejected', async (_name, createFile) => {
+  await expect(createDocument({}, createFile())).rejects.toThrow(
+    'corrupt_image',
+  );
+});
+
+describe('stripping the stored documents', () => {
+  async function stripStoredTiff(bytes) {
+    const { db, storage } = fixture.server.services;
+    const columns = {
+      mime: 'image/tiff',
+      fileKey: await storeFile(storage, fixture.site.id, bytes),
+    };
+    const [id] = await insertRecords(db, fixture.site, [
+      { type: 'document', title: 'Scan', columns },
+    ]);
+    return { id, report: await stripStoredMetadata(db, storage) };
+  }
+
+  test('replaces a file that has a position', async () => {
+    const { bytes } = await downloadFile(await stripStoredTiff(createTiff()));
+    expect(await sharp(bytes).metadata()).toMatchObject({ pages: 2 });
+    expect(bytes.includes(POSITION_MARKER)).toBe(false);
+    expect(await fixture.listFileKeys()).toHaveLength(1);
+  });
+
+  test('reports a malformed file', async () => {
+    const { id, report } = await stripStoredTiff(createTiff().subarray(0, -20));
+    expect(report).toContain(id);
+  });
 });

@@ -9,7 +9,7 @@ import type { UploadedFile } from '../../http/parseUpload';
 import type { DocumentParser } from '../../services/documents/documentParser';
 import { createPreviews } from '../photos/processImage';
 import { rejectCorruptImage, validateImage } from '../photos/validateImage';
-import { stripImageMetadata } from './stripImageMetadata';
+import { stripImageMetadata } from './metadata/stripImageMetadata';
 
 interface FileDetails {
   mime: string;
@@ -80,6 +80,6 @@ export async function inspectFile(
   return {
     ...(await getFileDetails(documentParser, file)),
     fileName: file.name,
-    bytes: await stripImageMetadata(file.bytes),
+    bytes: await stripImageMetadata(file.bytes).catch(rejectCorruptImage),
   };
 }

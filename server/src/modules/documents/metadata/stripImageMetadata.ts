@@ -5,8 +5,11 @@ import {
 } from '@siteroll/core/images/truncation';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { stripJpegMetadata } from '../photos/stripJpegMetadata';
-import { readImageMetadata } from '../photos/validateImage';
+import { stripJpegMetadata } from '../../photos/stripJpegMetadata';
+import { readImageMetadata } from '../../photos/validateImage';
+import { stripGif } from './stripGif';
+import { stripMetadataBoxes } from './stripMetadataBoxes';
+import { stripTiff } from './stripTiff';
 
 const EXIF_PREFIX = Buffer.from('Exif\0\0');
 const JPEG_SIGNATURE_BYTE_COUNT = 2;
@@ -15,6 +18,12 @@ const JPEG_EXIF_HEADER = Buffer.from('ffe10022', 'hex');
 /** The signature and the IHDR chunk. */
 const PNG_HEADER_BYTE_COUNT = 33;
 const PNG_METADATA_CHUNK_TYPES = ['eXIf', 'tEXt', 'zTXt', 'iTXt'];
+
+const documentSignatures = [
+  ['BigTIFF', /^(49492b00|4d4d002b)/],
+  ['JPEG 2000', /^0000000c6a5020200d0a870a/],
+  ['JPEG XL', /^0000000c4a584c200d0a870a/],
+] as const;
 
 /** A big-endian TIFF structure whose only tag is Orientation. */
 function buildOrientationExif(orientation = 1): Buffer {
@@ -108,9 +117,21 @@ async function stripPng(bytes: Buffer): Promise<Buffer> {
   ]);
 }
 
-/** Removes EXIF and XMP, which can hold a GPS position, and keeps size and orientation. Other files are unchanged. */
+/** Adds the formats that only documents can have to those of `detectImageFormat`. */
+function detectFormat(bytes: Buffer) {
+  const header = bytes.toString('hex', 0, 12);
+  return (
+    detectImageFormat(bytes) ??
+    documentSignatures.find(([, pattern]) => pattern.test(header))?.[0]
+  );
+}
+
+/**
+ * Removes EXIF and XMP, which can hold a GPS position, and keeps size and orientation.
+ * Other files are unchanged. Rejects for a malformed image.
+ */
 export async function stripImageMetadata(bytes: Buffer): Promise<Buffer> {
-  switch (detectImageFormat(bytes)) {
+  switch (detectFormat(bytes)) {
     case 'JPEG':
       return stripJpeg(bytes);
     case 'PNG':
@@ -119,7 +140,16 @@ export async function stripImageMetadata(bytes: Buffer): Promise<Buffer> {
     case 'AVIF':
     case 'HEIC':
       return stripContainer(bytes);
-    default:
+    case 'GIF':
+      return stripGif(bytes);
+    case 'TIFF':
+    case 'BigTIFF':
+      return stripTiff(bytes);
+    case 'JPEG 2000':
+    case 'JPEG XL':
+      return stripMetadataBoxes(bytes);
+    case 'BMP':
+    case undefined:
       return bytes;
   }
 }
