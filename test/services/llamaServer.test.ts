@@ -11,6 +11,7 @@ import { taskCategories } from '@siteroll/core/tasks/categories';
 import { requestProposal } from '../../server/src/modules/drafts/requestProposal';
 import { FilteredPrompt } from '../../server/src/services/model/filteredPrompt';
 import { OpenAiCompatibleClient } from '../../server/src/services/model/openAiCompatibleClient';
+import { createSecretFilter } from '../../server/src/services/secrets/secretFilter';
 import { findFreePorts } from '../helpers/findFreePorts';
 import { buildRandomModel } from './randomModel';
 
@@ -33,7 +34,10 @@ async function waitUntilHealthy(url) {
 }
 
 function createPrompt(message) {
-  return FilteredPrompt.create([{ role: 'user', ...message }], '');
+  return FilteredPrompt.create(
+    [{ role: 'user', ...message }],
+    createSecretFilter(''),
+  );
 }
 
 beforeAll(async () => {
@@ -76,7 +80,7 @@ test('llama.cpp enforces the schema of a draft proposal', async () => {
   const reply = await requestProposal(client, {
     input: { type: 'text', text: 'The sink is leaking' },
     today: '2027-01-07',
-    protectedNotes: '',
+    filter: createSecretFilter(''),
   });
   expect(taskCategories).toContain(reply.category);
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { FilteredPrompt } from '../../../server/src/services/model/filteredPrompt';
 import { ModelError } from '../../../server/src/services/model/modelClient';
 import { OpenAiCompatibleClient } from '../../../server/src/services/model/openAiCompatibleClient';
+import { createSecretFilter } from '../../../server/src/services/secrets/secretFilter';
 import {
   formatCompletion,
   formatStreamChunk,
@@ -17,7 +18,7 @@ beforeEach(async () => {
   request = {
     prompt: await FilteredPrompt.create(
       [{ role: 'user', text: 'Is 4471 right?' }],
-      'Gate: 4471',
+      createSecretFilter('Gate: 4471'),
     ),
     maxTokens: 50,
     schemaName: 'reply',

@@ -69,12 +69,14 @@ describe('with protected notes', () => {
       'Router password is correct horse battery',
       'The spare key hangs behind the boiler',
       'marigold',
+      'Locker 10/20/30',
     ].join('\r\n'),
   );
 
   test.each([
     ['Press 5512 to get in', 'Press [hidden] to get in'],
     ['Press 5-5-1-2 to get in', 'Press [hidden] to get in'],
+    ['Dial 10/20/30', 'Dial [hidden]'],
     ['Guests type SUNFL0WER', 'Guests type [hidden]'],
     ['Type CorrectHorseBattery', 'Type [hidden]'],
     ['Say "Marigold" at the desk', 'Say "[hidden]" at the desk'],

@@ -1,12 +1,9 @@
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
 import type { SiteContext } from '../../http/routeHandler';
 import { FilteredPrompt } from '../../services/model/filteredPrompt';
-import {
-  createSecretFilter,
-  SECRET_MASK,
-} from '../../services/secrets/secretFilter';
+import { SECRET_MASK } from '../../services/secrets/secretFilter';
 import type { AuthorizedSite } from '../sites/authorizedSite';
-import { readSecretNotes } from '../sites/secretNotes';
+import { loadSecretFilter } from '../sites/loadSecretFilter';
 import { listPromptHistory } from './messages';
 import { analyzeQuestion } from './retrieval/analyzeQuestion';
 import { buildContext, type RecordContext } from './retrieval/buildContext';
@@ -55,7 +52,7 @@ export async function buildPrompt(
   context: SiteContext,
   question: string,
 ): Promise<AssistantPrompt> {
-  const protectedNotes = await readSecretNotes(context, context.site.id);
+  const filter = await loadSecretFilter(context);
   const history = await listPromptHistory(context);
   const previousQuestion = history.findLast(message => message.role === 'user');
   const analysis = await analyzeQuestion(
@@ -63,11 +60,7 @@ export async function buildPrompt(
     question,
     previousQuestion?.text,
   );
-  const recordContext = await buildContext(
-    context,
-    analysis,
-    createSecretFilter(protectedNotes),
-  );
+  const recordContext = await buildContext(context, analysis, filter);
   const prompt = await FilteredPrompt.create(
     [
       { role: 'system', text: buildInstructions(context.site) },
@@ -81,7 +74,7 @@ export async function buildPrompt(
         text: `${formatContext(recordContext)}\n\nQuestion: ${question}`,
       },
     ],
-    protectedNotes,
+    filter,
   );
   return { prompt, sources: recordContext.sources };
 }

@@ -4,8 +4,8 @@ import { createFieldError } from '../../http/errors';
 import type { RouteContext } from '../../http/routeHandler';
 import { ModelError } from '../../services/model/modelClient';
 import { recognizeUpload } from '../photos/recognizeUpload';
+import { loadSecretFilter } from '../sites/loadSecretFilter';
 import { getSite } from '../sites/queries';
-import { readSecretNotes } from '../sites/secretNotes';
 import { applyProposal } from './applyProposal';
 import { buildDraft } from './buildDraft';
 import { extractFields } from './extraction/extractFields';
@@ -49,7 +49,7 @@ export async function createDraft(context: DraftContext): Promise<Draft> {
     const proposal = await requestProposal(services.model, {
       input,
       today: site.today,
-      protectedNotes: await readSecretNotes(context, site.id),
+      filter: await loadSecretFilter(context),
       signal,
     });
     return {

@@ -4,6 +4,7 @@ import { taskCategories } from '@siteroll/core/tasks/categories';
 import { z } from 'zod';
 import { FilteredPrompt } from '../../services/model/filteredPrompt';
 import type { ModelClient } from '../../services/model/modelClient';
+import type { SecretFilter } from '../../services/secrets/secretFilter';
 
 export type DraftInput =
   | { type: 'text'; text: string }
@@ -12,7 +13,7 @@ export type DraftInput =
 interface ProposalRequest {
   input: DraftInput;
   today: CalendarDate;
-  protectedNotes: string;
+  filter: SecretFilter;
   signal?: AbortSignal;
 }
 
@@ -45,7 +46,7 @@ function buildInstructions(today: CalendarDate): string {
 
 export async function requestProposal(
   model: ModelClient,
-  { input, today, protectedNotes, signal }: ProposalRequest,
+  { input, today, filter, signal }: ProposalRequest,
 ): Promise<Proposal> {
   const content =
     input.type === 'text'
@@ -56,7 +57,7 @@ export async function requestProposal(
       { role: 'system', text: buildInstructions(today) },
       { role: 'user', maxLength: MAX_TEXT_LENGTH, ...content },
     ],
-    protectedNotes,
+    filter,
   );
   return model.completeJson({
     prompt,

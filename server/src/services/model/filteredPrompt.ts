@@ -1,5 +1,5 @@
 import { redactPhoto, type RecognizedPhoto } from '../secrets/redactPhoto';
-import { createSecretFilter } from '../secrets/secretFilter';
+import type { SecretFilter } from '../secrets/secretFilter';
 
 export interface PromptMessage {
   role: 'system' | 'user' | 'assistant';
@@ -25,9 +25,8 @@ export class FilteredPrompt {
 
   static async create(
     messages: PromptMessage[],
-    protectedNotes: string,
+    filter: SecretFilter,
   ): Promise<FilteredPrompt> {
-    const filter = createSecretFilter(protectedNotes);
     const filteredMessages = await Promise.all(
       messages.map(async ({ role, text, photo, maxLength }) => {
         const redacted = photo && (await redactPhoto(photo, filter));

@@ -1,13 +1,17 @@
 import { findLabelledSecrets } from './labelledSecrets';
+import { MONTH } from './publicNumbers';
 import type { TextRange } from './textRange';
 
 const MIN_VALUE_LENGTH = 3;
 /** From this length, a value is also matched inside a longer word. */
 const MIN_EMBEDDED_LENGTH = 8;
 
-const PUBLIC_NUMBER =
-  /\b(?:unit|apt|apartment|room|flat|suite) #?\w{1,5}\b|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)? (?:\d\d?,? )?20\d\d\b|\b\d\d?(?:st|nd|rd|th|am|pm)\b/gi;
+const UNIT_OR_DATE = new RegExp(
+  String.raw`\b(?:unit|apt|apartment|room|flat|suite) #?\w{1,5}\b|\b${MONTH} (?:\d\d?,? )?20\d\d\b|\b\d\d?(?:st|nd|rd|th|am|pm)\b`,
+  'gi',
+);
 const CODE_LIKE_TOKEN = /\d|\p{Ll}\p{Lu}|\p{L}[_@#$%&*!+=]\p{L}/u;
+const LOCK_COMBINATION = /\b\d\d?(?:[/,] ?\d\d?){2,}\b/g;
 const VALUE_SEPARATOR = /[:=/|→\t]| [-–—] | is /;
 const PUBLIC_LABEL = /^(?:location|where|room|contact) ?:/i;
 const YEAR_PREFIX =
@@ -36,7 +40,7 @@ function foldText(text: string): FoldedText {
 }
 
 function extractLineValues(line: string): string[] {
-  const tokens = line.replace(PUBLIC_NUMBER, ' ').split(/[\s:=,;/()]+/);
+  const tokens = line.replace(UNIT_OR_DATE, ' ').split(/[\s:=,;/()]+/);
   const separatedValues = PUBLIC_LABEL.test(line)
     ? []
     : line.split(VALUE_SEPARATOR).slice(1);
@@ -44,7 +48,8 @@ function extractLineValues(line: string): string[] {
   const isUnlabelledLogin = WIFI_WORD.test(line) && words.length <= 4;
   return [
     ...tokens.filter(token => CODE_LIKE_TOKEN.test(token)),
-    ...(line.replace(PUBLIC_NUMBER, ' ').match(/\b\d+(?:[ -]\d+)*/g) ?? []),
+    ...(line.replace(UNIT_OR_DATE, ' ').match(/\b\d+(?:[ -]\d+)*/g) ?? []),
+    ...(line.match(LOCK_COMBINATION) ?? []),
     ...separatedValues.flatMap(value => [
       value,
       ...value.split(/[,;(]|\. /, 1),
@@ -54,7 +59,7 @@ function extractLineValues(line: string): string[] {
 }
 
 /** Ordinary words of the notes are not values: masking "boiler" everywhere would hide most records. */
-function extractProtectedValues(protectedNotes: string): string[] {
+export function extractProtectedValues(protectedNotes: string): string[] {
   const values = [
     ...findLabelledSecrets(protectedNotes).map(({ start, end }) =>
       protectedNotes.slice(start, end),
@@ -81,12 +86,12 @@ function isYearOfDate(text: string, { start, end }: TextRange): boolean {
   );
 }
 
-/** Returns a function that finds the notes' values whatever their case, spacing and punctuation. */
+/** Returns a function that finds `protectedValues` whatever their case, spacing and punctuation. */
 export function createProtectedValueFinder(
-  protectedNotes: string,
+  protectedValues: string[],
 ): (text: string) => TextRange[] {
   const values = new Set(
-    extractProtectedValues(protectedNotes)
+    protectedValues
       .map(value => foldText(value).characters)
       .filter(value => value.length >= MIN_VALUE_LENGTH),
   );

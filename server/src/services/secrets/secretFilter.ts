@@ -1,7 +1,11 @@
 import { findAccountNumbers } from './accountNumbers';
 import { findLabelledSecrets } from './labelledSecrets';
-import { createProtectedValueFinder } from './protectedValues';
-import type { TextRange } from './textRange';
+import { findPossibleCodes, normalizePossibleCodes } from './possibleCodes';
+import {
+  createProtectedValueFinder,
+  extractProtectedValues,
+} from './protectedValues';
+import { replaceRanges, type TextRange } from './textRange';
 
 export const SECRET_MASK = '[hidden]';
 
@@ -25,10 +29,9 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
   return merged;
 }
 
-/** Matches the values of `protectedNotes`, labelled codes and passwords, and account numbers. */
-export function createSecretFilter(protectedNotes: string): SecretFilter {
-  const findProtectedValues = createProtectedValueFinder(protectedNotes);
-
+function buildFilter(
+  findProtectedValues: (text: string) => TextRange[],
+): SecretFilter {
   function findSecrets(text: string): TextRange[] {
     // One space for each space character, so that offsets are unchanged.
     const plainText = text.replace(/\p{Zs}/gu, ' ');
@@ -39,15 +42,31 @@ export function createSecretFilter(protectedNotes: string): SecretFilter {
     ]);
   }
 
-  function maskText(text: string): string {
-    let maskedText = '';
-    let offset = 0;
-    for (const { start, end } of findSecrets(text)) {
-      maskedText += text.slice(offset, start) + SECRET_MASK;
-      offset = end;
-    }
-    return maskedText + text.slice(offset);
-  }
+  return {
+    findSecrets,
+    maskText: text => replaceRanges(text, findSecrets(text), () => SECRET_MASK),
+  };
+}
 
-  return { findSecrets, maskText };
+/** Matches the values of `protectedNotes`, labelled codes and passwords, and account numbers. */
+export function createSecretFilter(protectedNotes: string): SecretFilter {
+  return buildFilter(
+    createProtectedValueFinder(extractProtectedValues(protectedNotes)),
+  );
+}
+
+/**
+ * For a user who may not read `protectedNotes`, and who could otherwise confirm a guess by seeing it masked.
+ * It also matches every possible code, and never compares one with the notes.
+ */
+export function createUniformSecretFilter(
+  protectedNotes: string,
+): SecretFilter {
+  const findProtectedValues = createProtectedValueFinder(
+    extractProtectedValues(protectedNotes).map(normalizePossibleCodes),
+  );
+  return buildFilter(text => [
+    ...findPossibleCodes(text),
+    ...findProtectedValues(normalizePossibleCodes(text)),
+  ]);
 }

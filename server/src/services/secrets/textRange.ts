@@ -11,3 +11,18 @@ export function findValueRanges(text: string, pattern: RegExp): TextRange[] {
     return offsets ? [{ start: offsets[0], end: offsets[1] }] : [];
   });
 }
+
+/** `ranges` are sorted and do not overlap. */
+export function replaceRanges(
+  text: string,
+  ranges: TextRange[],
+  getReplacement: (range: TextRange) => string,
+): string {
+  let result = '';
+  let offset = 0;
+  for (const range of ranges) {
+    result += text.slice(offset, range.start) + getReplacement(range);
+    offset = range.end;
+  }
+  return result + text.slice(offset);
+}
