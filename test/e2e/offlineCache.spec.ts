@@ -1,4 +1,8 @@
 import { contactRoutes } from '@siteroll/core/contracts/contacts';
+import { scheduleRoutes } from '@siteroll/core/contracts/schedules';
+import { walkthroughRoutes } from '@siteroll/core/contracts/walkthroughs';
+import { createLedgerClient } from '../helpers/ledgerClient';
+import { createSiteClient } from '../helpers/siteClient';
 import { createPlainJpeg } from '../helpers/testImages';
 import {
   getButton,
@@ -11,7 +15,9 @@ import {
   setOffline,
 } from './helpers/app';
 import { readDeviceStorage } from './helpers/device';
+import { getDialog } from './helpers/dialogs';
 import { expect } from './helpers/fixtures';
+import { dragMonths } from './helpers/ledger';
 import { pickFromLibrary } from './helpers/photos';
 import { selectOption, test } from './helpers/tasks';
 
@@ -95,6 +101,69 @@ test('offline: a tile count includes a queued change', async ({
   await selectOption(page, 'Move “Leak under bathroom sink”', 'Complete');
   await pressButton(page, 'Back');
   await expect(page.getByTestId('tile-tasks')).toContainText('3 unfinished');
+});
+
+test('offline: a logged service lowers the Maintenance tile', async ({
+  page,
+  board,
+}) => {
+  for (const title of ['Test alarms', 'Mop stairs']) {
+    await createSiteClient(board.owner, board.site).callRoute(
+      scheduleRoutes.create,
+      {
+        body: { title, intervalMonths: 1, nextDue: '2027-01-07' },
+      },
+    );
+  }
+  await restartOffline(page, board.owner);
+  await openTile(page, 'maintenance');
+  await pressButton(page, /Test alarms/);
+  await pressButton(page, 'Log service');
+  await pressButton(getDialog(page, 'Test alarms'), 'Log service');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await expect(page.getByTestId('tile-maintenance')).toContainText('1 due');
+});
+
+test('offline: settling a payer lowers the Ledger tile', async ({
+  page,
+  board,
+}) => {
+  await createLedgerClient(board.owner, board.site, { startMonth: '2027-01' });
+  await restartOffline(page, board.owner);
+  await expect(page.getByTestId('tile-ledger')).toContainText('1 payer owes');
+  await openTile(page, 'ledger');
+  await dragMonths(page, 'January', 'February');
+  await expect(page.getByRole('status')).toContainText('2 months marked paid');
+  await pressButton(page, 'Back');
+  await expect(page.getByTestId('tile-ledger')).toContainText('Owed to you');
+});
+
+test('offline: deleting the latest walkthrough changes the date on its tile', async ({
+  page,
+  board,
+}) => {
+  for (const [title, startedAt] of [
+    ['Move-in', '2027-01-02T15:00:00Z'],
+    ['Inspection', '2027-01-05T15:00:00Z'],
+  ]) {
+    await createSiteClient(board.owner, board.site).callRoute(
+      walkthroughRoutes.create,
+      {
+        body: { title, startedAt, finishedAt: startedAt },
+      },
+    );
+  }
+  await restartOffline(page, board.owner);
+  await openTile(page, 'walkthroughs');
+  await pressButton(page, /Inspection/);
+  await pressButton(page, 'Delete');
+  await pressButton(getDialog(page, 'Delete “Inspection”?'), 'Delete');
+  await expect(getButton(page, /Move-in/)).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByTestId('tile-walkthroughs')).toContainText(
+    'Last on Jan 2',
+  );
 });
 
 test('Home links to an upload review that a restart interrupted', async ({

@@ -1,4 +1,4 @@
-import type { Ledger, Statement } from '../contracts/ledgerRecords';
+import type { Charge, Ledger, Statement } from '../contracts/ledgerRecords';
 import type { CalendarDate } from '../dates/calendarDate';
 import { getCalendarMonth, listMonths } from '../dates/calendarMonth';
 import {
@@ -7,7 +7,7 @@ import {
   ZERO_AMOUNT,
   type Amount,
 } from '../money/amount';
-import { calculateCharges } from './charges';
+import { calculateCharges, isOutstanding } from './charges';
 import { groupPaymentParts } from './paymentParts';
 import { isTrackedMonth } from './trackedMonths';
 
@@ -30,6 +30,12 @@ export function buildStatement(ledger: Ledger, today: CalendarDate): Statement {
     total: sumAmounts(lines.map(line => line.balance)),
     paidAhead: calculateCharges(ledger, prepaidMonths, today),
   };
+}
+
+/** Empty when credits cover the outstanding charges. */
+export function listOwedCharges(ledger: Ledger, today: CalendarDate): Charge[] {
+  const { lines, total } = buildStatement(ledger, today);
+  return isPositiveAmount(total) ? lines.filter(isOutstanding) : [];
 }
 
 /** The credit of one payer does not reduce what the others owe. */

@@ -66,17 +66,22 @@ export function applyEffects<Item extends SiteRecord>(
   return [...recordsById.values()];
 }
 
-/** The version of a record that each effect removes (`delta` -1), and the one that it adds (`delta` 1). */
+export interface RecordDelta<Item> {
+  record: Item;
+  delta: number;
+}
+
+/** Each changed record as it was before `effects` (`delta` -1), and as it is after them (`delta` 1). */
 export function listRecordDeltas<Item extends SiteRecord>(
   effects: readonly Effect<Item>[],
-): { record: Item; delta: number }[] {
-  return effects.flatMap(effect => {
-    const { record, type } = effect;
-    return type === 'update'
-      ? [
-          { record, delta: -1 },
-          { record: { ...record, ...effect.fields }, delta: 1 },
-        ]
-      : { record, delta: type === 'delete' ? -1 : 1 };
-  });
+): RecordDelta<Item>[] {
+  const firstEffectsById = new Map(
+    [...effects].reverse().map(effect => [effect.record.id, effect]),
+  );
+  return [
+    ...[...firstEffectsById.values()]
+      .filter(effect => effect.type !== 'insert')
+      .map(({ record }) => ({ record, delta: -1 })),
+    ...applyEffects([], effects).map(record => ({ record, delta: 1 })),
+  ];
 }

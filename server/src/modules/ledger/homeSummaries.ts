@@ -1,22 +1,12 @@
 import type { TileSummary } from '@siteroll/core/contracts/home';
-import type { Charge, Ledger } from '@siteroll/core/contracts/ledgerRecords';
-import type { CalendarDate } from '@siteroll/core/dates/calendarDate';
 import { formatMonthName } from '@siteroll/core/dates/formatMonthName';
-import { isOutstanding } from '@siteroll/core/ledger/charges';
-import { buildStatement } from '@siteroll/core/ledger/statement';
+import { listOwedCharges } from '@siteroll/core/ledger/statement';
 import { createKeyComparator } from '@siteroll/core/lists/comparators';
-import { isPositiveAmount } from '@siteroll/core/money/amount';
 import { UNDATED_SORT_KEY } from '@siteroll/core/tasks/taskOrder';
 import type { AccountContext, SiteContext } from '../../http/routeHandler';
 import type { AttentionResult } from '../serverModule';
 import type { AuthorizedSite } from '../sites/authorizedSite';
 import { ChargeCache, type LedgerCharge } from './chargeCache';
-
-/** Empty when credits cover the outstanding charges. */
-function listOwedCharges(ledger: Ledger, today: CalendarDate): Charge[] {
-  const { lines, total } = buildStatement(ledger, today);
-  return isPositiveAmount(total) ? lines.filter(isOutstanding) : [];
-}
 
 const owedChargeCache = new ChargeCache(listOwedCharges);
 
