@@ -46,6 +46,22 @@ function buildParagraphs(tasks, excludedPhotoIds = []) {
   return buildMessageParagraphs(i18n, buildList(tasks, excludedPhotoIds));
 }
 
+describe('a partial list', () => {
+  const list = { ...buildList([{}]), isPartial: true };
+
+  test('says so in its greeting', () => {
+    expect(buildMessageParagraphs(i18n, list)[0]).toBe(
+      'Hi Theo, 1 unfinished task at Maple Court (this list may be incomplete):',
+    );
+  });
+
+  test('says so in its PDF', () => {
+    expect(buildListHtml(i18n, list, new Map(), '')).toContain(
+      'This list may be incomplete.',
+    );
+  });
+});
+
 describe('message', () => {
   test.each([
     [{}, '1. Leak'],

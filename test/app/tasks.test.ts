@@ -4,7 +4,7 @@ import {
   sumTaskCounts,
 } from '@siteroll/core/tasks/taskFilter';
 import fc from 'fast-check';
-import { taskCollection } from '../../src/hooks/tasks/collections';
+import { taskCollection } from '../../src/services/tasks/collections';
 import { createI18n } from '../../src/i18n/createI18n';
 import { applyEffects } from '../../src/services/outbox/applyEffects';
 import { listCountDeltas } from '../../src/services/tasks/countDeltas';

@@ -4,11 +4,13 @@ import { createPhotoClient } from '../helpers/photoClient';
 import {
   getButton,
   getVisibleText,
+  openApp,
+  openTile,
   pressButton,
   saveScreenshots,
   setOffline,
 } from './helpers/app';
-import { readShareSheet } from './helpers/device';
+import { readDeviceStorage, readShareSheet } from './helpers/device';
 import { expect } from './helpers/fixtures';
 import { getRadio, openBoard, test } from './helpers/tasks';
 
@@ -240,6 +242,59 @@ test('send list: the text is available offline once the board has loaded', async
   await pressButton(page, 'Send list');
   await getRadio(page, 'Theo · 3').click();
   await expect(getVisibleText(page, EXPECTED_TEXT)).toBeVisible();
+});
+
+test.describe('with 100 more unfinished tasks', () => {
+  test.beforeEach(async ({ board }) => {
+    for (let index = 0; index < 100; index++) {
+      await board.createTask({ title: `Task ${index}`, dueDate: '2027-02-01' });
+    }
+  });
+
+  /** Opens only Home until `person`'s list is stored, then restarts with no connection. */
+  async function openSendListOffline(page, user, person) {
+    await openApp(page, user);
+    await expect
+      .poll(async () =>
+        (await readDeviceStorage(page)).values.some(({ key }) =>
+          key.includes(person.id),
+        ),
+      )
+      .toBe(true);
+    await setOffline(page, true);
+    await page.reload();
+    await openTile(page, 'tasks');
+    await pressButton(page, 'Send list');
+    await getRadio(page, 'Theo · 3').click();
+  }
+
+  test('send list: a list that was never opened is whole offline', async ({
+    page,
+    board,
+  }) => {
+    await openSendListOffline(page, board.owner, board.theo);
+    await expect(getVisibleText(page, EXPECTED_TEXT)).toBeVisible();
+  });
+
+  test('send list: a partial list says so until the connection returns', async ({
+    page,
+    board,
+  }) => {
+    const listUrl = new RegExp(`assigneeId=${board.theo.id}`);
+    await page.route(listUrl, route => route.abort());
+    await openSendListOffline(page, board.owner, board.rosa);
+    await expect(
+      getVisibleText(page, /^This phone may not have all of Theo’s tasks/),
+    ).toBeVisible();
+    await expect(
+      getVisibleText(page, /^Hi Theo, 2 unfinished .*may be incomplete/),
+    ).toBeVisible();
+    await saveScreenshots(page, 'send-list-partial');
+
+    await page.unroute(listUrl);
+    await setOffline(page, false);
+    await expect(getVisibleText(page, EXPECTED_TEXT)).toBeVisible();
+  });
 });
 
 test('send list: of 100 photos, 12 are mounted and the rest open in a sheet', async ({

@@ -18,6 +18,7 @@ import {
   type PrefetchEntry,
 } from '../../services/cache/prefetch';
 import { ledgerCollection } from '../../services/ledger/collections';
+import { taskCollection } from '../../services/tasks/collections';
 import { billCollection } from '../bills/billCollection';
 import { billListOptions, getMonthListOptions } from '../bills/useBills';
 import { contactCollection, contactListOptions } from '../contacts/useContacts';
@@ -38,7 +39,6 @@ import {
   getServiceLogOptions,
 } from '../maintenance/useMaintenance';
 import { sopCollection, sopListOptions } from '../sops/useSops';
-import { taskCollection } from '../tasks/collections';
 import { sharedListOptions } from '../tasks/useTaskList';
 import { todoCollection, todoListOptions } from '../todos/useTodoList';
 import {

@@ -5,7 +5,9 @@ import { useStore } from 'zustand';
 import {
   PREFETCH_MAX_AGE_MS,
   prefetchQueries,
+  type PrefetchEntry,
 } from '../../services/cache/prefetch';
+import { listAssignedPrefetches } from '../../services/tasks/assignedTasks';
 import { useAccount } from '../app/useAccount';
 import { getSiteAccess } from '../sites/usePermission';
 import { useSite, useToday } from '../sites/useSite';
@@ -23,14 +25,17 @@ export function useSitePrefetch(): void {
   const isOnline = useStore(useAccount().sender.store, state => state.isOnline);
 
   useEffect(() => {
-    const access = getSiteAccess(site);
-    const entries = listPrefetchEntries(month);
     if (!isOnline) {
       return;
     }
     const controller = new AbortController();
-    const startPrefetch = () =>
-      prefetchQueries(context, access, entries, controller.signal);
+    const prefetchEntries = (entries: PrefetchEntry[]) =>
+      prefetchQueries(context, getSiteAccess(site), entries, controller.signal);
+    async function startPrefetch() {
+      await prefetchEntries(listPrefetchEntries(month));
+      // These depend on the people and task counts that were just fetched.
+      await prefetchEntries(listAssignedPrefetches(context));
+    }
     const startTimer = setTimeout(startPrefetch, START_DELAY_MS);
     const repeatTimer = setInterval(startPrefetch, PREFETCH_MAX_AGE_MS / 3);
     const unsubscribe = focusManager.subscribe(

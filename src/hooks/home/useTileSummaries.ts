@@ -18,6 +18,7 @@ import {
 } from '../../services/outbox/applyEffects';
 import type { Collection, SiteRecord } from '../../services/outbox/collection';
 import { photoCollection } from '../../services/photos/photoCollection';
+import { taskCollection } from '../../services/tasks/collections';
 import { billCollection } from '../bills/billCollection';
 import { contactCollection } from '../contacts/useContacts';
 import { useApiQuery } from '../data/useApiQuery';
@@ -28,7 +29,6 @@ import { issueCollection } from '../issues/useIssues';
 import { scheduleCollection } from '../maintenance/useMaintenance';
 import { useSite, useToday } from '../sites/useSite';
 import { sopCollection } from '../sops/useSops';
-import { taskCollection } from '../tasks/collections';
 import { todoCollection } from '../todos/useTodoList';
 import { walkthroughCollection } from '../walkthroughs/useWalkthroughs';
 

@@ -8,8 +8,8 @@ import {
 } from '../../services/sendList/messageEdit';
 import type { Recipient } from '../../services/sendList/recipients';
 import { useSite, useToday } from '../sites/useSite';
-import { useTaskList } from '../tasks/useTaskList';
 import { useUnsentMarkups } from '../photos/useUnsentMarkups';
+import { useAssignedTasks } from './useAssignedTasks';
 
 /** The list and message for `recipient`. Edits are kept for each person while the screen is open. */
 export function useSendList(recipient: Recipient) {
@@ -17,18 +17,20 @@ export function useSendList(recipient: Recipient) {
   const siteName = useSite().name;
   const today = useToday();
   const addUnsentMarkups = useUnsentMarkups();
-  const query = useTaskList(
-    { state: 'unfinished', assigneeId: recipient.id },
-    { loadsAllPages: true },
-  );
+  const query = useAssignedTasks(recipient.id);
   const [editsByPersonId, setEditsByPersonId] = useState<
     Record<string, MessageEdit | undefined>
   >({});
   const [excludedPhotoIds, setExcludedPhotoIds] = useState<string[]>([]);
 
   const list = buildSendList(
-    { recipientName: recipient.displayName, siteName, today },
-    query.items.map(addUnsentMarkups),
+    {
+      recipientName: recipient.displayName,
+      siteName,
+      today,
+      isPartial: !query.isComplete,
+    },
+    query.tasks.map(addUnsentMarkups),
     excludedPhotoIds,
   );
   const message = resolveMessage(

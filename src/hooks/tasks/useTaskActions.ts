@@ -11,10 +11,13 @@ import {
 } from '@siteroll/core/tasks/taskPatch';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../services/createId';
+import {
+  taskCollection,
+  taskEventCollection,
+} from '../../services/tasks/collections';
 import { useAccount } from '../app/useAccount';
 import { useSubmitChange } from '../data/useSubmitChange';
 import { useSite } from '../sites/useSite';
-import { taskCollection, taskEventCollection } from './collections';
 
 export function useTaskActions() {
   const { t } = useTranslation('tasks');

@@ -4,11 +4,11 @@ import {
   sumTaskCounts,
   type TaskFilter,
 } from '@siteroll/core/tasks/taskFilter';
+import { taskCollection } from '../../services/tasks/collections';
 import { listCountDeltas } from '../../services/tasks/countDeltas';
 import { useApiQuery } from '../data/useApiQuery';
 import { useLocalEffects } from '../data/useLocalEffects';
 import { usePermission } from '../sites/usePermission';
-import { taskCollection } from './collections';
 import { encodeFilterValue, useSharedTaskList } from './useTaskList';
 
 type CountFilter = Required<Pick<TaskFilter, 'state'>> &

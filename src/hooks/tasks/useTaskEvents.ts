@@ -1,7 +1,7 @@
 import { taskRoutes, type TaskEvent } from '@siteroll/core/contracts/tasks';
 import { useCallback } from 'react';
+import { taskEventCollection } from '../../services/tasks/collections';
 import { useRecordList, type RecordList } from '../data/useRecordList';
-import { taskEventCollection } from './collections';
 
 function compareNewestFirst(left: TaskEvent, right: TaskEvent): number {
   return Date.parse(right.createdAt) - Date.parse(left.createdAt);

@@ -9,11 +9,10 @@ import {
 } from '@siteroll/core/tasks/taskOrder';
 import { useCallback } from 'react';
 import type { ListRules } from '../../services/outbox/buildLocalList';
+import { SHARED_PAGE_SIZE } from '../../services/tasks/assignedTasks';
+import { taskCollection } from '../../services/tasks/collections';
 import { useRecordList, type RecordList } from '../data/useRecordList';
 import { usePermission } from '../sites/usePermission';
-import { taskCollection } from './collections';
-
-const SHARED_PAGE_SIZE = 100;
 
 export const sharedListOptions = {
   unfinished: {

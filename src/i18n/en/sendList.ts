@@ -9,6 +9,8 @@ export const sendList = {
   noTeamTitle: 'No one to send a list to yet',
   noTeamMessage:
     'Once someone joins your team, assign them tasks and text them the list, with its photos.',
+  partialList:
+    'This phone may not have all of {{name}}’s tasks. Reconnect to get the full list.',
   messageTitle: 'Message',
   outdatedText:
     'The tasks or photo numbers changed after you edited this text.',
@@ -38,6 +40,10 @@ export const sendList = {
       'Hi {{name}}, {{count, number}} unfinished task at {{siteName}}:',
     greeting_other:
       'Hi {{name}}, {{count, number}} unfinished tasks at {{siteName}}:',
+    partialGreeting_one:
+      'Hi {{name}}, {{count, number}} unfinished task at {{siteName}} (this list may be incomplete):',
+    partialGreeting_other:
+      'Hi {{name}}, {{count, number}} unfinished tasks at {{siteName}} (this list may be incomplete):',
     due: 'due {{date}}',
     dueToday: 'due {{date}} (today)',
     late_one: 'due {{date}} ({{count, number}} day late)',
@@ -47,6 +53,7 @@ export const sendList = {
   },
   pdf: {
     title: 'Tasks for {{name}}',
+    partial: 'This list may be incomplete.',
     reporter: 'Reported by {{name}}',
     photo: 'Photo {{number}}',
   },

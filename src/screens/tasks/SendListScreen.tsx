@@ -11,7 +11,13 @@ import { NextRecipientBanner } from '../../components/sendList/NextRecipientBann
 import { ShareActions } from '../../components/sendList/ShareActions';
 import { QueryFallback } from '../../components/site/QueryFallback';
 import { SiteScreen } from '../../components/site/SiteScreen';
-import { ChipGroup, RowGroup, SwitchRow } from '../../components/ui';
+import {
+  Banner,
+  ChipGroup,
+  ErrorState,
+  RowGroup,
+  SwitchRow,
+} from '../../components/ui';
 import { useAccount } from '../../hooks/app/useAccount';
 import { useApiQuery } from '../../hooks/data/useApiQuery';
 import { useSendList } from '../../hooks/sendList/useSendList';
@@ -36,7 +42,7 @@ function SendListComposer({
   recipient,
   onSelect,
 }: SendListComposerProps) {
-  const { t } = useTranslation('sendList');
+  const { t } = useTranslation(['sendList', 'common']);
   const [isPdf, setIsPdf] = useState(false);
   const [sharedIds, setSharedIds] = useState<string[]>([]);
   const { query, list, message, editedIds, saveEdit, setPhotosExcluded } =
@@ -45,7 +51,8 @@ function SendListComposer({
   useDiscardConfirmation(editedIds.some(id => !sharedIds.includes(id)));
 
   const hasTeam = recipients.length > 1;
-  const isReady = !query.isLoading && !query.error && list.entries.length > 0;
+  const isReady = !query.isLoading && list.entries.length > 0;
+  const partialMessage = t('partialList', { name: recipient.shortName });
   const options = recipients.map(({ id, shortName, taskCount }) => ({
     value: id,
     label:
@@ -91,6 +98,16 @@ function SendListComposer({
       )}
       {isReady ? (
         <>
+          {list.isPartial && (
+            <Banner
+              isInline
+              message={partialMessage}
+              action={{
+                label: t('common:actions.retry'),
+                onPress: () => query.refetch(),
+              }}
+            />
+          )}
           <MessageSection
             key={recipient.id}
             message={message}
@@ -115,7 +132,14 @@ function SendListComposer({
         </>
       ) : (
         <QueryFallback query={query}>
-          <EmptySendList recipient={recipient} hasTeam={hasTeam} />
+          {list.isPartial ? (
+            <ErrorState
+              message={partialMessage}
+              onRetry={() => query.refetch()}
+            />
+          ) : (
+            <EmptySendList recipient={recipient} hasTeam={hasTeam} />
+          )}
         </QueryFallback>
       )}
     </SiteScreen>

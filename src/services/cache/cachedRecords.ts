@@ -10,7 +10,7 @@ export type CacheContext = QueryContext & { queryClient: QueryClient };
 function findCachedLists<Item extends SiteRecord>(
   { queryClient, userId, siteId }: CacheContext,
   collection: Collection<Item>,
-  fetchedAfterMs = 0,
+  fetchedSinceMs: number,
 ): CachedList<Item>[] {
   return queryClient
     .getQueryCache()
@@ -20,23 +20,24 @@ function findCachedLists<Item extends SiteRecord>(
         siteId,
         { collection: collection.name, isPaged: true },
       ],
-      predicate: ({ state }) => state.dataUpdatedAt > fetchedAfterMs,
+      predicate: ({ state }) =>
+        state.data !== undefined && state.dataUpdatedAt >= fetchedSinceMs,
     })
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
     .map(({ state }) => state.data as CachedList<Item>);
 }
 
-/** The record as the most recent list fetched after the timestamp `fetchedAfterMs` holds it. */
+/** The record as the most recent list fetched since the timestamp `fetchedSinceMs` holds it. */
 export function findCachedRecord<Item extends SiteRecord>(
   context: CacheContext,
   collection: Collection<Item>,
   recordId: string,
-  fetchedAfterMs = 0,
+  fetchedSinceMs = 0,
 ): CachedResponse<Item> | undefined {
   for (const { pages } of findCachedLists(
     context,
     collection,
-    fetchedAfterMs,
+    fetchedSinceMs,
   )) {
     for (const { body, ackSequence } of pages) {
       const record = body.items.find(item => item.id === recordId);
@@ -48,12 +49,13 @@ export function findCachedRecord<Item extends SiteRecord>(
   return undefined;
 }
 
-/** The latest copy of each record that any cached list holds, in no defined order. */
+/** The latest copy of each record that the lists fetched since `fetchedSinceMs` hold, in no defined order. */
 export function listCachedRecords<Item extends SiteRecord>(
   context: CacheContext,
   collection: Collection<Item>,
+  fetchedSinceMs = 0,
 ): CachedResponse<Item[]> {
-  const records = findCachedLists(context, collection)
+  const records = findCachedLists(context, collection, fetchedSinceMs)
     .reverse()
     .flatMap(list => listUpdatedRecords(context, collection, list));
   const recordsById = new Map(records.map(record => [record.id, record]));

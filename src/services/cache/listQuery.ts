@@ -33,6 +33,10 @@ export function listRecords<Item>({ pages }: CachedList<Item>): Item[] {
   return pages.flatMap(page => page.body.items);
 }
 
+export function hasAllPages({ pages }: CachedList<unknown>): boolean {
+  return pages.at(-1)?.body.nextCursor === null;
+}
+
 export function getOldestAckSequence({ pages }: CachedList<unknown>): number {
   return Math.min(...pages.map(page => page.ackSequence));
 }

@@ -1,5 +1,5 @@
 import type { SiteRecord } from '../outbox/collection';
-import { listRecords, type CachedList } from './listQuery';
+import { hasAllPages, listRecords, type CachedList } from './listQuery';
 
 export type IdPredicate = (recordId: string) => boolean;
 
@@ -13,7 +13,7 @@ export function matchMissingRecords(
   listsAll: boolean,
 ): IdPredicate | null {
   const listedIds = new Set(listRecords(list).map(({ id }) => id));
-  const isComplete = list.pages.at(-1)?.body.nextCursor === null;
+  const isComplete = hasAllPages(list);
   if (isComplete && listsAll) {
     return id => !listedIds.has(id);
   }

@@ -74,6 +74,7 @@ export function buildListHtml(
     siteName: list.siteName,
     dateLabel: formatDay(list.today),
     body: [
+      list.isPartial && html`<p class="card caution">${t('pdf.partial')}</p>`,
       note && html`<p class="card multiline">${note}</p>`,
       ...list.entries.flatMap(buildRows),
     ],

@@ -59,11 +59,11 @@ function formatEntry(
 /** The greeting, then one paragraph for each task. */
 export function buildMessageParagraphs(
   i18n: I18n,
-  { recipientName, siteName, today, entries }: SendList,
+  { recipientName, siteName, today, isPartial, entries }: SendList,
 ): string[] {
   const t = i18n.getFixedT(null, 'sendList');
   return [
-    t('message.greeting', {
+    t(isPartial ? 'message.partialGreeting' : 'message.greeting', {
       name: getFirstName(recipientName),
       count: entries.length,
       siteName,

@@ -24,6 +24,8 @@ interface SendListHeader {
   recipientName: string;
   siteName: string;
   today: CalendarDate;
+  /** The phone may lack some of the tasks, so the message and the PDF say so. */
+  isPartial: boolean;
 }
 
 export interface SendList extends SendListHeader {
