@@ -117,10 +117,8 @@ test('offline: a logged service lowers the Maintenance tile', async ({
   }
   await restartOffline(page, board.owner);
   await openTile(page, 'maintenance');
-  await pressButton(page, /Test alarms/);
-  await pressButton(page, 'Log service');
+  await pressButton(page, 'Log service for Test alarms');
   await pressButton(getDialog(page, 'Test alarms'), 'Log service');
-  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await expect(page.getByTestId('tile-maintenance')).toContainText('1 due');
 });

@@ -10,9 +10,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
-import type {
-  ChangeState,
-  OutboxEntry,
+import {
+  hasTypedFields,
+  type ChangeState,
+  type OutboxEntry,
 } from '../../services/outbox/outboxEntries';
 import { spacing, type Tone } from '../../theme';
 import { ThumbnailFrame } from '../photos/ThumbnailFrame';
@@ -62,6 +63,19 @@ export function OutboxRow({
     state === 'inaccessible'
       ? t('inaccessibleReason')
       : change.rejection?.message;
+  // A retry cannot bring a deleted record back.
+  const action =
+    change.rejection?.code === 'not_found' && hasTypedFields(entry)
+      ? {
+          label: t('keep'),
+          'aria-label': t('keepChange', { label: change.label }),
+          onPress,
+        }
+      : {
+          label: t('common:actions.retry'),
+          'aria-label': t('retryChange', { label: change.label }),
+          onPress: onRetry,
+        };
   return (
     <Row
       testID="outbox-row"
@@ -77,15 +91,7 @@ export function OutboxRow({
           {photoId && <QueuedPhoto siteId={change.siteId} photoId={photoId} />}
         </ThumbnailFrame>
       }
-      trailingControl={
-        state === 'rejected' && (
-          <TextButton
-            label={t('common:actions.retry')}
-            aria-label={t('retryChange', { label: change.label })}
-            onPress={onRetry}
-          />
-        )
-      }
+      trailingControl={state === 'rejected' && <TextButton {...action} />}
     >
       <View style={styles.status}>
         <Badge label={t(`states.${state}`)} {...stateBadges[state]} />

@@ -12,13 +12,17 @@ export interface SheetAction extends Action {
 
 interface ActionSheetProps extends Pick<
   SheetProps,
-  'isOpen' | 'onClose' | 'title'
+  'isOpen' | 'onClose' | 'title' | 'children'
 > {
   /** `false` entries are skipped, so `canDelete && {…}` works. */
   actions: readonly (SheetAction | false)[];
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({
+  actions,
+  children,
+  ...sheetProps
+}: ActionSheetProps) {
   function handlePress(action: SheetAction) {
     sheetProps.onClose();
     action.onPress();
@@ -26,6 +30,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
 
   return (
     <Sheet {...sheetProps}>
+      {children}
       <RowGroup>
         {actions
           .filter(action => action !== false)

@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast } from '../../components/ui';
 import { useDevice } from '../../device/DeviceContext';
+import { findDeletedRecord } from '../../services/outbox/findDeletedRecord';
+import { formatTypedText } from '../../services/outbox/formatTypedText';
 import {
+  hasTypedFields,
   hasUpload,
   type OutboxEntry,
 } from '../../services/outbox/outboxEntries';
+import { recreateRecord } from '../../services/outbox/recreateRecord';
 import { useAccount } from '../app/useAccount';
 import { useErrorToast } from '../app/useErrorToast';
 import { usePhotoLoader } from '../photos/usePhotoLoader';
@@ -13,8 +17,8 @@ type Entries = readonly OutboxEntry[];
 
 /** Each action shows its own errors. */
 export function useOutboxActions() {
-  const { t } = useTranslation(['outbox', 'common']);
-  const { shareSheet } = useDevice();
+  const { t, i18n } = useTranslation(['outbox', 'common']);
+  const { clipboard, shareSheet } = useDevice();
   const { outbox, sender } = useAccount();
   const photoLoader = usePhotoLoader();
   const confirm = useConfirm();
@@ -49,15 +53,43 @@ export function useOutboxActions() {
         ? { ...upload, name: photoId ? photoName : upload.name }
         : [];
     });
-    return shareSheet.shareContent({ files });
+    // Given both, some apps keep the text and drop the files.
+    return shareSheet.shareContent(
+      files.length > 0 ? { files } : { text: formatTypedText(i18n, entries) },
+    );
+  }
+
+  async function copyText(entries: Entries) {
+    await clipboard.writeText(formatTypedText(i18n, entries));
+    showToast({ message: t('copied') });
+  }
+
+  async function saveAsNew(entry: OutboxEntry) {
+    const change = findIdleChange(entry);
+    const deletedRecord = change && findDeletedRecord(change);
+    if (deletedRecord) {
+      const recordType = t(`recordTypes.${deletedRecord.collection}`);
+      await recreateRecord(outbox, deletedRecord, {
+        siteId: change.siteId,
+        label: t('saveAsNew', { recordType }),
+      });
+      showToast({ message: t('savedAsNew', { recordType }) });
+    }
+  }
+
+  function getDiscardWarning(entries: Entries): string {
+    const count = entries.length;
+    if (entries.some(hasUpload)) {
+      return t('discard.uploadMessage', { count });
+    }
+    return entries.some(hasTypedFields)
+      ? t('discard.textMessage')
+      : t('discard.message', { count });
   }
 
   function confirmDiscard(entries: Entries) {
     const count = entries.length;
-    const warning = t(
-      entries.some(hasUpload) ? 'discard.uploadMessage' : 'discard.message',
-      { count },
-    );
+    const warning = getDiscardWarning(entries);
     return confirm({
       title: t('discard.title', { count }),
       message:
@@ -88,6 +120,8 @@ export function useOutboxActions() {
   return {
     sendEntries: (entries: Entries) => sendEntries(entries).catch(showError),
     shareEntries: (entries: Entries) => shareEntries(entries).catch(showError),
+    copyText: (entries: Entries) => copyText(entries).catch(showError),
+    saveAsNew: (entry: OutboxEntry) => saveAsNew(entry).catch(showError),
     discardEntries: (entries: Entries) =>
       discardEntries(entries).catch(showError),
   };

@@ -1,6 +1,7 @@
 import { getCalendarDate } from '@siteroll/core/dates/calendarDate';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
@@ -26,6 +27,7 @@ import { useSiteList } from '../../hooks/sites/useSite';
 import { formatDayAndTime, joinDetails } from '../../i18n/formatters';
 import {
   hasFailed,
+  hasTypedFields,
   hasUpload,
   type OutboxEntry,
 } from '../../services/outbox/outboxEntries';
@@ -37,7 +39,8 @@ export function OutboxScreen() {
   const isOnline = useStore(useAccount().sender.store, state => state.isOnline);
   const siteList = useSiteList();
   const entries = useOutboxEntries();
-  const { sendEntries, shareEntries, discardEntries } = useOutboxActions();
+  const { sendEntries, shareEntries, copyText, discardEntries } =
+    useOutboxActions();
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const today = getCalendarDate(Date.now(), timeZone);
@@ -82,14 +85,24 @@ export function OutboxScreen() {
           : undefined
       }
       headerRight={
-        uploadEntries.length > 0 && (
-          <IconButton
-            icon={Share}
-            tone="brand"
-            label={t('shareAll')}
-            onPress={() => shareEntries(uploadEntries)}
-          />
-        )
+        <>
+          {entries.some(hasTypedFields) && (
+            <IconButton
+              icon={Copy}
+              tone="brand"
+              label={t('copyAll')}
+              onPress={() => copyText(entries)}
+            />
+          )}
+          {uploadEntries.length > 0 && (
+            <IconButton
+              icon={Share}
+              tone="brand"
+              label={t('shareAll')}
+              onPress={() => shareEntries(uploadEntries)}
+            />
+          )}
+        </>
       }
       banner={!isOnline && <Banner icon={CloudOff} message={t('offline')} />}
       footer={

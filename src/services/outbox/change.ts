@@ -22,3 +22,7 @@ export interface Change extends ChangeInput {
   /** Set when the server has accepted the change. */
   ackSequence?: number;
 }
+
+export function compareChanges(left: Change, right: Change): number {
+  return left.sequence - right.sequence;
+}

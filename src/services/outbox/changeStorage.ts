@@ -1,6 +1,6 @@
 import type { LocalFile } from '../../device/files';
 import type { StorageDevice } from '../storage/storageDevice';
-import type { Change } from './change';
+import { compareChanges, type Change } from './change';
 
 /** One key-value entry per change, and one persistent file per upload, under the account's own prefix. */
 export function createChangeStorage(
@@ -34,7 +34,7 @@ export function createChangeStorage(
           await files.removePath(getUploadFile(name));
         }
       }
-      return changes.sort((left, right) => left.sequence - right.sequence);
+      return changes.sort(compareChanges);
     },
     async saveUpload(changeId: string, source: LocalFile): Promise<LocalFile> {
       await files.copyFile(source, getUploadFile(changeId));

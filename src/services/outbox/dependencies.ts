@@ -53,11 +53,22 @@ export function removeReferences(
 ): Change {
   const isRemoved = (item: unknown) =>
     typeof item === 'string' && ids.includes(item);
-  const json = JSON.stringify(change, (_key, item: unknown) => {
+  const effects = change.effects.filter(({ record }) => !isRemoved(record.id));
+  const json = JSON.stringify({ ...change, effects }, (_key, item: unknown) => {
     if (Array.isArray(item)) {
       return item.filter(element => !isRemoved(element));
     }
     return isRemoved(item) ? null : item;
   });
   return JSON.parse(json) as Change;
+}
+
+export function replaceReferences(
+  change: Change,
+  previousId: string,
+  nextId: string,
+): Change {
+  return JSON.parse(
+    JSON.stringify(change).replaceAll(previousId, nextId),
+  ) as Change;
 }

@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { NamedFile } from '../../device/files';
 import { createId } from '../createId';
-import type { Change, ChangeInput } from './change';
+import { compareChanges, type Change, type ChangeInput } from './change';
 import type { ChangeStorage } from './changeStorage';
 import {
   listRecordIds,
   listReferencedIds,
   removeReferences,
+  replaceReferences,
 } from './dependencies';
 
 /** Acknowledged changes are kept for the cached responses that predate them. */
@@ -58,6 +59,22 @@ export async function loadOutbox(storage: ChangeStorage) {
     }
   }
 
+  function createChange(id: string, input: ChangeInput): Change {
+    // The JSON round trip drops undefined fields, as a restart would.
+    const effects = JSON.parse(
+      JSON.stringify(input.effects),
+    ) as Change['effects'];
+    return {
+      ...input,
+      version: 1,
+      id,
+      sequence: createSequence(),
+      createdAt: new Date().toISOString(),
+      referencedIds: listReferencedIds(input.request),
+      effects,
+    };
+  }
+
   /** Resolves when the change, with its own copy of the file, will survive a restart. */
   async function addChange(input: ChangeInput): Promise<void> {
     const id = createId();
@@ -69,20 +86,7 @@ export async function loadOutbox(storage: ChangeStorage) {
         file: await storage.saveUpload(id, upload.file),
       },
     };
-    // The JSON round trip drops undefined fields, as a restart would.
-    const effects = JSON.parse(
-      JSON.stringify(input.effects),
-    ) as Change['effects'];
-    const change: Change = {
-      ...input,
-      version: 1,
-      id,
-      sequence: createSequence(),
-      createdAt: new Date().toISOString(),
-      referencedIds: listReferencedIds(request),
-      request,
-      effects,
-    };
+    const change = createChange(id, { ...input, request });
     unsavedIds.add(id);
     store.setState(({ changes }) => ({ changes: [...changes, change] }));
     try {
@@ -141,12 +145,48 @@ export async function loadOutbox(storage: ChangeStorage) {
     await removeChanges([discardedChange]);
   }
 
+  /** Points the queued changes that refer to `previousId` at `nextId`, and queues `creation` ahead of them. */
+  async function redirectChanges(
+    previousId: string,
+    nextId: string,
+    creation: ChangeInput,
+  ): Promise<void> {
+    const redirectedChanges = listQueuedChanges()
+      .filter(change => change.referencedIds.includes(previousId))
+      .map(change => ({
+        ...replaceReferences(change, previousId, nextId),
+        rejection: undefined,
+      }));
+    const [firstChange] = redirectedChanges;
+    if (!firstChange) {
+      return;
+    }
+    // Sequences are otherwise integers, so this one sorts directly before `firstChange`.
+    const sequence = firstChange.sequence - 0.5;
+    // The creation is stored last, so that a second attempt cannot leave two of them.
+    const newChanges = [
+      ...redirectedChanges,
+      { ...createChange(createId(), creation), sequence },
+    ];
+    for (const change of newChanges) {
+      await storage.saveChange(change);
+    }
+    // One update, because the sender would send a partly redirected queue out of order.
+    store.setState(({ changes }) => ({
+      changes: changes
+        .filter(({ id }) => !newChanges.some(change => change.id === id))
+        .concat(newChanges)
+        .sort(compareChanges),
+    }));
+  }
+
   return {
     store,
     listQueuedChanges,
     addChange,
     acknowledgeChange,
     discardChange,
+    redirectChanges,
     unlinkRecords,
     removeChanges,
     isSaved: (change: Change) => !unsavedIds.has(change.id),

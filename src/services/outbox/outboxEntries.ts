@@ -2,6 +2,7 @@ import { photoCollection } from '../photos/photoCollection';
 import type { Change } from './change';
 import { listUnblockedChanges } from './dependencies';
 import { isQueued } from './outbox';
+import { listTypedFields, type TypedField } from './typedFields';
 
 /** `blocked` waits for an earlier change. `inaccessible` belongs to a site that the user can no longer open. */
 export type ChangeState =
@@ -13,6 +14,7 @@ export interface OutboxEntry {
   state: ChangeState;
   /** The photo that the change uploads or edits. */
   photoId: string | undefined;
+  typedFields: TypedField[];
 }
 
 /** The queued ones among `changes`, in order, each with its state. */
@@ -45,6 +47,7 @@ export function listOutboxEntries(
       ({ collection, type }) =>
         collection === photoCollection.name && type !== 'delete',
     )?.record.id,
+    typedFields: listTypedFields(change),
   }));
 }
 
@@ -55,4 +58,8 @@ export function hasFailed({ state }: OutboxEntry): boolean {
 
 export function hasUpload({ change }: OutboxEntry): boolean {
   return change.request.upload !== undefined;
+}
+
+export function hasTypedFields({ typedFields }: OutboxEntry): boolean {
+  return typedFields.length > 0;
 }

@@ -13,11 +13,14 @@ import { schedules, serviceEntries } from '../../db/schema/maintenance';
 import {
   deleteSiteRecord,
   getSiteRecord,
-  lockSiteRecord,
   matchSiteRecord,
   updateSiteRecord,
 } from '../../db/siteRecords';
-import { createFieldError, requireRow } from '../../http/errors';
+import {
+  createFieldError,
+  createNotFoundError,
+  requireRow,
+} from '../../http/errors';
 import { handleRoute, type SiteContext } from '../../http/routeHandler';
 import { rejectFutureDate } from '../sites/rejectFutureDate';
 import { resolveUnit } from '../sites/resolveUnit';
@@ -46,8 +49,23 @@ async function loadEntry({ db, site }: SiteContext, id: string) {
   );
 }
 
-async function lockSchedule(context: SiteContext, scheduleId: string | null) {
-  return scheduleId ? lockSiteRecord(context, schedules, scheduleId) : null;
+/** The 404 error names a missing schedule, so that the app can send its service without the link. */
+async function lockSchedule(
+  { db, site }: SiteContext,
+  scheduleId: string | null,
+) {
+  if (!scheduleId) {
+    return null;
+  }
+  const [schedule] = await db
+    .select()
+    .from(schedules)
+    .where(matchSiteRecord(schedules, site.id, scheduleId))
+    .for('no key update');
+  if (!schedule) {
+    throw createNotFoundError([scheduleId]);
+  }
+  return schedule;
 }
 
 /** A queued request can name a due date that has since been moved earlier. */
