@@ -26,6 +26,8 @@ export interface ViewfinderProps {
   style?: StyleProp<ViewStyle>;
   /** Called when `capturePhoto` becomes available, and again after `facing` changes. */
   onReady(capabilities: CameraCapabilities): void;
+  /** Reports the clockwise rotation that keeps a view upright when the phone turns and the screen does not. */
+  onRotationChange(rotationDegrees: number): void;
   /** There is no camera, or it failed. */
   onError(error: Error): void;
 }

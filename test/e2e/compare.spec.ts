@@ -56,6 +56,16 @@ async function measureBeforeFraction(slider) {
   );
 }
 
+function turnPhoneCounterClockwise(page) {
+  return page.evaluate(() =>
+    window.dispatchEvent(
+      new DeviceMotionEvent('devicemotion', {
+        accelerationIncludingGravity: { x: 9.8, y: 0, z: 0 },
+      }),
+    ),
+  );
+}
+
 test('dragging the slider reveals the earlier photo up to the finger', async ({
   page,
   owner,
@@ -135,6 +145,46 @@ test('a retake is filed under the unit and paired with the earlier photo', async
     retakeOfId: earlierPhoto.id,
     hasCaptureTime: true,
   });
+});
+
+test('a landscape photo fills the viewfinder, upright, once the phone is turned', async ({
+  page,
+  owner,
+  site,
+}) => {
+  await createPhotoClient(owner, site).uploadPhoto(visits[0]);
+  await openCompare(page, owner);
+  await pressButton(page, 'Retake from this angle');
+  await expect(getVisibleText(page, /^Turn the phone/)).toBeVisible();
+  await turnPhoneCounterClockwise(page);
+  await expect(getVisibleText(page, /^Line up/)).toBeVisible();
+  await saveScreenshots(page, 'compare-retake-turned');
+
+  // Over a black picture, the photo's red top left quadrant shows at 40% brightness.
+  const viewfinder = await page
+    .locator('video')
+    .screenshot({ style: 'video { filter: brightness(0); }' });
+  expect(await findColorBounds(viewfinder, '#660000')).toEqual({
+    left: expect.closeTo(0.5, 1),
+    top: expect.closeTo(0, 1),
+    right: expect.closeTo(1, 1),
+    bottom: expect.closeTo(0.5, 1),
+  });
+});
+
+test('photos of the same day are labelled with their times', async ({
+  page,
+  owner,
+  site,
+}) => {
+  const client = createPhotoClient(owner, site);
+  await client.uploadPhoto({ takenAt: '2025-10-02T13:00:00Z' });
+  await client.uploadPhoto({ takenAt: '2025-10-02T19:30:00Z' });
+  await openCompare(page, owner);
+
+  await expect(page.getByRole('slider')).toHaveAccessibleName(
+    'Divider between 9:00 AM and 3:30 PM',
+  );
 });
 
 test('the compared photos are shared in date order', async ({

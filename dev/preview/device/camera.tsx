@@ -18,16 +18,30 @@ const videoStyle: CSSProperties = {
   objectFit: 'cover',
 };
 
+/** In m/s². Gravity along the device's short edge exceeds this past a turn of 45 degrees. */
+const SIDEWAYS_ACCELERATION = 7;
+
 function Viewfinder({
   ref,
   facing,
   isActive,
   style,
   onReady,
+  onRotationChange,
   onError,
 }: ViewfinderProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
   const handleError = useEffectEvent(onError);
+
+  useEffect(() => {
+    function handleMotion(event: DeviceMotionEvent) {
+      const acceleration = event.accelerationIncludingGravity?.x ?? 0;
+      const isSideways = Math.abs(acceleration) > SIDEWAYS_ACCELERATION;
+      onRotationChange(isSideways ? Math.sign(acceleration) * 90 : 0);
+    }
+    window.addEventListener('devicemotion', handleMotion);
+    return () => window.removeEventListener('devicemotion', handleMotion);
+  }, [onRotationChange]);
 
   useEffect(() => {
     const video = videoRef.current;

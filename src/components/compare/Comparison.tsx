@@ -10,7 +10,7 @@ import { useRetakePhoto } from '../../hooks/compare/useRetakePhoto';
 import type { RecordList } from '../../hooks/data/useRecordList';
 import { usePermission } from '../../hooks/sites/usePermission';
 import { useSite } from '../../hooks/sites/useSite';
-import { formatShortDay, formatTime, joinDetails } from '../../i18n/formatters';
+import { formatShortDay, formatTime } from '../../i18n/formatters';
 import { countDaysApart } from '../../services/compare/photoPair';
 import { spacing } from '../../theme';
 import { QueryFallback } from '../site/QueryFallback';
@@ -54,11 +54,11 @@ export function Comparison({
   const [mode, setMode] = useState<(typeof modes)[number]>('slider');
   const isSameDay = pair && countDaysApart(pair, timeZone) === 0;
 
+  /** Photos of one day show their times, because half of the slider is too narrow for a date and a time. */
   function formatDate({ takenAt, hasCaptureTime }: Photo): string {
-    const date = joinDetails([
-      formatShortDay(getCalendarDate(takenAt, timeZone)),
-      isSameDay && hasCaptureTime && formatTime(takenAt, timeZone),
-    ]);
+    const date = isSameDay
+      ? formatTime(takenAt, timeZone)
+      : formatShortDay(getCalendarDate(takenAt, timeZone));
     return hasCaptureTime ? date : t('uploadedOn', { date });
   }
 

@@ -1,5 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useState } from 'react';
@@ -16,10 +14,10 @@ import { useCameraCapture } from '../../hooks/photos/useCameraCapture';
 import { useSite } from '../../hooks/sites/useSite';
 import type { PreparedPhoto } from '../../services/photos/preparePhoto';
 import { spacing } from '../../theme';
-import { Button, IconButton, OverlayBadge, Screen, TextButton } from '../ui';
+import { Button, OverlayBadge, Screen, TextButton } from '../ui';
 import { CameraControls } from './CameraControls';
 import { CameraFrame } from './CameraFrame';
-import { PhotoImage } from './PhotoImage';
+import { RetakeOverlay } from './RetakeOverlay';
 import { ShotStrip } from './ShotStrip';
 
 const nextFlashModes: Record<FlashMode, FlashMode> = {
@@ -58,7 +56,7 @@ export function CameraSession<Shot extends PreparedPhoto>({
   );
   const [facing, setFacing] = useState<CameraFacing>('back');
   const [flashMode, setFlashMode] = useState<FlashMode>('auto');
-  const [isOverlayVisible, setIsOverlayVisible] = useState(true);
+  const [rotationDegrees, setRotationDegrees] = useState(0);
   const isLandscape = width > height;
   const shotCount = shots.length + pendingCount;
 
@@ -96,29 +94,14 @@ export function CameraSession<Shot extends PreparedPhoto>({
             flashMode={capabilities?.hasFlash ? flashMode : 'off'}
             isActive={isFocused}
             onReady={setCapabilities}
+            onRotationChange={setRotationDegrees}
             onError={onError}
             style={StyleSheet.absoluteFill}
           />
-          {overlayPhotoId && isOverlayVisible && (
-            <>
-              <PhotoImage
-                photoId={overlayPhotoId}
-                variant="image"
-                resizeMode="contain"
-                style={[StyleSheet.absoluteFill, styles.overlay]}
-              />
-              <OverlayBadge corner="topLeft" label={t('camera.overlayHint')} />
-            </>
-          )}
           {overlayPhotoId && (
-            <IconButton
-              variant="overlay"
-              icon={isOverlayVisible ? EyeOff : Eye}
-              label={t(
-                isOverlayVisible ? 'camera.hideOverlay' : 'camera.showOverlay',
-              )}
-              onPress={() => setIsOverlayVisible(!isOverlayVisible)}
-              style={styles.overlayButton}
+            <RetakeOverlay
+              photoId={overlayPhotoId}
+              rotationDegrees={rotationDegrees}
             />
           )}
           {shots.length > 0 && (
@@ -162,12 +145,6 @@ export function CameraSession<Shot extends PreparedPhoto>({
 const styles = StyleSheet.create({
   body: { flex: 1 },
   landscapeBody: { flexDirection: 'row' },
-  overlay: { opacity: 0.4 },
-  overlayButton: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-  },
   panel: { gap: spacing.lg, padding: spacing.lg },
   landscapePanel: { width: 300, justifyContent: 'center' },
 });

@@ -4,6 +4,7 @@ import {
   useImperativeHandle,
   useState,
 } from 'react';
+import { Platform } from 'react-native';
 import {
   Camera as CameraView,
   CommonResolutions,
@@ -14,6 +15,9 @@ import {
 import type { Camera, ViewfinderProps } from '../camera';
 import { moveToTemporaryArea } from './paths';
 
+/** VisionCamera names a counter-clockwise turn `left` on iOS and `right` on Android. */
+const ROTATION_SIGN = Platform.OS === 'android' ? -1 : 1;
+
 function Viewfinder({
   ref,
   facing,
@@ -21,6 +25,7 @@ function Viewfinder({
   isActive,
   style,
   onReady,
+  onRotationChange,
   onError,
 }: ViewfinderProps) {
   const devicesByFacing = {
@@ -69,6 +74,7 @@ function Viewfinder({
       enableNativeTapToFocusGesture
       onStarted={() => setIsStarted(true)}
       onStopped={() => setIsStarted(false)}
+      onUIRotationChanged={degrees => onRotationChange(ROTATION_SIGN * degrees)}
       onError={onError}
     />
   );
