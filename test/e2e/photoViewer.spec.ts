@@ -92,6 +92,26 @@ test('a swipe and the arrow buttons move between photos', async ({
   await expect(getVisibleText(page, '1 of 2')).toBeVisible();
 });
 
+test.describe('a long caption', () => {
+  test.beforeEach(async ({ page, owner, client }) => {
+    const caption = 'The damp patch has spread. '.repeat(30).trim();
+    await openViewer(page, owner, await client.uploadPhoto({ caption }));
+  });
+
+  test('leaves the upload time and Edit in view', async ({ page }) => {
+    await expect(getVisibleText(page, /^Uploaded/)).toBeInViewport();
+    await expect(getButton(page, 'Edit caption and unit')).toBeInViewport();
+    await saveScreenshots(page, 'photo-viewer-long-caption');
+  });
+
+  test('expands on a tap', async ({ page }) => {
+    await pressButton(page, /Show all$/);
+
+    const { height } = await getButton(page, /Show less$/).boundingBox();
+    expect(height).toBeGreaterThan(200);
+  });
+});
+
 test('the caption and unit can be edited', async ({
   page,
   owner,

@@ -15,6 +15,7 @@ import type { LocalRecord } from '../../../services/outbox/applyEffects';
 import { isUnsentPhoto } from '../../../services/photos/photoGroups';
 import { sizes, spacing } from '../../../theme';
 import { Icon, Text, TextButton, type IconComponent } from '../../ui';
+import { PhotoCaption } from './PhotoCaption';
 import { PhotoDetailsSheet } from './PhotoDetailsSheet';
 import { PhotoLinks } from './PhotoLinks';
 
@@ -48,13 +49,9 @@ export function PhotoDetailsPanel({ photo }: { photo: LocalRecord<Photo> }) {
   return (
     <View style={styles.panel}>
       <View style={[styles.line, styles.captionLine]}>
-        <Text
-          variant="bodyStrong"
-          tone={photo.caption ? undefined : 'secondary'}
-          style={styles.fill}
-        >
-          {photo.caption || t('viewer.noCaption')}
-        </Text>
+        <View style={styles.caption}>
+          <PhotoCaption caption={photo.caption} />
+        </View>
         {canEdit && (
           <TextButton
             isCompact
@@ -84,7 +81,8 @@ export function PhotoDetailsPanel({ photo }: { photo: LocalRecord<Photo> }) {
 const styles = StyleSheet.create({
   panel: { gap: 6, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  captionLine: { minHeight: sizes.touchTarget },
+  captionLine: { alignItems: 'flex-start', minHeight: sizes.touchTarget },
+  caption: { flex: 1, paddingTop: spacing.md },
   fill: { flex: 1 },
   editButton: { marginRight: -spacing.sm },
 });
