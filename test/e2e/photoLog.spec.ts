@@ -75,6 +75,17 @@ test.describe('with photos of two units', () => {
     await saveScreenshots(page, 'photo-log-month');
   });
 
+  test('offline: the months of the cached log can be jumped to', async ({
+    page,
+  }) => {
+    await setOffline(page, true);
+    await pressButton(page, 'More');
+    await pressButton(page, 'Jump to a month');
+    await page.getByRole('radio', { name: 'January 2026' }).click();
+
+    await expect(getPhotoTiles(page)).toHaveCount(1);
+  });
+
   test('a past upload opens the photos of its batch', async ({ page }) => {
     await pressButton(page, 'More');
     await pressButton(page, 'Past uploads');

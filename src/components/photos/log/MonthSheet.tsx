@@ -1,11 +1,7 @@
-import { photoRoutes } from '@siteroll/core/contracts/photos';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../../hooks/data/useApiQuery';
+import { usePhotoMonths } from '../../../hooks/photos/usePhotoMonths';
 import { formatMonth } from '../../../i18n/formatters';
-import {
-  buildUnitQuery,
-  type PhotoFilter,
-} from '../../../services/photos/photoFilter';
+import type { PhotoFilter } from '../../../services/photos/photoFilter';
 import { QueryFallback } from '../../site/QueryFallback';
 import { Sheet } from '../../ui';
 import { OptionList } from '../../ui/OptionList';
@@ -26,10 +22,8 @@ export function MonthSheet({
   onClose,
 }: MonthSheetProps) {
   const { t } = useTranslation('photos');
-  const query = useApiQuery(photoRoutes.listMonths, {
-    query: buildUnitQuery(unit),
-  });
-  const options = query.data?.items.map((month, index) => ({
+  const { query, months } = usePhotoMonths(unit);
+  const options = months?.map((month, index) => ({
     value: index === 0 ? null : month,
     label: formatMonth(month),
   }));
