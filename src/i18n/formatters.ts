@@ -87,8 +87,8 @@ const formatHourAndMinute = createZonedFormatter({
 
 /** "9:12 AM", as the wall time in `timeZone`. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  // Some ICU versions put U+202F before the day period.
-  return formatHourAndMinute(instant, timeZone).replace(/\s/g, ' ');
+  // The space before the day period varies by ICU version. A no-break space keeps a time on one line.
+  return formatHourAndMinute(instant, timeZone).replace(/\s/g, '\u00a0');
 }
 
 /** "8 AM", from an hour between 0 and 23. */

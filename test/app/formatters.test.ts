@@ -51,14 +51,14 @@ test.each([
 
 test('formatTime uses the given time zone', () => {
   expect(formatTime('2027-01-08T14:12:00Z', 'America/New_York')).toBe(
-    '9:12 AM',
+    '9:12\u00a0AM',
   );
 });
 
 test('formatDayAndTime takes the day from the given time zone', () => {
   expect(
     formatDayAndTime('2027-01-08T17:30:00Z', 'Asia/Singapore', today),
-  ).toBe('Sat, Jan 9, 1:30 AM');
+  ).toBe('Sat, Jan 9, 1:30\u00a0AM');
 });
 
 test.each([
