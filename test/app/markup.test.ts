@@ -93,11 +93,28 @@ describe('labels', () => {
     });
   });
 
+  test.each([
+    ['a joined emoji', '👨🏽‍🔧'],
+    ['a flag', '🇲🇽'],
+    ['a letter with marks', 'ที่'],
+  ])('wrapping does not split %s', (_description, grapheme) => {
+    const firstLine = `${'a'.repeat(17)}${grapheme}`;
+    expect(wrapLabelText(`${firstLine}b`)).toEqual([firstLine, 'b']);
+  });
+
   test('a label stays inside the photo', () => {
     assertProperty(
-      fc.record({ text: labelArbitrary, center: pointArbitrary }),
-      mark => {
-        const { center, width, height } = layOutLabel(mark, 18, PHOTO_SIZE);
+      fc.record({
+        text: labelArbitrary,
+        center: pointArbitrary,
+        textWidthEm: fc.integer({ min: 1, max: 60 }),
+      }),
+      ({ textWidthEm, ...mark }) => {
+        const { center, width, height } = layOutLabel(
+          mark,
+          textWidthEm,
+          PHOTO_SIZE,
+        );
         expect(Math.min(center.x, PHOTO_SIZE.width - center.x)).toBeGreaterThan(
           width / 2 - 0.01,
         );

@@ -3,10 +3,12 @@ import { clampToPhoto, type Point, type TextMark } from './marks';
 
 export const MAX_LABEL_LENGTH = 60;
 
-/** As a fraction of the photo's shorter edge, which then fits a line of the widest letters. */
+/** As a fraction of the photo's shorter edge. */
 const FONT_SIZE_RATIO = 0.05;
-/** Up to 18 characters that end at a space, or else exactly 18. */
-const LINE_PATTERN = /\S.{0,17}(?=\s|$)|\S{18}/gu;
+const MAX_LINE_GRAPHEMES = 18;
+/** A flag, or a character with its marks, skin tone and joined emoji. Hermes has no `Intl.Segmenter`. */
+const GRAPHEME_PATTERN =
+  /\p{Regional_Indicator}{2}|.(?:\p{Mark}|\p{Emoji_Modifier}|\u200d.)*/gu;
 
 // These lengths are in ems.
 const LINE_HEIGHT = 1.25;
@@ -22,20 +24,35 @@ export interface LabelLayout extends ImageSize {
 
 /** SVG text does not wrap by itself. */
 export function wrapLabelText(text: string): string[] {
-  return text.replace(/\s+/g, ' ').trim().match(LINE_PATTERN) ?? [];
+  const graphemes = text.replace(/\s+/g, ' ').trim().match(GRAPHEME_PATTERN);
+  if (!graphemes) {
+    return [];
+  }
+  if (graphemes.length <= MAX_LINE_GRAPHEMES) {
+    return [graphemes.join('')];
+  }
+  const spaceIndex = graphemes.lastIndexOf(' ', MAX_LINE_GRAPHEMES);
+  const endIndex = spaceIndex > 0 ? spaceIndex : MAX_LINE_GRAPHEMES;
+  return [
+    graphemes.slice(0, endIndex).join(''),
+    ...wrapLabelText(graphemes.slice(endIndex).join('')),
+  ];
 }
 
-/** `textWidthEm` is the measured width of the longest line. The label is kept inside the photo. */
+/** `textWidthEm` is the measured width of the longest line. The label moves and shrinks to stay inside the photo. */
 export function layOutLabel(
   mark: Pick<TextMark, 'text' | 'center'>,
   textWidthEm: number,
   photoSize: ImageSize,
 ): LabelLayout {
-  const fontSize =
-    Math.min(photoSize.width, photoSize.height) * FONT_SIZE_RATIO;
+  const widthEm = textWidthEm + 2 * PADDING_X;
+  const fontSize = Math.min(
+    Math.min(photoSize.width, photoSize.height) * FONT_SIZE_RATIO,
+    photoSize.width / widthEm,
+  );
   const lines = wrapLabelText(mark.text);
   const size = {
-    width: (textWidthEm + 2 * PADDING_X) * fontSize,
+    width: widthEm * fontSize,
     height: (lines.length * LINE_HEIGHT + 2 * PADDING_Y) * fontSize,
   };
   const center = clampToPhoto(mark.center, photoSize, size);
