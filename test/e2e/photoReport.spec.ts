@@ -142,6 +142,24 @@ test('report: HTML in a caption stays text', async ({ page, owner, site }) => {
   expect((await sharePdf(page)).text).toContain(caption);
 });
 
+test('report: emoji and other scripts are drawn between the words of a caption', async ({
+  page,
+  owner,
+  site,
+}) => {
+  const caption = 'Leak 👨‍🔧 水漏れ تسرب upstairs';
+  await createPhotoClient(owner, site).uploadPhoto({ caption });
+  await openReport(page, owner);
+
+  // The preview draws each word that its font lacks as an image.
+  const { images, findText } = await sharePdf(page);
+  const wordImages = images.filter(
+    ({ left, right }) =>
+      left >= findText('Leak').right && right <= findText('upstairs').left,
+  );
+  expect(wordImages).toHaveLength(3);
+});
+
 test('report: photos with EXIF orientations 1 to 8 are upright and unmirrored', async ({
   page,
   owner,

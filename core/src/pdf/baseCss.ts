@@ -45,6 +45,6 @@ th, .overline { color: var(--text-secondary); font-size: 11px; font-weight: 600;
 .danger { color: var(--danger); font-weight: 600; }
 .caution { color: var(--caution); font-weight: 600; }
 .amount { text-align: right; font-variant-numeric: tabular-nums; white-space: nowrap; }
-.multiline { white-space: pre-line; }
+.multiline { white-space: pre-line; unicode-bidi: plaintext; }
 .unbroken { break-inside: avoid; }
 `;

@@ -13,7 +13,10 @@ function createFontLoader(pdf: PDFDocument, fontFiles: FontFile[]): FontLoader {
   return pMemoize(async (weight: number) => {
     const { content } =
       fontFiles.find(file => file.weight >= weight) ?? fontFiles.at(-1)!;
-    return pdf.embedFont(content, { features: { calt: false, liga: false } });
+    const font = await pdf.embedFont(content, {
+      features: { calt: false, liga: false },
+    });
+    return { font, codePoints: new Set(font.getCharacterSet()) };
   });
 }
 
