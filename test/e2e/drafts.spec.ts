@@ -213,6 +213,19 @@ test('an edited and assigned ticket draft survives a restart and is saved', asyn
     ]);
 });
 
+test('a full name is not cut off on a narrow phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await submitTicket(page, TICKET);
+
+  const isClipped = await getVisibleText(page, 'Dana Whitfield').evaluate(
+    element =>
+      element.scrollWidth > element.clientWidth ||
+      element.scrollHeight > element.clientHeight,
+  );
+  expect(isClipped).toBe(false);
+  await saveScreenshots(page, 'drafts-narrow');
+});
+
 test('a card warns of a similar unfinished task in its unit', async ({
   page,
 }) => {

@@ -21,7 +21,7 @@ export function DraftFieldTile({ label, value, onPress }: DraftFieldTileProps) {
       onPress={onPress}
       style={({ pressed }) => [styles.tile, getFeedbackStyle(pressed)]}
     >
-      <InputFrame isHighlighted={isBlank} hasError={false}>
+      <InputFrame isHighlighted={isBlank} hasError={false} style={styles.frame}>
         <View style={styles.content}>
           <Text variant="small" tone="secondary">
             {label}
@@ -29,7 +29,7 @@ export function DraftFieldTile({ label, value, onPress }: DraftFieldTileProps) {
           <Text
             variant="bodyStrong"
             tone={isBlank ? 'caution' : undefined}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {text}
           </Text>
@@ -41,6 +41,7 @@ export function DraftFieldTile({ label, value, onPress }: DraftFieldTileProps) {
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1 },
+  frame: { flexGrow: 1, alignItems: 'flex-start' },
   content: {
     flex: 1,
     paddingHorizontal: spacing.md,

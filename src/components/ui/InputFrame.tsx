@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, useTheme } from '../../theme';
 
 export interface InputStateProps {
@@ -11,6 +11,7 @@ export interface InputStateProps {
 interface InputFrameProps extends InputStateProps {
   isFocused?: boolean;
   hasError: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -19,6 +20,7 @@ export function InputFrame({
   isHighlighted,
   isDisabled,
   hasError,
+  style,
   children,
 }: InputFrameProps) {
   const { colors, tints } = useTheme();
@@ -35,6 +37,7 @@ export function InputFrame({
         ],
         isFocused && { borderColor: colors.brand },
         hasError && { borderColor: colors.danger },
+        style,
       ]}
     >
       {children}
