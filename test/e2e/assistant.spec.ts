@@ -158,6 +158,37 @@ test('Stop aborts the model and keeps the streamed text', async ({
   await expect(getVisibleText(page, 'There is one leak')).toBeVisible();
 });
 
+async function reopenAssistant(page) {
+  await pressButton(page, 'Back');
+  await openTile(page, 'assistant');
+}
+
+test('an answer continues after the screen is closed and reopened', async ({
+  page,
+  owner,
+  modelServer,
+}) => {
+  modelServer.setReply(response =>
+    response.write(formatStreamChunk('There is one leak')),
+  );
+  await openAssistant(page, owner);
+  await askQuestion(page, 'Any leaks?');
+  await reopenAssistant(page);
+  await expect(getVisibleText(page, 'There is one leak')).toBeVisible();
+  await expect(getButton(page, 'Stop')).toBeVisible();
+});
+
+test('a failed question is kept after the screen is closed and reopened', async ({
+  page,
+  owner,
+}) => {
+  await openAssistant(page, owner);
+  await askQuestion(page, 'Any leaks?');
+  await reopenAssistant(page);
+  await expect(getQuestionField(page)).toHaveValue('Any leaks?');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
 test('Clear chat deletes the history', async ({ page, owner }) => {
   await openAssistant(page, owner);
   await askQuestion(page, 'What is the gate code?');

@@ -6,7 +6,7 @@ import {
   type DraftQueue,
 } from '../../services/drafts/draftQueue';
 import { createDraftStore } from '../../services/drafts/draftStore';
-import type { StateStore } from '../../services/storage/stateStore';
+import { createSiteRegistry } from '../../services/siteRegistry';
 import { useAccount } from '../app/useAccount';
 import { useDescribeError } from '../app/useErrorToast';
 import { usePhotoLoader } from '../photos/usePhotoLoader';
@@ -16,8 +16,7 @@ import { useSite } from '../sites/useSite';
 /** Longer than OCR and the server's default model timeout together. */
 const DRAFT_TIMEOUT_MS = 150_000;
 
-// One queue for each account and site, so a batch continues when its screen closes.
-const queuesByAccount = new WeakMap<StateStore, Map<string, DraftQueue>>();
+const getQueue = createSiteRegistry<DraftQueue>();
 
 export function useDraftQueue(): DraftQueue {
   const account = useAccount();
@@ -51,15 +50,11 @@ export function useDraftQueue(): DraftQueue {
     });
   }
 
-  const queues =
-    queuesByAccount.get(account.state) ?? new Map<string, DraftQueue>();
-  const queue =
-    queues.get(siteId) ??
+  return getQueue(account, siteId, () =>
     createDraftQueue({
       store: createDraftStore(account, files, siteId),
       requestDraft,
       describeError,
-    });
-  queuesByAccount.set(account.state, queues.set(siteId, queue));
-  return queue;
+    }),
+  );
 }

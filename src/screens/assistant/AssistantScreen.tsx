@@ -1,11 +1,9 @@
 import Eraser from 'lucide-react-native/icons/eraser';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatStart } from '../../components/assistant/ChatStart';
 import { ExchangeList } from '../../components/assistant/ExchangeList';
 import { FailureBanner } from '../../components/assistant/FailureBanner';
 import { QuestionBar } from '../../components/assistant/QuestionBar';
-import { useDiscardConfirmation } from '../../components/form';
 import { QueryFallback } from '../../components/site/QueryFallback';
 import { SiteScreen } from '../../components/site/SiteScreen';
 import { IconButton, useConfirm } from '../../components/ui';
@@ -25,24 +23,14 @@ export function AssistantScreen() {
     history,
     exchanges,
     failure,
+    inputText,
+    setInputText,
     isAnswering,
     askQuestion,
     stopAnswer,
     clearChat,
   } = useChat();
-  const [inputText, setInputText] = useState('');
   const typedQuestion = inputText.trim();
-  useDiscardConfirmation(typedQuestion !== '');
-
-  async function sendQuestion(question: string) {
-    if (question === typedQuestion) {
-      setInputText('');
-    }
-    const isAnswered = await askQuestion(question);
-    if (!isAnswered) {
-      setInputText(laterText => `${question}\n${laterText}`.trim());
-    }
-  }
 
   async function handleClear() {
     const isConfirmed = await confirm({
@@ -77,14 +65,14 @@ export function AssistantScreen() {
             {failure && (
               <FailureBanner
                 error={failure.error}
-                onRetry={() => sendQuestion(typedQuestion || failure.question)}
+                onRetry={() => askQuestion(typedQuestion || failure.question)}
               />
             )}
             <QuestionBar
               value={inputText}
               isAnswering={isAnswering}
               onChangeText={setInputText}
-              onSend={() => sendQuestion(typedQuestion)}
+              onSend={() => askQuestion(typedQuestion)}
               onStop={stopAnswer}
             />
           </>
@@ -95,7 +83,7 @@ export function AssistantScreen() {
         <ExchangeList exchanges={exchanges} onLoadEarlier={history.loadMore} />
       ) : (
         <QueryFallback query={history}>
-          <ChatStart onAsk={sendQuestion} />
+          <ChatStart onAsk={askQuestion} />
         </QueryFallback>
       )}
     </SiteScreen>
