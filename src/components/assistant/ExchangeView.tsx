@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Exchange } from '../../services/assistant/exchanges';
+import { parseAnswer } from '../../services/assistant/parseAnswer';
 import { spacing, useTheme } from '../../theme';
 import { RecordSummaryRow } from '../search/RecordSummaryRow';
 import { RowGroup, Text } from '../ui';
@@ -32,7 +33,17 @@ export function ExchangeView({
       </Bubble>
       <Bubble author="assistant">
         {answer?.text ? (
-          <Text selectable>{answer.text}</Text>
+          <Text selectable>
+            {parseAnswer(answer.text).map(({ text, isBold }, index) =>
+              isBold ? (
+                <Text key={index} weight="semibold">
+                  {text}
+                </Text>
+              ) : (
+                text
+              ),
+            )}
+          </Text>
         ) : (
           <View style={styles.waiting}>
             <ActivityIndicator
