@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { setTimeout } from 'node:timers/promises';
 import {
   ModelError,
@@ -11,6 +13,8 @@ const STUB_LABEL = '(stub model)';
 const QUOTED_RECORD_COUNT = 3;
 const WORD_DELAY_MS = 20;
 const RECORD_LINE = /^(\[\d+\]) (.*)$/gm;
+const ISO_DATE = /\d{4}-\d{2}-\d{2}/g;
+const HISTORY_FACT = / on \d{4}-\d{2}-\d{2}$/;
 
 const repliesBySchemaName: Record<string, unknown> = {
   task_draft: {
@@ -23,9 +27,18 @@ const repliesBySchemaName: Record<string, unknown> = {
   },
 };
 
+/** Omits a task's history, and writes dates as the prompt asks. */
+function formatFacts(facts: string): string {
+  return facts
+    .split(', ')
+    .filter(fact => !HISTORY_FACT.test(fact))
+    .join(', ')
+    .replace(ISO_DATE, date => format(parseISO(date), 'MMM d, yyyy'));
+}
+
 /** The title and facts of a record, and its sentence that has the most words of the question. */
 function quoteRecord(description: string, question: string): string {
-  const [facts, title = 'Untitled', ...bodyLines] = description
+  const [facts = '', title = 'Untitled', ...bodyLines] = description
     .replace(/\.$/, '')
     .split(' | ');
   const prefixes = (
@@ -37,7 +50,7 @@ function quoteRecord(description: string, question: string): string {
     .join(' ')
     .split(/(?<=[.!?…]) /)
     .sort((first, second) => countMatches(second) - countMatches(first));
-  return `${title} (${facts})${sentence ? `: “${sentence}”` : ''}`;
+  return `${title} (${formatFacts(facts)})${sentence ? `: “${sentence}”` : ''}`;
 }
 
 function quoteRecords(message: string): string {
