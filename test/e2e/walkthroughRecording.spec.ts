@@ -87,6 +87,8 @@ test('acceptance 12: the PDF places each photo beside its transcript segment', a
   await page.getByRole('radio', { name: 'Unit 4B' }).click();
   await saveScreenshots(page, 'walkthrough-start');
   await pressButton(page, 'Start recording');
+  await expect(getVisibleText(page, 'Say what you see')).toBeVisible();
+  await saveScreenshots(page, 'walkthrough-listening');
   await speech.speakPhrase('kitchen is clean');
   await speech.endSession();
   await speech.speakPhrase('the left cabinet hinge is loose');

@@ -3,7 +3,8 @@ import { walkthroughRoutes } from '@siteroll/core/contracts/walkthroughs';
 import { buildRecordLink } from '@siteroll/core/sites/deepLinks';
 import { buildSummary } from '@siteroll/core/walkthroughs/summary';
 import { uploadScene } from '../../dev/demo/uploadScene';
-import { parsePdf } from '../helpers/pdf';
+import { markupColors } from '../../src/theme/colors';
+import { extractJpegs, parsePdf } from '../helpers/pdf';
 import { createSiteClient } from '../helpers/siteClient';
 import {
   getButton,
@@ -16,6 +17,7 @@ import {
 } from './helpers/app';
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
+import { findColorBounds, saveMarkedCopy } from './helpers/markup';
 import {
   exportPdf,
   fetchLatestWalkthrough,
@@ -178,6 +180,23 @@ test('markup in a title, summary or transcript stays text in the PDF', async ({
   const pdf = await parsePdf(await exportPdf(page));
   expect(pdf.text).toContain(title);
   expect(pdf.text.split(text).length - 1).toBe(2);
+});
+
+test('the PDF shows the markup copy of a photo', async ({
+  page,
+  owner,
+  site,
+}) => {
+  await openWriteUp(page, owner, await seedWalkthrough(owner, site));
+  await pressButton(page, 'Open photo 2');
+  await saveMarkedCopy(page);
+  await pressButton(page, 'Back');
+
+  const [, livingRoom] = await extractJpegs(await exportPdf(page));
+  expect(await findColorBounds(livingRoom, markupColors.red)).toMatchObject({
+    left: expect.closeTo(0.4, 1),
+    right: expect.closeTo(0.6, 1),
+  });
 });
 
 test('a segment longer than a page is complete in the PDF', async ({

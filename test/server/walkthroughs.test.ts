@@ -189,6 +189,25 @@ it.each([
   },
 );
 
+it('returns the latest markup copy of a photo', async () => {
+  const { photoClient, photo, walkthrough } = await createWithPhoto();
+  const copy = await photoClient.uploadPhoto({ originalId: photo.id });
+  expect((await getWalkthrough(walkthrough)).markupIdsByPhotoId).toEqual({
+    [photo.id]: copy.id,
+  });
+});
+
+it.each([
+  ['deleted', photoRoutes.delete],
+  ['redacted', photoRoutes.replace],
+])('deletes the stored PDF when a markup copy is %s', async (_name, route) => {
+  const { photoClient, photo, walkthrough } = await createWithPhoto();
+  const copy = await photoClient.uploadPhoto({ originalId: photo.id });
+  await uploadPdf(walkthrough);
+  await photoClient.callRoute(route, copy, { file: await createPlainJpeg() });
+  expect((await getWalkthrough(walkthrough)).pdfUrl).toBeNull();
+});
+
 it.each([
   ['deleted', photoRoutes.delete, null],
   ['redacted', photoRoutes.replace, null],

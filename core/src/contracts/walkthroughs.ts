@@ -42,6 +42,11 @@ const walkthroughSchema = walkthroughFieldsSchema.extend({
   startedAt: timestampSchema,
   finishedAt: timestampSchema.nullable(),
   segments: z.array(segmentSchema).describe('Ordered by `at`.'),
+  // Optional because records that phones have cached or queued may lack it.
+  markupIdsByPhotoId: z
+    .record(z.string(), idSchema)
+    .optional()
+    .describe('The latest markup copy of each photo that has one.'),
   pdfUrl: z.string().nullable(),
   pdfStoredAt: timestampSchema.nullable(),
   createdBy: idSchema,

@@ -68,3 +68,8 @@ export function buildSummary(
     .join('\n');
   return selection.length > MAX_LINE_COUNT ? `${summary}\n…` : summary;
 }
+
+/** The statements of a generated summary, or the paragraphs of an edited one. */
+export function listSummaryLines(summary: string): string[] {
+  return summary.match(/\S.*/g) ?? [];
+}

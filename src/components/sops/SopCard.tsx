@@ -2,7 +2,7 @@ import type { Sop } from '@siteroll/core/contracts/sops';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDisplayedSteps } from '../../hooks/sops/useDisplayedSteps';
+import { useLatestMarkups } from '../../hooks/photos/useLatestMarkups';
 import { useSopProgress } from '../../hooks/sops/useSopProgress';
 import { joinDetails } from '../../i18n/formatters';
 import { useAppNavigation } from '../../navigation/routes';
@@ -19,7 +19,9 @@ export function SopCard({ sop }: { sop: LocalRecord<Sop> }) {
   const { t } = useTranslation(['sops', 'common']);
   const navigation = useAppNavigation();
   const { checkedCount, nextStep } = useSopProgress(sop);
-  const photoIds = useDisplayedSteps(sop).flatMap(step => step.photoId ?? []);
+  const photoIds = useLatestMarkups(sop.steps, sop.markupIdsByPhotoId).flatMap(
+    step => step.photoId ?? [],
+  );
   const stepCount = sop.steps.length;
 
   return (

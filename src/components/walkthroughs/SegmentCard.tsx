@@ -42,7 +42,7 @@ export function SegmentCard({
         {formatTime(at, timeZone)}
       </Text>
       <Text tone={text ? undefined : 'secondary'} selectable={!onEdit}>
-        {text || t('segment.noText')}
+        {text || t(onEdit ? 'segment.addText' : 'segment.noText')}
       </Text>
     </>
   );

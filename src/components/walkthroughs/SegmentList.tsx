@@ -1,28 +1,28 @@
-import type { Segment } from '@siteroll/core/contracts/walkthroughs';
-import { hasContent, listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
+import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
 import { memo } from 'react';
+import { useDisplayedSegments } from '../../hooks/walkthroughs/useDisplayedSegments';
 import { SegmentCard, type SegmentCardProps } from './SegmentCard';
 
 interface SegmentListProps extends Pick<
   SegmentCardProps,
   'onEdit' | 'onOpenMenu'
 > {
-  segments: readonly Segment[];
+  walkthrough: Walkthrough;
 }
 
-function SegmentCards({ segments, ...handlers }: SegmentListProps) {
+function SegmentCards({ walkthrough, ...handlers }: SegmentListProps) {
+  const segments = useDisplayedSegments(walkthrough);
   const photoIds = listPhotoIds(segments);
-  return segments
-    .filter(hasContent)
-    .map((segment, index) => (
-      <SegmentCard
-        key={segment.id}
-        segment={segment}
-        number={index + 1}
-        photoIds={photoIds}
-        {...handlers}
-      />
-    ));
+  return segments.map((segment, index) => (
+    <SegmentCard
+      key={segment.id}
+      segment={segment}
+      number={index + 1}
+      photoIds={photoIds}
+      {...handlers}
+    />
+  ));
 }
 
 /** Memoized, because the recorder renders for every recognized word. */

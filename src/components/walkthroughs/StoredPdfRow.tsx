@@ -22,7 +22,9 @@ export function StoredPdfRow({ walkthrough, storedAt }: StoredPdfRowProps) {
         icon={FileText}
         tone="info"
         title={t('pdf.stored')}
-        subtitle={formatDayAndTime(storedAt, timeZone, today)}
+        subtitle={t('pdf.storedAt', {
+          time: formatDayAndTime(storedAt, timeZone, today),
+        })}
         trailingControl={
           <Button
             isCompact

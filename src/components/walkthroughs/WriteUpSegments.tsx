@@ -22,7 +22,7 @@ export function WriteUpSegments({ walkthrough }: { walkthrough: Walkthrough }) {
   return (
     <Section title={t('writeUp.segments')}>
       <SegmentList
-        segments={walkthrough.segments}
+        walkthrough={walkthrough}
         onEdit={canEdit ? setEditedSegment : undefined}
         onOpenMenu={canEdit ? setMenuSegment : undefined}
       />

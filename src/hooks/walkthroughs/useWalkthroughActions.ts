@@ -116,12 +116,21 @@ export function useWalkthroughActions() {
     return segments;
   }
 
-  function storePdf(walkthrough: Walkthrough, file: NamedFile): Promise<void> {
+  /** The server discards the PDF if an embedded photo, or the original of an embedded copy, is gone. */
+  function storePdf(
+    walkthrough: Walkthrough,
+    file: NamedFile,
+    embeddedPhotoIds: readonly string[],
+  ): Promise<void> {
+    const photoIds = new Set([
+      ...listPhotoIds(walkthrough.segments),
+      ...embeddedPhotoIds,
+    ]);
     const pdfStoredAt = new Date().toISOString();
     return submitChange(walkthroughRoutes.uploadPdf, {
       params: { walkthroughId: walkthrough.id },
       // The last comma stops the outbox from unlinking a single id whose upload is discarded.
-      body: { photoIds: `${listPhotoIds(walkthrough.segments).join(',')},` },
+      body: { photoIds: `${[...photoIds].join(',')},` },
       file,
       label: t('changes.storePdf', { title: walkthrough.title }),
       effects: [walkthroughCollection.update(walkthrough, { pdfStoredAt })],

@@ -18,6 +18,7 @@ import { useErrorToast } from '../app/useErrorToast';
 import { useAttachmentShare } from '../photos/useAttachmentShare';
 import { usePermission } from '../sites/usePermission';
 import { useSite } from '../sites/useSite';
+import { useDisplayedSegments } from './useDisplayedSegments';
 import { useWalkthroughActions } from './useWalkthroughActions';
 
 function usePdfName({ title, startedAt }: Walkthrough): string {
@@ -35,7 +36,8 @@ export function useExportPdf(walkthrough: Walkthrough) {
   const name = usePdfName(walkthrough);
   const canStore = usePermission('walkthroughs', 'write');
   const { storePdf } = useWalkthroughActions();
-  const { title, unit, summary, segments } = walkthrough;
+  const { title, unit, summary } = walkthrough;
+  const segments = useDisplayedSegments(walkthrough);
   const photoIds = listPhotoIds(segments);
   const texts = segments.map(segment => segment.text);
   const { loadPhotoFile, runShare, ...share } = useAttachmentShare(
@@ -44,7 +46,7 @@ export function useExportPdf(walkthrough: Walkthrough) {
 
   async function handleRendered(pdf: NamedFile) {
     if (canStore) {
-      await storePdf(walkthrough, pdf);
+      await storePdf(walkthrough, pdf, photoIds);
     }
   }
 
@@ -60,7 +62,7 @@ export function useExportPdf(walkthrough: Walkthrough) {
       );
       const html = buildWalkthroughHtml(i18n, {
         site,
-        walkthrough,
+        walkthrough: { ...walkthrough, segments },
         imagesByPhotoId,
       });
       return sharePdf(device, { name, html }, options.signal, handleRendered);

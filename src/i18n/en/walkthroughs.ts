@@ -29,6 +29,11 @@ export const walkthroughs = {
       stopped: 'Stopped {{time}}',
       photosOnly: 'Photos only',
     },
+    empty: {
+      title: 'Say what you see',
+      message:
+        'Then take its photo. Each photo keeps your words, and everything is saved as you go.',
+    },
     prompts: {
       nextPhoto: 'Say what you see, then take its photo.',
       previousPhoto: 'Say what this photo shows.',
@@ -73,6 +78,7 @@ export const walkthroughs = {
     menu: 'Options for note {{number}}',
     menuTitle: 'Note {{number}}',
     noText: 'No words',
+    addText: 'Tap to add words',
     edit: 'Edit words',
     makeTask: 'Make a task',
   },
@@ -98,6 +104,7 @@ export const walkthroughs = {
     author: 'Walked by {{name}}',
     badge: 'PDF',
     stored: 'Saved PDF',
+    storedAt: 'As exported {{time}}',
     photoOmitted: 'This photo couldn’t be included.',
     loadFailure_one:
       '{{count}} photo couldn’t be loaded. Check your connection.',

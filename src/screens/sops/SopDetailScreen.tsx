@@ -14,7 +14,7 @@ import { StepCard } from '../../components/sops/StepCard';
 import { Button, ButtonRow } from '../../components/ui';
 import { useSite, useToday } from '../../hooks/sites/useSite';
 import { useSopActions } from '../../hooks/sops/useSopActions';
-import { useDisplayedSteps } from '../../hooks/sops/useDisplayedSteps';
+import { useLatestMarkups } from '../../hooks/photos/useLatestMarkups';
 import { useSopProgress } from '../../hooks/sops/useSopProgress';
 import { useSop } from '../../hooks/sops/useSops';
 import { formatShortDay, joinDetails } from '../../i18n/formatters';
@@ -36,7 +36,7 @@ function SopDetail({ sop }: { sop: LocalRecord<Sop> }) {
     resetProgress,
   } = useSopProgress(sop);
   const listRef = useRef<FlashListRef<SopStep>>(null);
-  const steps = useDisplayedSteps(sop);
+  const steps = useLatestMarkups(sop.steps, sop.markupIdsByPhotoId);
   const subtitle = joinDetails([
     t('stepCount', { count: steps.length }),
     t('updated', {

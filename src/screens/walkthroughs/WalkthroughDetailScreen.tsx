@@ -9,6 +9,7 @@ import { SiteScreen } from '../../components/site/SiteScreen';
 import { ExportActions } from '../../components/walkthroughs/ExportActions';
 import { ResumeActions } from '../../components/walkthroughs/ResumeActions';
 import { StoredPdfRow } from '../../components/walkthroughs/StoredPdfRow';
+import { SummarySection } from '../../components/walkthroughs/SummarySection';
 import { WalkthroughBadges } from '../../components/walkthroughs/WalkthroughBadges';
 import { EditWalkthroughSheet } from '../../components/walkthroughs/WalkthroughSheets';
 import { WriteUpSegments } from '../../components/walkthroughs/WriteUpSegments';
@@ -73,7 +74,7 @@ function WriteUp({ walkthrough }: { walkthrough: LocalRecord<Walkthrough> }) {
       {pdfStoredAt && (
         <StoredPdfRow walkthrough={walkthrough} storedAt={pdfStoredAt} />
       )}
-      <NoteSection title={t('fields.summary')} text={summary} />
+      <SummarySection summary={summary} />
       <WriteUpSegments walkthrough={walkthrough} />
       <NoteSection title={t('writeUp.pendingText')} text={pendingText} />
       {editedRecord && (

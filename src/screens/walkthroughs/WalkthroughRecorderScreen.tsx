@@ -2,11 +2,12 @@ import type {
   Segment,
   Walkthrough,
 } from '@siteroll/core/contracts/walkthroughs';
+import Mic from 'lucide-react-native/icons/mic';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordLoader } from '../../components/site/RecordLoader';
 import { SiteScreen } from '../../components/site/SiteScreen';
-import { TextButton } from '../../components/ui';
+import { EmptyState, TextButton } from '../../components/ui';
 import { PendingText } from '../../components/walkthroughs/PendingText';
 import { PhotosOnlyOffer } from '../../components/walkthroughs/PhotosOnlyOffer';
 import { RecorderControls } from '../../components/walkthroughs/RecorderControls';
@@ -33,6 +34,8 @@ function RecorderView({ walkthrough }: { walkthrough: Walkthrough }) {
   const { recording, updateRecording } = useRecording(walkthrough.id);
   const { unit, segments } = walkthrough;
   const { errorCode } = recorder;
+  const isBlank =
+    segments.length === 0 && !recording.text && !recording.utterance;
   const title = t('recorder.title');
   const subtitle = joinDetails([site.name, unit && formatUnit(unit)]);
 
@@ -65,16 +68,25 @@ function RecorderView({ walkthrough }: { walkthrough: Walkthrough }) {
         recorder={recorder}
         elapsedSeconds={recording.elapsedSeconds}
       />
-      <TranscriptScrollView>
-        <SegmentList segments={segments} onEdit={setEditedSegment} />
-        <PendingText
-          recording={recording}
-          isTyped={recorder.isStopped}
-          isDisabled={recorder.isBusy}
-          hasPreviousPhoto={recorder.photoCount > 0}
-          onChange={fields => updateRecording(fields).catch(showError)}
+      {isBlank && !recorder.isStopped ? (
+        <EmptyState
+          icon={Mic}
+          tone="brand"
+          title={t('recorder.empty.title')}
+          message={t('recorder.empty.message')}
         />
-      </TranscriptScrollView>
+      ) : (
+        <TranscriptScrollView>
+          <SegmentList walkthrough={walkthrough} onEdit={setEditedSegment} />
+          <PendingText
+            recording={recording}
+            isTyped={recorder.isStopped}
+            isDisabled={recorder.isBusy}
+            hasPreviousPhoto={recorder.photoCount > 0}
+            onChange={fields => updateRecording(fields).catch(showError)}
+          />
+        </TranscriptScrollView>
+      )}
       {editedSegment && (
         <SegmentTextSheet
           walkthrough={walkthrough}

@@ -5,7 +5,8 @@ import type {
 import { html } from '@siteroll/core/pdf/html';
 import { buildPdfDocument } from '@siteroll/core/pdf/pdfDocument';
 import { buildPhotoRow, type EmbeddedPhoto } from '@siteroll/core/pdf/photoRow';
-import { hasContent, listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listSummaryLines } from '@siteroll/core/walkthroughs/summary';
 import type { i18n as I18n } from 'i18next';
 import {
   formatDayAndTime,
@@ -16,7 +17,8 @@ import {
 
 const css = `
 .overline { margin-bottom: 4px; }
-.summary { break-inside: auto; line-height: 1.6; }
+.summary { break-inside: auto; }
+.summary .multiline { margin-top: 8px; }
 .segment-text { font-size: 14px; }
 `;
 
@@ -66,9 +68,9 @@ export function buildWalkthroughHtml(
       summary &&
         html`<section class="card summary">
           <p class="overline">${t('fields.summary')}</p>
-          <p class="multiline">${summary}</p>
+          ${listSummaryLines(summary).map(line => html`<p class="multiline">${line}</p>`)}
         </section>`,
-      segments.filter(hasContent).map(buildSegmentRow),
+      segments.map(buildSegmentRow),
     ],
   });
 }

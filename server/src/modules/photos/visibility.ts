@@ -6,6 +6,7 @@ import { logPhotoModules } from '@siteroll/core/photos/photoModules';
 import { and, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { photos } from '../../db/schema/photos';
 import { matchSiteRecord } from '../../db/siteRecords';
+import type { SiteTable } from '../../db/siteTable';
 import { requireRow } from '../../http/errors';
 import type { SiteContext } from '../../http/routeHandler';
 
@@ -14,6 +15,12 @@ export type PhotoRow = typeof photos.$inferSelect;
 interface VisibilityContext extends Pick<SiteContext, 'modules'> {
   site: SiteAccess;
   userId: string | Placeholder;
+}
+
+/** Matches the rows of `linkTable` that link to the row of `photos`, or to a photo that it is a markup copy of. */
+export function matchLinksToPhoto(linkTable: SiteTable<'photoId'>): SQL {
+  return sql`${linkTable.siteId} = ${photos.siteId}
+    and ${linkTable.photoId} = any(${photos.id} || ${photos.ancestorIds})`;
 }
 
 /**
@@ -39,10 +46,8 @@ export function buildPhotoVisibility({
     )
     .flatMap(module => module.photoLinkTables ?? [])
     .map(
-      linkTable => sql`exists (
-        select from ${linkTable}
-        where ${linkTable.siteId} = ${photos.siteId}
-          and ${linkTable.photoId} = any(${photos.id} || ${photos.ancestorIds}))`,
+      linkTable =>
+        sql`exists (select from ${linkTable} where ${matchLinksToPhoto(linkTable)})`,
     );
   return sql`${or(
     canReadLog ? sql`${photos.isInLog}` : undefined,

@@ -12,12 +12,14 @@ import {
 import {
   getSiteRecord,
   lockSiteRecord,
+  matchSiteRecord,
   updateSiteRecord,
 } from '../../db/siteRecords';
 import { createFieldError, createNotFoundError } from '../../http/errors';
 import { handleRoute, type SiteContext } from '../../http/routeHandler';
 import { storeFile } from '../../services/storage/fileStorage';
 import type { DeletionContext } from '../photos/deletePhotos';
+import { matchLinksToPhoto } from '../photos/visibility';
 import { loadWalkthrough } from './queries';
 
 /** The lock makes a concurrent deletion or redaction wait, and then find the new PDF. */
@@ -74,13 +76,9 @@ export async function deletePdfsWithPhoto(
   const { db, site } = context;
   const linkedIds = db
     .select({ id: walkthroughSegments.recordId })
-    .from(walkthroughSegments)
-    .where(
-      and(
-        eq(walkthroughSegments.siteId, site.id),
-        eq(walkthroughSegments.photoId, photoId),
-      ),
-    );
+    .from(photos)
+    .innerJoin(walkthroughSegments, matchLinksToPhoto(walkthroughSegments))
+    .where(matchSiteRecord(photos, site.id, photoId));
   const rows = await db
     .select({ id: walkthroughs.id, pdfKey: walkthroughs.pdfKey })
     .from(walkthroughs)

@@ -13,9 +13,11 @@ import {
 import { matchSiteRecord } from '../../db/siteRecords';
 import { requireRow } from '../../http/errors';
 import type { SiteContext } from '../../http/routeHandler';
+import { buildMarkupIdsColumn } from '../photos/photoLinks';
 
 export type WalkthroughRow = typeof walkthroughs.$inferSelect & {
   createdByName: string;
+  markupIdsByPhotoId: Record<string, string>;
 };
 
 export const segmentColumns = {
@@ -35,6 +37,10 @@ export function selectWalkthroughs(db: Database) {
     .select({
       ...getTableColumns(walkthroughs),
       createdByName: users.displayName,
+      markupIdsByPhotoId: buildMarkupIdsColumn(
+        walkthroughSegments,
+        walkthroughs,
+      ),
     })
     .from(walkthroughs)
     .innerJoin(users, eq(users.id, walkthroughs.createdBy))
