@@ -81,6 +81,11 @@ export const searchWords = pgTable(
   ],
 );
 
+export type ExtractionPriority = 'high' | 'normal';
+
+/** High for the first ten pages of a document. */
+export const extractionPriority = sql<ExtractionPriority>`(case when record_type = 'document' and next_page_number <= 10 then 'high' else 'normal' end)`;
+
 /** The text extracted from a photo or document. The rows with a `dueAt` are the extraction queue. */
 export const fileTexts = pgTable(
   'file_texts',
@@ -104,8 +109,8 @@ export const fileTexts = pgTable(
         searchEntries.recordId,
       ],
     }).onDelete('cascade'),
-    index('file_texts_due_index')
-      .on(table.dueAt)
+    index('file_texts_queue_index')
+      .on(extractionPriority, table.siteId, table.dueAt)
       .where(sql`due_at is not null`),
   ],
 );

@@ -1,6 +1,10 @@
-import { and, eq, isNotNull, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
-import { fileTexts } from '../../../db/schema/search';
+import {
+  extractionPriority,
+  fileTexts,
+  type ExtractionPriority,
+} from '../../../db/schema/search';
 
 /** The length at which `upsert_search_entry` truncates a body. */
 export const MAX_TEXT_LENGTH = 200_000;
@@ -35,16 +39,28 @@ function matchTask(task: ExtractionTask) {
   );
 }
 
-/** Postpones the task as it claims it, so a failure or a crash leads to a retry with exponential backoff. */
+/**
+ * Claims the oldest due task of the first site whose id follows `afterSiteId`.
+ * The claim postpones the task, so a failure or a crash leads to a retry with exponential backoff.
+ */
 export async function claimTask(
   db: Database,
+  priority: ExtractionPriority,
+  afterSiteId?: string,
 ): Promise<ExtractionTask | undefined> {
   const { siteId, recordType, recordId, dueAt, attemptCount } = fileTexts;
   const nextKey = db
     .select({ siteId, recordType, recordId })
     .from(fileTexts)
-    .where(and(lte(dueAt, sql`now()`), lt(attemptCount, MAX_ATTEMPT_COUNT)))
-    .orderBy(dueAt)
+    .where(
+      and(
+        eq(extractionPriority, priority),
+        afterSiteId ? gt(siteId, afterSiteId) : undefined,
+        lte(dueAt, sql`now()`),
+        lt(attemptCount, MAX_ATTEMPT_COUNT),
+      ),
+    )
+    .orderBy(siteId, dueAt)
     .limit(1)
     .for('update', { skipLocked: true });
   const [task] = await db

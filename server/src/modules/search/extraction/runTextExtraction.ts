@@ -1,11 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 import type { ServerServices } from '../../../services/serverServices';
 import {
-  claimTask,
   releaseTask,
   saveExtractedText,
   type ExtractionTask,
 } from './extractionQueue';
+import {
+  createExtractionScheduler,
+  type ExtractionScheduler,
+} from './extractionScheduler';
 import { extractText } from './extractText';
 
 const POLL_INTERVAL_MS = 1_000;
@@ -33,10 +36,11 @@ async function processTask(
 
 async function drainQueue(
   services: ServerServices,
+  scheduler: ExtractionScheduler,
   signal: AbortSignal,
 ): Promise<void> {
   while (!signal.aborted) {
-    const task = await claimTask(services.db);
+    const task = await scheduler.claimNextTask();
     if (!task) {
       return;
     }
@@ -51,8 +55,9 @@ export async function runTextExtraction(
   services: ServerServices,
   signal: AbortSignal,
 ): Promise<void> {
+  const scheduler = createExtractionScheduler(services.db);
   while (!signal.aborted) {
-    await drainQueue(services, signal).catch((error: unknown) =>
+    await drainQueue(services, scheduler, signal).catch((error: unknown) =>
       services.logger.error({ err: error }, 'Text extraction queue failed'),
     );
     await setTimeout(POLL_INTERVAL_MS, undefined, { signal }).catch(

@@ -1,0 +1,2 @@
+DROP INDEX "file_texts_due_index";--> statement-breakpoint
+CREATE INDEX "file_texts_queue_index" ON "file_texts" USING btree ((case when record_type = 'document' and next_page_number <= 10 then 'high' else 'normal' end),"site_id","due_at") WHERE due_at is not null;
