@@ -26,6 +26,7 @@ const MIGRATIONS_DIRECTORY = path.join(
   '../../server/src/db/migrations',
 );
 const FIRST_RELEASE_MIGRATION_COUNT = 5;
+const SERIAL_TEXT = 'Serial 7K42-1983655';
 
 let server, site;
 
@@ -64,6 +65,15 @@ async function seedFirstRelease(services) {
       createDocx('<w:p><w:r><w:t>Subletting</w:t></w:r></w:p>'),
     ),
     await buildDocument('Excel file', XLSX_MIME_TYPE, createXlsx([['Okafor']])),
+    { type: 'task', title: 'Boiler', text: SERIAL_TEXT },
+    {
+      ...(await buildDocument(
+        'Warranty',
+        'text/plain',
+        Buffer.from(SERIAL_TEXT),
+      )),
+      text: SERIAL_TEXT,
+    },
   ]);
   await insertRecords(db, site, [
     {
@@ -106,6 +116,10 @@ describe('a database of the first release', () => {
     expect(await findTitles('gutter', ['tasks'])).toEqual(['Chimney']);
   });
 
+  test('has its masked serial numbers indexed', async () => {
+    expect(await findTitles('1983655', ['tasks'])).toEqual(['Boiler']);
+  });
+
   test('has the links of its photos indexed', async () => {
     expect(await findTitles('roof', ['tasks'])).toEqual([
       'Roof linked',
@@ -116,6 +130,7 @@ describe('a database of the first release', () => {
   test.each([
     ['Word file', 'subletting'],
     ['Excel file', 'okafor'],
+    ['Warranty', '1983655'],
   ])('has the text of its %s indexed', async (expectedTitle, text) => {
     const title = await waitUntil(
       async () => (await findTitles(text, ['documents']))[0],

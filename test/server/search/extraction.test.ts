@@ -62,6 +62,14 @@ test('indexes the scanned page and the text pages of one PDF', async () => {
   expect(await waitForResult('norvale pets')).toMatchObject({ id });
 });
 
+test('does not index the row of vent slots above a serial plate', async () => {
+  await uploadScene(owner, site, 'serialPlate');
+  const { excerpt } = await waitForResult('norvale');
+  expect(excerpt.map(part => part.text).join('')).toMatch(
+    /^NORVALE GAS BOILER MODEL NV-240C SERIAL 7K42-19836/,
+  );
+});
+
 test('indexes the lines and tables of a Word file', async () => {
   const { id } = await createDocument(
     createDocx(`

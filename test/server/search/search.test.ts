@@ -309,6 +309,9 @@ describe('privacy', () => {
     'Account 212-555-9876',
     'GB29 NWBK 6016 1331 9876 19',
     '56-733/9876',
+    'Serial 7K42 account 55559876',
+    'Serial\nAcct55559876',
+    'Model X-4111111111119876',
   ])('keeps the number of "%s" out of the index', async text => {
     await seedRecords(
       { type: 'task', title: text, text },
@@ -319,6 +322,10 @@ describe('privacy', () => {
 
   test.each([
     'Serial 440012349876',
+    'Serial 7K42-1983655',
+    'S/N: RHLNQ451209876',
+    'Model no. 58TP0A-12349876',
+    'Serial no.\n440012349876',
     '212-555-9876',
     'Phone 2125559876',
     '2027-01-12',

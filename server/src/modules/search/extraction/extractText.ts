@@ -11,9 +11,8 @@ import {
   type ExtractedText,
   type ExtractionTask,
 } from './extractionQueue';
+import { isTexture } from './isTexture';
 
-/** Below this, a line is usually a texture that the detector mistook for text. */
-const MIN_LINE_CONFIDENCE = 0.7;
 const MAX_UTF8_BYTES_PER_CHARACTER = 4;
 const MAX_PAGE_NUMBER = 500;
 
@@ -57,9 +56,7 @@ async function recognizeImageText(
       priority: 'background',
       signal,
     });
-    return getLayoutText(
-      buildLayout(lines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE)),
-    );
+    return getLayoutText(buildLayout(lines.filter(line => !isTexture(line))));
   } catch (error) {
     if (error instanceof ImageDecodeError) {
       return '';
