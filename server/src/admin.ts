@@ -1,6 +1,5 @@
 import { backUpFiles, restoreFiles } from './admin/files';
 import { extendPlan, listOwnerSites } from './admin/plans';
-import { stripStoredMetadata } from './admin/stripStoredMetadata';
 import { parseConfig, type Config } from './config';
 import type { PooledDatabase } from './db/database';
 import { exitWithError, openDatabase } from './entryPoint';
@@ -38,12 +37,6 @@ const commands: Command[] = [
     parameterNames: ['DIRECTORY'],
     runCommand: async ({ db, config }, directory) =>
       restoreFiles(db, await createStorage(config), directory),
-  },
-  {
-    name: 'strip-metadata',
-    parameterNames: [],
-    runCommand: async ({ db, config }) =>
-      stripStoredMetadata(db, await createStorage(config)),
   },
 ];
 

@@ -1,3 +1,4 @@
+import { documentRoutes } from '@siteroll/core/contracts/documents';
 import { searchRoutes } from '@siteroll/core/contracts/search';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -7,10 +8,15 @@ import path from 'node:path';
 import { createFactories } from '../../dev/server/factories';
 import { insertRecords } from '../../dev/server/insertRecords';
 import journal from '../../server/src/db/migrations/meta/_journal.json';
+import {
+  documents,
+  isUnstrippedImage,
+} from '../../server/src/db/schema/documents';
 import { taskEvents, taskPhotos } from '../../server/src/db/schema/tasks';
 import { runTextExtraction } from '../../server/src/modules/search/extraction/runTextExtraction';
 import { storeFile } from '../../server/src/services/storage/fileStorage';
 import { createBaseContext } from '../../server/src/startServer';
+import { createTiff, POSITION_MARKER } from '../helpers/imagesWithMetadata';
 import {
   createDocx,
   createXlsx,
@@ -28,7 +34,7 @@ const MIGRATIONS_DIRECTORY = path.join(
 const FIRST_RELEASE_MIGRATION_COUNT = 5;
 const SERIAL_TEXT = 'Serial 7K42-1983655';
 
-let server, site;
+let server, site, scanId;
 
 async function migrateToFirstRelease(db) {
   const directory = await mkdtemp(path.join(tmpdir(), 'siteroll-migrations-'));
@@ -42,39 +48,63 @@ async function migrateToFirstRelease(db) {
   await rm(directory, { recursive: true });
 }
 
+/** Plain SQL, because Drizzle would name columns that the first release lacks. */
+async function insertDocument({ db, storage }, title, mime, bytes) {
+  const { rows } = await db.$client.query(
+    `insert into documents (site_id, type, title, is_owner_only, file_key, file_name, mime, byte_count, added_at)
+     values ($1, 'other', $2, false, $3, $2, $4, $5, now()) returning id`,
+    [
+      site.id,
+      title,
+      await storeFile(storage, site.id, bytes),
+      mime,
+      bytes.length,
+    ],
+  );
+  return rows[0].id;
+}
+
+async function seedDocuments(services) {
+  await insertDocument(
+    services,
+    'Word file',
+    DOCX_MIME_TYPE,
+    createDocx('<w:p><w:r><w:t>Subletting</w:t></w:r></w:p>'),
+  );
+  await insertDocument(
+    services,
+    'Excel file',
+    XLSX_MIME_TYPE,
+    createXlsx([['Okafor']]),
+  );
+  scanId = await insertDocument(services, 'Scan', 'image/tiff', createTiff());
+  const warrantyId = await insertDocument(
+    services,
+    'Warranty',
+    'text/plain',
+    Buffer.from(SERIAL_TEXT),
+  );
+  await services.db.$client.query(
+    'update file_texts set text = mask_account_numbers($1) where record_id = $2',
+    [SERIAL_TEXT, warrantyId],
+  );
+}
+
 async function seedFirstRelease(services) {
-  const { db, storage, publicUrl } = services;
+  const { db, publicUrl } = services;
   await migrateToFirstRelease(db);
   const context = createBaseContext(services);
   const factories = createFactories(publicUrl, () => context);
   site = await factories.createSite(await factories.createUser());
   const siteId = site.id;
 
-  const buildDocument = async (title, mime, bytes) => ({
-    type: 'document',
-    title,
-    columns: { mime, fileKey: await storeFile(storage, siteId, bytes) },
-  });
   const [taskId, photoId] = await insertRecords(db, site, [
     { type: 'task', title: 'Chimney' },
     { type: 'photo', title: 'Roof linked' },
     { type: 'photo', title: 'Roof unlinked' },
-    await buildDocument(
-      'Word file',
-      DOCX_MIME_TYPE,
-      createDocx('<w:p><w:r><w:t>Subletting</w:t></w:r></w:p>'),
-    ),
-    await buildDocument('Excel file', XLSX_MIME_TYPE, createXlsx([['Okafor']])),
     { type: 'task', title: 'Boiler', text: SERIAL_TEXT },
-    {
-      ...(await buildDocument(
-        'Warranty',
-        'text/plain',
-        Buffer.from(SERIAL_TEXT),
-      )),
-      text: SERIAL_TEXT,
-    },
   ]);
+  await seedDocuments(services);
   await insertRecords(db, site, [
     {
       type: 'photo',
@@ -118,6 +148,21 @@ describe('a database of the first release', () => {
 
   test('has its masked serial numbers indexed', async () => {
     expect(await findTitles('1983655', ['tasks'])).toEqual(['Boiler']);
+  });
+
+  test('has the position removed from its image documents', async () => {
+    await waitUntil(
+      async () =>
+        (await server.services.db.$count(documents, isUnstrippedImage)) === 0,
+    );
+    const member = await server.createMember(site);
+    const response = await member.sendRequest(documentRoutes.getFile, {
+      params: { siteId: site.id, documentId: scanId },
+    });
+    expect(response.status).toBe(200);
+    expect(
+      Buffer.from(await response.arrayBuffer()).includes(POSITION_MARKER),
+    ).toBe(false);
   });
 
   test('has the links of its photos indexed', async () => {

@@ -1,7 +1,10 @@
 import type { DocumentType } from '@siteroll/core/documents/documentTypes';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { isoTimestamp } from '../columns';
 import { createSitePrimaryKey, createSiteRecordColumns } from '../siteTable';
+
+export const isUnstrippedImage = sql`not is_metadata_stripped and mime like 'image/%'`;
 
 export const documents = pgTable(
   'documents',
@@ -18,6 +21,8 @@ export const documents = pgTable(
     byteCount: integer().notNull(),
     pageCount: integer(),
     isPasswordProtected: boolean().notNull().default(false),
+    /** False for a file that version 1.0.0 stored, until `stripDocumentJob` has processed it. */
+    isMetadataStripped: boolean().notNull().default(false),
     addedAt: isoTimestamp().notNull(),
   },
   table => [
@@ -25,5 +30,8 @@ export const documents = pgTable(
     index('documents_added_index').on(table.siteId, table.addedAt, table.id),
     index('documents_file_index').on(table.fileKey),
     index('documents_thumbnail_index').on(table.thumbnailKey),
+    index('documents_unstripped_index')
+      .on(table.fileKey)
+      .where(isUnstrippedImage),
   ],
 );

@@ -84,6 +84,7 @@ async function insertDocument(
     unit: await resolveUnit(context, body.unit),
     isOwnerOnly: body.isOwnerOnly ?? isOwnerOnlyByDefault(body.type),
     byteCount: bytes.length,
+    isMetadataStripped: true,
     fileKey: await storeFile(services.storage, site.id, bytes),
     thumbnailKey:
       thumbnail &&

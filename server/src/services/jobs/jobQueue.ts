@@ -8,6 +8,8 @@ export interface Job<Payload extends object = object> {
   name: string;
   /** A cron expression in UTC, for a recurring job. */
   cron?: string;
+  /** Enqueues the job each time that an instance starts. */
+  runsAtStart?: boolean;
   options?: PgBoss.RetryOptions & PgBoss.ExpirationOptions;
   runJob(context: BaseContext, payload: Payload): Promise<void>;
 }
@@ -82,13 +84,12 @@ export function createJobQueue(
       }
       for (const job of jobs) {
         await startWorker(job, createContext);
+        const options = { ...defaultOptions, ...job.options };
         if (job.cron) {
-          await boss.schedule(
-            job.name,
-            job.cron,
-            {},
-            { ...defaultOptions, ...job.options },
-          );
+          await boss.schedule(job.name, job.cron, {}, options);
+        }
+        if (job.runsAtStart) {
+          await boss.send(job.name, {}, options);
         }
       }
     },

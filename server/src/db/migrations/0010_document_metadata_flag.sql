@@ -1,0 +1,2 @@
+ALTER TABLE "documents" ADD COLUMN "is_metadata_stripped" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "documents_unstripped_index" ON "documents" USING btree ("file_key") WHERE not is_metadata_stripped and mime like 'image/%';
