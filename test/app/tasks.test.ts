@@ -48,6 +48,9 @@ test('the count deltas of queued changes equal a recount of the tasks', () => {
 test.each([
   ['state', 'open', 'in_progress', 'Theo moved it from Open to In Progress'],
   ['assigneeId', 'Rosa', null, 'Theo unassigned Rosa'],
+  ['assigneeId', 'Theo', null, 'Theo is no longer assigned to this task'],
+  ['assigneeId', 'Theo', 'Rosa', 'Theo assigned it to Rosa'],
+  ['assigneeId', 'Rosa', 'Theo', 'Theo took this task'],
   ['dueDate', null, '2027-03-01', 'Theo set the due date to Mar 1'],
   [
     'category',

@@ -110,6 +110,8 @@ export const tasks = {
     moved: '{{actor}} moved it from {{previousValue}} to {{value}}',
     assigned: '{{actor}} assigned it to {{value}}',
     unassigned: '{{actor}} unassigned {{previousValue}}',
+    selfAssigned: '{{actor}} took this task',
+    selfUnassigned: '{{actor}} is no longer assigned to this task',
     described: '{{actor}} changed the description',
     set: '{{actor}} set the {{field}} to {{value}}',
     changed:

@@ -26,6 +26,21 @@ function formatValue(
   }
 }
 
+/** No sentence repeats a name. An account deletion has "Deleted user" as both actor and assignee. */
+function describeAssignment(
+  t: TFunction<'tasks'>,
+  { actorName: actor, value, previousValue }: TaskEvent,
+): string {
+  if (value) {
+    return value === actor
+      ? t('history.selfAssigned', { actor })
+      : t('history.assigned', { actor, value });
+  }
+  return previousValue === actor
+    ? t('history.selfUnassigned', { actor })
+    : t('history.unassigned', { actor, previousValue: previousValue ?? '' });
+}
+
 /** The text of a comment, or a sentence that says who changed what. */
 export function describeTaskEvent(
   t: TFunction<'tasks'>,
@@ -47,9 +62,7 @@ export function describeTaskEvent(
     case 'state':
       return t('history.moved', { actor, previousValue, value });
     case 'assigneeId':
-      return value
-        ? t('history.assigned', { actor, value })
-        : t('history.unassigned', { actor, previousValue });
+      return describeAssignment(t, event);
     case 'photosAdded':
     case 'afterPhotosAdded':
     case 'photosRemoved':
