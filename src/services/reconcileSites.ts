@@ -1,6 +1,7 @@
 import type { Site } from '@siteroll/core/contracts/sites';
 import type { Account } from './account';
 import { evictForbiddenData } from './cache/evictForbiddenData';
+import { evictForbiddenItems } from './cache/evictForbiddenItems';
 import { ACCOUNT_SCOPE } from './cache/queryKeys';
 import { removeDirectory, type StorageDevice } from './storage/storageDevice';
 
@@ -51,6 +52,7 @@ export async function reconcileSites(
   account: Account,
   sites: readonly Site[],
 ): Promise<void> {
+  evictForbiddenItems(account, sites);
   const sitesById = new Map(sites.map(site => [site.id, site]));
   for (const scope of listStoredScopes(account)) {
     if (scope !== ACCOUNT_SCOPE && !sitesById.has(scope)) {

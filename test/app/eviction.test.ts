@@ -1,16 +1,23 @@
+import { assistantRoutes } from '@siteroll/core/contracts/assistant';
 import { documentRoutes } from '@siteroll/core/contracts/documents';
+import { homeRoutes } from '@siteroll/core/contracts/home';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
+import { reminderRoutes } from '@siteroll/core/contracts/reminders';
+import { searchRoutes } from '@siteroll/core/contracts/search';
 import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { walkthroughRoutes } from '@siteroll/core/contracts/walkthroughs';
+import { getCalendarDate } from '@siteroll/core/dates/calendarDate';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { insertRecords } from '../../dev/server/insertRecords';
 import { findModuleRoute } from '../../src/services/api/findModuleRoute';
 import {
   defineListPrefetch,
   defineQueryPrefetch,
 } from '../../src/services/cache/prefetch';
+import { createRouteQuery } from '../../src/services/cache/routeQuery';
 import { getDocumentCacheKey } from '../../src/services/documents/documentCache';
 import { defineCollection } from '../../src/services/outbox/collection';
 import { createPhotoLoader } from '../../src/services/photos/photoLoader';
@@ -173,6 +180,55 @@ describe('a lost module', () => {
     expect(await ownerClient.listAllItems(taskRoutes.list)).toMatchObject([
       { title: 'Leak', photoIds: [photoId] },
     ]);
+  });
+});
+
+describe.each([
+  ['attention', homeRoutes.listAttentionItems],
+  ['reminder', reminderRoutes.listUpcomingItems],
+])('the stored %s list', (_name, route) => {
+  beforeEach(async () => {
+    const date = getCalendarDate(server.clock.getTime(), site.timeZone);
+    await insertRecords(server.services.db, site, [
+      { type: 'task', title: 'Leaking tap', columns: { dueDate: date } },
+      { type: 'schedule', title: 'Boiler service', date },
+    ]);
+    await fetchRecord(route);
+    expect(getStoredText()).toContain('Boiler service');
+  });
+
+  test('loses only the items of a lost module', async () => {
+    await applyModules(['tasks']);
+    expect(getStoredText()).not.toContain('Boiler service');
+    expect(getStoredText()).toContain('Leaking tap');
+  });
+
+  test('loses the items of a lost site', async () => {
+    await reconcileSites(app.device, app.account, []);
+    expect(getStoredText()).not.toMatch(/Boiler service|Leaking tap/);
+  });
+});
+
+describe.each([
+  ['chat', assistantRoutes.listMessages, {}],
+  ['search', searchRoutes.search, { text: 'leak' }],
+])('a cached %s response', (_name, route, query) => {
+  test.each([
+    ['is removed when a module is lost', ['assistant'], 0],
+    ['stays when a module is gained', ['assistant', 'tasks', 'issues'], 1],
+  ])('%s', async (_outcome, modules, expectedCount) => {
+    await applyModules(['assistant', 'tasks']);
+    const { queryClient } = app.account;
+    const { queryKey } = createRouteQuery(
+      { ...app.account, siteId: site.id },
+      route,
+      { query },
+    );
+    queryClient.setQueryData(queryKey, { body: {} });
+    await applyModules(modules);
+    expect(queryClient.getQueriesData({ queryKey })).toHaveLength(
+      expectedCount,
+    );
   });
 });
 

@@ -1,10 +1,8 @@
-import { hasPermission } from '@siteroll/core/access/permissions';
 import {
   homeRoutes,
   MAX_ATTENTION_ITEMS,
   type AttentionItem,
 } from '@siteroll/core/contracts/home';
-import { recordModules } from '@siteroll/core/contracts/recordLink';
 import type { Site } from '@siteroll/core/contracts/sites';
 import {
   getCalendarDate,
@@ -13,10 +11,10 @@ import {
 import { useStore } from 'zustand';
 import { applyLedgerChanges } from '../../services/home/applyLedgerChanges';
 import { omitFinishedItems } from '../../services/home/attentionItems';
+import { canOpenItem } from '../../services/readAccess';
 import { useAccount } from '../app/useAccount';
 import type { QueryStatus } from '../data/queryStatus';
 import { useApiQuery } from '../data/useApiQuery';
-import { getSiteAccess } from '../sites/usePermission';
 import { useSiteList } from '../sites/useSite';
 
 export interface AttentionEntry {
@@ -31,16 +29,6 @@ export interface AttentionEntry {
 export interface AttentionList extends QueryStatus {
   entries: AttentionEntry[];
   totalCount: number;
-}
-
-export function canOpenItem(
-  site: Site,
-  item: Pick<AttentionItem, 'type'>,
-): boolean {
-  return hasPermission(getSiteAccess(site), {
-    module: recordModules[item.type],
-    action: 'read',
-  });
 }
 
 /** With `loadsAllItems`, Home's shorter cached list is shown until the full list arrives. */

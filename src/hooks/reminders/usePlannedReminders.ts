@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { selectUpcomingReminders, type Reminder } from '../../device/notifier';
 import { omitFinishedItems } from '../../services/home/attentionItems';
+import { canOpenItem } from '../../services/readAccess';
 import { planReminders } from '../../services/reminders/planReminders';
 import { useAccount } from '../app/useAccount';
 import { useApiQuery } from '../data/useApiQuery';
-import { canOpenItem } from '../home/useAttentionList';
 import { useSiteList } from '../sites/useSite';
 import { useReminderPreferences } from './useReminderPreferences';
 

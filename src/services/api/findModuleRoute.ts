@@ -9,6 +9,7 @@ import { issueRoutes } from '@siteroll/core/contracts/issues';
 import { ledgerRoutes } from '@siteroll/core/contracts/ledger';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
 import { scheduleRoutes } from '@siteroll/core/contracts/schedules';
+import { searchRoutes } from '@siteroll/core/contracts/search';
 import { serviceEntryRoutes } from '@siteroll/core/contracts/serviceEntries';
 import { siteRoutes } from '@siteroll/core/contracts/sites';
 import { sopRoutes } from '@siteroll/core/contracts/sops';
@@ -27,6 +28,7 @@ const routePatterns = [
   ledgerRoutes,
   photoRoutes,
   scheduleRoutes,
+  searchRoutes,
   serviceEntryRoutes,
   siteRoutes,
   sopRoutes,

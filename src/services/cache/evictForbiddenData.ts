@@ -1,25 +1,23 @@
 import { moduleKeys, type ModuleKey } from '@siteroll/core/access/modules';
-import {
-  hasPermission,
-  type Permission,
-} from '@siteroll/core/access/permissions';
 import type { RouteContract } from '@siteroll/core/api/route';
+import { assistantRoutes } from '@siteroll/core/contracts/assistant';
 import { photoRoutes } from '@siteroll/core/contracts/photos';
+import { searchRoutes } from '@siteroll/core/contracts/search';
 import type { Site } from '@siteroll/core/contracts/sites';
 import { photoModules } from '@siteroll/core/photos/photoModules';
 import type { Account } from '../account';
 import { findModuleRoute } from '../api/findModuleRoute';
 import { findIds } from '../findIds';
 import { isQueued } from '../outbox/outbox';
+import { canRead } from '../readAccess';
 import { findQueryRoute } from './queryKeys';
 import { evictRecordFiles } from './recordFiles';
 
-function canRead(site: Site, module: Permission['module']): boolean {
-  return hasPermission(
-    { ...site, isLapsed: false },
-    { module, action: 'read' },
-  );
-}
+/** Their responses quote the records of other modules. */
+const crossModuleRoutes = new Set<RouteContract | undefined>([
+  assistantRoutes.listMessages,
+  searchRoutes.search,
+]);
 
 function isForbidden(site: Site, route: RouteContract | undefined): boolean {
   return (
@@ -97,6 +95,9 @@ export async function evictForbiddenData(
   const cachedModules = (values[stateKey] ?? moduleKeys) as ModuleKey[];
   if (cachedModules.join() !== site.modules.join()) {
     const lostModules = cachedModules.filter(module => !canRead(site, module));
+    if (lostModules.length > 0) {
+      removeResponses(account, site, route => crossModuleRoutes.has(route));
+    }
     await evictModuleFiles(account, site, lostModules);
     // Saved last, so that an interrupted eviction is repeated.
     await saveValue(stateKey, site.modules);
