@@ -1,6 +1,7 @@
 import { walkthroughRoutes } from '@siteroll/core/contracts/walkthroughs';
 import { isBeside, parsePdf } from '../helpers/pdf';
 import { createPlainJpeg } from '../helpers/testImages';
+import { waitUntil } from '../helpers/waitUntil';
 import {
   getButton,
   getVisibleText,
@@ -253,6 +254,112 @@ test('offline: a walkthrough is finished after a restart with its last words', a
       finishedAt: expect.any(String),
       segments: [{ text: 'The hall is fine.' }, { text: 'The boiler drips.' }],
     });
+});
+
+test.describe('a finished walkthrough', () => {
+  async function finishOffline(page, user) {
+    const speech = await openWalkthroughs(page, user);
+    await setOffline(page, true);
+    await startRecording(page);
+    await speech.speakPhrase('the hinge is lose');
+    await takePhoto(page);
+    await pressButton(page, 'Finish');
+    return speech;
+  }
+
+  async function recordMore(page, speech) {
+    await pressButton(page, 'Record more');
+    await speech.speakPhrase('the boiler drips');
+    await takePhoto(page);
+    await speech.speakPhrase('the gate sticks');
+    await pressButton(page, 'Finish');
+    await expect(getButton(page, 'Export PDF')).toBeVisible();
+  }
+
+  test('offline: more recording keeps edited words and extends the summary', async ({
+    page,
+    owner,
+    site,
+  }) => {
+    const speech = await finishOffline(page, owner);
+    await expect(getButton(page, 'Export PDF')).toBeVisible();
+    await pressButton(page, /The hinge is lose/);
+    await page.getByLabel('Words', { exact: true }).fill('The hinge is loose.');
+    await pressButton(page, 'Save');
+    await recordMore(page, speech);
+    await setOffline(page, false);
+    const expectedTexts = [
+      'The hinge is loose.',
+      'The boiler drips.',
+      'The gate sticks.',
+    ];
+    await expect
+      .poll(() => fetchLatestWalkthrough(owner, site))
+      .toMatchObject({
+        summary: expectedTexts.join('\n'),
+        segments: expectedTexts.map(text => ({ text })),
+      });
+  });
+
+  for (const summary of ['Ready to let.', '']) {
+    test(`offline: more recording keeps the edited summary "${summary}"`, async ({
+      page,
+      owner,
+      site,
+    }) => {
+      const speech = await finishOffline(page, owner);
+      await pressButton(page, 'Edit');
+      await page.getByRole('textbox', { name: 'Summary' }).fill(summary);
+      await pressButton(page, 'Save');
+      await recordMore(page, speech);
+      await setOffline(page, false);
+      // The second Finish is the last change that is sent.
+      await waitUntil(async () => {
+        const walkthrough = await fetchLatestWalkthrough(owner, site);
+        return walkthrough?.finishedAt >= walkthrough?.segments[2]?.at;
+      });
+      expect(await fetchLatestWalkthrough(owner, site)).toMatchObject({
+        summary,
+        segments: [{}, {}, { text: 'The gate sticks.' }],
+      });
+    });
+  }
+
+  test('offline: words of an interrupted continuation mark it as not finished', async ({
+    page,
+    owner,
+    site,
+  }) => {
+    const speech = await finishOffline(page, owner);
+    await pressButton(page, 'Record more');
+    await speech.speakPhrase('the boiler drips');
+    await pressButton(page, 'Back');
+    await expect(getButton(page, 'Continue')).toBeVisible();
+    await pressButton(page, 'Back');
+    await pressButton(page, /Not finished/);
+    await pressButton(page, 'Finish');
+    await setOffline(page, false);
+    await expect
+      .poll(() => fetchSegmentTexts(owner, site))
+      .toEqual(['The hinge is lose.', 'The boiler drips.']);
+  });
+
+  test('words still follow their photo when recording continues', async ({
+    page,
+    owner,
+    site,
+  }) => {
+    const speech = await openWalkthroughs(page, owner);
+    await startRecording(page);
+    await takePhoto(page);
+    await pressButton(page, 'Finish');
+    await pressButton(page, 'Record more');
+    await speech.speakPhrase('the hall is fine');
+    await takePhoto(page);
+    await expect
+      .poll(() => fetchSegmentTexts(owner, site))
+      .toEqual(['The hall is fine.', '']);
+  });
 });
 
 test('offline: the PDF embeds 40 unsent photos, each beside its segment, and is stored on reconnect', async ({

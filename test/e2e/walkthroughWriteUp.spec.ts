@@ -254,7 +254,9 @@ test('a lapsed site exports the PDF and offers no editing', async ({
   await server.expireTrial(site);
   await openWriteUp(page, owner, walkthrough);
   expect((await parsePdf(await exportPdf(page))).images).toHaveLength(2);
-  await expect(getButton(page, /^(Edit|Delete|Options for)/)).toHaveCount(0);
+  await expect(
+    getButton(page, /^(Edit|Delete|Options for|Record more)/),
+  ).toHaveCount(0);
   await saveScreenshots(page, 'walkthrough-read-only');
 });
 
@@ -270,6 +272,21 @@ test('modules: a member without Tasks can neither delete nor make a task', async
   await pressButton(page, 'Options for note 1');
   await expect(getButton(page, 'Edit words')).toBeVisible();
   await expect(getButton(page, 'Make a task')).toBeHidden();
+});
+
+test('only the author can record more', async ({
+  page,
+  server,
+  owner,
+  site,
+}) => {
+  await openWriteUp(
+    page,
+    await server.createMember(site),
+    await seedWalkthrough(owner, site),
+  );
+  await expect(getButton(page, 'Export PDF')).toBeVisible();
+  await expect(getButton(page, 'Record more')).toBeHidden();
 });
 
 test('modules: the owner deletes a walkthrough', async ({

@@ -1,11 +1,17 @@
 import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
+import Mic from 'lucide-react-native/icons/mic';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { useExportPdf } from '../../hooks/walkthroughs/useWalkthroughPdf';
 import { ShareProgress } from '../photos/ShareProgress';
-import { Banner, Button } from '../ui';
+import { Banner, Button, ButtonRow } from '../ui';
 
-export function ExportActions({ walkthrough }: { walkthrough: Walkthrough }) {
+interface ExportActionsProps {
+  walkthrough: Walkthrough;
+  onContinue?(): void;
+}
+
+export function ExportActions({ walkthrough, onContinue }: ExportActionsProps) {
   const { t } = useTranslation(['walkthroughs', 'common']);
   const { progress, failedIds, exportPdf, abortShare } =
     useExportPdf(walkthrough);
@@ -35,7 +41,17 @@ export function ExportActions({ walkthrough }: { walkthrough: Walkthrough }) {
           }}
         />
       )}
-      <Button icon={Share} label={t('pdf.export')} onPress={exportPdf} />
+      <ButtonRow>
+        {onContinue && (
+          <Button
+            variant="secondary"
+            icon={Mic}
+            label={t('writeUp.recordMore')}
+            onPress={onContinue}
+          />
+        )}
+        <Button icon={Share} label={t('pdf.export')} onPress={exportPdf} />
+      </ButtonRow>
     </>
   );
 }

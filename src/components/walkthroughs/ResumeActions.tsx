@@ -5,20 +5,15 @@ import Mic from 'lucide-react-native/icons/mic';
 import { useTranslation } from 'react-i18next';
 import { useErrorToast } from '../../hooks/app/useErrorToast';
 import { useCaptureActions } from '../../hooks/walkthroughs/useCaptureActions';
-import { useAppNavigation } from '../../navigation/routes';
 import { Button, ButtonRow } from '../ui';
 
 interface ResumeActionsProps {
   walkthrough: Walkthrough;
-  canContinue: boolean;
+  onContinue?(): void;
 }
 
-export function ResumeActions({
-  walkthrough,
-  canContinue,
-}: ResumeActionsProps) {
+export function ResumeActions({ walkthrough, onContinue }: ResumeActionsProps) {
   const { t } = useTranslation(['walkthroughs', 'common']);
-  const navigation = useAppNavigation();
   const finishMutation = useMutation({
     mutationFn: useCaptureActions(walkthrough).finishWalkthrough,
     onError: useErrorToast(),
@@ -26,20 +21,18 @@ export function ResumeActions({
   return (
     <ButtonRow>
       <Button
-        variant={canContinue ? 'secondary' : 'primary'}
+        variant={onContinue ? 'secondary' : 'primary'}
         icon={Check}
         label={t('recorder.finish')}
         isLoading={finishMutation.isPending}
         onPress={finishMutation.mutate}
       />
-      {canContinue && (
+      {onContinue && (
         <Button
           icon={Mic}
           label={t('common:actions.continue')}
           isDisabled={finishMutation.isPending}
-          onPress={() =>
-            navigation.navigate('WalkthroughRecorder', { id: walkthrough.id })
-          }
+          onPress={onContinue}
         />
       )}
     </ButtonRow>

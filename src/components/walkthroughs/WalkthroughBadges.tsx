@@ -4,6 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
+import { useRecordingStatus } from '../../hooks/walkthroughs/useRecordingStatus';
 import { Badge } from '../ui';
 
 export function WalkthroughBadges({
@@ -12,10 +13,11 @@ export function WalkthroughBadges({
   walkthrough: Walkthrough;
 }) {
   const { t } = useTranslation(['walkthroughs', 'common']);
+  const { isUnfinished } = useRecordingStatus(walkthrough);
   const photoCount = listPhotoIds(walkthrough.segments).length;
   return (
     <>
-      {!walkthrough.finishedAt && (
+      {isUnfinished && (
         <Badge icon={Pause} tone="caution" label={t('unfinished')} />
       )}
       <Badge

@@ -14,7 +14,7 @@ export function useCaptureActions(walkthrough: Walkthrough) {
   const { files } = useDevice();
   const uploadPhoto = useUploadPhoto();
   const { appendCapture, updateWalkthrough } = useWalkthroughActions();
-  const { getRecording, updateRecording, deleteRecording } = useRecording(
+  const { getRecording, updateRecording, closeRecording } = useRecording(
     walkthrough.id,
   );
 
@@ -71,11 +71,12 @@ export function useCaptureActions(walkthrough: Walkthrough) {
 
   async function finishWalkthrough(): Promise<void> {
     const segments = await commitRecording([]);
+    const needsSummary = !walkthrough.finishedAt && !walkthrough.summary;
     await updateWalkthrough(walkthrough, {
-      summary: walkthrough.summary || buildSummary(segments),
+      ...(needsSummary && { summary: buildSummary(segments) }),
       finishedAt: new Date().toISOString(),
     });
-    await deleteRecording();
+    await closeRecording();
   }
 
   return { addPhotos, finishWalkthrough };

@@ -18,11 +18,29 @@ export function useRecording(walkthroughId: string) {
     return saveRecordings({ ...getRecordings(), [walkthroughId]: recording });
   }
 
+  /** Only the latest closed recording is kept, so that the stored value does not grow. */
+  function closeRecording(): Promise<void> {
+    const { textTarget, elapsedSeconds } = getRecording();
+    const openEntries = Object.entries(getRecordings()).filter(
+      ([, recording]) => !recording?.isClosed,
+    );
+    return saveRecordings({
+      ...Object.fromEntries(openEntries),
+      [walkthroughId]: {
+        ...emptyRecording,
+        textTarget,
+        elapsedSeconds,
+        isClosed: true,
+      },
+    });
+  }
+
   return {
     recording: recordingsById[walkthroughId] ?? emptyRecording,
     getRecording,
     updateRecording: (fields: Partial<Recording>) =>
-      saveRecording({ ...getRecording(), ...fields }),
+      saveRecording({ ...getRecording(), ...fields, isClosed: false }),
+    closeRecording,
     deleteRecording: () => saveRecording(undefined),
   };
 }

@@ -74,17 +74,24 @@ export function useWalkthroughActions() {
     return [...segmentsById.values()];
   }
 
-  /** Also regenerates the summary, unless a user has edited it. */
-  async function editSegments(
+  /** Regenerates the summary of a finished walkthrough, unless a user has edited it. */
+  async function refreshSummary(
     walkthrough: Walkthrough,
-    editedSegments: readonly Segment[],
+    segments: readonly Segment[],
   ): Promise<void> {
-    const segments = await updateSegments(walkthrough, editedSegments);
     const hasGeneratedSummary =
       walkthrough.summary === buildSummary(walkthrough.segments);
     if (walkthrough.finishedAt && hasGeneratedSummary) {
       await updateRecord(walkthrough, { summary: buildSummary(segments) });
     }
+  }
+
+  async function editSegments(
+    walkthrough: Walkthrough,
+    editedSegments: readonly Segment[],
+  ): Promise<void> {
+    const segments = await updateSegments(walkthrough, editedSegments);
+    await refreshSummary(walkthrough, segments);
   }
 
   /** Returns all segments, including those made from `capture`. */
@@ -113,6 +120,7 @@ export function useWalkthroughActions() {
       });
       segments.push(segment);
     }
+    await refreshSummary(walkthrough, segments);
     return segments;
   }
 

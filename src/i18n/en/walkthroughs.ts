@@ -67,6 +67,7 @@ export const walkthroughs = {
   writeUp: {
     title: 'Write-up',
     editTitle: 'Edit write-up',
+    recordMore: 'Record more',
     segments: 'Photos and notes',
     noSegments: 'No photos or notes in this walkthrough.',
     pendingText: 'Since the last photo',

@@ -16,28 +16,31 @@ import { WriteUpSegments } from '../../components/walkthroughs/WriteUpSegments';
 import { useAccount } from '../../hooks/app/useAccount';
 import { usePermission } from '../../hooks/sites/usePermission';
 import { useRecording } from '../../hooks/walkthroughs/useRecording';
+import { useRecordingStatus } from '../../hooks/walkthroughs/useRecordingStatus';
 import { useWalkthroughActions } from '../../hooks/walkthroughs/useWalkthroughActions';
 import { useWalkthrough } from '../../hooks/walkthroughs/useWalkthroughs';
 import { useWalkthroughSubtitle } from '../../hooks/walkthroughs/useWalkthroughSubtitle';
-import type { ScreenProps } from '../../navigation/routes';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
-import { recoverRecording } from '../../services/walkthroughs/recording';
 
 function WriteUp({ walkthrough }: { walkthrough: LocalRecord<Walkthrough> }) {
   const { t } = useTranslation('walkthroughs');
-  const { id, title, summary, segments, finishedAt, pdfStoredAt } = walkthrough;
+  const { id, title, summary, pdfStoredAt } = walkthrough;
   const subtitle = useWalkthroughSubtitle(walkthrough);
   const { deleteWalkthrough } = useWalkthroughActions();
-  const { recording, deleteRecording } = useRecording(id);
+  const { deleteRecording } = useRecording(id);
   const [editedRecord, setEditedRecord] = useState<Walkthrough | null>(null);
   const isAuthor = useAccount().user.id === walkthrough.createdBy;
   const canFinish = usePermission(
     'walkthroughs',
     isAuthor ? 'write' : 'manage',
   );
-  const pendingText = recoverRecording(recording, segments).text;
-  // This phone can hold words of a walkthrough that was finished on another one.
-  const isUnfinished = finishedAt === null || pendingText !== '';
+  const { pendingText, isUnfinished } = useRecordingStatus(walkthrough);
+  const navigation = useAppNavigation();
+  const onContinue =
+    isAuthor && canFinish
+      ? () => navigation.navigate('WalkthroughRecorder', { id })
+      : undefined;
 
   async function handleDelete() {
     await deleteRecording();
@@ -58,9 +61,9 @@ function WriteUp({ walkthrough }: { walkthrough: LocalRecord<Walkthrough> }) {
       }
       footer={
         isUnfinished && canFinish ? (
-          <ResumeActions walkthrough={walkthrough} canContinue={isAuthor} />
+          <ResumeActions walkthrough={walkthrough} onContinue={onContinue} />
         ) : (
-          <ExportActions walkthrough={walkthrough} />
+          <ExportActions walkthrough={walkthrough} onContinue={onContinue} />
         )
       }
     >

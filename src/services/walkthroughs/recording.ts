@@ -17,6 +17,8 @@ export interface Recording {
   batch?: { id: string; photoCount: number };
   /** True between queuing `text` as a segment and clearing it here. */
   isCommitting: boolean;
+  /** True after Finish. The timer and `textTarget` remain, in case the user records more. */
+  isClosed?: boolean;
 }
 
 export const emptyRecording: Recording = {
