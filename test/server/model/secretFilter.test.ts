@@ -54,6 +54,8 @@ describe('without protected notes', () => {
     'Gate code changed on Jan 5, 2027',
     'Call 555-201-9987 or +44 7700 900123',
     'Serial number 4410029981',
+    'Serial 7K42-1983655',
+    'Serial no. | 440012349876',
     'Paid $1,050.00 on 2027-01-07 2027-01-08',
     'task 12345678-1234-4234-8234-123456789012',
   ])('keeps %j', text => {

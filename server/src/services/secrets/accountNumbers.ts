@@ -14,6 +14,11 @@ const ENDS_WITH_ACCOUNT_LABEL = new RegExp(
 );
 const ENDS_WITH_PUBLIC_LABEL =
   /(?:\+|\b(?:phone|tel|mobile|cell|fax|call|text|serial|s\/n|sn|model|part|sku|tracking|order|ticket|permit)\b(?: (?:number|no|me|us|on|at))*[ .:#]{0,4})$/i;
+/** The digits end an alphanumeric identifier, or are on the line below their label. */
+const ENDS_WITH_SERIAL_START =
+  /\b(?:serial|s\/n|sn|model)(?: (?:number|no))?[\s.:#|]{1,4}[a-z\d-]{0,16}$/i;
+/** A longer run may be a card number. */
+const MAX_SERIAL_DIGIT_COUNT = 14;
 
 const accountPatterns = [
   new RegExp(
@@ -33,9 +38,13 @@ function isAccountNumber(text: string, { start, end }: TextRange): boolean {
   if (ENDS_WITH_PUBLIC_LABEL.test(prefix)) {
     return false;
   }
+  const run = text.slice(start, end);
+  const isSerialNumber =
+    ENDS_WITH_SERIAL_START.test(prefix) &&
+    run.replace(/\D/g, '').length <= MAX_SERIAL_DIGIT_COUNT;
   return (
     ENDS_WITH_ACCOUNT_LABEL.test(prefix) ||
-    !PHONE_NUMBER.test(text.slice(start, end))
+    !(isSerialNumber || PHONE_NUMBER.test(run))
   );
 }
 
