@@ -88,6 +88,15 @@ test.each(Object.entries(guessSenders))(
   },
 );
 
+test("a member's prompt omits a code that a record writes like a unit", async () => {
+  const { site, memberClient } = await createSiteWithCode('4471');
+  await insertRecords(server.services.db, site, [
+    { type: 'sop', title: 'Opening up', text: 'Storage unit 4471' },
+  ]);
+  await askQuestion(memberClient, 'How do I open up?');
+  expect(getLastPrompt()).toContain('Storage unit [hidden]');
+});
+
 test('a reader of the notes has only their code masked', async () => {
   await askQuestion((await createSiteWithCode('4471')).ownerClient, GUESSES);
   expect(getLastPrompt()).toContain('Try 4470 or [hidden] or 4472');

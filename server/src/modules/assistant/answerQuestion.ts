@@ -17,8 +17,8 @@ import {
 import { buildPrompt } from './buildPrompt';
 import { isSecretRequest } from './isSecretRequest';
 import { saveExchange, type Answer } from './messages';
+import { MAX_ANSWER_TOKENS } from './tokenBudget';
 
-const MAX_ANSWER_TOKENS = 500;
 const NO_ACCESS_ANSWER =
   'I have no access to Wi-Fi passwords, access codes or account numbers. They stay in the site’s protected notes.';
 

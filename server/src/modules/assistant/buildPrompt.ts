@@ -1,12 +1,20 @@
 import type { RecordLink } from '@siteroll/core/contracts/recordLink';
 import type { SiteContext } from '../../http/routeHandler';
-import { FilteredPrompt } from '../../services/model/filteredPrompt';
-import { SECRET_MASK } from '../../services/secrets/secretFilter';
+import {
+  FilteredPrompt,
+  type PromptMessage,
+} from '../../services/model/filteredPrompt';
+import {
+  createSecretFilter,
+  SECRET_MASK,
+} from '../../services/secrets/secretFilter';
 import type { AuthorizedSite } from '../sites/authorizedSite';
 import { loadSecretFilter } from '../sites/loadSecretFilter';
+import { readSecretNotes } from '../sites/secretNotes';
 import { listPromptHistory } from './messages';
 import { analyzeQuestion } from './retrieval/analyzeQuestion';
 import { buildContext, type RecordContext } from './retrieval/buildContext';
+import { calculateRecordBudget } from './tokenBudget';
 
 const MAX_HISTORY_MESSAGE_LENGTH = 400;
 
@@ -60,15 +68,24 @@ export async function buildPrompt(
     question,
     previousQuestion?.text,
   );
-  const recordContext = await buildContext(context, analysis, filter);
+  const earlierMessages: PromptMessage[] = [
+    { role: 'system', text: buildInstructions(context.site) },
+    ...history.map(({ role, text }) => ({
+      role,
+      text,
+      maxLength: MAX_HISTORY_MESSAGE_LENGTH,
+    })),
+  ];
+  const recordContext = await buildContext(
+    context,
+    analysis,
+    // Unlike `filter`, this masks a code that a record writes as an amount or a unit, whoever asks.
+    createSecretFilter(await readSecretNotes(context, context.site.id)),
+    calculateRecordBudget(earlierMessages, question),
+  );
   const prompt = await FilteredPrompt.create(
     [
-      { role: 'system', text: buildInstructions(context.site) },
-      ...history.map(({ role, text }) => ({
-        role,
-        text,
-        maxLength: MAX_HISTORY_MESSAGE_LENGTH,
-      })),
+      ...earlierMessages,
       {
         role: 'user',
         text: `${formatContext(recordContext)}\n\nQuestion: ${question}`,

@@ -8,6 +8,7 @@ import { functionWords } from '../../drafts/extraction/vocabulary/english';
 import { recordTypes } from '../../search/visibility';
 import {
   fillerWords,
+  latestPattern,
   peoplePattern,
   presentStatePattern,
   recordTypePatterns,
@@ -15,6 +16,7 @@ import {
 import { extractKeywords, type Keyword } from './keywords';
 import { findNamedUnits, isPersonNamed, splitWords } from './namedEntities';
 import { parsePeriod, type Period } from './parsePeriod';
+import { selectTerms } from './selectTerms';
 
 const PREVIOUS_QUESTION_WEIGHT = 0.4;
 const FOLLOW_UP =
@@ -30,8 +32,11 @@ export interface QuestionAnalysis {
   period?: Period;
   isAboutPresentState: boolean;
   isAboutPeople: boolean;
+  isAboutLatest: boolean;
   /** True for "when are the gutters due?", false for "what is due in 4B?". */
   hasSubject: boolean;
+  /** "What did we do last week?" and "What did Theo finish?" need similar records too. */
+  isListRequest: boolean;
 }
 
 async function loadUnits({ db, site }: SiteContext): Promise<string[]> {
@@ -90,12 +95,15 @@ export async function analyzeQuestion(
     );
   }
   const personIds = await findNamedPersonIds(context, question);
+  const hasSubject = hasSubjectWords(question);
   return {
-    keywords,
+    keywords: await selectTerms(context, keywords),
     units: findNamedUnits(question, await loadUnits(context)),
     personIds,
     isAboutPeople: personIds.length > 0 || peoplePattern.test(question),
-    hasSubject: hasSubjectWords(question),
+    isAboutLatest: latestPattern.test(question),
+    hasSubject,
+    isListRequest: !hasSubject || personIds.length > 0,
     types: recordTypes.filter(type => recordTypePatterns[type].test(question)),
     period: parsePeriod(question, context.site.today),
     isAboutPresentState: presentStatePattern.test(`${question}\n${antecedent}`),

@@ -3,135 +3,112 @@ import type { SiteContext } from '../../../http/routeHandler';
 import type { SecretFilter } from '../../../services/secrets/secretFilter';
 import { createPendingOccurrences } from '../../bills/series';
 import type { QuestionAnalysis } from './analyzeQuestion';
-import { iterateEntries, type ContextEntry } from './contextEntries';
 import { describeEntry, type DetailLevel } from './describeEntry';
+import type { Excerpt } from './excerpt';
 import { loadLedgerFacts } from './ledgerFacts';
+import { MAX_SHORT_TEXT_LENGTH } from './passages';
 import { loadPresentState } from './presentState';
-import { rankEntries } from './rankEntries';
-import { createPassageSelector } from './selectPassages';
+import { quotePassages } from './quotePassages';
+import { rankExcerpts } from './rankExcerpts';
+import { RecordLines, type Selection } from './recordLines';
 
-/** With the instructions, history, question and answer, this fits a context window of 4,096 tokens. */
-export const RECORD_TOKEN_BUDGET = 2_400;
-/** Lower than for prose, because dates and numbers tokenize poorly. */
-export const CHARACTERS_PER_TOKEN = 3;
-const MAX_CONTEXT_LENGTH = RECORD_TOKEN_BUDGET * CHARACTERS_PER_TOKEN;
-/** A section is full when it has less room than this. */
-const MIN_LINE_LENGTH = 120;
 const TOP_RECORD_COUNT = 3;
+/** A top record up to this length is quoted whole, so that a procedure has all its steps. */
+const MAX_WHOLE_TEXT_LENGTH = 1_200;
 
 type SectionName = 'matches' | 'presentState';
-
-interface Section {
-  name: SectionName;
-  lines: string[];
-}
 
 export interface RecordContext {
   /** The record at index `n` has the number `n + 1` in the lines. */
   sources: RecordLink[];
-  sections: Section[];
+  sections: { name: SectionName; lines: string[] }[];
   totals: string[];
 }
 
 function getFirstSectionShare(analysis: QuestionAnalysis): number {
   if (!analysis.isAboutPresentState) {
-    return 0.9;
+    return 0.93;
   }
-  return analysis.hasSubject ? 0.4 : 0.8;
+  return analysis.hasSubject ? 0.35 : 0.8;
 }
 
 function getDetailLevel(
   { isAboutPeople }: QuestionAnalysis,
-  isTopRecord: boolean,
+  { rank }: Selection,
 ): DetailLevel {
-  if (isTopRecord) {
+  if (rank < TOP_RECORD_COUNT) {
     return 'full';
   }
   return isAboutPeople ? 'people' : 'brief';
 }
 
-/** Fills the token budget with the best matches and the site's present state. */
+function getOpeningLength({ entry, rank, ranges }: Selection): number {
+  if (rank < TOP_RECORD_COUNT && entry.text.length <= MAX_WHOLE_TEXT_LENGTH) {
+    return entry.text.length;
+  }
+  return ranges.length > 0 ? 0 : MAX_SHORT_TEXT_LENGTH;
+}
+
+/** In "when are the gutters due?", the gutters come before everything else that is due. */
+function orderPresentState(
+  entryIds: number[],
+  matches: Excerpt[],
+  { hasSubject }: QuestionAnalysis,
+): Excerpt[] {
+  const topIds = matches
+    .slice(0, hasSubject ? TOP_RECORD_COUNT : 0)
+    .map(match => match.entryId)
+    .filter(id => entryIds.includes(id));
+  return [...new Set([...topIds, ...entryIds])].map(entryId => ({ entryId }));
+}
+
+/** Fills `maxByteCount` with the best matches and the site's present state. */
 export async function buildContext(
   context: SiteContext,
   analysis: QuestionAnalysis,
   filter: SecretFilter,
+  maxByteCount: number,
 ): Promise<RecordContext> {
   await createPendingOccurrences(context, [context.site]);
   const ledgers = await loadLedgerFacts(context);
   const owingLedgerIds = ledgers
     .filter(ledger => ledger.isOwing)
     .map(ledger => ledger.id);
-  const presentState = await loadPresentState(
+  const { entryIds, totals } = await loadPresentState(
     context,
     analysis,
     owingLedgerIds,
   );
-  const matchIds = await rankEntries(context, analysis);
-  const topStateIds = matchIds
-    .slice(0, analysis.hasSubject ? TOP_RECORD_COUNT : 0)
-    .filter(id => presentState.entryIds.includes(id));
-  const entryIds = {
-    matches: matchIds,
-    presentState: [...new Set([...topStateIds, ...presentState.entryIds])],
+  const matches = await rankExcerpts(context, analysis);
+  const excerpts = {
+    matches,
+    presentState: orderPresentState(entryIds, matches, analysis),
   };
-  const sourcesByEntryId = new Map<number, RecordLink>();
-  const selectPassages = createPassageSelector(analysis.keywords, filter);
-  let usedLength = 0;
 
-  function buildLine(entry: ContextEntry, isTopRecord: boolean): string | null {
-    const text = selectPassages(`${entry.title}\n${entry.body}`, isTopRecord);
-    if (!text) {
-      return null;
-    }
+  function describeSelection(selection: Selection): string {
+    const { entry, ranges } = selection;
     const ledger = ledgers.find(
       ({ id }) => entry.recordType === 'ledger' && id === entry.recordId,
     );
-    const description = describeEntry(
+    return describeEntry(
       { ...entry, details: ledger?.details ?? entry.details },
-      text,
+      quotePassages(entry.text, getOpeningLength(selection), ranges, filter),
       context.site,
-      getDetailLevel(analysis, isTopRecord),
+      getDetailLevel(analysis, selection),
     );
-    return `[${sourcesByEntryId.size + 1}] ${description}`;
   }
 
-  /** Skips a line that does not fit, because a later one may. */
-  async function fillSection(
-    name: SectionName,
-    maxLength: number,
-  ): Promise<Section> {
-    const lines: string[] = [];
-    const unusedIds = entryIds[name].filter(id => !sourcesByEntryId.has(id));
-    for await (const entry of iterateEntries(context, unusedIds)) {
-      const line = buildLine(entry, lines.length < TOP_RECORD_COUNT);
-      if (line && usedLength + line.length <= maxLength) {
-        usedLength += line.length;
-        lines.push(line);
-        sourcesByEntryId.set(entry.id, {
-          type: entry.recordType,
-          id: entry.recordId,
-        });
-      }
-      if (maxLength - usedLength < MIN_LINE_LENGTH) {
-        break;
-      }
-    }
-    return { name, lines };
-  }
-
+  const recordLines = new RecordLines(context, describeSelection);
+  const fillSection = async (name: SectionName, share: number) => ({
+    name,
+    lines: await recordLines.fillSection(excerpts[name], maxByteCount * share),
+  });
   const [firstName, secondName] = analysis.isAboutPresentState
     ? (['presentState', 'matches'] as const)
     : (['matches', 'presentState'] as const);
   const sections = [
-    await fillSection(
-      firstName,
-      MAX_CONTEXT_LENGTH * getFirstSectionShare(analysis),
-    ),
-    await fillSection(secondName, MAX_CONTEXT_LENGTH),
+    await fillSection(firstName, getFirstSectionShare(analysis)),
+    await fillSection(secondName, 1),
   ];
-  return {
-    sections,
-    sources: [...sourcesByEntryId.values()],
-    totals: presentState.totals,
-  };
+  return { sections, sources: recordLines.listSources(), totals };
 }

@@ -4,10 +4,14 @@ import { users } from '../../../db/schema/accounts';
 import { searchEntries } from '../../../db/schema/search';
 import type { SiteContext } from '../../../http/routeHandler';
 import { listEventsOfTasks } from '../../tasks/events';
+import type { Excerpt } from './excerpt';
+import { getEntryText } from './passages';
 
 const BATCH_SIZE = 16;
 
 export type ContextEntry = typeof searchEntries.$inferSelect & {
+  /** The title and the body. */
+  text: string;
   personName: string | null;
   /** The history of a task, newest first. */
   events: TaskEvent[];
@@ -29,25 +33,34 @@ async function loadEntries(
     context,
     rows.filter(row => row.recordType === 'task').map(row => row.recordId),
   );
-  return entryIds
-    .flatMap(id => rows.find(row => row.id === id) ?? [])
-    .map(row => ({
-      ...row,
-      events: events.filter(
-        event => row.recordType === 'task' && event.taskId === row.recordId,
-      ),
-    }));
+  return rows.map(row => ({
+    ...row,
+    text: getEntryText(row),
+    events: events.filter(
+      event => row.recordType === 'task' && event.taskId === row.recordId,
+    ),
+  }));
 }
 
 /** Loads in batches, because a body can be 200 kB and the later entries seldom fit the budget. */
-export async function* iterateEntries(
+export async function* iterateExcerpts(
   context: SiteContext,
-  entryIds: number[],
-): AsyncGenerator<ContextEntry> {
-  for (let start = 0; start < entryIds.length; start += BATCH_SIZE) {
-    yield* await loadEntries(
-      context,
-      entryIds.slice(start, start + BATCH_SIZE),
-    );
+  excerpts: Excerpt[],
+): AsyncGenerator<Excerpt & { entry: ContextEntry }> {
+  const entriesById = new Map<number, ContextEntry>();
+  for (let start = 0; start < excerpts.length; start += BATCH_SIZE) {
+    const batch = excerpts.slice(start, start + BATCH_SIZE);
+    const newIds = batch
+      .map(excerpt => excerpt.entryId)
+      .filter(id => !entriesById.has(id));
+    for (const entry of await loadEntries(context, newIds)) {
+      entriesById.set(entry.id, entry);
+    }
+    for (const excerpt of batch) {
+      const entry = entriesById.get(excerpt.entryId);
+      if (entry) {
+        yield { ...excerpt, entry };
+      }
+    }
   }
 }

@@ -10,7 +10,7 @@ import { fillerWords, verbParticles } from '../vocabulary/questionWords';
 import {
   createTerms,
   loadThesaurus,
-  TERM_WEIGHTS,
+  suggestTerms,
   type Term,
   type Thesaurus,
 } from './thesaurus';
@@ -21,7 +21,9 @@ const MAX_PARTICLE_DISTANCE = 4;
 /** A shorter word is a part of too many unrelated ones. */
 const MIN_WORD_PART_LENGTH = 4;
 /** "Loo" and "roll" say less than "loo roll". */
-const PHRASE_WORD_WEIGHT = 0.6;
+const PHRASE_WORD_WEIGHT = 0.7;
+/** A term that several concepts suggest moves toward the weight of an exact match. */
+const REPEATED_TERM_GAIN = 0.3;
 
 /** One concept of a question, and the terms by which a record may express it. */
 export interface Keyword {
@@ -39,20 +41,30 @@ function isContentWord({ word, isStopWord }: QueryTerm): boolean {
   return !isStopWord && !fillerWords.has(word);
 }
 
-/** Keeps the highest weight of each term. */
-function deduplicateTerms(terms: Term[]): Term[] {
-  const termsByPhrase = new Map(
-    terms
-      .toSorted((first, second) => first.weight - second.weight)
-      .map(term => [term.lexemes.join(' '), term]),
-  );
+function mergeTerms(terms: Term[]): Term[] {
+  const termsByPhrase = new Map<string, Term>();
+  for (const term of terms) {
+    const phrase = term.lexemes.join(' ');
+    const { weight, isLoose } = termsByPhrase.get(phrase) ?? {
+      weight: 0,
+      isLoose: true,
+    };
+    const maxWeight = Math.max(weight, term.weight);
+    termsByPhrase.set(phrase, {
+      ...term,
+      weight:
+        maxWeight +
+        REPEATED_TERM_GAIN * Math.min(weight, term.weight) * (1 - maxWeight),
+      isLoose: isLoose && term.isLoose,
+    });
+  }
   return [...termsByPhrase.values()];
 }
 
 function expandSpellings(spellings: string[], thesaurus: Thesaurus): Term[] {
   return [
-    ...createTerms(spellings, TERM_WEIGHTS.exact),
-    ...spellings.flatMap(spelling => thesaurus.get(spelling) ?? []),
+    ...createTerms(spellings, 'exact'),
+    ...spellings.flatMap(spelling => suggestTerms(spelling, thesaurus)),
   ];
 }
 
@@ -124,7 +136,7 @@ async function expandWord(
   }
   return [
     ...expandSpellings(spellings, thesaurus),
-    ...createTerms(relatedLexemes, TERM_WEIGHTS.related),
+    ...createTerms(relatedLexemes, 'related'),
   ];
 }
 
@@ -137,14 +149,14 @@ export async function extractKeywords(
   const tokens = await parseQueryTerms(context, text);
   const phrases = await findPhrases(context, tokens, thesaurus);
   const keywords = phrases.slice(0, MAX_KEYWORD_COUNT).map(phrase => ({
-    terms: deduplicateTerms(expandSpellings(phrase.spellings, thesaurus)),
+    terms: mergeTerms(expandSpellings(phrase.spellings, thesaurus)),
     weight,
   }));
   const contentTokens = tokens.filter(isContentWord);
   for (const token of contentTokens.slice(0, MAX_KEYWORD_COUNT)) {
     const isInPhrase = phrases.some(phrase => phrase.tokens.includes(token));
     keywords.push({
-      terms: deduplicateTerms(await expandWord(context, token, thesaurus)),
+      terms: mergeTerms(await expandWord(context, token, thesaurus)),
       weight: isInPhrase ? weight * PHRASE_WORD_WEIGHT : weight,
     });
   }

@@ -9,11 +9,11 @@ import { formatTextQuery } from '../../search/queryTerms';
 import { matchVisibleEntries, recordTypes } from '../../search/visibility';
 import type { QuestionAnalysis } from './analyzeQuestion';
 import type { Period } from './parsePeriod';
+import { MAX_SHORT_TEXT_LENGTH } from './passages';
 import type { Term } from './thesaurus';
 
 const MAX_GROUP_SIZE = 60;
 const NEWEST_ENTRY_COUNT = 500;
-const SHORT_TEXT_LEXEME_COUNT = 40;
 
 const undatedTypes: RecordType[] = [
   'contact',
@@ -24,21 +24,44 @@ const undatedTypes: RecordType[] = [
   'bill',
 ];
 
+export interface MatchedEntry {
+  id: number;
+  /** For a photo without a caption, the hash of its first words. */
+  titleHash: number;
+  /** Null for an undated entry. */
+  ageDays: number | null;
+}
+
 /** Entries of one type that match a question in the same way, and so have the same score. */
 export type MatchGroup = {
   type: RecordType;
-  /** A bit string that has a 1 at the index of each matched term. */
-  termMask: string;
-  titleTermMask: string;
+  termIndexes: number[];
+  titleTermIndexes: number[];
   /** How many times the length of a short text doubles to reach that of these entries. */
   lengthClass: number;
   hasUnit: boolean;
   hasPerson: boolean;
   isInPeriod: boolean;
   entryCount: number;
+  /** The number of distinct titles. */
+  titleCount: number;
   /** Newest first, but each series of titles ("Invoice…", "Lease…") gives one entry before any gives two. */
-  entryIds: number[];
+  entries: MatchedEntry[];
 };
+
+/** Each mask is a bit string that has a 1 at the index of each matched term. */
+type GroupRow = Omit<MatchGroup, 'termIndexes' | 'titleTermIndexes'> & {
+  termMask: string;
+  titleTermMask: string;
+};
+
+function listSetBits(mask: string): number[] {
+  return [...mask.matchAll(/1/g)].map(match => match.index);
+}
+
+export function formatTermQuery({ lexemes }: Term): string {
+  return formatTextQuery(lexemes.map(lexeme => [lexeme]));
+}
 
 function matchPeople({ site }: SiteContext, personIds: string[]): SQL {
   if (personIds.length === 0) {
@@ -72,21 +95,20 @@ export async function loadMatchGroups(
   const isVisible = matchVisibleEntries(context);
   const hasPerson = matchPeople(context, personIds);
   const isInPeriod = matchPeriod(context, period);
-  const queries = terms.map(term =>
-    formatTextQuery(term.lexemes.map(lexeme => [lexeme])),
-  );
+  const queries = terms.map(formatTermQuery);
   const emptyMask = '0'.repeat(terms.length);
   const masks = terms.map((_term, index) =>
-    [...emptyMask].with(index, '1').join(''),
+    '1'.padStart(index + 1, '0').padEnd(terms.length, '0'),
   );
   const columns = sql`id, record_type, occurred_at, split_part(title, ' ', 1) collate "C" as series,
-    length(lexemes) as lexeme_count,
+    hashtext(case title when '' then left(body, 100) else title end) as title_hash,
+    octet_length(title) + 1 + octet_length(body) as text_length,
     ${inArray(searchEntries.unit, units)} is true as has_unit,
     ${hasPerson} is true as has_person,
     ${isInPeriod} is true as is_in_period`;
   const groupKey = sql`term_mask, title_term_mask, length_class, has_unit, has_person, is_in_period, record_type`;
   // OFFSET 0 makes the planner read the inverted index once for each term.
-  const { rows } = await context.db.execute<MatchGroup>(sql`
+  const { rows } = await context.db.execute<GroupRow>(sql`
     with matches as (
       select ${columns}, mask, case when title_lexemes @@ query then mask else ${emptyMask} end as title_mask
       from unnest(${sql.param(queries)}::tsquery[], ${sql.param(masks)}::varbit[]) as terms (query, mask),
@@ -103,26 +125,31 @@ export async function loadMatchGroups(
       select ${columns}, ${emptyMask}, ${emptyMask} from search_entries
       where ${isVisible} and ${inArray(searchEntries.recordType, undatedTypes)}
     ), entries as (
-      select id, record_type, occurred_at, series, has_unit, has_person, is_in_period,
-        round(ln(greatest(lexeme_count::float / ${SHORT_TEXT_LEXEME_COUNT}, 1)) / ln(2)) as length_class,
+      select id, record_type, occurred_at, series, title_hash, has_unit, has_person, is_in_period,
+        ceil(ln(greatest(text_length::float / ${MAX_SHORT_TEXT_LENGTH}, 1)) / ln(2)) as length_class,
         bit_or(mask) as term_mask, bit_or(title_mask) as title_term_mask
       from matches
-      group by id, record_type, occurred_at, series, lexeme_count, has_unit, has_person, is_in_period
+      group by id, record_type, occurred_at, series, title_hash, text_length, has_unit, has_person, is_in_period
     ), groups as (
-      select ${groupKey}, array_agg(id) as ids, array_agg(series) as series_names, array_agg(occurred_at) as timestamps
+      select ${groupKey}, count(distinct title_hash)::int as title_count,
+        array_agg(id) as ids, array_agg(title_hash) as title_hashes, array_agg(series) as series_names, array_agg(occurred_at) as timestamps
       from entries group by ${groupKey}
     )
     select record_type as type, term_mask as "termMask", title_term_mask as "titleTermMask",
       length_class as "lengthClass", has_unit as "hasUnit", has_person as "hasPerson", is_in_period as "isInPeriod",
-      cardinality(ids) as "entryCount",
+      cardinality(ids) as "entryCount", title_count as "titleCount",
       to_json(array(
-        select id from (
-          select * from unnest(ids, series_names, timestamps) as members (id, series, occurred_at)
+        select json_build_object('id', id, 'titleHash', title_hash, 'ageDays', ${context.site.today}::date - occurred_at::date) from (
+          select * from unnest(ids, title_hashes, series_names, timestamps) as members (id, title_hash, series, occurred_at)
           order by occurred_at desc limit ${NEWEST_ENTRY_COUNT}
         ) as newest
         order by row_number() over (partition by series order by occurred_at desc, id desc), occurred_at desc, id desc
         limit ${MAX_GROUP_SIZE}
-      )) as "entryIds"
+      )) as entries
     from groups order by ${groupKey}`);
-  return rows;
+  return rows.map(({ termMask, titleTermMask, ...row }) => ({
+    ...row,
+    termIndexes: listSetBits(termMask),
+    titleTermIndexes: listSetBits(titleTermMask),
+  }));
 }

@@ -1,79 +1,82 @@
 import type { Database } from '../../../db/database';
 import { parseTerms } from '../../drafts/extraction/vocabulary/terms';
 import { loadStemmer } from '../../search/queryTerms';
-import { buildingSynonyms } from '../vocabulary/buildingSynonyms';
-import { operationsSynonyms } from '../vocabulary/operationsSynonyms';
-import { narrowerTerms, subjectsByTrade } from '../vocabulary/topics';
+import { thesaurusLines } from '../vocabulary/thesaurus';
 
-export const TERM_WEIGHTS = { exact: 1, synonym: 0.8, related: 0.5 };
+/** By how a term relates to a word of the question. */
+const relationWeights = {
+  exact: 1,
+  synonym: 0.65,
+  related: 0.42,
+  referring: 0.33,
+};
 
 /** A word or phrase. A text matches when it has all of the lexemes, in any order. */
 export interface Term {
   lexemes: string[];
   weight: number;
+  /** False for the word itself and its synonyms. */
+  isLoose: boolean;
 }
 
-/** The terms that each word or phrase suggests. A key is its lexemes, joined by spaces. */
-export type Thesaurus = Map<string, Term[]>;
+/** Each phrase is its lexemes, joined by spaces. */
+interface Concept {
+  synonyms: string[];
+  relatedPhrases: string[];
+}
 
-/** Two comma-separated lists. Each source suggests every target. */
-type Relation = [sources: string, targets: string];
-
-const synonymRelations = [...buildingSynonyms, ...operationsSynonyms].map(
-  (group): Relation => [group, group],
-);
-
-const topicRelations = [
-  ...Object.entries(narrowerTerms),
-  ...[...Object.entries(narrowerTerms), ...Object.entries(subjectsByTrade)].map(
-    ([general, specific]): Relation => [specific, general],
-  ),
-];
+/** The concepts that list each phrase. */
+export type Thesaurus = Map<string, Concept[]>;
 
 let cachedThesaurus: Thesaurus | undefined;
 
-async function stemRelations(
-  db: Database,
-  relations: Relation[],
-): Promise<Map<string, string[]>> {
-  const stemPhrase = await loadStemmer(
-    db,
-    relations.flat().flatMap(parseTerms),
+export function createTerms(
+  stemmedPhrases: string[],
+  relation: keyof typeof relationWeights,
+): Term[] {
+  return stemmedPhrases.map(phrase => ({
+    lexemes: phrase.split(' '),
+    weight: relationWeights[relation],
+    isLoose: relation === 'related' || relation === 'referring',
+  }));
+}
+
+/** Lines that start with the same term share their related terms. */
+function listRelatedPhrases(
+  { synonyms: [head = ''] }: Concept,
+  thesaurus: Thesaurus,
+): string[] {
+  return (thesaurus.get(head) ?? [])
+    .filter(({ synonyms }) => synonyms[0] === head)
+    .flatMap(concept => concept.relatedPhrases);
+}
+
+/** The terms that `phrase` suggests: its synonyms, their related terms, and the concepts that refer to it. */
+export function suggestTerms(phrase: string, thesaurus: Thesaurus): Term[] {
+  return (thesaurus.get(phrase) ?? []).flatMap(concept =>
+    concept.synonyms.includes(phrase)
+      ? [
+          ...createTerms(concept.synonyms, 'synonym'),
+          ...createTerms(listRelatedPhrases(concept, thesaurus), 'related'),
+        ]
+      : createTerms(concept.synonyms, 'referring'),
   );
-  const targetsBySource = new Map<string, string[]>();
-  for (const [sources, targets] of relations) {
-    const stemmedTargets = parseTerms(targets).map(stemPhrase);
-    for (const source of parseTerms(sources).map(stemPhrase)) {
-      const previousTargets = targetsBySource.get(source) ?? [];
-      targetsBySource.set(source, [...previousTargets, ...stemmedTargets]);
+}
+
+async function buildThesaurus(db: Database): Promise<Thesaurus> {
+  const lines = thesaurusLines.map(line => line.split(':').map(parseTerms));
+  const stemPhrase = await loadStemmer(db, lines.flat(2));
+  const thesaurus: Thesaurus = new Map();
+  for (const line of lines) {
+    const [synonyms = [], relatedPhrases = []] = line.map(phrases =>
+      phrases.map(stemPhrase),
+    );
+    const concept = { synonyms, relatedPhrases };
+    for (const phrase of new Set([...synonyms, ...relatedPhrases])) {
+      thesaurus.set(phrase, [...(thesaurus.get(phrase) ?? []), concept]);
     }
   }
-  return targetsBySource;
-}
-
-export function createTerms(stemmedPhrases: string[], weight: number): Term[] {
-  return stemmedPhrases.map(phrase => ({ lexemes: phrase.split(' '), weight }));
-}
-
-/** A term inherits the topics of its synonyms, so a topic needs to list only one of them. */
-async function buildThesaurus(db: Database): Promise<Thesaurus> {
-  const synonymsByTerm = await stemRelations(db, synonymRelations);
-  const topicsByTerm = await stemRelations(db, topicRelations);
-  return new Map(
-    [...synonymsByTerm.keys(), ...topicsByTerm.keys()].map(term => {
-      const synonyms = synonymsByTerm.get(term) ?? [term];
-      const topics = synonyms.flatMap(
-        synonym => topicsByTerm.get(synonym) ?? [],
-      );
-      return [
-        term,
-        [
-          ...createTerms(synonyms, TERM_WEIGHTS.synonym),
-          ...createTerms(topics, TERM_WEIGHTS.related),
-        ],
-      ];
-    }),
-  );
+  return thesaurus;
 }
 
 /** Built once a process. It needs `db` only for the stemmer, which must be that of the index. */

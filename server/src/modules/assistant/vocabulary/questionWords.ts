@@ -27,6 +27,10 @@ export const verbParticles = new Set([
 export const presentStatePattern =
   /\b(?:overdue|late|behind|due|upcoming|coming up|unfinished|outstanding|pending|unresolved|still open|open (?:task|issue|job)s?|(?:is|are) open|left to do|to do|working on|assigned|on hold|in progress|attention|urgent|low|running out|run out of|reorder|restock|to (?:buy|order)|shopping|owes?d?|owing|arrears|unpaid|to pay|(?:not|\w+n['’]?t) paid|today|tomorrow|next week)\b/i;
 
+/** A question that the newest of several similar records answers. */
+export const latestPattern =
+  /\b(?:last|latest|newest|recent(?:ly)?|current(?:ly)?|now|still)\b/i;
+
 /** A question whose answer depends on who did something. */
 export const peoplePattern = /\b(?:who|whom|whose|(?:did|have) i)\b/i;
 
@@ -44,6 +48,6 @@ export const recordTypePatterns: Record<RecordType, RegExp> = {
     /\b(?:document|lease|contract|warranty|permit|policy|manual|allowed|rule|paperwork|agreement|certificate|report|how (?:much|long|late|early|big)|what time|have to|can (?:they|we|(?:an? |the |my )?(?:tenant|resident|guest)))s?\b/i,
   sop: /\b(?:sop|procedure|checklist|steps|how (?:do|to|should)|what (?:do|should) (?:i|we)|what to do|supposed to|if)s?\b/i,
   contact: /\b(?:contact|phone|number for|e-?mail|call|reach|who)s?\b/i,
-  bill: /\b(?:bill|invoice|utilities|to pay|(?:i|we) owe)s?\b/i,
+  bill: /\b(?:bill|invoice|utilities|to pay|paying|payment|coming out|(?:i|we)(?: still)? owe)s?\b/i,
   ledger: /\b(?:rent|ledger|owes?|owed|owing|arrears|paid|balance)\b/i,
 };

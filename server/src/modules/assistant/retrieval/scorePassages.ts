@@ -1,0 +1,76 @@
+import type { SiteContext } from '../../../http/routeHandler';
+import { sortByScore, type ScoredExcerpt } from './excerpt';
+import type { GroupScorer } from './groupScorer';
+import type { MatchGroup } from './matchGroups';
+import { loadPassageMatches, type PassageMatch } from './passageMatches';
+import type { TermFactors } from './termScorer';
+import type { Term } from './thesaurus';
+
+/** Each can be 200 kB. */
+const MAX_ENTRY_COUNT = 16;
+/** A passage takes more of the budget than most short entries. */
+const PASSAGE_FACTOR = 0.9;
+const TITLE_TERM_FACTOR = 0.7;
+/** A clause often continues in the passage after the one that has its heading. */
+const PRECEDING_TERM_FACTOR = 0.6;
+
+/** The later entries of a group score less, so that the copies of one lease leave room for other documents. */
+function selectEntries(groups: MatchGroup[], scoreGroup: GroupScorer) {
+  const entries = groups.flatMap(group => {
+    const score = scoreGroup(group);
+    return group.entries.map(({ id }, index) => ({
+      entryId: id,
+      group,
+      score: score / Math.sqrt(index + 1),
+    }));
+  });
+  return sortByScore(entries).slice(0, MAX_ENTRY_COUNT);
+}
+
+function getPassageFactors(
+  group: MatchGroup,
+  passage: PassageMatch,
+  previous?: PassageMatch,
+): TermFactors {
+  const factors: TermFactors = new Map();
+  if (previous && !previous.text.endsWith('\n')) {
+    previous.termIndexes.forEach(index =>
+      factors.set(index, PRECEDING_TERM_FACTOR),
+    );
+  }
+  group.titleTermIndexes.forEach(index =>
+    factors.set(index, TITLE_TERM_FACTOR),
+  );
+  passage.termIndexes.forEach(index => factors.set(index, 1));
+  return factors;
+}
+
+/** A long text contains most terms by chance, so its passages compete one by one. A repeated passage counts once. */
+export async function scorePassages(
+  context: SiteContext,
+  groups: MatchGroup[],
+  terms: Term[],
+  scoreGroup: GroupScorer,
+): Promise<ScoredExcerpt[]> {
+  const entries = selectEntries(groups, scoreGroup);
+  const passagesByEntryId = await loadPassageMatches(
+    context,
+    entries.map(entry => entry.entryId),
+    terms,
+  );
+  const excerptsByText = new Map<string, ScoredExcerpt>();
+  for (const { entryId, group } of entries) {
+    passagesByEntryId.get(entryId)?.forEach((passage, index, passages) => {
+      if (!excerptsByText.has(passage.text)) {
+        const factors = getPassageFactors(group, passage, passages[index - 1]);
+        const score = PASSAGE_FACTOR * scoreGroup(group, factors);
+        excerptsByText.set(passage.text, {
+          entryId,
+          range: passage.range,
+          score,
+        });
+      }
+    });
+  }
+  return [...excerptsByText.values()];
+}
