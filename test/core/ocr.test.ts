@@ -38,6 +38,24 @@ describe('decodeCtc', () => {
     expect(decodeSteps([0, 0.25, 0, 0.75, 0]).confidence).toBe(0.25);
   });
 
+  test('doubts the neighbors of a character that nearly won against the blank', () => {
+    const steps = [
+      [0, 1, 0, 0],
+      [0.75, 0, 0.25, 0],
+      [0, 1, 0, 0],
+      [1, 0, 0, 0],
+      [0, 1, 0, 0],
+    ];
+    const tensor = {
+      data: Float32Array.from(steps.flat()),
+      dims: [1, steps.length, 4],
+    };
+    expect(decodeCtc(tensor, parseAlphabet('6\n1'))).toMatchObject({
+      text: '666',
+      characterConfidences: [0.75, 0.75, 1],
+    });
+  });
+
   test('reports the position of each character', () => {
     expect(decodeSteps(LETTER, BLANK, BLANK, LETTER).characterCenters).toEqual([
       0.125, 0.875,

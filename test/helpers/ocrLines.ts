@@ -11,6 +11,7 @@ export function createOcrLines(...rows: string[]): OcrLine[] {
     [...row.matchAll(/\S+( \S+)*/g)].map(({ 0: text, index }) => ({
       text,
       confidence: 0.99,
+      characterConfidences: [...text].map(() => 0.99),
       characterCenters: [...text].map(
         (_, characterIndex) => (characterIndex + 0.5) / text.length,
       ),

@@ -149,7 +149,13 @@ export async function recognizeText(
     );
   }
   for (const quad of detection.quads.slice(MAX_RECOGNIZED_LINES)) {
-    lines.push({ text: '', confidence: 0, characterCenters: [], quad });
+    lines.push({
+      text: '',
+      confidence: 0,
+      characterCenters: [],
+      characterConfidences: [],
+      quad,
+    });
   }
   await reportProgress(1);
   return { width: image.width, height: image.height, lines };

@@ -12,6 +12,8 @@ export interface OcrLine {
   quad: Quad;
   /** The center of each character of `text`, as a fraction of the quad's width. */
   characterCenters: number[];
+  /** For each character, the probability that it is right and that none beside it was dropped. */
+  characterConfidences: number[];
 }
 
 export interface OcrResult {

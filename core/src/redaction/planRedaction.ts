@@ -61,6 +61,7 @@ function replaceUnrecognizedText(line: OcrLine): OcrLine {
     ...line,
     text: '0'.repeat(Math.max(length, line.text.length)),
     characterCenters: [],
+    characterConfidences: [],
   };
 }
 
