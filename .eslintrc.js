@@ -1,8 +1,8 @@
 const { builtinModules } = require('node:module');
 
 const devAndTest = {
-  group: ['**/dev/**', '**/test/**', '**/bench/**'],
-  message: 'Shipped code must not import dev/, test/ or bench/.',
+  group: ['**/dev/**', '**/test/**', '**/bench/**', '**/training/**'],
+  message: 'Shipped code must not import dev/, test/, bench/ or training/.',
 };
 const serverCode = {
   group: ['**/server/**', '@siteroll/server'],

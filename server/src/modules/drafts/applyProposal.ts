@@ -7,7 +7,7 @@ import {
 } from './extraction/fields/personName';
 import { scoreRequest } from './extraction/fields/requestTerms';
 import { SiteUnits } from './extraction/fields/siteUnits';
-import { formatTitle } from './extraction/fields/title';
+import { formatTitle } from './extraction/fields/titleText';
 import { canBeUnit } from './extraction/fields/unit';
 import { findMatches, type Extracted, type SpanMatch } from './extraction/span';
 import type { Ticket } from './extraction/ticket/parseTicket';

@@ -7,7 +7,7 @@ const fallbackTitles = {
 };
 
 export function buildDraft(
-  { fields, category, transcript, sceneTitle }: Extraction,
+  { fields, category, ticket, sceneTitle }: Extraction,
   sourceType: keyof typeof fallbackTitles,
 ): DraftContent {
   return {
@@ -20,7 +20,7 @@ export function buildDraft(
     isFallbackTitle: !fields.title && !sceneTitle,
     sources: Object.fromEntries(
       Object.entries(fields).flatMap(([name, field]) =>
-        field ? [[name, transcript.locateSpan(field.span)]] : [],
+        field ? [[name, ticket.locateSpan(field.span)]] : [],
       ),
     ),
   };

@@ -3,20 +3,31 @@ import type {
   DraftSources,
 } from '@siteroll/core/contracts/drafts';
 import type { OcrResult } from '@siteroll/core/ocr/types';
-import { extractCategory } from './fields/category';
+import {
+  findLabelledCategory,
+  listCategoryCandidates,
+} from './fields/category';
 import type { DateContext } from './fields/dateExpression';
-import { extractDueDate } from './fields/dueDate';
-import { extractReporter } from './fields/reporter';
-import { extractRoom } from './fields/room';
+import { listDueDateCandidates } from './fields/dueDate';
+import { findSplitName, listReporterCandidates } from './fields/reporter';
+import { listRoomCandidates } from './fields/room';
 import { SiteUnits } from './fields/siteUnits';
-import { extractTitle } from './fields/title';
-import { extractUnit } from './fields/unit';
+import { findPlainTitle, listTitleCandidates } from './fields/title';
+import {
+  findLabelledSiteUnit,
+  findMentionedSiteUnit,
+  listUnitCandidates,
+} from './fields/unit';
+import { chooseField } from './ranking/chooseField';
+import { TicketFeatures } from './ranking/ticketFeatures';
 import { holdsRequest, keepSigns } from './scenes';
-import type { Extracted } from './span';
+import type { Extracted, Span } from './span';
 import { parseTicket, type Ticket } from './ticket/parseTicket';
 import { transcribePhoto } from './transcript/transcribePhoto';
 import { transcribeText } from './transcript/transcribeText';
-import type { Transcript } from './transcript/transcript';
+
+/** A value stays blank if OCR is less sure than this of one of its characters. */
+const MIN_CHARACTER_CONFIDENCE = 0.55;
 
 export interface ExtractionContext extends DateContext {
   units: readonly string[];
@@ -25,12 +36,78 @@ export interface ExtractionContext extends DateContext {
 export type ExtractedFields = Record<keyof DraftSources, Extracted | null>;
 
 export interface Extraction {
-  transcript: Transcript;
   ticket: Ticket;
   fields: ExtractedFields;
   category: DraftFields['category'];
   /** A model's title for a photo whose text holds no request. */
   sceneTitle?: string;
+}
+
+function extractUnit(
+  ticketFeatures: TicketFeatures,
+  title: Span | null,
+  siteUnits: SiteUnits,
+): Extracted | null {
+  const { ticket } = ticketFeatures;
+  const unit =
+    findLabelledSiteUnit(ticket, siteUnits) ??
+    chooseField('unit', listUnitCandidates(ticketFeatures, title)) ??
+    findMentionedSiteUnit(ticket, siteUnits);
+  return unit
+    ? { ...unit, value: siteUnits.findSpelling(unit.value) ?? unit.value }
+    : null;
+}
+
+function extractValues(
+  ticket: Ticket,
+  siteUnits: SiteUnits,
+  context: DateContext,
+): ExtractedFields {
+  const features = new TicketFeatures(ticket);
+  const title =
+    chooseField('title', listTitleCandidates(features)) ??
+    findPlainTitle(ticket);
+  const titleSpan = title?.span ?? null;
+  const unit = extractUnit(features, titleSpan, siteUnits);
+  const room = chooseField('room', listRoomCandidates(features, titleSpan));
+  const reporter =
+    findSplitName(ticket) ??
+    chooseField('reporter', listReporterCandidates(features, titleSpan));
+  const dueDate = chooseField(
+    'dueDate',
+    listDueDateCandidates(features, titleSpan, context),
+  );
+
+  function keepLegible(field: Extracted | null) {
+    const metrics = field && ticket.measureSpan?.(field.span);
+    return metrics && metrics.confidence < MIN_CHARACTER_CONFIDENCE
+      ? null
+      : field;
+  }
+
+  return {
+    title,
+    unit: keepLegible(unit),
+    room: keepLegible(room),
+    reporter: keepLegible(reporter),
+    dueDate: keepLegible(dueDate),
+  };
+}
+
+function extractCategory(
+  ticket: Ticket,
+  { title, reporter }: ExtractedFields,
+): DraftFields['category'] {
+  const candidates = listCategoryCandidates(
+    ticket,
+    title?.value ?? '',
+    reporter?.value ?? '',
+  );
+  return (
+    findLabelledCategory(ticket) ??
+    chooseField('category', candidates)?.value ??
+    'other'
+  );
 }
 
 /** Extracts a task's fields from pasted text or from the OCR result of a photo. */
@@ -39,32 +116,17 @@ export function extractFields(
   context: ExtractionContext,
 ): Extraction {
   const isText = typeof source === 'string';
-  const transcript = isText ? transcribeText(source) : transcribePhoto(source);
-  const ticket = parseTicket(transcript);
+  const ticket = parseTicket(
+    isText ? transcribeText(source) : transcribePhoto(source),
+  );
   const siteUnits = new SiteUnits(context.units);
-  const title = extractTitle(ticket);
-  const fields = {
-    title,
-    unit: extractUnit(ticket, siteUnits),
-    room: extractRoom(ticket, title?.span ?? null),
-    reporter: extractReporter(ticket),
-    dueDate: extractDueDate(ticket, context),
-  };
-  return isText || holdsRequest(fields, ticket)
-    ? {
-        transcript,
-        ticket,
-        fields,
-        category: extractCategory(
-          ticket,
-          title?.value ?? '',
-          fields.reporter?.span.text ?? '',
-        ),
-      }
-    : {
-        transcript,
-        ticket,
-        fields: keepSigns(fields, ticket, siteUnits),
-        category: 'other',
-      };
+  const fields = extractValues(ticket, siteUnits, context);
+  if (!isText && !holdsRequest(fields, ticket)) {
+    return {
+      ticket,
+      fields: keepSigns(fields, ticket, siteUnits),
+      category: 'other',
+    };
+  }
+  return { ticket, fields, category: extractCategory(ticket, fields) };
 }

@@ -30,11 +30,19 @@ export function sliceSpan(span: Span, start: number, end?: number): Span {
 
 const globalPatterns = new WeakMap<RegExp, RegExp>();
 
-function matchAll(text: string, pattern: RegExp): RegExpExecArray[] {
+/** `pattern` must not be global, and with the `u` flag it must not match an empty string. */
+export function matchAll(text: string, pattern: RegExp): RegExpExecArray[] {
   if (!globalPatterns.has(pattern)) {
     globalPatterns.set(pattern, new RegExp(pattern, `${pattern.flags}g`));
   }
-  return [...text.matchAll(globalPatterns.get(pattern)!)];
+  // String.prototype.matchAll copies the pattern on every call, which costs more than most matches.
+  const globalPattern = globalPatterns.get(pattern)!;
+  const matches: RegExpExecArray[] = [];
+  for (let match; (match = globalPattern.exec(text));) {
+    matches.push(match);
+    globalPattern.lastIndex += match[0] === '' ? 1 : 0;
+  }
+  return matches;
 }
 
 /** Splits at `separator` and keeps empty parts. */

@@ -42,7 +42,7 @@ export const DATE_EXPRESSION = `(?:${[
   `${COUNT} (?:days?|weeks?) from (?:today|now)`,
   '(?:the )?end of (?:the |this |next )?(?:week|month)|month[ -]end|eow|eom',
   `(?:the )?end of ${MONTH}`,
-  '(?:the )?end of (?:the )?day|close of (?:business|play)|eod|cob',
+  String.raw`(?:(?:the )?end of (?:the )?day|close of (?:business|play)|eod|cob)(?!,?\s(?:on )?(?:${WEEKDAY}|${MONTH}|tomorrow)\b)`,
 ].join('|')})(?![a-z\\d])`;
 
 const ANY_DATE = compilePattern`\b${DATE_EXPRESSION}`;
@@ -165,7 +165,9 @@ export function parseDateExpression(
   const text = expression
     .toLowerCase()
     .replace(REDUNDANT_DAY_NAME, '')
-    .replaceAll('the ', '');
+    .replaceAll('the ', '')
+    // From noon, chrono-node would move it to tomorrow.
+    .replace('this morning', 'today');
   const date = resolveDate(text, reference, dateOrder);
   return date &&
     Math.abs(date.getFullYear() - reference.getFullYear()) <= MAX_YEAR_DISTANCE

@@ -1,15 +1,13 @@
+import { collectMentions, type SpanCandidate } from '../ranking/candidates';
+import type { TicketFeatures } from '../ranking/ticketFeatures';
 import {
   findMatches,
   type Extracted,
   type Span,
   type SpanMatch,
 } from '../span';
-import {
-  getFieldValues,
-  type Message,
-  type Ticket,
-} from '../ticket/parseTicket';
-import { ACTION_TERMS } from '../vocabulary/categories';
+import { getFieldValues, type Ticket } from '../ticket/parseTicket';
+import { ACTION_TERMS } from '../vocabulary/requestWords';
 import {
   DEADLINE_CUE,
   REQUEST_CUE,
@@ -30,7 +28,7 @@ const ANY_DATE = compilePattern`(?:${TIME_OF_DAY},? (?:on )?)?\b${DATE}`;
 /** "by 5pm on Friday". A title omits this phrase. */
 export const DEADLINE_PHRASE = compilePattern`\b(?:(?:on or )?(?<cue>${DEADLINE_CUE})(?: (?:is|of|now|for this)){0,3}[ :–—-]{0,3}(?:${TIME_OF_DAY},? )?(?:on )?|(?=within |in the next ))${DATE}(?:,? (?:at )?${TIME_OF_DAY})?`;
 const BEFORE_EVENT = compilePattern`\b(?:before|ahead of|prior to|in time for) (?:[\w'’-]{1,15} ){1,5}?\(?${DATE}`;
-const TRAILING_CUE = compilePattern`\b${DATE},? (?:at the (?:very )?latest|latest|(?:is the )?deadline|(?:is|would be) (?:fine|great|ideal))\b`;
+export const TRAILING_CUE = compilePattern`\b${DATE},? (?:at the (?:very )?latest|latest|(?:is the )?deadline|(?:is|would be) (?:fine|great|ideal))\b`;
 const REQUESTED_DAY = compilePattern`\b${DATE}(?!['’]s)`;
 
 const REQUEST = compilePattern`\b${REQUEST_CUE}\b`;
@@ -74,39 +72,67 @@ function isRequestedDay(match: SpanMatch): boolean {
   );
 }
 
-function findDeadlines(message: Message): Span[] {
-  const findAll = (pattern: RegExp) =>
-    message.sentences
+function findDatesByCue(ticket: Ticket): Record<string, Span[]> {
+  const findInSentences = (pattern: RegExp) =>
+    ticket.messages
+      .toReversed()
+      .flatMap(message => message.sentences)
       .flatMap(sentence => findMatches(sentence, pattern))
       .filter(isAboutWork);
-  const explicit = findAll(DEADLINE_PHRASE);
-  return [
-    ...explicit
+  const deadlines = findInSentences(DEADLINE_PHRASE);
+  const days = findInSentences(REQUESTED_DAY);
+  const matchesByCue = {
+    rescheduling: deadlines
       .filter(({ groups }) => RESCHEDULING.test(groups.cue ?? ''))
       .reverse(),
-    ...getFieldValues(message, 'dueDate').flatMap(value =>
-      findMatches(value, ANY_DATE),
+    label: getFieldValues(ticket, 'dueDate').flatMap(value =>
+      findMatches(value, ANY_DATE).slice(0, 1),
     ),
-    ...explicit
+    correction: deadlines
       .filter(({ before, after }) => CORRECTION.test(before + after))
       .reverse(),
-    ...explicit,
-    ...findAll(TRAILING_CUE),
-    ...findAll(BEFORE_EVENT),
-    ...findAll(REQUESTED_DAY).filter(isRequestedDay),
-  ].map(match => match.span);
+    deadline: deadlines,
+    trailingCue: findInSentences(TRAILING_CUE),
+    beforeEvent: findInSentences(BEFORE_EVENT),
+    requested: days.filter(isRequestedDay),
+    aboutWork: days,
+    any: findMatches({ text: ticket.text, start: 0 }, ANY_DATE),
+  };
+  return Object.fromEntries(
+    Object.entries(matchesByCue).map(([cue, matches]) => [
+      cue,
+      matches.map(match => match.span),
+    ]),
+  );
 }
 
-/** The newest message that names a deadline decides. */
-export function extractDueDate(
-  ticket: Ticket,
-  context: DateContext,
-): Extracted | null {
-  const [span] = ticket.messages.toReversed().flatMap(findDeadlines);
-  const dateOrder = inferDateOrder(ticket.text) ?? context.dateOrder;
-  const value =
-    span && parseDateExpression(span.text, { ...context, dateOrder });
-  return value ? { value, span } : null;
+export function listDueDateCandidates(
+  ticketFeatures: TicketFeatures,
+  title: Span | null,
+  { today, dateOrder }: DateContext,
+): SpanCandidate[] {
+  const { ticket } = ticketFeatures;
+  const context = {
+    today,
+    dateOrder: inferDateOrder(ticket.text) ?? dateOrder,
+  };
+  const dates = collectMentions(
+    findDatesByCue(ticket),
+    ticketFeatures,
+    title,
+  ).flatMap(mention => {
+    const value = parseDateExpression(mention.span.text, context);
+    return value ? [{ ...mention, value }] : [];
+  });
+  return dates.map(date => ({
+    ...date,
+    features: [
+      ...date.features,
+      `againstToday=${date.value.localeCompare(today)}`,
+      `hasLaterDate=${dates.some(({ value }) => value > date.value)}`,
+      `hasSoonerDate=${dates.some(({ value }) => value > today && value < date.value)}`,
+    ],
+  }));
 }
 
 /** Coming days that a sentence names without tying them to something other than the work. */

@@ -1,4 +1,11 @@
 import {
+  collectMentions,
+  listFlags,
+  MAX_CANDIDATE_COUNT,
+  type SpanCandidate,
+} from '../ranking/candidates';
+import type { TicketFeatures } from '../ranking/ticketFeatures';
+import {
   findBest,
   findMatches,
   removePrefix,
@@ -11,6 +18,8 @@ import {
   type Message,
   type Ticket,
 } from '../ticket/parseTicket';
+import { functionWords } from '../vocabulary/english';
+import { honorifics } from '../vocabulary/people';
 import * as cues from '../vocabulary/reporterCues';
 import { splitWords } from '../vocabulary/terms';
 import {
@@ -18,12 +27,17 @@ import {
   MAX_NAME_LENGTH,
   parsePersonName,
   parseWholeName,
+  type NameContext,
 } from './personName';
 import { scoreRequest } from './requestTerms';
 
 const MAX_SIGNATURE_WORD_COUNT = 6;
 const FULL_SENTENCE_END = /[\w'’]{2} \(?\w{1,30}\)?[.!?]$/;
 const WHOLE_LINE = /^.+/;
+const NAME_START_CLASS = /name>|<honorific>/i;
+const WORD_RUN =
+  /(?<=^|\n|[:,] |\()\p{L}[\p{L}'’-]{1,30}(?: \p{L}[\p{L}'’-]{1,30}){1,2}(?=[\n,.)]| [(<|])/u;
+const POSSESSIVE = /['’]s\b/i;
 
 function parseLabelledName(value: Span): Span | null {
   const span = removePrefix(value, cues.ROLE_PREFIX);
@@ -140,20 +154,51 @@ function findOriginalMessage({ messages }: Ticket): Message | undefined {
   });
 }
 
-/** A message signed "Olivia" may give "Olivia Stanton" elsewhere. */
-function findFullestForm(name: Span, ticket: Ticket): Span {
-  const forms = findMatches({ text: ticket.text, start: 0 }, /[\p{L}'’-]+/u)
-    .filter(({ span }) => span.text.toLowerCase() === name.text.toLowerCase())
-    .filter(({ before }) => /(?:^|\n|from ?: ?)$/i.test(before))
-    .flatMap(
-      ({ span, after }) =>
-        parsePersonName({ ...span, text: span.text + after }, 'prose') ?? [],
-    );
-  return findBest([name, ...forms], form => form.text.length)!;
+/** Every name in the text, whoever it belongs to. */
+function findAllNames(
+  { ticket, tokens }: TicketFeatures,
+  context: NameContext,
+): Span[] {
+  return tokens
+    .filter(token => NAME_START_CLASS.test(token.tokenClass))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .flatMap(({ start }) => {
+      const [text = ''] = ticket.text
+        .slice(start, start + MAX_NAME_LENGTH)
+        .split(POSSESSIVE);
+      return parsePersonName({ text, start }, context) ?? [];
+    });
+}
+
+/** Two or three words that stand alone. They may be a name of ordinary words: "Wilma Two Crow". */
+function findNameRuns(ticketFeatures: TicketFeatures): Span[] {
+  return findMatches({ text: ticketFeatures.ticket.text, start: 0 }, WORD_RUN)
+    .map(match => match.span)
+    .filter(span => {
+      const tokens = ticketFeatures.getTokens(span);
+      return (
+        tokens.some(token => NAME_START_CLASS.test(token.tokenClass)) &&
+        !tokens.some(token => functionWords.has(token.text))
+      );
+    });
+}
+
+/** True for "Olivia", "Ms Stanton" and "O. Stanton" against "Olivia Stanton". */
+function isShortFormOf(name: Span, fullName: Span): boolean {
+  const words = splitWords(name.text);
+  const [givenName = '', ...surnames] = splitWords(fullName.text);
+  const isAbbreviation = (word = '') =>
+    word.length === 1 || honorifics.has(word);
+  if (surnames.length === 0 || isAbbreviation(givenName)) {
+    return false;
+  }
+  return words.length === 1
+    ? words[0] === givenName
+    : isAbbreviation(words[0]) && words.slice(1).join() === surnames.join();
 }
 
 /** A form with separate fields for the first and the last name. */
-function findSplitName(ticket: Ticket): Extracted | null {
+export function findSplitName(ticket: Ticket): Extracted | null {
   const [givenName] = getFieldValues(ticket, 'givenName');
   const [surname] = getFieldValues(ticket, 'surname');
   const name =
@@ -166,30 +211,58 @@ function findSplitName(ticket: Ticket): Extracted | null {
   return name ? { value: formatPersonName(name.text), span: givenName } : null;
 }
 
-/** The candidates are listed from the strongest evidence to the weakest. */
-export function extractReporter(ticket: Ticket): Extracted | null {
+export function listReporterCandidates(
+  ticketFeatures: TicketFeatures,
+  title: Span | null,
+): SpanCandidate[] {
+  const { ticket } = ticketFeatures;
+  const { sentences, messages } = ticket;
   const message = findOriginalMessage(ticket);
   const authors = message ? findAuthors(message) : [];
   const isFirstHand =
-    ticket.messages.length === 1 &&
-    ticket.sentences.some(({ text }) => cues.FIRST_HAND.test(text));
-  const name = [
-    ...getFieldValues(ticket, 'reporter').map(parseLabelledName),
-    ...findNamesAfter(ticket.sentences, cues.RAISED_BY),
-    ...getFieldValues(ticket, 'occupant').map(parseLabelledName),
-    ...findNamesAfter(ticket.sentences, cues.RECEIVED_FROM),
-    ...(isFirstHand ? authors : []),
-    ...findNamesAfter(ticket.sentences, cues.HEARD_FROM),
-    ...findNamesBefore(ticket.sentences, cues.BEFORE_REPORTING_VERB),
-    ...findNamesAfter(ticket.sentences, cues.OCCUPANT),
-    ...findNamesBefore(ticket.sentences, cues.AFTER_OCCUPANT),
-    ...getFieldValues(ticket, 'author').map(parseLabelledName),
-    ...findNamesAfter(ticket.sentences, cues.RECORDED_BY),
-    ...authors,
-  ].find(Boolean);
-  if (!name) {
-    return findSplitName(ticket);
-  }
-  const span = findFullestForm(name, ticket);
-  return { value: formatPersonName(span.text), span };
+    messages.length === 1 &&
+    sentences.some(({ text }) => cues.FIRST_HAND.test(text));
+  const names = findAllNames(ticketFeatures, 'prose');
+  const spansByCue = {
+    label: getFieldValues(ticket, 'reporter').map(parseLabelledName),
+    raisedBy: findNamesAfter(sentences, cues.RAISED_BY),
+    occupantLabel: getFieldValues(ticket, 'occupant').map(parseLabelledName),
+    receivedFrom: findNamesAfter(sentences, cues.RECEIVED_FROM),
+    firstHandAuthor: isFirstHand ? authors : [],
+    heardFrom: findNamesAfter(sentences, cues.HEARD_FROM),
+    reportingVerb: findNamesBefore(sentences, cues.BEFORE_REPORTING_VERB),
+    occupant: [
+      ...findNamesAfter(sentences, cues.OCCUPANT),
+      ...findNamesBefore(sentences, cues.AFTER_OCCUPANT),
+    ],
+    authorLabel: getFieldValues(ticket, 'author').map(parseLabelledName),
+    recordedBy: findNamesAfter(sentences, cues.RECORDED_BY),
+    author: authors,
+    sender: messages.map(({ sender }) => sender && parseLabelledName(sender)),
+    name: names,
+    any: findAllNames(ticketFeatures, 'labelled'),
+    wordRun: findNameRuns(ticketFeatures),
+  };
+  return collectMentions(spansByCue, ticketFeatures, title).map(mention => {
+    const fullName = names.find(name => isShortFormOf(mention.span, name));
+    const span = fullName ?? mention.span;
+    const tokens = ticketFeatures.getTokens(span);
+    const sameNames = names.filter(
+      name => name.text.toLowerCase() === span.text.toLowerCase(),
+    );
+    return {
+      value: formatPersonName(span.text),
+      span,
+      features: [
+        ...mention.features,
+        `classes=${tokens.map(token => token.tokenClass).join(' ')}`,
+        `lastClass=${tokens.at(-1)?.tokenClass}`,
+        `firstWordLength=${Math.min(tokens[0]?.text.length ?? 0, 4)}`,
+        ...listFlags({
+          isShortForm: fullName !== undefined,
+          isRepeated: sameNames.length > 1,
+        }),
+      ],
+    };
+  });
 }

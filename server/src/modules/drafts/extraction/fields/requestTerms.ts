@@ -1,10 +1,6 @@
 import type { TaskCategory } from '@siteroll/core/tasks/categories';
-import {
-  ACTION_TERMS,
-  FAULT_TERMS,
-  NEUTRAL_TERMS,
-  termsByCategory,
-} from '../vocabulary/categories';
+import { NEUTRAL_TERMS, termsByCategory } from '../vocabulary/categories';
+import { ACTION_TERMS, FAULT_TERMS } from '../vocabulary/requestWords';
 import {
   buildAlternation,
   compilePattern,
@@ -36,7 +32,7 @@ const termWords = new Set(
   ].flatMap(splitWords),
 );
 
-function stemWord(word: string): string {
+export function stemWord(word: string): string {
   return (
     listBaseForms(word).find(form => form !== word && termWords.has(form)) ??
     word
@@ -61,6 +57,10 @@ for (const [category, terms] of Object.entries(termsByCategory)) {
   }
 }
 
+const firstStems = new Set(
+  [...categoryTerms.keys()].map(key => key.split(' ')[0]),
+);
+
 const requestKeys = new Set(createKeys(`${FAULT_TERMS}, ${ACTION_TERMS}`));
 const faultKeys = new Set(createKeys(FAULT_TERMS));
 /** An action in its base form is still to be done, unlike "fixed" or "picks up". */
@@ -84,6 +84,9 @@ export function findCategoryTerms(text: string): TermMatch[] {
   const stems = words.map(stemWord);
   const matches: TermMatch[] = [];
   for (let index = 0; index < stems.length; index++) {
+    if (!firstStems.has(stems[index])) {
+      continue;
+    }
     for (let wordCount = MAX_TERM_WORD_COUNT; wordCount > 0; wordCount--) {
       const key = stems.slice(index, index + wordCount).join(' ');
       const term = categoryTerms.get(key);
@@ -102,6 +105,22 @@ export function findCategoryTerms(text: string): TermMatch[] {
   return matches.filter(match => match.weight > 0);
 }
 
+export function classifyRequestWord(word: string): string | undefined {
+  const stem = stemWord(word);
+  const { category, weight = 0 } = categoryTerms.get(stem) ?? {};
+  if (requestKeys.has(stem)) {
+    const tense = word.endsWith('ed') ? 'pastAction' : 'action';
+    return faultKeys.has(stem) ? 'fault' : tense;
+  }
+  if (weight === 0) {
+    return undefined;
+  }
+  if (category === 'other') {
+    return 'paperwork';
+  }
+  return weight > termWeights.weak ? 'object' : 'weakObject';
+}
+
 /**
  * How clearly `text` asks for work: 3 for an object with a fault or action ("sink leaks"), 2 for an
  * object alone, 1 for a fault or action alone, 0 for neither.
@@ -111,7 +130,10 @@ export function scoreRequest(text: string): 0 | 1 | 2 | 3 {
     text.replace(/\b(?:work|service) order|\bno\W{0,2}\d/gi, ''),
   ).map(stemWord);
   const requests = listKeys(stems).filter(key => requestKeys.has(key));
-  const terms = findCategoryTerms(text);
+  // Rent and paperwork are more often a side remark than the request.
+  const terms = findCategoryTerms(text).filter(
+    term => term.category !== 'other',
+  );
   if (terms.length === 0) {
     return requests.length > 0 ? 1 : 0;
   }

@@ -1,14 +1,18 @@
 import {
-  findBest,
+  collectMentions,
+  listFlags,
+  type SpanCandidate,
+} from '../ranking/candidates';
+import type { TicketFeatures } from '../ranking/ticketFeatures';
+import {
   findMatches,
   removePrefix,
   splitSpan,
-  type Extracted,
   type Span,
   type SpanMatch,
 } from '../span';
 import { isPlaceholder } from '../ticket/classifyLabel';
-import { getFieldValues, type Ticket } from '../ticket/parseTicket';
+import { getFieldValues } from '../ticket/parseTicket';
 import {
   CORRECTION_PREFIX,
   NEGATION_PREFIX,
@@ -23,6 +27,7 @@ import {
   ROOM_NON_NAME,
   ROOM_NOUN,
   ROOM_PURPOSE,
+  SPACE_NOUN,
   UNIT_WORD,
 } from '../vocabulary/locations';
 import { compilePattern, splitWords } from '../vocabulary/terms';
@@ -40,6 +45,11 @@ const ROOM = String.raw`(?:${ROOM_MODIFIER} ){0,2}(?:${ROOM_PURPOSE}[ -]room|${R
 const ROOM_MENTION = compilePattern`\b${ROOM}`;
 const NAMED_ROOM = compilePattern`(?:\b(?:in|into|for|to) the |^(?=\w+ \w+$))(?!${ROOM_NON_NAME} )(?<value>(?<name>[a-z]{3,15}) (?:room|hall|suite))\b(?! #?\d)`;
 const ENDS_WITH_ROOM = compilePattern`\b(?:${ROOM}|[a-z]{3} (?:room|suite)|[a-z]room|bath|toilets)$|[a-z]{3} (?:room|suite)$`;
+/** Each run of up to three words that ends as the name of a room does. */
+const ROOM_PHRASES = [0, 1, 2].map(
+  wordCount =>
+    compilePattern`(?<![\w'’-])(?=(?<value>(?:[\w'’-]{1,20} ){${String(wordCount)}}(?:${ROOM_NOUN}|${AMBIGUOUS_ROOM_NOUN}|${SPACE_NOUN})\b${DESIGNATOR}?))`,
+);
 const UNIT_PREFIX = compilePattern`^(?:(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\.? ?#?[a-z]?-?\d\S*|#?[a-z]?-?\d+[a-z]?(?= |$)|(?:in )?the\b)`;
 const INSIDE_PREFIX =
   /\b(?:in|into|inside|on|clean|wash|sweep|mop|vacuum|(?:re)?paint) (?:the |my |our |their |his |her )?$/i;
@@ -130,56 +140,76 @@ function findNamedRooms(sentences: Span[]): Span[] {
     .map(match => match.span);
 }
 
-function findCorrectedRoom(sentences: Span[]): Span | undefined {
-  return sentences
-    .flatMap(sentence => findMatches(sentence, ROOM_MENTION))
-    .filter(isRoomMention)
-    .findLast(({ before }) => CORRECTION_PREFIX.test(before))?.span;
+function formatRoom(text: string): string {
+  return formatSentenceCase(text).replace(/\b(?:\d*[a-z]|wc)$/i, designator =>
+    designator.toUpperCase(),
+  );
 }
 
-export function extractRoom(
-  ticket: Ticket,
-  title: Span | null,
-): Extracted | null {
-  const locations = getFieldValues(ticket, 'room', 'location', 'unit');
-  const roomParts = getFieldValues(ticket, 'room').flatMap(splitLocation);
-  const sentence = findBest(
-    ticket.sentences.filter(
-      candidate => findRoomMentions([candidate]).length > 0,
-    ),
-    candidate =>
-      isRoomName(candidate) && splitWords(candidate.text).length <= 3
-        ? 2
-        : Number(scoreRequest(candidate.text) >= 2),
+/** "Bathroom" in the title may be "master bathroom" in the description. */
+function isPartOf(part: Span, whole: Span): boolean {
+  return (
+    part.text.length < whole.text.length &&
+    whole.text.toLowerCase().includes(part.text.toLowerCase())
   );
-  const mentions = findRoomMentions(
-    [title ?? [], sentence ?? [], ticket.sentences].flat(),
-  );
-  // "Bathroom leak" in the title may be "the master bathroom" in the description.
-  const fullestMention = findBest(
-    mentions.filter(mention =>
-      mention.text.toLowerCase().includes(mentions[0]!.text.toLowerCase()),
-    ),
-    mention => mention.text.length,
-  );
+}
 
-  const span = [
-    ...locations.flatMap(splitLocation).filter(isRoomName),
-    ...findRoomMentions(locations),
-    ...roomParts.filter(
-      ({ text }) => scoreRequest(text) < 3 && !NOT_A_ROOM.test(text),
-    ),
-    findCorrectedRoom(ticket.sentences),
-    fullestMention,
-    ...findNamedRooms(ticket.sentences),
-  ].find(Boolean);
-  return span
-    ? {
-        value: formatSentenceCase(span.text).replace(
-          /\b(?:\d*[a-z]|wc)$/i,
-          designator => designator.toUpperCase(),
-        ),
+export function listRoomCandidates(
+  ticketFeatures: TicketFeatures,
+  title: Span | null,
+): SpanCandidate[] {
+  const { ticket } = ticketFeatures;
+  const wholeText = { text: ticket.text, start: 0 };
+  const locations = getFieldValues(ticket, 'room', 'location', 'unit');
+  const knownRooms = findMatches(wholeText, ROOM_MENTION);
+  const mentions = findRoomMentions(ticket.sentences);
+  const spansByCue = {
+    labelledName: locations.flatMap(splitLocation).filter(isRoomName),
+    labelledMention: findRoomMentions(locations),
+    label: getFieldValues(ticket, 'room')
+      .flatMap(splitLocation)
+      .filter(({ text }) => scoreRequest(text) < 3 && !NOT_A_ROOM.test(text)),
+    correction: knownRooms
+      .filter(({ before }) => CORRECTION_PREFIX.test(before))
+      .map(match => match.span),
+    title: findRoomMentions(title ? [title] : []),
+    mention: mentions,
+    named: findNamedRooms(ticket.sentences),
+    known: knownRooms.map(match => match.span),
+    locationPart: locations.flatMap(splitLocation),
+    any: ROOM_PHRASES.flatMap(pattern => findMatches(wholeText, pattern))
+      .map(match => match.span)
+      .filter(
+        ({ text }) =>
+          !splitWords(text)
+            .slice(0, -1)
+            .some(word => functionWords.has(word) || word === 'floor'),
+      ),
+  };
+  return collectMentions(spansByCue, ticketFeatures, title).map(
+    ({ span, features }) => {
+      const tokens = ticketFeatures.getTokens(span);
+      return {
+        value: formatRoom(span.text),
         span,
-      }
-    : null;
+        features: [
+          ...features,
+          `classes=${tokens.map(token => token.tokenClass).join(' ')}`,
+          `lastWord=${tokens.at(-1)?.text}`,
+          `text=${tokens.map(token => token.text).join(' ')}`,
+          ...tokens
+            .slice(0, -1)
+            .flatMap(token => [
+              `modifier=${token.text}`,
+              `modifier=${token.tokenClass}`,
+            ]),
+          ...listFlags({
+            isPartOfMention: mentions.some(other => isPartOf(span, other)),
+            extendsMention: mentions.some(other => isPartOf(other, span)),
+            isNotARoom: NOT_A_ROOM.test(span.text),
+          }),
+        ],
+      };
+    },
+  );
 }

@@ -1,143 +1,192 @@
 import {
-  findBest,
-  removePrefix,
-  sliceSpan,
-  splitSpan,
-  type Extracted,
-  type Span,
-} from '../span';
-import type { Ticket } from '../ticket/parseTicket';
-import { NUMBERED_ROOM_WORD, UNIT_WORD } from '../vocabulary/locations';
-import { GREETING, REPORTING_VERB } from '../vocabulary/people';
-import { compilePattern, splitWords } from '../vocabulary/terms';
-import {
-  INSTRUCTION,
-  NO_FAULT,
-  PLEASANTRY,
-  PRAISE,
-  PRONOUN_ONLY,
-} from '../vocabulary/titleCues';
-import { DATE_EXPRESSION } from './dateExpression';
-import { DEADLINE_PHRASE } from './dueDate';
+  listFlags,
+  MAX_CANDIDATE_COUNT,
+  type SpanCandidate,
+} from '../ranking/candidates';
+import type { TicketFeatures } from '../ranking/ticketFeatures';
+import { findBest, type Extracted, type Span } from '../span';
+import { getFieldValues, type Ticket } from '../ticket/parseTicket';
+import { tokenize } from '../ticket/tokenize';
+import * as cues from '../vocabulary/titleCues';
 import { isGenericHeading, isPhrase } from './headings';
-import { formatSentenceCase } from './letterCase';
-import { rankSentence } from './rankSentence';
-import { scoreRequest } from './requestTerms';
+import {
+  findCategoryTerms,
+  hasOpenRequest,
+  scoreRequest,
+} from './requestTerms';
+import { createTitle, listClauseRuns, listTopicWords } from './titleText';
 
-const MAX_TITLE_LENGTH = 90;
-/** Only this much of a sentence is examined, which bounds the cost of the patterns below. */
-const MAX_SENTENCE_LENGTH = 1000;
+const PROSE_LABELS = ['title', 'subject', 'description'] as const;
+const SCALE_STEPS = [0, 0.9, 1.05, 1.2, 1.4];
+/** The characters that are examined on each side of a title. */
+const OMISSION_LENGTH = 200;
 
-const UNIT = String.raw`(?:(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\.? ?#?[a-z]?-?\d[\w-]{0,6}|#\d{1,4}[a-z]?|\d{1,3}[a-h])\b`;
-/** What stands before the problem: "Re:", a ticket key, "Hi, could you", "Ann reports that". */
-const LEAD_IN = compilePattern`^(?:(?:
-  (?:re|fwd?|urgent|fyi|issue|problem|subject|title|summary) ?[:!-]|\[[^\]]{1,30}\]|[a-z]{2,6}-\d{2,8}\b|${UNIT}(?! (?:is|has|needs))|
-  (?:${PRAISE.source}|${GREETING}|um|uh|yeah|so|also|and|but|because|just|please|pls|plz|kindly|the|my|our|a|an|there (?:is|are)|there['’]?s|
-  (?:can|could|would) (?:you|u|we|someone|somebody)|(?:i|we)(?: have|['’]ve)(?: got| noticed)?(?= an? | no )|i think|(?:i|we) noticed(?: that)?|
-  .{0,60}?\b(?:to (?:let you know|report|mention|say|flag)|letting you know|calling (?:about|because)|heads up)(?: that)?|
-  (?!.{0,30}\b(?:sign|display|screen|label|panel|thermostat) .{0,30}says)(?:\S{1,20} ){0,6}?(?=${REPORTING_VERB})(?:reports|is (?:reporting|complaining)|reported(?! by)|says|said|states|mentioned|(?:called|rang|complained) about)(?: that)?(?= .{12}))(?![\w/'’-])
-  )[\s,:!.–—-]*){1,8}`;
-const CLAUSE_SEPARATOR =
-  /[,;:!?](?= )| [-–—] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and (?:i|we))\b)/i;
-const OMITTED_PHRASES = [
-  compilePattern`(?<!\b(?:is|are|was) )${DEADLINE_PHRASE.source}`,
-  compilePattern`\b(?:since|on) ${DATE_EXPRESSION}`,
-  compilePattern`\b(?:in|at|for) ${UNIT}(?!['’])`,
-  /https?:\S+|\p{Extended_Pictographic}\ufe0f?/u,
-].map(pattern => new RegExp(pattern, `${pattern.flags}g`));
-function scoreClause({ text }: Span): number {
-  if (isGenericHeading(text) || PLEASANTRY.test(text) || NO_FAULT.test(text)) {
-    return 0;
-  }
-  const score = scoreRequest(text);
-  return score === 2 && INSTRUCTION.test(text) ? 3 : score;
+interface Sentence {
+  span: Span;
+  score: number;
+  topicWords: Set<string>;
+  features: string[];
 }
 
-/** True for the second clause of "swap mattress, stained" and "the sign is old, take it down". */
-function needsPreviousClause({ text }: Span, previousScore: number): boolean {
-  return (
-    PRONOUN_ONLY.test(text) ||
-    (previousScore === 1 && splitWords(text).length <= 2)
-  );
+function listCueFlags(text: string): string[] {
+  return listFlags({
+    isAside: cues.ASIDE.test(text),
+    isInstruction: cues.INSTRUCTION.test(text),
+    isPleasantry: cues.PLEASANTRY.test(text),
+    isGenericHeading: isGenericHeading(text),
+    statesNoFault: cues.NO_FAULT.test(text),
+    hasPronounOnly: cues.PRONOUN_ONLY.test(text),
+  });
 }
 
-/** The clause that states the problem best, with the clauses after it that add to it. */
-function selectClauses(sentence: Span): Span {
-  const clauses = splitSpan(sentence, CLAUSE_SEPARATOR);
-  const scores = clauses.map(scoreClause);
-  const firstIndex = scores.findIndex(
-    score => score >= Math.min(2, Math.max(...scores)),
+/** The features that depend on the title's own words. */
+export function describeTitleWording(title: string): string[] {
+  const tokens = tokenize(title);
+  const classes = ['^', ...tokens.map(token => token.tokenClass), '$'];
+  const categories = new Set(
+    findCategoryTerms(title).map(term => term.category),
   );
-  if (Math.max(0, ...scores) === 0) {
-    return sentence;
-  }
-  let lastIndex = Math.max(firstIndex, scores.indexOf(3));
-  while ((scores[lastIndex + 1] ?? 0) >= (scores[lastIndex] === 3 ? 2 : 1)) {
-    lastIndex++;
-  }
-  const end = clauses[lastIndex]!.start + clauses[lastIndex]!.text.length;
-  const isTooLong = end - clauses[firstIndex]!.start > MAX_TITLE_LENGTH;
-  const isFragment =
-    firstIndex > 0 &&
-    !scores.includes(3) &&
-    needsPreviousClause(clauses[firstIndex]!, scores[firstIndex - 1]!);
-  const first =
-    clauses[
-      isTooLong
-        ? Math.max(firstIndex, scores.indexOf(3))
-        : firstIndex - Number(isFragment)
-    ]!;
-  return sliceSpan(
-    sentence,
-    first.start - sentence.start,
-    end - sentence.start,
-  );
+  return [
+    `score=${scoreRequest(title)}`,
+    `length=${Math.round(2 * Math.log2(tokens.length))}`,
+    `first=${tokens[0]?.text}`,
+    `categoryCount=${Math.min(4, categories.size)}`,
+    ...tokens.flatMap(token => [
+      `has=${token.text}`,
+      `has=${token.tokenClass}`,
+    ]),
+    ...classes.slice(1).map((name, index) => `has=${classes[index]} ${name}`),
+    ...listCueFlags(title),
+    ...listFlags({
+      isPhrase: isPhrase(title),
+      hasOpenRequest: hasOpenRequest(title),
+    }),
+  ];
 }
 
-export function formatTitle(text: string): string {
-  const words = text.split(/\s+/).filter(Boolean);
-  let title = words.join(' ').replace(/ (?=[,.;!?])/g, '');
-  if (title.length > MAX_TITLE_LENGTH) {
-    title = `${title.slice(0, MAX_TITLE_LENGTH).replace(/ \S*$/, '')}…`;
-  }
-  return formatSentenceCase(
-    title.replace(/^["“\s,:–—-]+|["”\s,.;:!?–—-]+$/g, ''),
+function listSentences(ticketFeatures: TicketFeatures): Sentence[] {
+  const { ticket } = ticketFeatures;
+  const labelledRequests = getFieldValues(ticket, 'other', 'category').filter(
+    ({ text }) => scoreRequest(text) > 0,
   );
+  // A description never replaces a title field that states a request.
+  const hasClearTitle = getFieldValues(ticket, 'title').some(
+    ({ text }) => scoreRequest(text) === 3,
+  );
+  return [...ticket.sentences, ...labelledRequests]
+    .filter(
+      span =>
+        !hasClearTitle ||
+        !ticketFeatures.getTags(span).includes('label=description'),
+    )
+    .filter(({ text }) => /\p{L}/u.test(text))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(span => ({
+      span,
+      score: isGenericHeading(span.text) ? 0 : scoreRequest(span.text),
+      topicWords: new Set(listTopicWords(span.text)),
+      features: listCueFlags(span.text).map(flag => `sentence=${flag}`),
+    }));
 }
 
-function createTitle(span: Span): Extracted {
-  const trimmed = removePrefix(span, LEAD_IN);
-  const content =
-    scoreRequest(trimmed.text) >= Math.min(2, scoreRequest(span.text))
-      ? trimmed
-      : span;
-  const text = OMITTED_PHRASES.reduce(
-    (rest, phrase) => rest.replace(phrase, ''),
-    content.text,
-  );
-  return { value: formatTitle(text), span: content };
+/** The request usually comes before its details. */
+function describeOrder(
+  sentence: Sentence,
+  sentences: Sentence[],
+  score: number,
+): string[] {
+  const earlier = sentences.slice(0, sentences.indexOf(sentence));
+  const countEarlier = (minScore: number) =>
+    Math.min(2, earlier.filter(other => other.score >= minScore).length);
+  const otherScores = sentences
+    .filter(other => other !== sentence)
+    .map(other => other.score);
+  return [
+    `earlierRequests=${countEarlier(3)}`,
+    `earlierRequests=${countEarlier(3)} ${score}`,
+    `earlierObjects=${countEarlier(2)}`,
+    `previousScore=${earlier.at(-1)?.score}`,
+    `bestOtherScore=${Math.max(-1, ...otherScores)} ${score}`,
+  ];
 }
 
-export function extractTitle(ticket: Ticket): Extracted | null {
-  const kindsByStart = new Map(
-    ticket.fields.map(field => [field.value.start, field.kind]),
+/** What the title leaves out of its sentence. */
+function describeOmission(
+  title: Span,
+  sentence: Span,
+  score: number,
+): string[] {
+  const start = title.start - sentence.start;
+  return [
+    `skippedScore=${scoreRequest(sentence.text.slice(Math.max(0, start - OMISSION_LENGTH), start))} ${score}`,
+    `restScore=${scoreRequest(sentence.text.slice(start + title.text.length).slice(0, OMISSION_LENGTH))} ${score}`,
+  ];
+}
+
+/** In a photo, the title is often set larger than the rest. */
+function describeScale(ticket: Ticket, title: Span, score: number): string[] {
+  const scale = ticket.measureSpan?.(title).scale ?? 0;
+  return SCALE_STEPS.filter(step => scale > step).flatMap(step => [
+    `scale>${step}`,
+    `scale>${step} ${score}`,
+  ]);
+}
+
+export function listTitleCandidates(
+  ticketFeatures: TicketFeatures,
+): SpanCandidate[] {
+  const { ticket } = ticketFeatures;
+  const sentences = listSentences(ticketFeatures);
+  const ticketLabels = PROSE_LABELS.filter(
+    kind => getFieldValues(ticket, kind).length > 0,
   );
-  const getKind = (sentence: Span) => kindsByStart.get(sentence.start);
-  const best = findBest(
-    ticket.sentences.filter(
-      sentence =>
-        !isGenericHeading(sentence.text) &&
-        (getKind(sentence) === 'title' || isPhrase(sentence.text)),
-    ),
-    sentence => rankSentence(sentence, getKind(sentence)),
-  );
-  if (!best) {
-    return null;
+
+  function createCandidate(run: Span, sentence: Sentence): SpanCandidate {
+    const { value, span } = createTitle(run);
+    const score = scoreRequest(value);
+    const label =
+      ticketFeatures.getTags(span).find(tag => tag.startsWith('label=')) ??
+      'label=none';
+    const repeatedWords = listTopicWords(value).filter(word =>
+      sentences.some(other => other !== sentence && other.topicWords.has(word)),
+    );
+    const features = [
+      ...describeTitleWording(value),
+      ...ticketFeatures.describeContext(span),
+      ...sentence.features,
+      ...describeOrder(sentence, sentences, score),
+      ...describeOmission(span, sentence.span, score),
+      ...describeScale(ticket, span, score),
+      `${label} score=${score}`,
+      `${label} ticketLabels=${ticketLabels.join()}`,
+      `${label} repeatedWords=${Math.min(3, repeatedWords.length)}`,
+    ];
+    return { value, span, features };
   }
-  const sentence = sliceSpan(best, 0, MAX_SENTENCE_LENGTH);
-  const isHeading =
-    (getKind(best) === 'title' || getKind(best) === 'subject') &&
-    best.text.length <= MAX_TITLE_LENGTH;
-  const title = createTitle(isHeading ? sentence : selectClauses(sentence));
-  return title.value === '' ? null : title;
+
+  return sentences
+    .flatMap(sentence =>
+      listClauseRuns(sentence.span).map(run => ({ run, sentence })),
+    )
+    .sort((first, second) => second.sentence.score - first.sentence.score)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(({ run, sentence }) => createCandidate(run, sentence))
+    .filter(({ value }) => /\p{L}/u.test(value));
+}
+
+/** A labelled title or description needs no known word, and nor does a ticket that names no known object. Either may be in any language. */
+export function findPlainTitle(ticket: Ticket): Extracted | null {
+  const isSpecific = ({ text }: Span) =>
+    !isGenericHeading(text) && !cues.PLEASANTRY.test(text);
+  const phrases = ticket.sentences
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(sentence => isSpecific(sentence) && isPhrase(sentence.text));
+  const best = findBest(phrases, ({ text }) => scoreRequest(text));
+  const hasNoRival =
+    best && (phrases.length === 1 || scoreRequest(best.text) < 2);
+  const span =
+    getFieldValues(ticket, 'title', 'description').find(isSpecific) ??
+    (hasNoRival ? best : null);
+  const title = span && createTitle(span);
+  return title?.value ? title : null;
 }

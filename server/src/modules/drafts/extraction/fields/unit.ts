@@ -1,5 +1,6 @@
+import { collectMentions, type SpanCandidate } from '../ranking/candidates';
+import type { TicketFeatures } from '../ranking/ticketFeatures';
 import {
-  findBest,
   findMatches,
   splitSpan,
   type Extracted,
@@ -7,13 +8,13 @@ import {
   type SpanMatch,
 } from '../span';
 import { getFieldValues, type Ticket } from '../ticket/parseTicket';
+import { getShape } from '../ticket/tokenize';
 import {
   CORRECTION_PREFIX,
   NEGATION_PREFIX,
   UNAFFECTED_SUFFIX,
 } from '../vocabulary/corrections';
 import { numberWords } from '../vocabulary/deadlines';
-import { INSTRUCTION } from '../vocabulary/titleCues';
 import * as cues from '../vocabulary/unitCues';
 import { scoreRequest } from './requestTerms';
 import type { SiteUnits } from './siteUnits';
@@ -51,34 +52,11 @@ export function canBeUnit(mention: SpanMatch): boolean {
   );
 }
 
-function scoreMention({ before, after, groups }: SpanMatch): number {
-  return (
-    4 * Number(CORRECTION_PREFIX.test(before)) +
-    2 * Number(cues.OWN_UNIT_PREFIX.test(before)) -
-    2 * Number(/^ (?:above|upstairs|next door)\b/i.test(after)) -
-    Number(cues.STORED_ITEM_PREFIX.test(before)) -
-    Number(cues.NUMBERED_ROOM.test(groups.word ?? '')) / 2 +
-    Number(groups.word !== undefined)
-  );
-}
-
 function findUnitMentions(spans: Span[], patterns: RegExp[]): Span[] {
-  // Between equal mentions, the one in the sentence that states the problem wins.
-  const sentenceBonuses = spans.map(
-    ({ text }) => (scoreRequest(text) + Number(INSTRUCTION.test(text))) / 10,
-  );
-  const mentions = patterns.flatMap(pattern =>
-    spans.flatMap((span, index) =>
-      findMatches(span, pattern)
-        .filter(match => isUnitMention(match) && !isOtherUnit(match))
-        .map(match => ({
-          span: match.span,
-          score: scoreMention(match) + sentenceBonuses[index]!,
-        })),
-    ),
-  );
-  const best = findBest(mentions, mention => mention.score);
-  return best ? [best.span] : [];
+  return spans
+    .flatMap(span => patterns.flatMap(pattern => findMatches(span, pattern)))
+    .filter(match => isUnitMention(match) && !isOtherUnit(match))
+    .map(match => match.span);
 }
 
 /** A company's own address, in a letterhead or signature, is not where the work is. */
@@ -97,19 +75,18 @@ function findIdentifierParts(value: Span): Span[] {
     .reverse();
 }
 
-function findLabelledUnits(value: Span, siteUnits: SiteUnits): Span[] {
+function findLabelledUnits(value: Span): Span[] {
   const leading = cues.STREET_ADDRESS.test(value.text)
     ? []
     : findMatches(value, cues.LEADING_IDENTIFIER);
   return [
-    ...(siteUnits.findSpelling(value.text) ? [value] : []),
     ...findUnitMentions(
       [value],
       [cues.AFTER_UNIT_WORD, cues.AFTER_NUMBER_SIGN],
     ),
     ...findIdentifierParts(value),
     ...leading.filter(isUnitMention).map(match => match.span),
-  ];
+  ].slice(0, 1);
 }
 
 /** "Location: 4B - Kitchen", "Room: 412" and "Property: Oak Court / 12", but no house number or ZIP code. */
@@ -128,17 +105,6 @@ function findBareIdentifiers(ticket: Ticket): Span[] {
   ].filter(({ text }) => /\d/.test(text) && !cues.ZIP_CODE_OR_LEVEL.test(text));
 }
 
-/** With no cue, two identifiers are ambiguous. */
-function findOnlyIdentifier(sentences: Span[]): Span[] {
-  const mentions = sentences.flatMap(sentence =>
-    findMatches(sentence, cues.STANDALONE_IDENTIFIER),
-  );
-  const isAmbiguous =
-    sentences.flatMap(sentence => findMatches(sentence, /\b\d{1,2}[a-h]\b/i))
-      .length > 1;
-  return isAmbiguous ? [] : mentions.filter(canBeUnit).map(match => match.span);
-}
-
 function formatIdentifier(text: string): string {
   const words = text.toLowerCase().split(' ');
   return words
@@ -149,10 +115,11 @@ function formatIdentifier(text: string): string {
     .toUpperCase();
 }
 
-export function extractUnit(
-  ticket: Ticket,
-  siteUnits: SiteUnits,
-): Extracted | null {
+export function listUnitCandidates(
+  ticketFeatures: TicketFeatures,
+  title: Span | null,
+): SpanCandidate[] {
+  const { ticket } = ticketFeatures;
   const locations = getFieldValues(ticket, 'location', 'address', 'room');
   const sentences = ticket.sentences.filter(
     sentence => !isBusinessAddress(sentence),
@@ -161,33 +128,71 @@ export function extractUnit(
     ...getFieldValues(ticket, 'occupant', 'reporter', 'sender'),
     ...ticket.signature.filter(line => !cues.BUSINESS_ADDRESS.test(line.text)),
   ];
-  const allPatterns = [cues.AFTER_UNIT_WORD, ...cues.WITHOUT_UNIT_WORD];
+  const identifiers = findMatches(
+    { text: ticket.text, start: 0 },
+    cues.ANY_IDENTIFIER,
+  ).filter(({ span }) =>
+    ticketFeatures
+      .getTokens(span)
+      .some(token => token.tokenClass === '<number>'),
+  );
+  const findIdentifiers = (isMatch: (match: SpanMatch) => boolean) =>
+    identifiers.filter(isMatch).map(match => match.span);
 
-  const [span] = [
-    ...getFieldValues(ticket, 'unit').flatMap(value =>
-      findLabelledUnits(value, siteUnits),
-    ),
-    ...findUnitMentions(locations, [
+  const spansByCue = {
+    label: getFieldValues(ticket, 'unit').flatMap(findLabelledUnits),
+    location: findUnitMentions(locations, [
       cues.AFTER_UNIT_WORD,
       cues.AFTER_NUMBER_SIGN,
     ]),
-    ...findBareIdentifiers(ticket),
-    ...findUnitMentions(sentences, allPatterns),
-    ...findUnitMentions(contactLines, allPatterns),
-    ...[...locations, ...sentences]
-      .flatMap(text => siteUnits.findNamedUnits(text))
-      .map(unit => unit.span),
-    ...findOnlyIdentifier(sentences),
-  ];
-  if (!span) {
-    return null;
-  }
-  const identifier = formatIdentifier(span.text);
-  return {
-    value:
-      siteUnits.findSpelling(span.text) ??
-      siteUnits.findSpelling(identifier) ??
-      identifier,
-    span,
+    locationPart: findBareIdentifiers(ticket),
+    correction: findIdentifiers(({ before }) => CORRECTION_PREFIX.test(before)),
+    unitWord: findUnitMentions(sentences, [cues.AFTER_UNIT_WORD]),
+    contactLine: findUnitMentions(contactLines, [
+      cues.AFTER_UNIT_WORD,
+      ...cues.WITHOUT_UNIT_WORD,
+    ]),
+    phrase: findUnitMentions(sentences, cues.WITHOUT_UNIT_WORD),
+    standalone: findUnitMentions(sentences, [cues.STANDALONE_IDENTIFIER]),
+    own: findIdentifiers(({ before }) => cues.OWN_UNIT_PREFIX.test(before)),
+    plausible: findIdentifiers(canBeUnit),
+    other: findIdentifiers(
+      match => isOtherUnit(match) || cues.STORED_ITEM_PREFIX.test(match.before),
+    ),
+    any: identifiers.map(match => match.span),
   };
+  return collectMentions(spansByCue, ticketFeatures, title).map(
+    ({ span, features }) => ({
+      value: formatIdentifier(span.text),
+      span,
+      features: [
+        ...features,
+        `shape=${getShape(span.text)}`,
+        `letters=${span.text.toLowerCase().replace(/\d+/g, '0')}`,
+        `isRound=${/[05]$/.test(span.text)}`,
+        `isFloorAndDoor=${/^\d{1,2}[01]\d$/.test(span.text)}`,
+      ],
+    }),
+  );
+}
+
+/** The site's own units are stronger evidence than any cue: "Unit: Garden Cottage". */
+export function findLabelledSiteUnit(
+  ticket: Ticket,
+  siteUnits: SiteUnits,
+): Extracted | undefined {
+  return getFieldValues(ticket, 'unit').flatMap(span => {
+    const value = siteUnits.findSpelling(span.text);
+    return value ? [{ value, span }] : [];
+  })[0];
+}
+
+export function findMentionedSiteUnit(
+  ticket: Ticket,
+  siteUnits: SiteUnits,
+): Extracted | undefined {
+  return [
+    ...getFieldValues(ticket, 'location', 'address', 'room'),
+    ...ticket.sentences,
+  ].flatMap(span => siteUnits.findNamedUnits(span))[0];
 }

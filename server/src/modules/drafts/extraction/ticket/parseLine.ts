@@ -18,10 +18,11 @@ export interface Segment {
 
 const LIST_MARKER =
   /^(?:[•◦▪☐☑✓]|#{1,6}(?= )|\d{1,2}[.)](?= )|-(?= [^:]{1,30}:))/;
-const SEGMENT_SEPARATOR = /[|·•]/;
+const SEGMENT_SEPARATOR = /[|·•]| >> /;
 /** A colon that is not part of a time or URL, or an equals sign. */
 const LABEL_END = /(?<!\d):(?!\/\/)|=/;
-const LEADING_LABEL = /^(?<value>[^\d:]{2,40}?)(?: ?[-–—]+>? | ?[._]{3,}|\? )/d;
+const LEADING_LABEL =
+  /^(?<value>[^\d:]{2,40}?)(?: ?[-–—]+>? | [>▸►→»] | ?[._]{3,}|\? )/d;
 const VALUE_PADDING = /^[\s:_.=]+/;
 
 function createSegment(

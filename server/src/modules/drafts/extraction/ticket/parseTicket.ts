@@ -7,7 +7,7 @@ import type { LabelKind } from '../vocabulary/labels';
 import { SIGN_OFF } from '../vocabulary/people';
 import { compilePattern, splitWords } from '../vocabulary/terms';
 import { parseWholeName } from '../fields/personName';
-import { MONTH } from '../vocabulary/deadlines';
+import { MONTH, WEEKDAY } from '../vocabulary/deadlines';
 import { isPlaceholder } from './classifyLabel';
 import { isPlausibleValue } from './isPlausibleValue';
 import { parseLine, type Segment } from './parseLine';
@@ -30,8 +30,7 @@ export interface Message extends TicketContent {
   sender: Span | null;
 }
 
-export interface Ticket extends TicketContent {
-  text: string;
+export interface Ticket extends TicketContent, Transcript {
   /** Oldest first, which is also the order of the ticket's own content. */
   messages: Message[];
 }
@@ -51,7 +50,7 @@ const NEW_PROBLEM =
   /^(?:\w+,? )?(?:now|however|separately)\b(?!,? it\b)|^(?!it\b).{1,200}\b(?:now|though)\W{0,3}$/i;
 const FOOTER = compilePattern`^\W?${FOOTER_START}`;
 const RELATED_LIST = compilePattern`^(?:${RELATED_LIST_CAPTION})(?: (?:at|for|in) [a-z ]{1,30})?[ :(\d)]*$`;
-const SENTENCE_END = compilePattern`(?<=[!?]|(?<!\b(?:apt|ste|rm|bldg|no|mr|mrs|ms|dr|st|approx|[ap]\.m|(?<![/-])[a-z]))\.) (?!(?<=\b${MONTH}\. )\d)`;
+const SENTENCE_END = compilePattern`(?<=[!?]|(?<!\b(?:apt|ste|rm|bldg|no|mr|mrs|ms|dr|st|approx|[ap]\.m|(?<![/-])[a-z]))\.) (?!(?<=\b${MONTH}\. )\d|(?<=\b${WEEKDAY}\. )${MONTH} \d)`;
 export const UNFINISHED_LINE =
   /\b(?:the|an|my|our|in|of|to|by|before|from|with|for|and|is|are|has|it['’]?s|unit|apt|flat)$/i;
 /** A short value also ends where an unknown label starts. */
@@ -181,12 +180,13 @@ function parseMessage(
   return message;
 }
 
-export function parseTicket({ text, hasWrappedLines }: Transcript): Ticket {
+export function parseTicket(transcript: Transcript): Ticket {
+  const { text, hasWrappedLines } = transcript;
   const messages = splitMessages(text)
     .map(message => parseMessage(message, hasWrappedLines))
     .reverse();
   return {
-    text,
+    ...transcript,
     messages,
     fields: messages.flatMap(message => message.fields),
     sentences: messages.flatMap(message => message.sentences),

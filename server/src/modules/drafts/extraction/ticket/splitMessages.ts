@@ -13,7 +13,6 @@ const TIME = String.raw`\d{1,2}:\d\d(?::\d\d)?(?: ?[ap]m)?`;
 const DAY = String.raw`(?:today|yesterday|(?:${WEEKDAY},? )?(?:${MONTH} \d{1,2}|\d{1,2} ${MONTH})(?:,? ?\d{4})?|${WEEKDAY}|\d{1,4}[/.-]\d{1,2}(?:[/.-]\d{1,4})?)`;
 const TIMESTAMP = String.raw`[[(]?(?:(?:${DAY},? ?(?:at )?)?${TIME}(?:,? ${DAY})?|\d{1,2} ?[a-z]{1,7} ago)[\])]?`;
 
-const QUOTE_MARKER = /^(?:> ?)+/;
 const THREAD_DIVIDER = /^\W*(?:(?:begin )?forwarded|original) message\W*$/i;
 const QUOTE_HEADER = compilePattern`^on .{4,60}(?:\d|\d ?[ap]m),? (?![ap]m\b)(?<value>[^\d<][^<]{0,60}?)(?: ?<.{0,80})? wrote ?:$`;
 const FROM_HEADER = /^from ?:/i;
@@ -46,9 +45,7 @@ export function splitMessages(text: string): MessageLines[] {
   const emails: MessageLines[][] = [[{ sender: null, lines: [] }]];
   let hasFromHeader = false;
 
-  const lines = splitSpan({ text, start: 0 }, /\n/).map(line =>
-    removePrefix(line, QUOTE_MARKER),
-  );
+  const lines = splitSpan({ text, start: 0 }, /\n/);
   lines.forEach((line, index) => {
     const [quoteHeader] = findMatches(line, QUOTE_HEADER);
     if (quoteHeader || THREAD_DIVIDER.test(line.text)) {

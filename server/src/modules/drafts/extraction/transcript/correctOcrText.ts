@@ -22,7 +22,7 @@ function correctCueWord(word: string): string {
 export function correctOcrText(text: string): string {
   return text
     .replace(
-      /(?<=\d[/.-]?)[Oo](?=[/.-]?\d)|\bO(?=\d[/.-]\d)|(?<=\d\d)O\b/g,
+      /(?<=\d[/.-]?)[Oo](?=[/.-]?\d)|\bO(?=\d[/.-]\d)|(?<=\d\d)O\b|(?<=\b\d{1,3})o(?=[A-H]?\b(?!['’]))/g,
       '0',
     )
     .replace(

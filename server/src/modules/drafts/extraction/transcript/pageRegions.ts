@@ -1,4 +1,5 @@
-import { getHorizontalOverlap } from '@siteroll/core/ocr/layout';
+import { getQuadWidth } from '@siteroll/core/ocr/geometry';
+import { getHorizontalOverlap, type TextBox } from '@siteroll/core/ocr/layout';
 import { isGenericHeading } from '../fields/headings';
 import { parsePersonName } from '../fields/personName';
 import { scoreRequest } from '../fields/requestTerms';
@@ -7,7 +8,7 @@ import { RELATED_LIST_CAPTION } from '../vocabulary/boilerplate';
 import { compilePattern, splitWords } from '../vocabulary/terms';
 import { isLeftAligned, startsWithLabel, type TextBlock } from './textBlocks';
 
-/** A heading is at least this much taller than the page's median line. */
+/** A heading is at least this much larger than the page's median line. */
 const MIN_HEADING_SCALE = 1.15;
 const MIN_LIST_LENGTH = 3;
 
@@ -15,26 +16,36 @@ const LIST_CAPTION = compilePattern`^(?:${RELATED_LIST_CAPTION})\b[^.]{0,24}$`;
 const CHAT_COMPOSER =
   /^\W*(?:(?:text|type a|write a|send a|rcs|sms) ?)?i?message\b.{0,12}$/i;
 
+/** A box's height alone grows with its length and descenders, so the width of its characters counts too. */
+function estimateFontSize({ height, line }: TextBox): number {
+  return Math.sqrt((height * getQuadWidth(line.quad)) / (line.text.length + 1));
+}
+
+/** Returns a function that gives the size of a box's text, relative to the median of `boxes`. */
+export function createScaleGetter(boxes: TextBox[]): (box: TextBox) => number {
+  const sizes = boxes
+    .map(estimateFontSize)
+    .sort((first, second) => first - second);
+  const medianSize = sizes[Math.floor((sizes.length - 1) / 2)]!;
+  return box => estimateFontSize(box) / medianSize;
+}
+
 /** The largest text that says what is to be done. */
 export function findHeading(
   freeBlocks: TextBlock[],
   allBlocks: TextBlock[],
 ): TextBlock | undefined {
-  const heights = allBlocks
-    .map(block => block.height)
-    .sort((first, second) => first - second);
-  const minHeight =
-    MIN_HEADING_SCALE * heights[Math.floor((heights.length - 1) / 2)]!;
+  const getScale = createScaleGetter(allBlocks);
   return findBest(
     freeBlocks.filter(
       block =>
-        block.height >= minHeight &&
+        getScale(block) >= MIN_HEADING_SCALE &&
         splitWords(block.text).length > 1 &&
         scoreRequest(block.text) > 0 &&
         !startsWithLabel(block) &&
         !isGenericHeading(block.text),
     ),
-    block => block.height * (1 + scoreRequest(block.text) / 4),
+    block => getScale(block) * (1 + scoreRequest(block.text) / 4),
   );
 }
 

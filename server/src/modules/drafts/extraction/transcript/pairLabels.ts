@@ -4,6 +4,8 @@ import { isLeftAligned, startsWithLabel, type TextBlock } from './textBlocks';
 
 /** A table's first row can be this many line heights under its header. */
 const MAX_GAP_BELOW = 3.5;
+const MAX_CAPTION_PITCH = 0.65;
+const MIN_CAPTION_COUNT = 3;
 
 interface Candidates {
   label: TextBlock;
@@ -52,11 +54,41 @@ function hasValueBelow(
   );
 }
 
-/** Maps each label to the block beside or under it. A block is the value of one label at most. */
+/** In some lists each label is a caption, much nearer to the line above it than to the line below. */
+function pairCaptions(blocks: TextBlock[]): Map<TextBlock, TextBlock> {
+  const findNext = (block: TextBlock) =>
+    findBoxesBelow(block, blocks, MAX_GAP_BELOW)[0] as TextBlock | undefined;
+  return new Map(
+    blocks
+      .filter(block => !block.labelKind)
+      .flatMap(value => {
+        const label = findNext(value);
+        if (!label?.labelKind || !isLeftAligned(label, value)) {
+          return [];
+        }
+        const pitchAbove = label.centerY - value.centerY;
+        const pitchBelow =
+          (findNext(label)?.centerY ?? Infinity) - label.centerY;
+        return pitchAbove <
+          MAX_CAPTION_PITCH * Math.min(pitchBelow, 2.5 * value.height) &&
+          findBoxesRightOf(label, blocks).length === 0 &&
+          isPlausibleValue(label.labelKind, value.text)
+          ? [[label, value] as const]
+          : [];
+      }),
+  );
+}
+
+/** Maps each label to the block beside, under or above it. A block is the value of one label at most. */
 export function pairLabels(blocks: TextBlock[]): Map<TextBlock, TextBlock> {
-  const allCandidates = blocks
-    .filter(block => block.labelKind)
-    .map(label => findCandidates(label, blocks));
+  const labels = blocks.filter(block => block.labelKind);
+  const valuesByCaption = pairCaptions(blocks);
+  if (
+    valuesByCaption.size >= Math.max(MIN_CAPTION_COUNT, 0.6 * labels.length)
+  ) {
+    return valuesByCaption;
+  }
+  const allCandidates = labels.map(label => findCandidates(label, blocks));
   const pairs = allCandidates.flatMap(candidates => {
     const isBelow = hasValueBelow(candidates, allCandidates);
     const value = isBelow ? candidates.below : candidates.right;

@@ -7,7 +7,9 @@ import { parseWholeName } from '../fields/personName';
 import { classifyLabel, correctLabel } from '../ticket/classifyLabel';
 import { parseLine } from '../ticket/parseLine';
 import { UNFINISHED_LINE } from '../ticket/parseTicket';
+import { MONTH, WEEKDAY } from '../vocabulary/deadlines';
 import type { LabelKind } from '../vocabulary/labels';
+import { compilePattern } from '../vocabulary/terms';
 
 /** One or more OCR boxes that read as one piece of text. Its geometry is that of its first row. */
 export interface TextBlock extends TextBox {
@@ -21,7 +23,9 @@ const MAX_WORD_GAP = 0.5;
 const MAX_LINE_PITCH = 1.45;
 const MAX_INDENT = 0.8;
 
+const MIN_WRAPPED_LINE_LENGTH = 25;
 const MIN_PARAGRAPH_LINE_LENGTH = 50;
+const SPLIT_DATE = compilePattern`^(?:${WEEKDAY}[.,]? ${MONTH}\b|${MONTH}\.? \d|(?:eod|cob|next|this) ${WEEKDAY}\b)`;
 
 export function isLeftAligned(first: TextBox, second: TextBox): boolean {
   return Math.abs(first.left - second.left) < MAX_INDENT * first.height;
@@ -82,8 +86,26 @@ function isNextLine(line: TextBlock, next: TextBlock): boolean {
   );
 }
 
+/** True when a name or a date runs across the end of a long line. */
+function splitsValue(line: TextBlock, next: TextBlock): boolean {
+  const lastWord = line.text.split(' ').at(-1)!;
+  const firstWord = next.text.split(' ')[0]!;
+  return (
+    line.text.length >= MIN_WRAPPED_LINE_LENGTH &&
+    !startsWithLabel(next) &&
+    (SPLIT_DATE.test(`${lastWord} ${firstWord}`) ||
+      (/^\p{Lu}\p{Ll}+$/u.test(lastWord) &&
+        !startsWithLabel(line) &&
+        parseWholeName({ text: `${lastWord} ${firstWord}`, start: 0 }) !==
+          null))
+  );
+}
+
 function isWrappedText(line: TextBlock, next: TextBlock): boolean {
   const joinedText = `${line.text} ${next.text}`;
+  if (splitsValue(line, next)) {
+    return true;
+  }
   if (/[.!?>:]$/.test(line.text)) {
     return false;
   }

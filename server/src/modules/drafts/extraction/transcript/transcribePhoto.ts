@@ -3,7 +3,12 @@ import { getTextRangeQuad } from '@siteroll/core/ocr/textRange';
 import type { OcrResult } from '@siteroll/core/ocr/types';
 import type { Span } from '../span';
 import { correctOcrText } from './correctOcrText';
-import { findChatContact, findHeading, findSidebarBlocks } from './pageRegions';
+import {
+  findChatContact,
+  findHeading,
+  findSidebarBlocks,
+  createScaleGetter,
+} from './pageRegions';
 import { pairLabels } from './pairLabels';
 import {
   joinWords,
@@ -11,11 +16,7 @@ import {
   startsWithLabel,
   type TextBlock,
 } from './textBlocks';
-import {
-  buildTranscript,
-  type Transcript,
-  type TranscriptPart,
-} from './transcript';
+import { joinParts, type Transcript, type TranscriptPart } from './transcript';
 
 const MIN_CONFIDENCE = 0.6;
 
@@ -50,10 +51,9 @@ function transcribeBlocks(
           ...(value ? getParts(value) : ['-']),
         ];
       }
-      if (block === heading || block === contact) {
-        return [block === heading ? 'Subject: ' : 'From: ', ...getParts(block)];
-      }
-      return getParts(block);
+      return block === contact
+        ? ['From: ', ...getParts(block)]
+        : getParts(block);
     });
 }
 
@@ -76,27 +76,47 @@ export function transcribePhoto({
     offset += box.text.length;
   }
 
-  const transcript = buildTranscript(
+  const joined = joinParts(
     transcribeBlocks(joinWrappedLines(joinWords(boxes)), spansByBox),
-    sourceOffsets => ({
+  );
+  const getScale = createScaleGetter(boxes);
+
+  /** The characters of each box that `span` covers. */
+  function findBoxRanges(span: Span) {
+    const sourceOffsets = joined.getSourceOffsets(span);
+    return [...spansByBox].flatMap(([box, { start, text }]) => {
+      const indexes = sourceOffsets
+        .map(sourceOffset => sourceOffset - start)
+        .filter(index => index >= 0 && index < text.length);
+      return indexes.length > 0
+        ? { box, start: Math.min(...indexes), end: Math.max(...indexes) + 1 }
+        : [];
+    });
+  }
+
+  return {
+    text: joined.text,
+    hasWrappedLines: false,
+    locateSpan: span => ({
       type: 'photo',
       width,
       height,
-      quads: [...spansByBox].flatMap(([box, { start, text }]) => {
-        const indexes = sourceOffsets
-          .map(sourceOffset => sourceOffset - start)
-          .filter(index => index >= 0 && index < text.length);
-        if (indexes.length === 0) {
-          return [];
-        }
-        const quad = getTextRangeQuad(
-          box.line,
-          Math.min(...indexes),
-          Math.max(...indexes) + 1,
-        );
-        return [quad];
-      }),
+      quads: findBoxRanges(span).map(({ box, start, end }) =>
+        getTextRangeQuad(box.line, start, end),
+      ),
     }),
-  );
-  return { ...transcript, hasWrappedLines: false };
+    measureSpan(span) {
+      const ranges = findBoxRanges(span);
+      const confidences = ranges.flatMap(({ box, start, end }) =>
+        box.line.characterConfidences.filter(
+          (_confidence, index) =>
+            index >= start && index < end && /\w/.test(box.text[index]!),
+        ),
+      );
+      return {
+        scale: ranges[0] ? getScale(ranges[0].box) : 1,
+        confidence: Math.min(1, ...confidences),
+      };
+    },
+  };
 }

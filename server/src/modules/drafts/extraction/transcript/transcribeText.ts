@@ -1,19 +1,17 @@
 import {
   findMatches,
+  removePrefix,
   sliceSpan,
   splitCells,
   splitSpan,
   type Span,
 } from '../span';
 import { classifyLabel } from '../ticket/classifyLabel';
-import {
-  buildTranscript,
-  type Transcript,
-  type TranscriptPart,
-} from './transcript';
+import { joinParts, type Transcript, type TranscriptPart } from './transcript';
 
 /** A quoted spreadsheet cell may hold line breaks. */
 const LINE = /(?:(?<=[\t,;\r\n])"[^"]{0,2000}"|[^\r\n\u2028\u2029])+/g;
+const QUOTE_MARKERS = /^[\s>]*/;
 const TABLE_RULE = /^[\s|:+=-]*$/;
 const CELL_SEPARATORS = [/\t/, /\|/, /;/, /,/];
 const JSON_PROPERTY =
@@ -96,15 +94,29 @@ function transcribeLine(line: Span, columnGap: RegExp): TranscriptPart[][] {
     : [[line]];
 }
 
-export function transcribeText(text: string): Transcript {
-  const sourceLines = [...text.matchAll(LINE)]
-    .map(match => ({ text: match[0], start: match.index }))
-    .filter(line => line.text.trim() === '--' || !TABLE_RULE.test(line.text));
+function splitLines(text: string): (Span & { isQuoted: boolean })[] {
+  return [...text.matchAll(LINE)]
+    .map(({ 0: line, index }) => ({
+      ...removePrefix({ text: line, start: index }, QUOTE_MARKERS),
+      isQuoted: line.trimStart().startsWith('>'),
+    }))
+    .filter(line => line.text === '--' || !TABLE_RULE.test(line.text));
+}
 
+export function transcribeText(text: string): Transcript {
+  const sourceLines = splitLines(text);
   const columnGap = findColumnGap(text);
   const lines: TranscriptPart[][] = [];
   for (let index = 0; index < sourceLines.length; index++) {
     const line = sourceLines[index]!;
+    const previousLine = sourceLines[index - 1];
+    if (
+      line.isQuoted &&
+      previousLine?.isQuoted === false &&
+      !previousLine.text.endsWith(':')
+    ) {
+      lines.push(['Original message']);
+    }
     const nextLine = sourceLines[index + 1];
     const table = nextLine && transcribeTable(line, nextLine, columnGap);
     lines.push(...(table ?? transcribeLine(line, columnGap)));
@@ -113,10 +125,17 @@ export function transcribeText(text: string): Transcript {
     }
   }
 
-  const transcript = buildTranscript(lines, offsets => ({
-    type: 'text',
-    start: Math.min(...offsets),
-    end: Math.max(...offsets) + 1,
-  }));
-  return { ...transcript, hasWrappedLines: true };
+  const joined = joinParts(lines);
+  return {
+    text: joined.text,
+    hasWrappedLines: true,
+    locateSpan(span) {
+      const offsets = joined.getSourceOffsets(span);
+      return {
+        type: 'text',
+        start: Math.min(...offsets),
+        end: Math.max(...offsets) + 1,
+      };
+    },
+  };
 }

@@ -10,6 +10,15 @@ export interface Transcript {
   /** A sentence may continue on the next line. A photo's lines are already joined by position. */
   hasWrappedLines: boolean;
   locateSpan(span: Span): DraftSource;
+  /** Only a photo has this. */
+  measureSpan?(span: Span): PrintMetrics;
+}
+
+export interface PrintMetrics {
+  /** The size of the text, relative to the page's median line. */
+  scale: number;
+  /** The OCR confidence of its least certain letter or digit. */
+  confidence: number;
 }
 
 /** A span of the source, or a string that the conversion inserts. */
@@ -19,10 +28,10 @@ const IGNORED_CHARACTER = /[*`\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/;
 /** Each normalizes to one ASCII character, so source offsets stay valid. */
 const FULL_WIDTH_FORM = /[\uff01-\uff5e]/g;
 
-export function buildTranscript(
-  lines: TranscriptPart[][],
-  locateOffsets: (sourceOffsets: number[]) => DraftSource,
-): Omit<Transcript, 'hasWrappedLines'> {
+export function joinParts(lines: TranscriptPart[][]): {
+  text: string;
+  getSourceOffsets(span: Span): number[];
+} {
   const characters: string[] = [];
   const sourceOffsets: (number | null)[] = [];
 
@@ -50,11 +59,9 @@ export function buildTranscript(
 
   return {
     text: characters.join(''),
-    locateSpan: ({ start, text }) =>
-      locateOffsets(
-        sourceOffsets
-          .slice(start, start + text.length)
-          .filter(offset => offset !== null),
-      ),
+    getSourceOffsets: ({ start, text }) =>
+      sourceOffsets
+        .slice(start, start + text.length)
+        .filter(offset => offset !== null),
   };
 }

@@ -43,8 +43,8 @@ export const NOTICE_WORD =
 /** Says that something needs work even with no ticket around it, as on a handwritten note. */
 export const EXPLICIT_REQUEST_WORD =
   buildAlternation(`broken?, leak(?:s|y|ing)?, drip(?:s|ping), clogged,
-  blocked, stuck, jammed, cracked, damaged, missing, loose, dead, faulty, flickering, keeps, stopped,
-  out of order, (?:is|are) out, not [a-z]+ing, (?:will|does|is) not, won['’]?t, doesn['’]?t, isn['’]?t,
+  blocked, stuck, jammed, cracked, damaged, missing, loose, dead, faulty, flicker(?:s|ing), frayed, torn, cuts out, keeps, stopped,
+  out of order, ^out of, order more, (?:is|are) out, not [a-z]+ing, (?:will|does|is) not, won['’]?t, doesn['’]?t, isn['’]?t,
   no (?:heat|heating|power|water|hot water), needs?, fix, repair, replace, repaint, restock, unclog,
   patch, pls, mice, roaches, ants`);
 

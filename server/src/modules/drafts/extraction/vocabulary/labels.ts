@@ -48,14 +48,14 @@ export const labelRules: LabelRule[] = [
       (?:complete|finish|fix|resolve|repair|rectify|remedy|correct|close|do|need|needed|required|ready|done|wanted|deliver|install|action|comply|abate|cure|set|set up|setup|close out|promised|expected|remediate|perform|in place|latest) (?:by|before|no later than|within),
       be (?:completed|finished|fixed|resolved|repaired|rectified|corrected) (?:by|before),
       (?:date|when) (?:needed|required|wanted|promised), by when, when (?:do you|would you) (?:need|want|like) (?:it|this)(?: done| fixed)?,
-      (?:required|finish|promise|rectification|correction|expected|goal|latest|closeout|comp|compliance|drop dead) date, (?:target|expected|required|planned) (?:resolution|finish|fix|close)`,
+      (?:required|finish|promise|rectification|correction|expected|goal|latest|closeout|cure|ready|comp|compliance|drop dead) date, (?:target|expected|required|planned) (?:resolution|finish|fix|close)`,
     suffixes: 'date, by, on, at, target, time, and, for, completion, is',
   },
   {
     kind: 'reporter',
     prefixes: `${WORK}, name, of, first`,
     heads: `${RAISED_VERB} by, reporter, requester, requestor, originator, submitter, complainant,
-      caller, initiator, informant, notifier, who called, who asked, observer, (?:requesting|reporting) (?:party|person),
+      caller, claimant, enquirer, [a-z]+ reporting, who told us, initiator, informant, notifier, who called, who asked, observer, (?:requesting|reporting) (?:party|person),
       (?:request|report|complaint) by, person (?:reporting|calling), person (?:completing|making|filing) (?:the |this )?(?:report|request|form), rptd, who reported(?: it)?, on behalf of, request from, (?:requested|logged|raised|opened|submitted|reported|created) for`,
     suffixes: 'name, s, details, contact',
   },
@@ -84,15 +84,15 @@ export const labelRules: LabelRule[] = [
     prefixes: 'primary, main, site, on, name, of, current, lead, event',
     heads: `tenant, resident, guest, occupant, occupier, renter, lessee, leaseholder, homeowner,
       customer, client, contact, student, employee, purchaser, buyer, organizer, organiser, planner, point of contact, poc,
-      applicant, host, exhibitor, patron, unit owner, (?:end|affected) user, staff member,
+      applicant, host, exhibitor, patron, unit owner, (?:end|affected) user, (?:staff )?member,
       (?:your |full )?name`,
     suffixes: 'name, s, full, person, contact',
   },
   {
     kind: 'unit',
     prefixes:
-      'building, bldg, block, property, rental, tenant, resident, your, apt, apartment, unit, suite, flat, house, room, address, and, or, affected, location',
-    heads: `${UNIT_WORD}, (?:guest|hotel) ${NUMBERED_ROOM_WORD}, guestroom, (?:which|what) ${UNIT_WORD}(?: do you live in| are you in)?, premises, residence, home, house, rental, accommodation, berth, stateroom, dorm, (?:site|office) (?:no|number), door (?:no|number)`,
+      'building, bldg, block, property, rental, tenant, resident, your, apt, apartment, unit, suite, flat, house, room, address, and, or, affected, location, dwelling, office, booth',
+    heads: `${UNIT_WORD}, (?:guest|hotel) ${NUMBERED_ROOM_WORD}, guestroom, (?:which|what) ${UNIT_WORD}(?: do you live in| are you in)?, premises, quarters, residence, home, house, rental, accommodation, berth, stateroom, dorm, (?:site|office) (?:no|number), door (?:no|number)`,
     suffixes: `${NUMBER}, name, room, space, area, location, house, or`,
   },
   {
@@ -151,7 +151,7 @@ export const labelRules: LabelRule[] = [
     kind: 'other',
     prefixes: `${WORK}, date, time, last, tenant, resident, contact, home, cell, mobile, reply, start,
       end, event, project, preferred, estimated, total, special, entry, access, parts, next, emergency, first`,
-    heads: `${NUMBER}, assigned, assignee, assign, allocated, technician, tech, engineer, vendor,
+    heads: `${NUMBER}, assigned, assignee, assign, allocated, handled, performed, technician, tech, engineer, vendor,
       contractor, subcontractor, sub, supplier, operative, crew, team, owner, manager, supervisor,
       responsible, landlord, agent, company, department, dept, ball in court, watchers, status, state,
       priority, urgency, severity, date, time, created, opened, logged, raised, reported, requested,
@@ -171,4 +171,4 @@ export const labelRules: LabelRule[] = [
 /** Values that mean "left blank". */
 export const PLACEHOLDERS = `n/?a, none, nil, null, tbd, tbc, tba, unknown, unassigned, anonymous,
   not (?:set|given|provided|specified|applicable|available|known|stated|assigned|sure), unspecified,
-  no (?:due )?date, select, optional, vacant, blank, empty, other, general, various, multiple, all, see below`;
+  no (?:due )?date, (?:please )?(?:select|choose|search)(?: an?| one)?(?: [a-z]+)?, mm/dd/yyyy, optional, vacant, blank, empty, other, general, various, multiple, all, see below`;

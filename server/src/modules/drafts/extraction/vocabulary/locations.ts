@@ -67,6 +67,11 @@ export const AMBIGUOUS_ROOM_NOUN =
   porch, patio, terrace, wc, cafe, tent, snug, nook, orangery, diner, galley, lanai, veranda, shed, annexe?,
   concourse, dormitory, creche`);
 
+/** May end the name of a room that is not listed: "sewing room", "breakfast area". */
+export const SPACE_NOUN =
+  buildAlternation(`[a-z]*room, rm, area, suite, bath, store, cupboard, toilets, deck, dock, bay, cent(?:er|re),
+  stairs, entry, carport, barn, space`);
+
 /** Forms a room's name with "room". */
 export const ROOM_PURPOSE =
   buildAlternation(`living, dining, sitting, child(?:ren)?['’]?s, kid['’]?s['’]?, baby['’]?s, family, front, drawing,

@@ -3,24 +3,24 @@ import { buildAlternation, parseTerms } from './terms';
 /** Given names that are also ordinary words. Any word outside the dictionary may be a name too. */
 export const ambiguousGivenNames = new Set(
   parseTerms(`abbey, amber, angel, april, art, ash, aspen, august, aurora, autumn, basil, bill,
-    blaze, bob, bonnie, brandy, brook, buck, bud, candy, carol, chad, chance, charity, chase, cherry,
-    chip, christian, chuck, clay, cliff, coral, crystal, curt, daisy, dale, dawn, dean, destiny,
-    dick, dolly, don, dot, drew, duke, dusty, earl, ebony, eve, faith, fern, flora, frank, gale,
+    blaze, blessing, bob, bonnie, brandy, brook, buck, bud, candy, carol, chad, chance, charity, chase, cherry,
+    chip, christian, chuck, clay, cliff, comfort, coral, crystal, curt, daisy, dale, dawn, dean, destiny,
+    dick, dolly, don, dot, drew, duke, dusty, earl, ebony, eve, faith, felicity, fern, flora, frank, gale,
     gene, ginger, glen, grace, grant, gus, guy, hale, hank, harmony, harry, hazel, heath, heather,
     herb, holly, hope, hunter, iris, ivy, jack, jade, jay, jewel, jimmy, john, josh, joy, june, ken,
     kit, lance, laurel, lee, lily, maria, marina, mark, marshal, martin, mason, matt, max, may,
     melody, mercy, mike, miles, misty, nick, norm, olive, opal, pat, patience, patty, pearl, peg,
-    penny, peter, pierce, piper, poppy, precious, prince, randy, ray, reed, rich, river, rob, robin,
+    penny, peter, pierce, piper, poppy, precious, prince, prudence, randy, ray, reed, rich, river, rob, robin,
     rocky, rod, roman, rose, rosemary, ruby, rusty, sage, sally, sandy, scarlet, sherry, sierra, sky,
-    sonny, spike, sterling, sue, summer, sunny, tab, terry, tom, trace, van, victor, viola, violet,
+    sonny, spike, sterling, sue, summer, sunny, tab, temperance, terry, tom, trace, van, victor, viola, violet,
     wade, ward, warren, will, willow, wren`),
 );
 
 export const ambiguousSurnames = new Set(
   parseTerms(`archer, baker, ball, banks, barber, bell, berry, best, bird, bishop, black, bond,
     booth, branch, brewer, bridges, brooks, brown, burns, bush, butler, carpenter, castle, church,
-    cook, cooper, crane, cross, day, drake, farmer, field, fields, finch, fisher, flood, flowers,
-    ford, forest, foster, fox, frost, gates, glass, gold, golden, graves, gray, green, grey, hall,
+    cook, cooper, crane, cross, crow, day, drake, farmer, field, fields, finch, fisher, flood, flowers,
+    ford, forest, foster, fox, frost, gates, gill, glass, gold, golden, graves, gray, green, grey, hall,
     hardy, hill, hood, house, hunt, key, keys, king, knight, lake, lamb, lane, law, little, lock,
     long, love, marsh, meadows, miller, mills, moon, moss, ng, noble, north, page, park, parks, pike,
     pool, pope, porter, potter, power, powers, price, rice, rivers, sharp, shepherd, short, silver,
@@ -36,7 +36,9 @@ export const nameParticles = new Set(
 );
 
 export const honorifics = new Set(
-  parseTerms('mr, mrs, ms, miss, mx, dr, prof, rev'),
+  parseTerms(
+    'mr, mrs, ms, miss, mx, dr, prof, rev, coach, rabbi, pastor, fr, sgt, capt',
+  ),
 );
 
 export const ROLE =
@@ -68,7 +70,7 @@ export const REPORTING_VERB =
 
 export const RAISED_VERB =
   buildAlternation(`reported, requested, raised, submitted, called in,
-  phoned in, sent in, filed, flagged, noted, found, identified, observed, spotted, discovered,
+  phoned in, sent in, filed, flagged, noted, found, identified, observed, spotted, seen, discovered,
   asked, noticed, originated, initiated, lodged, notified, reopened, req['’]?d, req, rptd`);
 
 export const RECORDED_VERB =

@@ -1,4 +1,4 @@
-import { ACTION_TERMS } from './categories';
+import { ACTION_TERMS } from './requestWords';
 import { GREETING } from './people';
 import { buildAlternation, compilePattern } from './terms';
 
@@ -27,7 +27,6 @@ export const PRAISE = compilePattern`(?:[\w'’-]{1,20} ){1,5}${IN_ORDER},? but(
 export const ASIDE = compilePattern`\b${ASIDE_CUE}(?![a-z])(?!.{0,200}\b(?:but(?! never)|so|please|pls|needs?)\b)|[,-] (?:done|fixed|completed)\W{0,2}$`;
 /** An action on a named object, which the vocabulary may lack: "Post notices". */
 export const INSTRUCTION = compilePattern`^(?:(?:(?:please|pls|(?:can|could) (?:you|someone|we)) ){0,2}${ACTION}|(?:we|i) need) (?!${NOT_AN_OBJECT}\b)\w`;
-export const POLITE_REQUEST = /^(?:please|pls|can|could)\b/i;
 /** Refers to an object that was named earlier: "Fix it", "It is still cold". */
 export const PRONOUN_ONLY =
   /^(?:it|they)(?:['’](?:s|re))? |^(?:(?:please|pls) )?\w+ (?:it|them)\b|\b(?:like|wants?|needs?|get|have) it\b/i;

@@ -30,6 +30,7 @@ const TEMPERATURE = String.raw`\b(?:is|it['’]?s|set|stuck|sitting|holding|runn
 export const WHOLE_IDENTIFIER = compilePattern`^(?:no\.? ?|# ?)?(?<value>${IDENTIFIER}|[a-z]|ph-?[a-z])\.?$`;
 export const LEADING_IDENTIFIER = compilePattern`^#? ?(?<value>${IDENTIFIER})`;
 export const AFTER_UNIT_WORD = compilePattern`\b(?<word>${UNIT_WORD}|${NUMBERED_ROOM_WORD})(?:\.? ?(?:number|no\b\.?|#)[ :]{0,2}|\.? (?:is |\()?(?=\d)|\.? |[.-]?(?=\d))(?<value>${IDENTIFIER}|${SPOKEN_IDENTIFIER}|${LETTER_IDENTIFIER})`;
+export const ANY_IDENTIFIER = compilePattern`(?:\b(?:${UNIT_WORD}|${NUMBERED_ROOM_WORD})\.? #?)?(?<!\w|\w-|\d[.,/:])(?<value>${IDENTIFIER})`;
 export const AFTER_NUMBER_SIGN = compilePattern`(?<!\b(?:building|bldg|floor|${ROOM_NOUN}) ?)# ?(?<value>${IDENTIFIER})`;
 export const WITHOUT_UNIT_WORD = [
   // "#302", but not "PO #302"
