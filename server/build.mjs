@@ -27,8 +27,13 @@ await build({
   external: Object.keys(dependencies).filter(name => name !== '@siteroll/core'),
   logLevel: 'info',
 });
-await cp(
-  path.join(serverDirectory, 'src/db/migrations'),
-  path.join(outputDirectory, 'migrations'),
-  { recursive: true },
-);
+for (const directory of [
+  'src/db/migrations',
+  'src/modules/drafts/extraction/ranking/weights',
+]) {
+  await cp(
+    path.join(serverDirectory, directory),
+    path.join(outputDirectory, path.basename(directory)),
+    { recursive: true },
+  );
+}

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { measureTitleCoverage } from '../fields/titleText';
 import {
   chooseCandidate,
@@ -5,12 +7,6 @@ import {
   type ChoiceRule,
   type Weights,
 } from './chooseCandidate';
-import category from './weights/category.json';
-import dueDate from './weights/dueDate.json';
-import reporter from './weights/reporter.json';
-import room from './weights/room.json';
-import title from './weights/title.json';
-import unit from './weights/unit.json';
 
 export const choiceRules = {
   // Two likely titles usually describe the same work, so either will do.
@@ -24,19 +20,17 @@ export const choiceRules = {
 
 export type FieldName = keyof typeof choiceRules;
 
-/** `npm run train` writes these. Run it after changing a feature or the vocabulary. */
-const weightsByField: Record<FieldName, Weights> = {
-  title,
-  category,
-  unit,
-  room,
-  reporter,
-  dueDate,
-};
+const weightsByField: Partial<Record<FieldName, Weights>> = {};
+
+/** `npm run train` writes these files. They are read on first use, which keeps an idle server small. */
+function loadWeights(field: FieldName): Weights {
+  const filePath = path.join(__dirname, 'weights', `${field}.json`);
+  return (weightsByField[field] ??= JSON.parse(readFileSync(filePath, 'utf8')));
+}
 
 export function chooseField<Choice extends Candidate>(
   field: FieldName,
   candidates: Choice[],
 ): Choice | null {
-  return chooseCandidate(candidates, weightsByField[field], choiceRules[field]);
+  return chooseCandidate(candidates, loadWeights(field), choiceRules[field]);
 }
