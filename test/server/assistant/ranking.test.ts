@@ -96,6 +96,21 @@ describe('repeated records', () => {
     expect(citations).toMatchObject([{ id: newestId }]);
   });
 
+  test('includes every similar record for a list question', async () => {
+    await seedRecords(
+      ...createList(30, () => ({
+        type: 'service',
+        title: 'Smoke detector test',
+      })),
+      ...createList(200, index => ({
+        type: 'sop',
+        title: `Procedure p${index}`,
+      })),
+    );
+    await askQuestion('Which units had a smoke detector test?');
+    expect(getLastPrompt().match(/Smoke detector test/g)).toHaveLength(30);
+  });
+
   test('includes one old record among 300 newer routine matches', async () => {
     await seedRecords(
       {
@@ -114,7 +129,49 @@ describe('repeated records', () => {
   });
 });
 
+test('a second follow-up keeps the first subject', async () => {
+  const [serviceId] = await seedRecords(
+    { type: 'service', title: 'Boiler service', date: '2024-01-01' },
+    { type: 'sop', title: 'Bins' },
+  );
+  await askQuestion('When was the boiler serviced?');
+  await askQuestion('Who did it?');
+  expect((await askQuestion('Why was that?')).citations).toMatchObject([
+    { id: serviceId },
+  ]);
+});
+
 describe('long texts', () => {
+  test('a manual leaves room for the short records on its subject', async () => {
+    const pages = createList(
+      300,
+      index =>
+        `Section ${index} explains how the boiler is wired to its pump and its flue.`,
+    );
+    await seedRecords(
+      { type: 'document', title: 'Boiler manual', text: pages.join('\n') },
+      ...createList(10, () => ({ type: 'service', title: 'Boiler service' })),
+    );
+    await askQuestion('What problems have we had with the boiler?');
+    expect(getLastPrompt().match(/Boiler service/g)).toHaveLength(10);
+  });
+
+  test('an unrelated document gives only its opening', async () => {
+    await seedRecords(createLease('1A', ''), {
+      type: 'photo',
+      title: 'Boiler',
+    });
+    await askQuestion('Where is the boiler?');
+    expect(getLastPrompt()).not.toContain('schedule 5.');
+  });
+
+  test('quotes a heading with its clause', async () => {
+    const text = `${'The parties agree to all of the standard terms that are listed in the schedule.\n'.repeat(30)}Section 14. Pets and other animals on the premises.\nUp to two, for $35 monthly.`;
+    await seedRecords({ type: 'document', title: 'Agreement', text });
+    await askQuestion('Any pets?');
+    expect(getLastPrompt()).toContain('Up to two');
+  });
+
   test('quotes a late clause that the question paraphrases', async () => {
     await seedRecords(
       createLease('1A', 'One dog under 40 pounds may live in the home.'),
@@ -147,7 +204,7 @@ describe('long texts', () => {
 
   test('quotes every step of a matching procedure', async () => {
     const steps = createList(
-      14,
+      40,
       index => `Turn the dial marked ${index} fully to the left and wait.`,
     );
     await seedRecords({

@@ -62,11 +62,10 @@ export async function buildPrompt(
 ): Promise<AssistantPrompt> {
   const filter = await loadSecretFilter(context);
   const history = await listPromptHistory(context);
-  const previousQuestion = history.findLast(message => message.role === 'user');
   const analysis = await analyzeQuestion(
     context,
     question,
-    previousQuestion?.text,
+    history.filter(({ role }) => role === 'user').map(({ text }) => text),
   );
   const earlierMessages: PromptMessage[] = [
     { role: 'system', text: buildInstructions(context.site) },

@@ -9,6 +9,7 @@ import { recordTypes } from '../../search/visibility';
 import {
   fillerWords,
   latestPattern,
+  listPattern,
   peoplePattern,
   presentStatePattern,
   recordTypePatterns,
@@ -81,14 +82,25 @@ function hasSubjectWords(question: string): boolean {
   );
 }
 
-/** A follow-up such as "who did it?" also takes the keywords of `previousQuestion`. */
+/** The earlier questions that `question` continues, newest first. */
+function listAntecedents(
+  question: string,
+  earlierQuestions: string[],
+): string[] {
+  const previous = earlierQuestions.at(-1);
+  return previous && FOLLOW_UP.test(question)
+    ? [previous, ...listAntecedents(previous, earlierQuestions.slice(0, -1))]
+    : [];
+}
+
+/** A follow-up such as "who did it?" also takes the keywords of the questions that it continues. */
 export async function analyzeQuestion(
   context: SiteContext,
   question: string,
-  previousQuestion?: string,
+  earlierQuestions: string[] = [],
 ): Promise<QuestionAnalysis> {
   const keywords = await extractKeywords(context, question, 1);
-  const antecedent = (FOLLOW_UP.test(question) && previousQuestion) || '';
+  const antecedent = listAntecedents(question, earlierQuestions).join('\n');
   if (antecedent) {
     keywords.push(
       ...(await extractKeywords(context, antecedent, PREVIOUS_QUESTION_WEIGHT)),
@@ -103,7 +115,8 @@ export async function analyzeQuestion(
     isAboutPeople: personIds.length > 0 || peoplePattern.test(question),
     isAboutLatest: latestPattern.test(question),
     hasSubject,
-    isListRequest: !hasSubject || personIds.length > 0,
+    isListRequest:
+      !hasSubject || personIds.length > 0 || listPattern.test(question),
     types: recordTypes.filter(type => recordTypePatterns[type].test(question)),
     period: parsePeriod(question, context.site.today),
     isAboutPresentState: presentStatePattern.test(`${question}\n${antecedent}`),

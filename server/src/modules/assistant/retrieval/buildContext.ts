@@ -13,8 +13,10 @@ import { rankExcerpts } from './rankExcerpts';
 import { RecordLines, type Selection } from './recordLines';
 
 const TOP_RECORD_COUNT = 3;
-/** A top record up to this length is quoted whole, so that a procedure has all its steps. */
+/** A top record up to this length is quoted whole. */
 const MAX_WHOLE_TEXT_LENGTH = 1_200;
+/** The steps of a procedure and the notes of a walk answer a question without repeating its words. */
+const FIRST_RECORD_OPENING_LENGTHS = { document: 600, other: 3_000 };
 
 type SectionName = 'matches' | 'presentState';
 
@@ -46,6 +48,11 @@ function getOpeningLength({ entry, rank, ranges }: Selection): number {
   if (rank < TOP_RECORD_COUNT && entry.text.length <= MAX_WHOLE_TEXT_LENGTH) {
     return entry.text.length;
   }
+  if (rank === 0) {
+    return FIRST_RECORD_OPENING_LENGTHS[
+      entry.recordType === 'document' ? 'document' : 'other'
+    ];
+  }
   return ranges.length > 0 ? 0 : MAX_SHORT_TEXT_LENGTH;
 }
 
@@ -74,12 +81,10 @@ export async function buildContext(
   const owingLedgerIds = ledgers
     .filter(ledger => ledger.isOwing)
     .map(ledger => ledger.id);
-  const { entryIds, totals } = await loadPresentState(
-    context,
-    analysis,
-    owingLedgerIds,
-  );
-  const matches = await rankExcerpts(context, analysis);
+  const [{ entryIds, totals }, matches] = await Promise.all([
+    loadPresentState(context, analysis, owingLedgerIds),
+    rankExcerpts(context, analysis),
+  ]);
   const excerpts = {
     matches,
     presentState: orderPresentState(entryIds, matches, analysis),

@@ -42,21 +42,30 @@ function getEntryFactors(group: MatchGroup): TermFactors {
   );
 }
 
-export async function loadGroupScorer(
+export async function countEntriesByType(
   context: SiteContext,
-  { keywords, types }: QuestionAnalysis,
-  groups: MatchGroup[],
-): Promise<GroupScorer> {
+): Promise<Map<RecordType, number>> {
   const rows = await context.db
     .select({ type: searchEntries.recordType, entryCount: count() })
     .from(searchEntries)
     .where(matchVisibleEntries(context))
     .groupBy(searchEntries.recordType);
-  const entryCount = rows.reduce((sum, row) => sum + row.entryCount, 0);
+  return new Map(rows.map(row => [row.type, row.entryCount]));
+}
+
+export function createGroupScorer(
+  { keywords, types }: QuestionAnalysis,
+  groups: MatchGroup[],
+  countsByType: Map<RecordType, number>,
+): GroupScorer {
+  const entryCount = [...countsByType.values()].reduce(
+    (sum, value) => sum + value,
+    0,
+  );
   const scoreText = createTermScorer(keywords, groups, entryCount);
 
   function scoreType(type: RecordType): number {
-    const typeCount = rows.find(row => row.type === type)?.entryCount ?? 0;
+    const typeCount = countsByType.get(type) ?? 0;
     const weight = types.includes(type)
       ? NAMED_TYPE_WEIGHT
       : (unnamedTypeWeights[type] ?? DEFAULT_TYPE_WEIGHT);

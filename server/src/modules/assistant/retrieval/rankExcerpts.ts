@@ -2,7 +2,7 @@ import type { SiteContext } from '../../../http/routeHandler';
 import type { QuestionAnalysis } from './analyzeQuestion';
 import { deferRedundantExcerpts } from './deferRedundantExcerpts';
 import { sortByScore, type Excerpt } from './excerpt';
-import { loadGroupScorer } from './groupScorer';
+import { countEntriesByType, createGroupScorer } from './groupScorer';
 import { loadMatchGroups } from './matchGroups';
 import { scorePassages } from './scorePassages';
 import { scoreShortEntries } from './scoreShortEntries';
@@ -15,8 +15,11 @@ export async function rankExcerpts(
   analysis: QuestionAnalysis,
 ): Promise<Excerpt[]> {
   const terms = analysis.keywords.flatMap(keyword => keyword.terms);
-  const groups = await loadMatchGroups(context, analysis, terms);
-  const scoreGroup = await loadGroupScorer(context, analysis, groups);
+  const [groups, countsByType] = await Promise.all([
+    loadMatchGroups(context, analysis, terms),
+    countEntriesByType(context),
+  ]);
+  const scoreGroup = createGroupScorer(analysis, groups, countsByType);
   const shortGroups = groups.filter(group => group.lengthClass === 0);
   const longGroups = groups.filter(group => group.lengthClass > 0);
   const excerpts = sortByScore([

@@ -9,7 +9,10 @@ import type { Term } from './thesaurus';
 /** Each can be 200 kB. */
 const MAX_ENTRY_COUNT = 16;
 /** A passage takes more of the budget than most short entries. */
-const PASSAGE_FACTOR = 0.9;
+const PASSAGE_FACTOR = 0.95;
+const MAX_PASSAGES_PER_ENTRY = 10;
+/** The tenth passage of an entry keeps two thirds of its score. */
+const PASSAGE_RANK_EXPONENT = -0.18;
 const TITLE_TERM_FACTOR = 0.7;
 /** A clause often continues in the passage after the one that has its heading. */
 const PRECEDING_TERM_FACTOR = 0.6;
@@ -45,7 +48,18 @@ function getPassageFactors(
   return factors;
 }
 
-/** A long text contains most terms by chance, so its passages compete one by one. A repeated passage counts once. */
+/** A manual mentions its subject in every passage, and must leave room for other records. */
+function discountFurtherPassages(excerpts: ScoredExcerpt[]): ScoredExcerpt[] {
+  return sortByScore(excerpts)
+    .slice(0, MAX_PASSAGES_PER_ENTRY)
+    .map((excerpt, index) => ({
+      ...excerpt,
+      score:
+        PASSAGE_FACTOR * excerpt.score * (index + 1) ** PASSAGE_RANK_EXPONENT,
+    }));
+}
+
+/** A long text contains most terms by chance, so its passages compete one by one. Copies of a lease give each passage once. */
 export async function scorePassages(
   context: SiteContext,
   groups: MatchGroup[],
@@ -58,19 +72,21 @@ export async function scorePassages(
     entries.map(entry => entry.entryId),
     terms,
   );
-  const excerptsByText = new Map<string, ScoredExcerpt>();
-  for (const { entryId, group } of entries) {
-    passagesByEntryId.get(entryId)?.forEach((passage, index, passages) => {
-      if (!excerptsByText.has(passage.text)) {
-        const factors = getPassageFactors(group, passage, passages[index - 1]);
-        const score = PASSAGE_FACTOR * scoreGroup(group, factors);
-        excerptsByText.set(passage.text, {
-          entryId,
-          range: passage.range,
-          score,
-        });
-      }
+  const earlierTexts = new Set<string>();
+  return entries.flatMap(({ entryId, group }) => {
+    const passages = passagesByEntryId.get(entryId) ?? [];
+    const excerpts = passages.flatMap((passage, index) => {
+      const factors = getPassageFactors(group, passage, passages[index - 1]);
+      const hasMatch =
+        passage.termIndexes.length > 0 ||
+        factors.size > group.titleTermIndexes.length;
+      const isRepeated = earlierTexts.has(passage.text) && !group.hasUnit;
+      // The opening stands for an entry that matches only by its title or attributes.
+      return index === 0 || (hasMatch && !isRepeated)
+        ? { entryId, range: passage.range, score: scoreGroup(group, factors) }
+        : [];
     });
-  }
-  return [...excerptsByText.values()];
+    passages.forEach(({ text }) => earlierTexts.add(text));
+    return discountFurtherPassages(excerpts);
+  });
 }

@@ -31,6 +31,10 @@ export const presentStatePattern =
 export const latestPattern =
   /\b(?:last|latest|newest|recent(?:ly)?|current(?:ly)?|now|still)\b/i;
 
+/** A question that several similar records answer together. */
+export const listPattern =
+  /^(?:list|show(?: me)? all)\b|\b(?:history|timeline|how many times|every time|(?:which|what|each|every|all(?: the)?) (?:units|apartments|flats|rooms)|(?:each|every) (?:unit|apartment|flat|room))\b/i;
+
 /** A question whose answer depends on who did something. */
 export const peoplePattern = /\b(?:who|whom|whose|(?:did|have) i)\b/i;
 
