@@ -16,7 +16,7 @@ const TOP_RECORD_COUNT = 3;
 /** A top record up to this length is quoted whole. */
 const MAX_WHOLE_TEXT_LENGTH = 1_200;
 /** The steps of a procedure and the notes of a walk answer a question without repeating its words. */
-const FIRST_RECORD_OPENING_LENGTHS = { document: 600, other: 3_000 };
+const FIRST_RECORD_OPENING_LENGTH = 3_000;
 
 type SectionName = 'matches' | 'presentState';
 
@@ -48,10 +48,11 @@ function getOpeningLength({ entry, rank, ranges }: Selection): number {
   if (rank < TOP_RECORD_COUNT && entry.text.length <= MAX_WHOLE_TEXT_LENGTH) {
     return entry.text.length;
   }
-  if (rank === 0) {
-    return FIRST_RECORD_OPENING_LENGTHS[
-      entry.recordType === 'document' ? 'document' : 'other'
-    ];
+  const isLaterClause =
+    entry.recordType === 'document' &&
+    (ranges[0]?.start ?? 0) > entry.title.length + 1;
+  if (rank === 0 && !isLaterClause) {
+    return FIRST_RECORD_OPENING_LENGTH;
   }
   return ranges.length > 0 ? 0 : MAX_SHORT_TEXT_LENGTH;
 }
