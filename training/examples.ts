@@ -31,7 +31,7 @@ const DATE_CONTEXT = { today: '2027-01-07', dateOrder: 'mdy' } as const;
 /** A title is correct when its quality is at least this share of the best candidate's. */
 const MIN_TITLE_QUALITY_SHARE = 0.75;
 
-const candidateListers = {
+const listCandidatesByField = {
   unit: listUnitCandidates,
   room: listRoomCandidates,
   reporter: listReporterCandidates,
@@ -106,13 +106,13 @@ export function* listCategoryExamples(cases: TitledCase[]): Iterable<Example> {
 
 export function* listValueExamples(
   cases: TitledCase[],
-  field: keyof typeof candidateListers,
+  field: keyof typeof listCandidatesByField,
 ): Iterable<Example> {
   for (const { features, title, expect } of cases.filter(
     item => field in item.expect,
   )) {
     const expected = expect[field]?.toLowerCase();
-    const example = candidateListers[field](
+    const example = listCandidatesByField[field](
       features,
       title?.span ?? null,
       DATE_CONTEXT,

@@ -101,6 +101,7 @@ describe('ticket text', () => {
       'MM-dd-yyyy',
       'M.d.yyyy',
       'M/d',
+      'M-d',
       'MMM d',
       'MMM. d, yyyy',
       'MMMM do, yyyy',
@@ -139,6 +140,25 @@ describe('ticket text', () => {
     expect(createDraft('Paint hall by 02/03/2027', { dateOrder }).dueDate).toBe(
       expected,
     );
+  });
+
+  test.each([
+    [
+      'Hello,\nOur oven will not turn on.\nThanks,\nPriya Patel\nUnit 6',
+      { unit: '6' },
+    ],
+    ['Issue: Sink leaking\nLocation: A-101', { unit: 'A-101' }],
+    ['4B / toilet clogged / Maria', { title: 'Toilet clogged' }],
+    ['Sink leaking, thanks, Maria', { title: 'Sink leaking' }],
+    ['Tom called, toilet is clogged', { title: 'Toilet is clogged' }],
+    [
+      'Title: Turnover\nDescription: Clean the oven, paint walls.',
+      { title: 'Turnover' },
+    ],
+    ['Kitchen: sink leaking', { room: 'Kitchen' }],
+    ['Toilet overflowed today', { dueDate: null }],
+  ])('%j gives %j', (text, expected) => {
+    expect(createDraft(text)).toMatchObject(expected);
   });
 
   test('prefers a labelled title to its description', () => {
@@ -209,6 +229,8 @@ describe('ticket text', () => {
     ['Leak in apt 4b', 'Unit 4-B'],
     ['Leak in the garden cottage', 'Garden Cottage'],
     ['Leak in flat 9', '9'],
+    ['Carpet stain 4B living room', 'Unit 4-B'],
+    ['Buy 12 filters', null],
     ['Leak for 12 days', null],
   ])('matches %j against the units of the site', (text, expected) => {
     expect(
@@ -374,6 +396,14 @@ describe('OCR lines', () => {
       expect(createDraft(page).reporter).toBe(expected);
     },
   );
+
+  test('leaves a name with a misread space blank', () => {
+    const page = createOcrResult(
+      ['Tap drips', 0, 0, 50],
+      ['Tenant: Beatriz Lem os', 0, 100],
+    );
+    expect(createDraft(page).reporter).toBeNull();
+  });
 
   test('pairs captions with the values above them', () => {
     const page = createOcrResult(

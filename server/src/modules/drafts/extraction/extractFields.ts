@@ -14,20 +14,19 @@ import { listRoomCandidates } from './fields/room';
 import { SiteUnits } from './fields/siteUnits';
 import { findPlainTitle, listTitleCandidates } from './fields/title';
 import {
+  favorSiteUnits,
   findLabelledSiteUnit,
   findMentionedSiteUnit,
   listUnitCandidates,
 } from './fields/unit';
 import { chooseField } from './ranking/chooseField';
 import { TicketFeatures } from './ranking/ticketFeatures';
+import { removeDoubtfulValues } from './removeDoubtfulValues';
 import { holdsRequest, keepSigns } from './scenes';
 import type { Extracted, Span } from './span';
 import { parseTicket, type Ticket } from './ticket/parseTicket';
 import { transcribePhoto } from './transcript/transcribePhoto';
 import { transcribeText } from './transcript/transcribeText';
-
-/** A value stays blank if OCR is less sure than this of one of its characters. */
-const MIN_CHARACTER_CONFIDENCE = 0.55;
 
 export interface ExtractionContext extends DateContext {
   units: readonly string[];
@@ -51,7 +50,10 @@ function extractUnit(
   const { ticket } = ticketFeatures;
   const unit =
     findLabelledSiteUnit(ticket, siteUnits) ??
-    chooseField('unit', listUnitCandidates(ticketFeatures, title)) ??
+    chooseField(
+      'unit',
+      favorSiteUnits(listUnitCandidates(ticketFeatures, title), siteUnits),
+    ) ??
     findMentionedSiteUnit(ticket, siteUnits);
   return unit
     ? { ...unit, value: siteUnits.findSpelling(unit.value) ?? unit.value }
@@ -68,29 +70,17 @@ function extractValues(
     chooseField('title', listTitleCandidates(features)) ??
     findPlainTitle(ticket);
   const titleSpan = title?.span ?? null;
-  const unit = extractUnit(features, titleSpan, siteUnits);
-  const room = chooseField('room', listRoomCandidates(features, titleSpan));
-  const reporter =
-    findSplitName(ticket) ??
-    chooseField('reporter', listReporterCandidates(features, titleSpan));
-  const dueDate = chooseField(
-    'dueDate',
-    listDueDateCandidates(features, titleSpan, context),
-  );
-
-  function keepLegible(field: Extracted | null) {
-    const metrics = field && ticket.measureSpan?.(field.span);
-    return metrics && metrics.confidence < MIN_CHARACTER_CONFIDENCE
-      ? null
-      : field;
-  }
-
   return {
     title,
-    unit: keepLegible(unit),
-    room: keepLegible(room),
-    reporter: keepLegible(reporter),
-    dueDate: keepLegible(dueDate),
+    unit: extractUnit(features, titleSpan, siteUnits),
+    room: chooseField('room', listRoomCandidates(features, titleSpan)),
+    reporter:
+      findSplitName(ticket) ??
+      chooseField('reporter', listReporterCandidates(features, titleSpan)),
+    dueDate: chooseField(
+      'dueDate',
+      listDueDateCandidates(features, titleSpan, context),
+    ),
   };
 }
 
@@ -128,5 +118,9 @@ export function extractFields(
       category: 'other',
     };
   }
-  return { ticket, fields, category: extractCategory(ticket, fields) };
+  return {
+    ticket,
+    fields: isText ? fields : removeDoubtfulValues(fields, ticket),
+    category: extractCategory(ticket, fields),
+  };
 }

@@ -8,6 +8,8 @@ export interface Span {
 export interface Extracted {
   value: string;
   span: Span;
+  /** Absent when a rule decided the value without ranking. */
+  probability?: number;
 }
 
 export interface SpanMatch {

@@ -59,7 +59,7 @@ function removeName(text: string, name: string): string {
     : text;
 }
 
-/** Inflections of a word mostly share this form. */
+/** Unlike `stemWord`, this also joins the inflections of a word that the vocabulary lacks. */
 function truncateWord(word: string): string {
   return word
     .replace(/(?<=...)(?:ing|ed|es|e|s|y)$/, '')

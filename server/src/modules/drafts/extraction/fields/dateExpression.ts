@@ -28,6 +28,8 @@ const CALENDAR_DATE = [
   String.raw`\d{4}[/.-]\d{1,2}[/.-]\d{1,2}(?:t[\d:.]{5,12}z?)?`,
   String.raw`\d{1,2} ?[/.-] ?\d{1,2} ?[/.-] ?(?:\d{4}|\d\d)`,
   String.raw`\d{1,2}/\d{1,2}(?![/"]| inch)`,
+  // Elsewhere, "1-15" is more often a range or a unit.
+  String.raw`(?<=^|\b(?:by|due|date|deadline):? )\d{1,2}-\d{1,2}(?=[.,]?(?:\n|$))`,
   String.raw`${MONTH}[ ./-]{0,2}(?:the )?(?:${DAY_NUMBER}|${DAY_WORD})${YEAR}?`,
   String.raw`(?:the )?(?:${DAY_NUMBER}|${DAY_WORD})(?: of |[ ./-]{0,2})${MONTH}(?:\.?${YEAR})?`,
   String.raw`(?:the |(?<=day ))\d{1,2}(?:st|nd|rd|th)(?! (?:floor|fl|door|step|stair|level|time|st|ave))`,
@@ -166,6 +168,7 @@ export function parseDateExpression(
     .toLowerCase()
     .replace(REDUNDANT_DAY_NAME, '')
     .replaceAll('the ', '')
+    .replace(/^(\d\d?)-(\d\d?)$/, '$1/$2')
     // From noon, chrono-node would move it to tomorrow.
     .replace('this morning', 'today');
   const date = resolveDate(text, reference, dateOrder);

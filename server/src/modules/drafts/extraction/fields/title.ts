@@ -18,6 +18,9 @@ import { createTitle, listClauseRuns, listTopicWords } from './titleText';
 
 const PROSE_LABELS = ['title', 'subject', 'description'] as const;
 const SCALE_STEPS = [0, 0.9, 1.05, 1.2, 1.4];
+const MIN_HEADING_SCALE = 1.3;
+/** A heading and its description can both state the request, and the heading is the better title. */
+const HEADING_BONUS = 2.5;
 /** The characters that are examined on each side of a title. */
 const OMISSION_LENGTH = 200;
 
@@ -69,9 +72,9 @@ function listSentences(ticketFeatures: TicketFeatures): Sentence[] {
   const labelledRequests = getFieldValues(ticket, 'other', 'category').filter(
     ({ text }) => scoreRequest(text) > 0,
   );
-  // A description never replaces a title field that states a request.
-  const hasClearTitle = getFieldValues(ticket, 'title').some(
-    ({ text }) => scoreRequest(text) === 3,
+  // A description never replaces a title field. In a photo, a tab or a column can pass for such a field.
+  const hasClearTitle = getFieldValues(ticket, 'title').some(({ text }) =>
+    ticket.measureSpan ? scoreRequest(text) === 3 : !isGenericHeading(text),
   );
   return [...ticket.sentences, ...labelledRequests]
     .filter(
@@ -124,8 +127,7 @@ function describeOmission(
 }
 
 /** In a photo, the title is often set larger than the rest. */
-function describeScale(ticket: Ticket, title: Span, score: number): string[] {
-  const scale = ticket.measureSpan?.(title).scale ?? 0;
+function describeScale(scale: number, score: number): string[] {
   return SCALE_STEPS.filter(step => scale > step).flatMap(step => [
     `scale>${step}`,
     `scale>${step} ${score}`,
@@ -144,6 +146,7 @@ export function listTitleCandidates(
   function createCandidate(run: Span, sentence: Sentence): SpanCandidate {
     const { value, span } = createTitle(run);
     const score = scoreRequest(value);
+    const scale = ticket.measureSpan?.(span).scale ?? 0;
     const label =
       ticketFeatures.getTags(span).find(tag => tag.startsWith('label=')) ??
       'label=none';
@@ -156,12 +159,13 @@ export function listTitleCandidates(
       ...sentence.features,
       ...describeOrder(sentence, sentences, score),
       ...describeOmission(span, sentence.span, score),
-      ...describeScale(ticket, span, score),
+      ...describeScale(scale, score),
       `${label} score=${score}`,
       `${label} ticketLabels=${ticketLabels.join()}`,
       `${label} repeatedWords=${Math.min(3, repeatedWords.length)}`,
     ];
-    return { value, span, features };
+    const isHeading = sentence.score === 3 && scale > MIN_HEADING_SCALE;
+    return { value, span, features, bonus: isHeading ? HEADING_BONUS : 0 };
   }
 
   return sentences
@@ -182,11 +186,11 @@ export function findPlainTitle(ticket: Ticket): Extracted | null {
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(sentence => isSpecific(sentence) && isPhrase(sentence.text));
   const best = findBest(phrases, ({ text }) => scoreRequest(text));
-  const hasNoRival =
+  const isUnambiguous =
     best && (phrases.length === 1 || scoreRequest(best.text) < 2);
   const span =
     getFieldValues(ticket, 'title', 'description').find(isSpecific) ??
-    (hasNoRival ? best : null);
+    (isUnambiguous ? best : null);
   const title = span && createTitle(span);
   return title?.value ? title : null;
 }

@@ -7,12 +7,18 @@ import {
 } from '../span';
 import { functionWords } from '../vocabulary/english';
 import { NUMBERED_ROOM_WORD, UNIT_WORD } from '../vocabulary/locations';
-import { GREETING, REPORTING_VERB } from '../vocabulary/people';
+import {
+  GREETING,
+  RAISED_VERB,
+  REPORTING_VERB,
+  SIGN_OFF,
+} from '../vocabulary/people';
 import { compilePattern, splitWords } from '../vocabulary/terms';
 import { PRAISE } from '../vocabulary/titleCues';
 import { DATE_EXPRESSION } from './dateExpression';
 import { DEADLINE_PHRASE, TRAILING_CUE } from './dueDate';
 import { formatSentenceCase } from './letterCase';
+import { parseWholeName } from './personName';
 import { scoreRequest, stemWord } from './requestTerms';
 
 const MAX_TITLE_LENGTH = 90;
@@ -30,7 +36,9 @@ const LEAD_IN = compilePattern`^(?:(?:
   (?!.{0,30}\b(?:sign|display|screen|label|panel|thermostat) .{0,30}says)(?:\S{1,20} ){0,6}?(?=${REPORTING_VERB})(?:reports|is (?:reporting|complaining)|reported(?! by)|says|said|states|mentioned|(?:called|rang|complained) about)(?: that)?(?= .{12}))(?![\w/'’-])
   )[\s,:!.–—-]*){1,8}`;
 const CLAUSE_SEPARATOR =
-  /[,;:!?](?= )| [-–—] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and|which|when|since|if|that)\b)/i;
+  /[,;:!?](?= )| [-–—/] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and|which|when|since|if|that)\b)/i;
+const METADATA_CLAUSE = compilePattern`^(?:${SIGN_OFF}|${UNIT}|\d{1,4}|please|pls|asap|(?:due )?${DATE_EXPRESSION})\W{0,3}$`;
+const ATTRIBUTION = compilePattern`^(?:per|from|${RAISED_VERB} by|${SIGN_OFF}) | ${REPORTING_VERB}$`;
 const OMITTED_PHRASES = [
   compilePattern`(?<!\b(?:is|are|was) )${DEADLINE_PHRASE.source}`,
   TRAILING_CUE,
@@ -64,14 +72,27 @@ export function createTitle(source: Span): Extracted {
   return { value: formatTitle(text), span: content };
 }
 
-/** Each run of consecutive clauses of `sentence` that starts them all within a title's length. */
+/** True for "Maria Lopez", "Tom called", "thanks" and "unit 4B". */
+function isMetadataClause(clause: Span): boolean {
+  const text = clause.text.replace(ATTRIBUTION, '');
+  return (
+    METADATA_CLAUSE.test(text) ||
+    (scoreRequest(text) === 0 && parseWholeName({ ...clause, text }) !== null)
+  );
+}
+
+/** The runs of consecutive clauses of `sentence` that could be a title. */
 export function listClauseRuns(sentence: Span): Span[] {
   const clauses = splitSpan(
     sliceSpan(sentence, 0, MAX_SENTENCE_LENGTH),
     CLAUSE_SEPARATOR,
   );
-  return clauses.flatMap((first, index) =>
-    clauses
+  const contentClauses =
+    clauses.length > 1
+      ? clauses.filter(clause => !isMetadataClause(clause))
+      : clauses;
+  return contentClauses.flatMap((first, index) =>
+    contentClauses
       .slice(index, index + MAX_CLAUSE_COUNT)
       .filter(last => last.start - first.start < MAX_TITLE_LENGTH)
       .map(last =>

@@ -19,6 +19,8 @@ import * as cues from '../vocabulary/unitCues';
 import { scoreRequest } from './requestTerms';
 import type { SiteUnits } from './siteUnits';
 
+const SITE_UNIT_BONUSES = { smallNumber: 0.5, other: 2.5 };
+
 function isUnitMention({ groups, before, after }: SpanMatch): boolean {
   const word = groups.word?.toLowerCase() ?? '';
   if (cues.QUANTITY.test(after)) {
@@ -176,12 +178,25 @@ export function listUnitCandidates(
   );
 }
 
-/** The site's own units are stronger evidence than any cue: "Unit: Garden Cottage". */
+/** "12" is a unit of many sites and often a quantity, so it gains less than "204" or "1A". */
+export function favorSiteUnits(
+  candidates: SpanCandidate[],
+  siteUnits: SiteUnits,
+): SpanCandidate[] {
+  return candidates.map(candidate => {
+    const kind = /^\d\d?$/.test(candidate.value) ? 'smallNumber' : 'other';
+    return siteUnits.findSpelling(candidate.value)
+      ? { ...candidate, bonus: SITE_UNIT_BONUSES[kind] }
+      : candidate;
+  });
+}
+
+/** A field whose whole value is one of the site's units needs no ranking: "Unit: Garden Cottage". */
 export function findLabelledSiteUnit(
   ticket: Ticket,
   siteUnits: SiteUnits,
 ): Extracted | undefined {
-  return getFieldValues(ticket, 'unit').flatMap(span => {
+  return getFieldValues(ticket, 'unit', 'location').flatMap(span => {
     const value = siteUnits.findSpelling(span.text);
     return value ? [{ value, span }] : [];
   })[0];

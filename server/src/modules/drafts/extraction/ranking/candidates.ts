@@ -44,7 +44,7 @@ export function collectMentions(
         `bestCue=${cues[0]} ${sourceType}`,
         span.text.toLowerCase() === strongest!.span.text.toLowerCase()
           ? `strongest=${strongest!.cues[0]}`
-          : `rival=${strongest!.cues[0]}`,
+          : `otherThanStrongest=${strongest!.cues[0]}`,
         ...ticketFeatures.describeContext(span),
         ...ticketFeatures.describeTitleDistance(span, title),
       ],

@@ -4,6 +4,8 @@ import { findBest } from '../span';
 export interface Candidate {
   value: string;
   features: string[];
+  /** Added to the score, for evidence that the training data lacks. */
+  bonus?: number;
 }
 
 /** The weight of each feature. A feature that is absent has the weight 0. */
@@ -16,8 +18,8 @@ export interface ChoiceRule {
   measureCoverage?: (value: string, other: string) => number;
 }
 
-/** Only contenders are compared in pairs, so there are at most 50. */
-const MIN_CONTENDER_PROBABILITY = 0.02;
+/** Only candidates of at least this probability are compared in pairs, so there are at most 50. */
+const MIN_COMPARED_PROBABILITY = 0.02;
 /** Prefers the likelier of two candidates that cover nearly the same. */
 const OWN_PROBABILITY_WEIGHT = 0.1;
 
@@ -29,10 +31,13 @@ export function calculateProbabilities(scores: number[]): number[] {
   return odds.map(value => value / total);
 }
 
-function scoreCandidate({ features }: Candidate, weights: Weights): number {
+function scoreCandidate(
+  { features, bonus = 0 }: Candidate,
+  weights: Weights,
+): number {
   return [...new Set(features)].reduce(
     (sum, feature) => sum + (weights[feature] ?? 0),
-    0,
+    bonus,
   );
 }
 
@@ -45,16 +50,16 @@ export function chooseCandidate<Choice extends Candidate>(
   candidates: Choice[],
   weights: Weights,
   { minProbability, measureCoverage = measureEquality }: ChoiceRule,
-): Choice | null {
-  const contenders = calculateProbabilities(
+): (Choice & { probability: number }) | null {
+  const likelyCandidates = calculateProbabilities(
     candidates.map(candidate => scoreCandidate(candidate, weights)),
   )
     .map((probability, index) => ({ choice: candidates[index]!, probability }))
-    .filter(({ probability }) => probability >= MIN_CONTENDER_PROBABILITY);
-  const totals = contenders.map(({ choice, probability }) => ({
+    .filter(({ probability }) => probability >= MIN_COMPARED_PROBABILITY);
+  const totals = likelyCandidates.map(({ choice, probability }) => ({
     choice,
     probability,
-    coveredProbability: contenders.reduce(
+    coveredProbability: likelyCandidates.reduce(
       (sum, other) =>
         sum +
         other.probability * measureCoverage(choice.value, other.choice.value),
@@ -66,5 +71,7 @@ export function chooseCandidate<Choice extends Candidate>(
     ({ coveredProbability, probability }) =>
       coveredProbability + OWN_PROBABILITY_WEIGHT * probability,
   );
-  return best && best.coveredProbability >= minProbability ? best.choice : null;
+  return best && best.coveredProbability >= minProbability
+    ? { ...best.choice, probability: best.coveredProbability }
+    : null;
 }

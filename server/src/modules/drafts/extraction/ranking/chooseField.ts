@@ -11,8 +11,8 @@ import {
 export const choiceRules = {
   // Two likely titles usually describe the same work, so either will do.
   title: { minProbability: 0.4, measureCoverage: measureTitleCoverage },
-  category: { minProbability: 0.75 },
-  unit: { minProbability: 0.7 },
+  category: { minProbability: 0.6 },
+  unit: { minProbability: 0.65 },
   room: { minProbability: 0.75 },
   reporter: { minProbability: 0.8 },
   dueDate: { minProbability: 0.65 },
@@ -31,6 +31,6 @@ function loadWeights(field: FieldName): Weights {
 export function chooseField<Choice extends Candidate>(
   field: FieldName,
   candidates: Choice[],
-): Choice | null {
+) {
   return chooseCandidate(candidates, loadWeights(field), choiceRules[field]);
 }
