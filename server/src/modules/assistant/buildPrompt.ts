@@ -4,13 +4,9 @@ import {
   FilteredPrompt,
   type PromptMessage,
 } from '../../services/model/filteredPrompt';
-import {
-  createSecretFilter,
-  SECRET_MASK,
-} from '../../services/secrets/secretFilter';
+import { SECRET_MASK } from '../../services/secrets/secretFilter';
 import type { AuthorizedSite } from '../sites/authorizedSite';
-import { loadSecretFilter } from '../sites/loadSecretFilter';
-import { readSecretNotes } from '../sites/secretNotes';
+import { loadSecretFilters } from '../sites/loadSecretFilters';
 import { listPromptHistory } from './messages';
 import { analyzeQuestion } from './retrieval/analyzeQuestion';
 import { buildContext, type RecordContext } from './retrieval/buildContext';
@@ -60,7 +56,7 @@ export async function buildPrompt(
   context: SiteContext,
   question: string,
 ): Promise<AssistantPrompt> {
-  const filter = await loadSecretFilter(context);
+  const { promptFilter, recordFilter } = await loadSecretFilters(context);
   const history = await listPromptHistory(context);
   const analysis = await analyzeQuestion(
     context,
@@ -78,8 +74,7 @@ export async function buildPrompt(
   const recordContext = await buildContext(
     context,
     analysis,
-    // Unlike `filter`, this masks a code that a record writes as an amount or a unit, whoever asks.
-    createSecretFilter(await readSecretNotes(context, context.site.id)),
+    recordFilter,
     calculateRecordBudget(earlierMessages, question),
   );
   const prompt = await FilteredPrompt.create(
@@ -90,7 +85,7 @@ export async function buildPrompt(
         text: `${formatContext(recordContext)}\n\nQuestion: ${question}`,
       },
     ],
-    filter,
+    promptFilter,
   );
   return { prompt, sources: recordContext.sources };
 }

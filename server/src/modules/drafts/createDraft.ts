@@ -4,7 +4,7 @@ import { createFieldError } from '../../http/errors';
 import type { RouteContext } from '../../http/routeHandler';
 import { ModelError } from '../../services/model/modelClient';
 import { recognizeUpload } from '../photos/recognizeUpload';
-import { loadSecretFilter } from '../sites/loadSecretFilter';
+import { loadSecretFilters } from '../sites/loadSecretFilters';
 import { getSite } from '../sites/queries';
 import { applyProposal } from './applyProposal';
 import { buildDraft } from './buildDraft';
@@ -49,7 +49,7 @@ export async function createDraft(context: DraftContext): Promise<Draft> {
     const proposal = await requestProposal(services.model, {
       input,
       today: site.today,
-      filter: await loadSecretFilter(context),
+      filter: (await loadSecretFilters(context)).promptFilter,
       signal,
     });
     return {
