@@ -22,11 +22,12 @@ export async function deferRedundantExcerpts(
     })
     .from(searchEntries)
     .where(inArray(searchEntries.id, entryIds));
+  const lexemesById = new Map(rows.map(row => [row.id, row.lexemes]));
   const seenLexemes = new Set<string>();
   const distinctExcerpts: Excerpt[] = [];
   const redundantExcerpts: Excerpt[] = [];
   for (const [index, excerpt] of excerpts.entries()) {
-    const lexemes = rows.find(row => row.id === excerpt.entryId)?.lexemes ?? [];
+    const lexemes = lexemesById.get(excerpt.entryId) ?? [];
     const newLexemes = lexemes.filter(lexeme => !seenLexemes.has(lexeme));
     const isRedundant =
       index >= FIXED_ENTRY_COUNT &&

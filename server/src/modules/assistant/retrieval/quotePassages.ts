@@ -2,7 +2,10 @@ import {
   SECRET_MASK,
   type SecretFilter,
 } from '../../../services/secrets/secretFilter';
-import type { TextRange } from '../../../services/secrets/textRange';
+import {
+  replaceRanges,
+  type TextRange,
+} from '../../../services/secrets/textRange';
 import { MAX_PASSAGE_LENGTH, splitPassages } from './passages';
 
 /** Longer than any label and value that the secret filter matches together. */
@@ -22,13 +25,14 @@ function maskRange(
       end: secret.end + contextStart,
     }))
     .filter(secret => secret.end > start && secret.start < end);
-  let maskedText = '';
-  let offset = start;
-  for (const secret of secrets) {
-    maskedText += text.slice(offset, secret.start) + SECRET_MASK;
-    offset = secret.end;
-  }
-  return maskedText + text.slice(offset, end);
+  return replaceRanges(
+    text.slice(start, end),
+    secrets.map(secret => ({
+      start: Math.max(0, secret.start - start),
+      end: secret.end - start,
+    })),
+    () => SECRET_MASK,
+  );
 }
 
 /**

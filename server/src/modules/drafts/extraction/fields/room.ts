@@ -161,10 +161,11 @@ export function listRoomCandidates(
   const { ticket } = ticketFeatures;
   const wholeText = { text: ticket.text, start: 0 };
   const locations = getFieldValues(ticket, 'room', 'location', 'unit');
+  const locationParts = locations.flatMap(splitLocation);
   const knownRooms = findMatches(wholeText, ROOM_MENTION);
   const mentions = findRoomMentions(ticket.sentences);
   const spansByCue = {
-    labelledName: locations.flatMap(splitLocation).filter(isRoomName),
+    labelledName: locationParts.filter(isRoomName),
     labelledMention: findRoomMentions(locations),
     label: getFieldValues(ticket, 'room')
       .flatMap(splitLocation)
@@ -176,7 +177,7 @@ export function listRoomCandidates(
     mention: mentions,
     named: findNamedRooms(ticket.sentences),
     known: knownRooms.map(match => match.span),
-    locationPart: locations.flatMap(splitLocation),
+    locationPart: locationParts,
     any: ROOM_PHRASES.flatMap(pattern => findMatches(wholeText, pattern))
       .map(match => match.span)
       .filter(
