@@ -3,6 +3,7 @@ import { createEmail, waitForCode } from '../helpers/mail';
 import { enterCode, getField, submitSignUp } from './helpers/accounts';
 import { getButton, pressButton, saveScreenshots } from './helpers/app';
 import { expect, test } from './helpers/fixtures';
+import { restartApp } from './helpers/restart';
 
 const password = 'first-password';
 
@@ -34,7 +35,7 @@ test('accounts: password sign-in reports a mismatch, then persists across a rest
   await getField(page, 'Password').fill(password);
   await getField(page, 'Password').press('Enter');
   await expectHome(page);
-  await page.reload();
+  await restartApp(page);
   await expectHome(page);
 });
 

@@ -16,6 +16,7 @@ import {
   setOffline,
 } from './helpers/app';
 import { test as base, expect } from './helpers/fixtures';
+import { restartApp } from './helpers/restart';
 
 const test = base.extend({
   modelServer: async ({ server }, provideFixture) => {
@@ -106,7 +107,7 @@ test('a suggested question is answered and stays in the history', async ({
   await saveScreenshots(page, 'assistant-empty');
   await pressButton(page, 'What is overdue?');
   await expect(getButton(page, /Leak under bathroom sink/)).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await openTile(page, 'assistant');
   await expect(page.getByText(/^From the records/)).toContainText(
     'The trap drips',

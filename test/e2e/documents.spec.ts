@@ -18,6 +18,7 @@ import {
 import { pickFiles, readDeviceStorage, readShareSheet } from './helpers/device';
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
+import { restartApp } from './helpers/restart';
 
 function getViewer(page, title) {
   return page.frameLocator(`iframe[title="${title}"]`);
@@ -240,7 +241,7 @@ test("modules: a document that becomes owner-only is removed from a member's pho
     record,
     body: { isOwnerOnly: true },
   });
-  await page.reload();
+  await restartApp(page);
   await openTile(page, 'documents');
   await expect.poll(hasLocalFile).toBe(false);
 });
@@ -269,7 +270,7 @@ test('offline: only a document that was opened once opens after a restart', asyn
   await openModule(page, owner, 'documents');
   await openManual(page);
   await setOffline(page, true);
-  await page.reload();
+  await restartApp(page);
   await openTile(page, 'documents');
   await openManual(page);
 

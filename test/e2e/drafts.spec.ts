@@ -17,6 +17,7 @@ import {
 import { pickFiles } from './helpers/device';
 import { test as base, expect } from './helpers/fixtures';
 import { confirmRedaction } from './helpers/redaction';
+import { delayStateWrites, restartApp } from './helpers/restart';
 
 const OCR_TIMEOUT = { timeout: 60_000 };
 const TICKET =
@@ -172,7 +173,7 @@ test('a photographed work order is stored only on Save, and survives a restart',
   await pressButton(card, 'Save');
   await expect.poll(() => listRecords(taskRoutes)).toHaveLength(1);
   await server.restart();
-  await page.reload();
+  await restartApp(page);
 
   await expect(
     getVisibleText(page, 'Sink leaking under cabinet'),
@@ -198,7 +199,7 @@ test('an edited and assigned ticket draft survives a restart and is saved', asyn
   await page.getByRole('radio', { name: owner.displayName }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  await page.reload();
+  await restartApp(page);
   await openDrafts(page);
   await pressButton(page, 'Save');
   await expect
@@ -280,13 +281,26 @@ test('offline: a submitted ticket waits for the connection', async ({
   await expect(page.getByRole('article')).toHaveCount(1);
 });
 
+test('offline: a ticket that shows as queued survives a kill', async ({
+  page,
+}) => {
+  await setOffline(page, true);
+  await delayStateWrites(page);
+  await submitTicket(page, TICKET);
+  await expect(getVisibleText(page, 'Waiting for a connection')).toBeVisible();
+  await page.reload();
+  await expect(
+    getButton(page, '1 draft task is still to be read'),
+  ).toBeVisible();
+});
+
 test('offline: a waiting ticket is drafted on Home, which links to its card', async ({
   page,
 }) => {
   await setOffline(page, true);
   await submitTicket(page, TICKET);
   await expect(getVisibleText(page, 'Waiting for a connection')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(
     getButton(page, '1 draft task is still to be read'),
   ).toBeVisible();

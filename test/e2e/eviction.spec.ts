@@ -6,6 +6,7 @@ import { openApp, openModule, openTile, pressButton } from './helpers/app';
 import { readDeviceStorage } from './helpers/device';
 import { expect } from './helpers/fixtures';
 import { callMembershipRoute } from './helpers/memberships';
+import { restartApp } from './helpers/restart';
 import { test } from './helpers/tasks';
 
 /** The keys of the files and entries whose name or content holds `id`. */
@@ -35,7 +36,7 @@ test('eviction: losing the photo log leaves only the photos of tasks on the phon
   await callMembershipRoute(board.owner, board.site, teamRoutes.update, {
     modules: ['tasks'],
   });
-  await page.reload();
+  await restartApp(page);
   await expect.poll(() => listKeysWithId(page, logPhoto.id)).toEqual([]);
   await waitForKey(page, board.dampPhoto.id, '-thumbnail.jpg');
 });

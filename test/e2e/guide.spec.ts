@@ -9,6 +9,7 @@ import {
 import { readDeviceStorage } from './helpers/device';
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
+import { restartApp } from './helpers/restart';
 
 function listKeys(page, prefix) {
   return page
@@ -119,7 +120,7 @@ test('guide: a dismissed introduction stays dismissed after a restart', async ({
       (await readDeviceStorage(page)).values.map(({ key }) => key).join(),
     )
     .toContain('isIntroductionDismissed');
-  await page.reload();
+  await restartApp(page);
   await expect(getButton(page, `${site.name}, switch site`)).toBeVisible();
   await expect(getButton(page, 'Dismiss')).toHaveCount(0);
 });

@@ -20,6 +20,7 @@ import {
   pickMonth,
   test,
 } from './helpers/ledger';
+import { restartApp } from './helpers/restart';
 
 const lateRule = { graceDays: 5, flatFee: '50' };
 
@@ -172,7 +173,7 @@ test('offline: a ledger drag survives a restart and pays once beside another cli
   await dragMonths(page, 'March', 'April');
   await expect(page.getByRole('status')).toContainText('2 months marked paid');
 
-  await page.reload();
+  await restartApp(page);
   await openTile(page, 'ledger');
   await expect(getOwedTotal(page)).toHaveText('$2,000.00');
   await saveScreenshots(page, 'ledger-offline');

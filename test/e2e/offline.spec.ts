@@ -12,6 +12,7 @@ import {
 import { readDeviceStorage } from './helpers/device';
 import { expect } from './helpers/fixtures';
 import { getPhotoTiles, pickFromLibrary } from './helpers/photos';
+import { restartApp } from './helpers/restart';
 import { openBoard, selectOption, test } from './helpers/tasks';
 
 const PHOTO_COUNT = 20;
@@ -95,7 +96,7 @@ test('offline: 20 photos and task edits survive a reload and dropped responses, 
     getVisibleText(page, `${PHOTO_COUNT} photos added to the log`),
   ).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, 'Offline · 23 changes will send when you reconnect');
   const attemptCountsByKey = await dropResponses(page);
   await setOffline(page, false);
@@ -167,7 +168,7 @@ test('offline: recently seen sites, tasks and thumbnails open after a restart', 
   await openTile(page, 'photos');
   await expect(thumbnails).toHaveCount(2);
   await setOffline(page, true);
-  await page.reload();
+  await restartApp(page);
 
   await expect(
     getVisibleText(page, 'Offline · showing what’s saved on this phone'),

@@ -19,6 +19,7 @@ import { getDialog } from './helpers/dialogs';
 import { expect } from './helpers/fixtures';
 import { dragMonths } from './helpers/ledger';
 import { pickFromLibrary } from './helpers/photos';
+import { restartApp } from './helpers/restart';
 import { selectOption, test } from './helpers/tasks';
 
 const PREFETCHED_TILES = [
@@ -46,7 +47,7 @@ async function restartOffline(page, user) {
     )
     .toBe(true);
   await setOffline(page, true);
-  await page.reload();
+  await restartApp(page);
 }
 
 test('offline: modules that were never opened show their lists', async ({
@@ -171,7 +172,7 @@ test('Home links to an upload review that a restart interrupted', async ({
   await openModule(page, board.owner, 'photos');
   await pickFromLibrary(page, { 'sink.jpg': await createPlainJpeg() });
   await expect(getButton(page, 'Upload 1 photo')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, '1 photo isn’t uploaded yet · Review');
   await expect(getButton(page, 'Upload 1 photo')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import { readDeviceStorage, readShareSheet } from './helpers/device';
 import { expect, test } from './helpers/fixtures';
 import { callMembershipRoute } from './helpers/memberships';
 import { openPhotoLog, pickFromLibrary } from './helpers/photos';
+import { restartApp } from './helpers/restart';
 
 function getRows(page) {
   return page.getByTestId('outbox-row');
@@ -117,7 +118,7 @@ test.describe('after the member is removed from the site', () => {
   test('outbox: unsent photos can still be shared after a restart', async ({
     page,
   }) => {
-    await page.reload();
+    await restartApp(page);
     await pressButton(page, '2 changes weren’t saved · See why');
     await expect(getRows(page).locator('img')).toHaveCount(2);
     await saveScreenshots(page, 'outbox-former-site');

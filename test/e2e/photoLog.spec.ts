@@ -14,6 +14,7 @@ import {
 import { readShareSheet } from './helpers/device';
 import { expect, test } from './helpers/fixtures';
 import { getPhotoTiles, openPhotoLog } from './helpers/photos';
+import { restartApp } from './helpers/restart';
 
 test.describe('with photos of two units', () => {
   test.beforeEach(async ({ page, owner, site }) => {
@@ -143,7 +144,7 @@ test.describe('with photos of two units', () => {
     const loadedImages = getPhotoTiles(page).locator('img[src^="blob:"]');
     await expect(loadedImages).toHaveCount(4);
     await setOffline(page, true);
-    await page.reload();
+    await restartApp(page);
     await openTile(page, 'photos');
 
     await expect(loadedImages).toHaveCount(4);

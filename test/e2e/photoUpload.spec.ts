@@ -24,6 +24,7 @@ import {
   waitForPhotos,
 } from './helpers/photos';
 import { confirmRedaction } from './helpers/redaction';
+import { delayStateWrites, restartApp } from './helpers/restart';
 
 async function takeShots(page, shotCount) {
   await pressButton(page, 'Take photos');
@@ -89,8 +90,13 @@ test('the owner of an event adds its first areas during an upload', async ({
   expect(photos).toMatchObject([{ unit: 'Main stage' }]);
 });
 
-test('shots survive a restart before Upload', async ({ page, owner, site }) => {
+test('shots that the camera shows survive a kill before Upload', async ({
+  page,
+  owner,
+  site,
+}) => {
   await openPhotoLog(page, owner);
+  await delayStateWrites(page);
   await takeShots(page, 2);
   await page.reload();
   await pressButton(page, /2 photos aren’t uploaded yet/);
@@ -276,7 +282,7 @@ test('an unredacted payment photo does not survive a restart', async ({
   await server.createSite(owner);
   await openPhotoLog(page, owner);
   await startRedaction(page);
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByTestId('tile-photos')).toBeVisible();
 
   await expect

@@ -12,6 +12,7 @@ import {
 } from './helpers/app';
 import { readDeviceStorage, readShareSheet } from './helpers/device';
 import { expect } from './helpers/fixtures';
+import { restartApp } from './helpers/restart';
 import { getRadio, openBoard, test } from './helpers/tasks';
 
 const EXPECTED_TEXT = `Hi Theo, 3 unfinished tasks at Maple Court:
@@ -262,7 +263,7 @@ test.describe('with 100 more unfinished tasks', () => {
       )
       .toBe(true);
     await setOffline(page, true);
-    await page.reload();
+    await restartApp(page);
     await openTile(page, 'tasks');
     await pressButton(page, 'Send list');
     await getRadio(page, 'Theo · 3').click();

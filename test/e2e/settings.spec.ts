@@ -17,6 +17,7 @@ import { readDeviceStorage } from './helpers/device';
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
 import { waitForPhotos } from './helpers/photos';
+import { restartApp } from './helpers/restart';
 import {
   openSettings,
   openSettingsWithUploads,
@@ -52,7 +53,7 @@ test('settings: a new name is saved and survives a restart', async ({
   await saveScreenshots(page, 'settings-name');
   await pressButton(page, 'Save');
   await expect(getVisibleText(page, 'Jordan Okafor')).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, 'Settings');
   await expect(getVisibleText(page, 'Jordan Okafor')).toBeVisible();
 });
@@ -123,7 +124,7 @@ test('settings: the chosen theme survives a restart', async ({
   await saveScreenshots(page, 'settings-theme');
   await page.getByRole('radio', { name: 'Dark' }).click();
   await expect.poll(() => listDeviceKeys(page, 'theme')).toHaveLength(1);
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, 'Settings');
   await expect(getVisibleText(page, 'Theme')).toHaveCSS(
     'color',
@@ -211,7 +212,7 @@ test('settings: clearing the cache keeps the outbox', async ({
   await expect(
     getVisibleText(page.getByTestId('storage-cachedFiles'), '0 B'),
   ).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await expect(getButton(page, 'Take photos')).toBeVisible();
   await setOffline(page, false);
   await waitForPhotos(createPhotoClient(owner, site), 2);

@@ -13,6 +13,7 @@ import {
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
 import { pickFromLibrary } from './helpers/photos';
+import { restartApp } from './helpers/restart';
 
 const title = 'Restart the boiler';
 
@@ -84,7 +85,7 @@ test("modules: a member's progress in an SOP survives a restart", async ({
   await expect(getVisibleText(page, '2 of 4 done')).toBeVisible();
   await saveScreenshots(page, 'sops');
 
-  await page.reload();
+  await restartApp(page);
   await openTile(page, 'sops');
   await pressButton(page, /^Restart the boiler/);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);

@@ -14,6 +14,7 @@ import {
   setOffline,
 } from './helpers/app';
 import { expect, test } from './helpers/fixtures';
+import { restartApp } from './helpers/restart';
 
 const SUBSCRIBE_YEARLY = 'Subscribe for $99.99 a year';
 
@@ -69,7 +70,7 @@ test('the owner of a lapsed site buys a plan and edits again', async ({
   site,
 }) => {
   await server.expireTrial(site);
-  await page.reload();
+  await restartApp(page);
   await openTile(page, 'todos');
   await expect(page.getByLabel('New to-do')).toHaveCount(0);
   await pressButton(page, /^Read-only/);
@@ -189,7 +190,7 @@ test('Home warns in the last week of a cancelled plan', async ({
   site,
 }) => {
   await seedSubscription({ server, owner, site }, 'cancelled');
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, /^This site’s plan ends in \d days/);
   await expect(page.getByText(/You won’t be charged again/)).toBeVisible();
   await saveScreenshots(page, 'subscription-cancelled');

@@ -14,6 +14,7 @@ import {
 import { installSpeechRecognition, readDeviceStorage } from './helpers/device';
 import { expect, test } from './helpers/fixtures';
 import { pickFromLibrary } from './helpers/photos';
+import { restartApp } from './helpers/restart';
 import {
   exportPdf,
   fetchLatestWalkthrough,
@@ -70,7 +71,7 @@ async function interruptRecording(page, user) {
       return values.some(({ bytes }) => bytes.includes('boiler drips'));
     })
     .toBe(true);
-  await page.reload();
+  await restartApp(page);
   await openTile(page, 'walkthroughs');
   await pressButton(page, /Not finished/);
   return speech;

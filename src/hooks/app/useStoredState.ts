@@ -11,6 +11,8 @@ type StoredState<Value> = [
   saveValue: (value: Value) => Promise<void>,
   /** The latest value, for asynchronous code that outlives its render. */
   getValue: () => Value,
+  /** For a value that must be stored before it is shown. */
+  commitValue: (getNextValue: (value: Value) => Value) => Promise<void>,
 ];
 
 function useStoredState<Value>(
@@ -26,7 +28,9 @@ function useStoredState<Value>(
   );
   const getValue = () =>
     (store.getState().values[key] as Value | undefined) ?? defaultValue;
-  return [storedValue ?? defaultValue, saveValue, getValue];
+  const commitValue = (getNextValue: (value: Value) => Value) =>
+    store.getState().commitValue(key, () => getNextValue(getValue()));
+  return [storedValue ?? defaultValue, saveValue, getValue, commitValue];
 }
 
 /** A value that belongs to the phone, whoever is signed in. */

@@ -23,7 +23,7 @@ const EMPTY_UPLOAD: StagedUpload = { unit: null, photos: [] };
 export function useStagedUpload() {
   const { files } = useDevice();
   const directory = `${useAccount().stateDirectory}/${useSite().id}/stagedPhotos`;
-  const [upload, saveUpload, getUpload] = useSiteState(
+  const [upload, saveUpload, getUpload, commitUpload] = useSiteState(
     'stagedUpload',
     EMPTY_UPLOAD,
   );
@@ -50,11 +50,10 @@ export function useStagedUpload() {
     };
     await files.copyFile(photo.file, file);
     const stagedPhoto = { caption: '', redacted: false, ...photo, id, file };
-    await updatePhotos(photos => [
-      ...photos.slice(0, index),
-      stagedPhoto,
-      ...photos.slice(index),
-    ]);
+    await commitUpload(({ unit, photos }) => ({
+      unit,
+      photos: [...photos.slice(0, index), stagedPhoto, ...photos.slice(index)],
+    }));
     await files.removePath(photo.file);
   }
 

@@ -65,10 +65,17 @@ export function createDraftStore(
     const storedItems = await Promise.all(
       newItems.map(item => copyPhoto(item, getPhotoFile(item))),
     );
-    const { items, finishedCount } = getState();
-    await saveState({
-      items: [...items.slice(0, index), ...storedItems, ...items.slice(index)],
-      finishedCount: listQueuedItems().length > 0 ? finishedCount : 0,
+    await state.getState().commitValue(key, (): DraftState => {
+      const { items, finishedCount, isStopped } = getState();
+      return {
+        items: [
+          ...items.slice(0, index),
+          ...storedItems,
+          ...items.slice(index),
+        ],
+        finishedCount: listQueuedItems().length > 0 ? finishedCount : 0,
+        isStopped,
+      };
     });
   }
 

@@ -82,7 +82,7 @@ export async function readDeviceStorage(page: Page) {
   };
 }
 
-async function readObjectStore(page: Page, name: 'files' | 'values') {
+export async function readObjectStore(page: Page, name: 'files' | 'values') {
   const entries = await page.evaluate(async storeName => {
     const awaitResult = (request, eventType = 'success') =>
       new Promise(resolve =>
