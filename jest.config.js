@@ -8,6 +8,7 @@ const esmPackages = [
   'jose',
   'thumbhash',
   'p-limit',
+  'p-timeout',
   'yocto-queue',
   'file-type',
   'strtok3',

@@ -1,7 +1,9 @@
 import type { FastifyBaseLogger } from 'fastify';
+import pTimeout from 'p-timeout';
 import PgBoss from 'pg-boss';
 import type { Database, PooledDatabase } from '../../db/database';
 import type { BaseContext } from '../../http/routeHandler';
+import { startWorker } from './startWorker';
 
 /** A job can run more than once, so `runJob` must be idempotent. */
 export interface Job<Payload extends object = object> {
@@ -26,6 +28,9 @@ export interface JobQueue {
   stopWorkers(): Promise<void>;
 }
 
+/** A job that is still running then is retried when it expires. */
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
 const defaultOptions = {
   retryLimit: 12,
   retryDelay: 2,
@@ -43,30 +48,7 @@ export function createJobQueue(
 ): JobQueue {
   const boss = new PgBoss({ db: createExecutor(pooledDb) });
   boss.on('error', error => logger.error({ err: error }, 'Job queue failed'));
-
-  async function startWorker(
-    job: Job,
-    createContext: () => BaseContext,
-  ): Promise<void> {
-    const workerId: string = await boss.work<object>(
-      job.name,
-      { pollingIntervalSeconds: 1 },
-      async ([queuedJob]) => {
-        try {
-          await job.runJob(createContext(), queuedJob?.data ?? {});
-        } catch (error) {
-          logger.error({ err: error, job: job.name }, 'Job failed');
-          // pg-boss stores the thrown error, and the original can quote user data.
-          throw new Error(
-            `Job ${job.name} failed; the server log has the cause`,
-          );
-        } finally {
-          // Fetch the next job without waiting for the polling interval.
-          boss.notifyWorker(workerId);
-        }
-      },
-    );
-  }
+  const stopFunctions: (() => Promise<void>)[] = [];
 
   return {
     async enqueueJob(db, job, payload, options) {
@@ -83,7 +65,14 @@ export function createJobQueue(
         await boss.createQueue(job.name);
       }
       for (const job of jobs) {
-        await startWorker(job, createContext);
+        stopFunctions.push(
+          startWorker({
+            boss,
+            logger,
+            jobName: job.name,
+            runJob: payload => job.runJob(createContext(), payload),
+          }),
+        );
         const options = { ...defaultOptions, ...job.options };
         if (job.cron) {
           await boss.schedule(job.name, job.cron, {}, options);
@@ -93,6 +82,12 @@ export function createJobQueue(
         }
       }
     },
-    stopWorkers: () => boss.stop(),
+    async stopWorkers() {
+      await pTimeout(Promise.all(stopFunctions.map(stop => stop())), {
+        milliseconds: SHUTDOWN_TIMEOUT_MS,
+        fallback: () => logger.warn('Stopping with a job in progress'),
+      });
+      await boss.stop();
+    },
   };
 }
