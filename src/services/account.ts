@@ -43,6 +43,7 @@ export async function openAccount(
 
   /** Removes the stored copies of server data. Queued changes and unsaved work stay. */
   function clearCache(): Promise<void> {
+    fileCache.evictLoadingFiles();
     return removeDirectory(device, cacheDirectory);
   }
 

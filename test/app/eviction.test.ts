@@ -27,6 +27,7 @@ import { createPhotoClient } from '../helpers/photoClient';
 import { createSiteClient } from '../helpers/siteClient';
 import { createPlainJpeg } from '../helpers/testImages';
 import { startTestServer } from '../helpers/testServer';
+import { waitUntil } from '../helpers/waitUntil';
 
 let server, owner, site, ownerClient, app, evictFiles;
 
@@ -305,4 +306,20 @@ describe('a missing record', () => {
     await fetchRecord(photoRoutes.get, { photoId });
     expect(await hasFile(copy)).toBe(true);
   });
+});
+
+test('a file that is loading when the cache is cleared is removed when it arrives', async () => {
+  const key = { siteId: site.id, name: 'late.jpg' };
+  const cachedFile = await app.account.fileCache.loadFile(
+    key,
+    async destination => {
+      await new Promise(setImmediate);
+      await app.account.clearCache();
+      await app.device.files.writeBytes(destination, Buffer.from('pixels'));
+    },
+  );
+
+  await expect(
+    waitUntil(async () => !(await hasFile(cachedFile))),
+  ).resolves.toBe(true);
 });

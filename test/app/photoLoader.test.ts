@@ -117,3 +117,23 @@ describe('a photo that was opened before its upload', () => {
     await expect(loader.loadExactPhoto(request)).rejects.toBe(networkError);
   });
 });
+
+test('an unsent photo loads when an eviction removes its first copy', async () => {
+  const files = {
+    copyFile: jest.fn(),
+    getUri: async ({ path }) =>
+      files.copyFile.mock.calls.length > 1 ? path : null,
+  };
+  const loader = createPhotoLoader(
+    { files },
+    {
+      api: { downloadFile: () => Promise.reject(new Error('Not found')) },
+      outbox: { findUpload: () => ({ file: { path: 'upload.jpg' } }) },
+      fileCache: createFileCache(files, 'cache'),
+    },
+  );
+
+  expect(
+    await loader.loadPhoto({ siteId: 'site', photoId: '1', variant: 'image' }),
+  ).toMatchObject({ uri: 'cache/site/photos/1-upload.jpg' });
+});

@@ -1,5 +1,5 @@
 import { billRoutes } from '@siteroll/core/contracts/bills';
-import { InfiniteQueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,7 +14,10 @@ import {
   defineListPrefetch,
   prefetchQueries,
 } from '../../src/services/cache/prefetch';
-import { createQueryClient } from '../../src/services/cache/queryClient';
+import {
+  createQueryClient,
+  invalidateSite,
+} from '../../src/services/cache/queryClient';
 import {
   persistQueries,
   restoreQueries,
@@ -192,4 +195,18 @@ describe('a whole list of over 3 MB', () => {
     device.entries.delete([...device.entries.keys()].at(-1));
     expect(await listRestoredRecords()).toEqual([]);
   });
+});
+
+test('a query whose first fetch predates an invalidation is fetched again', async () => {
+  let serverValue = 'before';
+  const observer = new QueryObserver(context.queryClient, {
+    queryKey: [context.userId, context.siteId, {}],
+    queryFn: async () => serverValue,
+  });
+  const unsubscribe = observer.subscribe(() => {});
+  serverValue = 'after';
+  await invalidateSite(context.queryClient, context.siteId);
+  unsubscribe();
+
+  expect(observer.getCurrentResult().data).toBe('after');
 });

@@ -95,6 +95,15 @@ export function createFileCache(files: Files, directory: string) {
     },
     evictFile,
     evictFiles,
+    /** Removes each file that is still loading, when it arrives. */
+    evictLoadingFiles(): void {
+      for (const load of pendingLoads.values()) {
+        void load.then(
+          ({ file }) => files.removePath(file),
+          () => undefined,
+        );
+      }
+    },
   };
 }
 

@@ -1,5 +1,5 @@
 import { siteRoutes } from '@siteroll/core/contracts/sites';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
 import { hasStatus } from '../api/apiError';
 import { ACCOUNT_SCOPE } from './queryKeys';
 
@@ -38,9 +38,16 @@ export async function invalidateSite(
   queryClient: QueryClient,
   siteId: string,
 ): Promise<void> {
+  const predicate = ({ queryKey }: Query) =>
+    queryKey[1] === siteId || queryKey[1] === ACCOUNT_SCOPE;
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(query => query.state.data === undefined);
+  await queryClient.invalidateQueries({ predicate });
+  // The library joins a query's first fetch in place of restarting it, so that response may predate the change.
   await queryClient.invalidateQueries({
-    predicate: ({ queryKey }) =>
-      queryKey[1] === siteId || queryKey[1] === ACCOUNT_SCOPE,
+    predicate: query => loadingQueries.includes(query),
   });
 }
 

@@ -82,14 +82,14 @@ export function createPhotoLoader(
     if (!upload) {
       return downloadFile();
     }
-    // The outbox removes its file when the server accepts it, which can happen during the copy.
-    return fileCache
-      .loadFile(getPreUploadKey(request), destination =>
+    const copyFile = () =>
+      fileCache.loadFile(getPreUploadKey(request), destination =>
         runInQueue(request, () =>
           copyUpload(upload.file, request, destination),
         ),
-      )
-      .catch(downloadFile);
+      );
+    // During the copy, an eviction can remove the destination, and the outbox removes the source once it is uploaded.
+    return copyFile().catch(copyFile).catch(downloadFile);
   }
 
   /** Once the photo is uploaded, an image from this function has the photo's `sha256`. */
