@@ -27,14 +27,18 @@ export function listOutboxEntries(
   const unblockedChanges = new Set(listUnblockedChanges(queuedChanges));
 
   function getState(change: Change): ChangeState {
+    // Checked first, because a change cannot be discarded while it is being sent.
+    if (
+      !change.rejection &&
+      sendingChanges.some(({ id }) => id === change.id)
+    ) {
+      return 'sending';
+    }
     if (!sites.some(site => site.id === change.siteId)) {
       return 'inaccessible';
     }
     if (change.rejection) {
       return 'rejected';
-    }
-    if (sendingChanges.some(({ id }) => id === change.id)) {
-      return 'sending';
     }
     return unblockedChanges.has(change) ? 'waiting' : 'blocked';
   }
