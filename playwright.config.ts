@@ -5,6 +5,9 @@ import {
   phoneContextOptions,
 } from './test/e2e/helpers/chromium';
 
+/** One step can wait for a batch of 50 photos. */
+const STEP_TIMEOUT_MS = 60_000;
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/helpers/globalSetup.ts',
@@ -12,13 +15,13 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // The cap keeps the workers' servers within PostgreSQL's default connection limit.
   workers: Math.min(6, Math.ceil(availableParallelism() * 0.75)),
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 240_000,
+  expect: { timeout: STEP_TIMEOUT_MS },
   reporter: 'list',
   use: {
     ...phoneContextOptions,
     launchOptions: chromiumLaunchOptions,
-    actionTimeout: 20_000,
+    actionTimeout: STEP_TIMEOUT_MS,
     screenshot: 'only-on-failure',
   },
 });

@@ -161,15 +161,18 @@ test('a landscape photo fills the viewfinder, upright, once the phone is turned'
   await saveScreenshots(page, 'compare-retake-turned');
 
   // Over a black picture, the photo's red top left quadrant shows at 40% brightness.
-  const viewfinder = await page
-    .locator('video')
-    .screenshot({ style: 'video { filter: brightness(0); }' });
-  expect(await findColorBounds(viewfinder, '#660000')).toEqual({
-    left: expect.closeTo(0.5, 1),
-    top: expect.closeTo(0, 1),
-    right: expect.closeTo(1, 1),
-    bottom: expect.closeTo(0.5, 1),
-  });
+  const captureViewfinder = () =>
+    page
+      .locator('video')
+      .screenshot({ style: 'video { filter: brightness(0); }' });
+  await expect
+    .poll(async () => findColorBounds(await captureViewfinder(), '#660000'))
+    .toEqual({
+      left: expect.closeTo(0.5, 1),
+      top: expect.closeTo(0, 1),
+      right: expect.closeTo(1, 1),
+      bottom: expect.closeTo(0.5, 1),
+    });
 });
 
 test('photos of the same day are labelled with their times', async ({

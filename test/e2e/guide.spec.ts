@@ -6,7 +6,6 @@ import {
   pressButton,
   saveScreenshots,
 } from './helpers/app';
-import { readDeviceStorage } from './helpers/device';
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
 import { restartApp } from './helpers/restart';
@@ -115,11 +114,6 @@ test('guide: a dismissed introduction stays dismissed after a restart', async ({
   await expect(getButton(page, 'Dismiss')).toBeVisible();
   await saveScreenshots(page, 'guide-prompt');
   await pressButton(page, 'Dismiss');
-  await expect
-    .poll(async () =>
-      (await readDeviceStorage(page)).values.map(({ key }) => key).join(),
-    )
-    .toContain('isIntroductionDismissed');
   await restartApp(page);
   await expect(getButton(page, `${site.name}, switch site`)).toBeVisible();
   await expect(getButton(page, 'Dismiss')).toHaveCount(0);

@@ -90,6 +90,7 @@ test.describe('on Wednesday, 3 February 2027', () => {
     await pressButton(page, 'Log service');
     await sheet.getByLabel('Notes').fill('New battery in 3B.');
     await pressButton(sheet, 'Log service');
+    await expect(sheet).toBeHidden();
     await expect(getVisibleText(page, 'Sun, Feb 28')).toBeVisible();
     await saveScreenshots(page, 'maintenance-schedule');
 

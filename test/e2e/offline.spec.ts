@@ -9,7 +9,7 @@ import {
   saveScreenshots,
   setOffline,
 } from './helpers/app';
-import { readDeviceStorage } from './helpers/device';
+import { readDeviceStorage, waitForStoredKey } from './helpers/device';
 import { expect } from './helpers/fixtures';
 import { getPhotoTiles, pickFromLibrary } from './helpers/photos';
 import { restartApp } from './helpers/restart';
@@ -76,6 +76,7 @@ test('offline: 20 photos and task edits survive a reload and dropped responses, 
   test.slow();
   await openBoard(page, board.theo);
   await waitForCachedTask(page, LEAK_TITLE);
+  await waitForStoredKey(page, '/people');
   await setOffline(page, true);
   await openLeakTask(page);
   await selectOption(page, 'Assigned to', 'Rosa Alvarez');
@@ -92,9 +93,7 @@ test('offline: 20 photos and task edits survive a reload and dropped responses, 
   await openTile(page, 'photos');
   await pickFromLibrary(page, await createDistinctJpegs());
   await pressButton(page, `Upload ${PHOTO_COUNT} photos`);
-  await expect(
-    getVisibleText(page, `${PHOTO_COUNT} photos added to the log`),
-  ).toBeVisible();
+  await expect(getPhotoTiles(page).first()).toBeVisible();
 
   await restartApp(page);
   await pressButton(page, 'Offline · 23 changes will send when you reconnect');

@@ -14,7 +14,7 @@ import {
   saveScreenshots,
   setOffline,
 } from './helpers/app';
-import { readDeviceStorage } from './helpers/device';
+import { waitForStoredKey } from './helpers/device';
 import { getDialog } from './helpers/dialogs';
 import { expect } from './helpers/fixtures';
 import { dragMonths } from './helpers/ledger';
@@ -39,13 +39,7 @@ const PREFETCHED_TILES = [
 /** Opens only Home, waits for the last prefetched list, and restarts with no connection. */
 async function restartOffline(page, user) {
   await openApp(page, user);
-  await expect
-    .poll(async () =>
-      (await readDeviceStorage(page)).values.some(({ key }) =>
-        key.includes('/ledger'),
-      ),
-    )
-    .toBe(true);
+  await waitForStoredKey(page, '/ledger');
   await setOffline(page, true);
   await restartApp(page);
 }

@@ -104,8 +104,11 @@ test('sites: protected notes are revealed on demand and never stored on the devi
   await expect(page.getByText('winter-fern-19')).toBeVisible();
   await saveScreenshots(page, 'protected-notes');
 
-  const storedText = JSON.stringify(await readDeviceStorage(page));
-  expect(storedText).toContain(site.ownerId);
+  const { files, values } = await readDeviceStorage(page);
+  const storedText = [...files, ...values]
+    .map(({ key, bytes }) => `${key} ${bytes}`)
+    .join();
+  expect(storedText).toContain(site.name);
   expect(storedText).not.toContain('winter-fern-19');
 });
 

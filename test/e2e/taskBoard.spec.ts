@@ -1,3 +1,4 @@
+import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { renderScene } from '../../dev/demo/images/renderScene';
 import { createPlainJpeg } from '../helpers/testImages';
 import {
@@ -92,10 +93,7 @@ test('tasks: the board filters by assignee and unit', async ({
   await saveScreenshots(page, 'tasks-board-filtered');
 });
 
-test('tasks: a move takes two taps and can be undone', async ({
-  page,
-  board,
-}) => {
+test('tasks: a move takes two taps', async ({ page, board }) => {
   await openBoard(page, board.theo);
   await pressButton(page, MOVE_LEAK_LABEL);
   await saveScreenshots(page, 'tasks-move');
@@ -103,10 +101,22 @@ test('tasks: a move takes two taps and can be undone', async ({
   await expect
     .poll(() => board.getTask(board.leakTask))
     .toMatchObject({ state: 'complete', completedAt: expect.any(String) });
+});
+
+test('tasks: a move can be undone', async ({ page, board }) => {
+  const params = { siteId: board.site.id, taskId: board.leakTask.id };
+  const listEvents = async () =>
+    (await board.owner.callRoute(taskRoutes.listEvents, { params })).items;
+  const initialEvents = await listEvents();
+  await openBoard(page, board.theo);
+  await selectOption(page, MOVE_LEAK_LABEL, 'Complete');
   await pressButton(page, 'Undo');
-  await expect
-    .poll(() => board.getTask(board.leakTask))
-    .toMatchObject({ state: 'open', completedAt: null });
+
+  await expect.poll(listEvents).toHaveLength(initialEvents.length + 2);
+  expect(await board.getTask(board.leakTask)).toMatchObject({
+    state: 'open',
+    completedAt: null,
+  });
 });
 
 for (const extraCount of [0, 110]) {

@@ -28,8 +28,8 @@ let seaweedFs;
 let release;
 
 beforeAll(async () => {
-  seaweedFs = await startSeaweedFs();
   release = await createRelease();
+  seaweedFs = await startSeaweedFs();
   await seaweedFs.waitUntilReady();
 }, STARTUP_TIMEOUT_MS);
 

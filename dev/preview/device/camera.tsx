@@ -35,7 +35,11 @@ function Viewfinder({
 
   useEffect(() => {
     function handleMotion(event: DeviceMotionEvent) {
-      const acceleration = event.accelerationIncludingGravity?.x ?? 0;
+      const acceleration = event.accelerationIncludingGravity?.x;
+      // A browser with no sensor sends one event with null values.
+      if (typeof acceleration !== 'number') {
+        return;
+      }
       const isSideways = Math.abs(acceleration) > SIDEWAYS_ACCELERATION;
       onRotationChange(isSideways ? Math.sign(acceleration) * 90 : 0);
     }

@@ -87,7 +87,7 @@ export function SheetPanel({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={styles.container}
+        style={[styles.container, !isOpen && styles.closing]}
       >
         <Pressable
           role="button"

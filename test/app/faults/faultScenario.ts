@@ -95,6 +95,8 @@ export async function runFaultScenario(server, roundCount) {
       await waitForProgress();
       serverProcess.kill('SIGKILL');
       serverProcess = await forkServer(server, proxy);
+      // The retry delays grew while the process was starting.
+      app.account.sender.sendWithoutDelay();
       await waitForProgress();
     }
   } finally {

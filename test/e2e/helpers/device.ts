@@ -82,6 +82,15 @@ export async function readDeviceStorage(page: Page) {
   };
 }
 
+/** Waits until the device has a key-value entry whose key contains `keyPart`. */
+export function waitForStoredKey(page: Page, keyPart: string) {
+  return expect
+    .poll(async () =>
+      (await readObjectStore(page, 'values')).map(({ key }) => key),
+    )
+    .toContainEqual(expect.stringContaining(keyPart));
+}
+
 export async function readObjectStore(page: Page, name: 'files' | 'values') {
   const entries = await page.evaluate(async storeName => {
     const awaitResult = (request, eventType = 'success') =>

@@ -28,3 +28,12 @@ export async function waitForPhotos(photoClient, photoCount) {
   await expect.poll(() => photoClient.listPhotos()).toHaveLength(photoCount);
   return photoClient.listPhotos();
 }
+
+/** Resolves when the server responds to the next photo upload. */
+export function waitForUpload(page) {
+  return page.waitForResponse(
+    response =>
+      response.request().method() === 'POST' &&
+      response.url().endsWith('/photos'),
+  );
+}

@@ -1,8 +1,8 @@
 import { createPlainJpeg } from '../../helpers/testImages';
 import { getField } from './accounts';
-import { getVisibleText, openApp, pressButton, setOffline } from './app';
+import { openApp, pressButton, setOffline } from './app';
 import { expect } from './fixtures';
-import { openPhotoLog, pickFromLibrary } from './photos';
+import { getPhotoTiles, openPhotoLog, pickFromLibrary } from './photos';
 
 export async function openSettings(page, user) {
   await openApp(page, user);
@@ -24,9 +24,9 @@ export async function openSettingsWithUploads(page, user, photoCount) {
   );
   await setOffline(page, true);
   await pressButton(page, `Upload ${photoCount} photos`);
-  await expect(
-    getVisibleText(page, `${photoCount} photos added to the log`),
-  ).toBeVisible();
+  await expect(getPhotoTiles(page).locator('img[src^="blob:"]')).toHaveCount(
+    photoCount,
+  );
   await pressButton(page, 'Back');
   await pressButton(page, 'Settings');
 }
