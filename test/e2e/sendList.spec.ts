@@ -10,8 +10,9 @@ import {
   saveScreenshots,
   setOffline,
 } from './helpers/app';
-import { readDeviceStorage, readShareSheet } from './helpers/device';
+import { waitForStoredKey, readShareSheet } from './helpers/device';
 import { expect } from './helpers/fixtures';
+import { waitForUpload } from './helpers/photos';
 import { restartApp } from './helpers/restart';
 import { getRadio, openBoard, test } from './helpers/tasks';
 
@@ -79,27 +80,46 @@ test('send list: the latest markup copy is sent in place of its original', async
   ]);
 });
 
-test('send list: a markup copy drawn on the task is sent before it has uploaded', async ({
-  page,
-  board,
-}) => {
-  await openBoard(page, board.theo);
-  await pressButton(page, /^Leak under bathroom sink/);
-  await pressButton(page, 'Mark up photo 1');
-  await getRadio(page, 'Circle').click();
-  await page.getByLabel('Photo with 0 marks').click();
-  await page.route('**/photos', route => route.abort());
-  await pressButton(page, 'Save copy');
-  await expect(getButton(page, 'Mark up')).toBeVisible();
-  await pressButton(page, 'Back');
-  await expect(getButton(page, 'Photo 1')).toBeVisible();
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Send list');
-  await getRadio(page, 'Theo · 3').click();
+test.describe('a markup copy drawn on the task', () => {
+  test.beforeEach(async ({ page, board }) => {
+    await openBoard(page, board.theo);
+    await pressButton(page, /^Leak under bathroom sink/);
+    await pressButton(page, 'Mark up photo 1');
+    await getRadio(page, 'Circle').click();
+    await page.getByLabel('Photo with 0 marks').click();
+  });
 
-  const files = (await shareList(page)).files.map(describeFile);
-  expect(files).toHaveLength(2);
-  expect(files[0].sha256).not.toBe(board.leakPhoto.sha256);
+  /** Starts in the viewer. Returns the hash of the first shared photo. */
+  async function shareFirstPhoto(page) {
+    await expect(getButton(page, 'Mark up')).toBeVisible();
+    await pressButton(page, 'Back');
+    await expect(getButton(page, 'Photo 1')).toBeVisible();
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Send list');
+    await getRadio(page, 'Theo · 3').click();
+    const files = (await shareList(page)).files.map(describeFile);
+    expect(files).toHaveLength(2);
+    return files[0].sha256;
+  }
+
+  test('send list: is sent before it has uploaded', async ({ page, board }) => {
+    await page.route('**/photos', route => route.abort());
+    await pressButton(page, 'Save copy');
+
+    expect(await shareFirstPhoto(page)).not.toBe(board.leakPhoto.sha256);
+  });
+
+  test('send list: is sent after its upload, before the tasks are refetched', async ({
+    page,
+    board,
+  }) => {
+    await page.route(/\/tasks\b/, route => route.abort());
+    const upload = waitForUpload(page);
+    await pressButton(page, 'Save copy');
+    await upload;
+
+    expect(await shareFirstPhoto(page)).not.toBe(board.leakPhoto.sha256);
+  });
 });
 
 test('send list: unchecking a photo renumbers the others, also in edited text', async ({
@@ -255,13 +275,7 @@ test.describe('with 100 more unfinished tasks', () => {
   /** Opens only Home until `person`'s list is stored, then restarts with no connection. */
   async function openSendListOffline(page, user, person) {
     await openApp(page, user);
-    await expect
-      .poll(async () =>
-        (await readDeviceStorage(page)).values.some(({ key }) =>
-          key.includes(person.id),
-        ),
-      )
-      .toBe(true);
+    await waitForStoredKey(page, person.id);
     await setOffline(page, true);
     await restartApp(page);
     await openTile(page, 'tasks');

@@ -18,6 +18,7 @@ import {
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
 import { findColorBounds, saveMarkedCopy } from './helpers/markup';
+import { waitForUpload } from './helpers/photos';
 import {
   exportPdf,
   fetchLatestWalkthrough,
@@ -182,14 +183,17 @@ test('markup in a title, summary or transcript stays text in the PDF', async ({
   expect(pdf.text.split(text).length - 1).toBe(2);
 });
 
-test('the PDF shows the markup copy of a photo', async ({
+test('the PDF shows an uploaded markup copy before the walkthrough is refetched', async ({
   page,
   owner,
   site,
 }) => {
   await openWriteUp(page, owner, await seedWalkthrough(owner, site));
   await pressButton(page, 'Open photo 2');
+  await page.route('**/walkthroughs/*', route => route.abort());
+  const upload = waitForUpload(page);
   await saveMarkedCopy(page);
+  await upload;
   await pressButton(page, 'Back');
 
   const [, livingRoom] = await extractJpegs(await exportPdf(page));

@@ -2,11 +2,11 @@ import type { Sop } from '@siteroll/core/contracts/sops';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLatestMarkups } from '../../hooks/photos/useLatestMarkups';
 import { useSopProgress } from '../../hooks/sops/useSopProgress';
 import { joinDetails } from '../../i18n/formatters';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
+import { replaceWithMarkups } from '../../services/photos/replaceWithMarkups';
 import { spacing } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { SyncBadge } from '../site/SyncBadge';
@@ -19,9 +19,10 @@ export function SopCard({ sop }: { sop: LocalRecord<Sop> }) {
   const { t } = useTranslation(['sops', 'common']);
   const navigation = useAppNavigation();
   const { checkedCount, nextStep } = useSopProgress(sop);
-  const photoIds = useLatestMarkups(sop.steps, sop.markupIdsByPhotoId).flatMap(
-    step => step.photoId ?? [],
-  );
+  const photoIds = replaceWithMarkups(
+    sop.steps,
+    sop.markupIdsByPhotoId,
+  ).flatMap(step => step.photoId ?? []);
   const stepCount = sop.steps.length;
 
   return (

@@ -5,11 +5,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/app/useAccount';
+import { useLocalMarkups } from '../../hooks/photos/useLocalMarkups';
 import { usePeople } from '../../hooks/sites/usePeople';
 import { usePermission } from '../../hooks/sites/usePermission';
 import { useSite } from '../../hooks/sites/useSite';
 import { useTaskList } from '../../hooks/tasks/useTaskList';
-import { useUnsentMarkups } from '../../hooks/photos/useUnsentMarkups';
 import { useAppNavigation } from '../../navigation/routes';
 import { invalidateSite } from '../../services/cache/queryClient';
 import { spacing } from '../../theme';
@@ -81,8 +81,8 @@ export function BoardColumn(props: BoardColumnProps) {
   const { queryClient } = useAccount();
   const site = useSite();
   const people = usePeople();
-  const addUnsentMarkups = useUnsentMarkups();
   const list = useTaskList({ ...filter, state });
+  const addLocalMarkups = useLocalMarkups(list.ackSequence);
 
   return (
     <View role="group" aria-label={t(`states.${state}`)} style={styles.column}>
@@ -99,7 +99,7 @@ export function BoardColumn(props: BoardColumnProps) {
         showsVerticalScrollIndicator={false}
         renderItem={({ item: task }) => (
           <TaskCard
-            task={addUnsentMarkups(task)}
+            task={addLocalMarkups(task, task.photoIds)}
             assigneeName={
               people.find(person => person.id === task.assigneeId)?.displayName
             }

@@ -1,7 +1,7 @@
 import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
 import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
 import { memo } from 'react';
-import { useDisplayedSegments } from '../../hooks/walkthroughs/useDisplayedSegments';
+import { listDisplayedSegments } from '../../services/walkthroughs/listDisplayedSegments';
 import { SegmentCard, type SegmentCardProps } from './SegmentCard';
 
 interface SegmentListProps extends Pick<
@@ -12,7 +12,7 @@ interface SegmentListProps extends Pick<
 }
 
 function SegmentCards({ walkthrough, ...handlers }: SegmentListProps) {
-  const segments = useDisplayedSegments(walkthrough);
+  const segments = listDisplayedSegments(walkthrough);
   const photoIds = listPhotoIds(segments);
   return segments.map((segment, index) => (
     <SegmentCard

@@ -1,10 +1,10 @@
 import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
 import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
 import { StyleSheet, View } from 'react-native';
-import { useDisplayedSegments } from '../../hooks/walkthroughs/useDisplayedSegments';
 import { useWalkthroughSubtitle } from '../../hooks/walkthroughs/useWalkthroughSubtitle';
 import { useAppNavigation } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
+import { listDisplayedSegments } from '../../services/walkthroughs/listDisplayedSegments';
 import { spacing } from '../../theme';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { SyncBadge } from '../site/SyncBadge';
@@ -21,7 +21,7 @@ export function WalkthroughCard({
   const navigation = useAppNavigation();
   const subtitle = useWalkthroughSubtitle(walkthrough);
   const { id, title, summary, syncState } = walkthrough;
-  const segments = useDisplayedSegments(walkthrough);
+  const segments = listDisplayedSegments(walkthrough);
   const previewIds = [...new Set(listPhotoIds(segments))].slice(
     0,
     MAX_PREVIEW_COUNT,

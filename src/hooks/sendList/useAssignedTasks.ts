@@ -14,13 +14,14 @@ interface AssignedTasks extends QueryStatus {
   tasks: Task[];
   /** False when the phone may lack some of the tasks. */
   isComplete: boolean;
+  ackSequence: number;
 }
 
 /** One person's unfinished tasks. With no connection, those that the phone holds. */
 export function useAssignedTasks(assigneeId: string): AssignedTasks {
   const context = useCacheContext();
   const sharedList = useSharedTaskList(getAssignedFilter(assigneeId));
-  const { isLoading, error, refetch } = useRecordList(
+  const { isLoading, error, refetch, ackSequence } = useRecordList(
     taskCollection,
     taskRoutes.list,
     {
@@ -29,6 +30,12 @@ export function useAssignedTasks(assigneeId: string): AssignedTasks {
     },
   );
   return sharedList.hasMore
-    ? { isLoading, error, refetch, ...readAssignedTasks(context, assigneeId) }
+    ? {
+        isLoading,
+        error,
+        refetch,
+        ackSequence: Math.min(ackSequence, sharedList.ackSequence),
+        ...readAssignedTasks(context, assigneeId),
+      }
     : { ...sharedList, tasks: sharedList.items, isComplete: !sharedList.error };
 }

@@ -7,8 +7,8 @@ import {
   type MessageEdit,
 } from '../../services/sendList/messageEdit';
 import type { Recipient } from '../../services/sendList/recipients';
+import { useLocalMarkups } from '../photos/useLocalMarkups';
 import { useSite, useToday } from '../sites/useSite';
-import { useUnsentMarkups } from '../photos/useUnsentMarkups';
 import { useAssignedTasks } from './useAssignedTasks';
 
 /** The list and message for `recipient`. Edits are kept for each person while the screen is open. */
@@ -16,8 +16,8 @@ export function useSendList(recipient: Recipient) {
   const { i18n } = useTranslation();
   const siteName = useSite().name;
   const today = useToday();
-  const addUnsentMarkups = useUnsentMarkups();
   const query = useAssignedTasks(recipient.id);
+  const addLocalMarkups = useLocalMarkups(query.ackSequence);
   const [editsByPersonId, setEditsByPersonId] = useState<
     Record<string, MessageEdit | undefined>
   >({});
@@ -30,7 +30,7 @@ export function useSendList(recipient: Recipient) {
       today,
       isPartial: !query.isComplete,
     },
-    query.tasks.map(addUnsentMarkups),
+    query.tasks.map(task => addLocalMarkups(task, task.photoIds)),
     excludedPhotoIds,
   );
   const message = resolveMessage(

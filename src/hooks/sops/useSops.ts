@@ -1,8 +1,10 @@
 import { sopRoutes, type Sop } from '@siteroll/core/contracts/sops';
 import { compareNames } from '@siteroll/core/lists/comparators';
+import { useMemo } from 'react';
 import { defineCollection } from '../../services/outbox/collection';
 import { useRecord } from '../data/useRecord';
 import { useRecordList } from '../data/useRecordList';
+import { useLocalMarkups } from '../photos/useLocalMarkups';
 
 export const sopCollection = defineCollection<Sop>('sops');
 
@@ -15,10 +17,28 @@ export const sopListOptions = {
   loadsAllPages: true,
 };
 
+function listStepPhotoIds({ steps }: Sop): string[] {
+  return steps.flatMap(step => step.photoId ?? []);
+}
+
 export function useSopList() {
-  return useRecordList(sopCollection, sopRoutes.list, sopListOptions);
+  const list = useRecordList(sopCollection, sopRoutes.list, sopListOptions);
+  const addLocalMarkups = useLocalMarkups(list.ackSequence);
+  const items = useMemo(
+    () => list.items.map(sop => addLocalMarkups(sop, listStepPhotoIds(sop))),
+    [list.items, addLocalMarkups],
+  );
+  return { ...list, items };
 }
 
 export function useSop(sopId: string) {
-  return useRecord(sopCollection, sopRoutes.get, { sopId });
+  const query = useRecord(sopCollection, sopRoutes.get, { sopId });
+  const addLocalMarkups = useLocalMarkups(query.ackSequence);
+  const record = useMemo(
+    () =>
+      query.record &&
+      addLocalMarkups(query.record, listStepPhotoIds(query.record)),
+    [query.record, addLocalMarkups],
+  );
+  return { ...query, record };
 }

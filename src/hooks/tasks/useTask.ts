@@ -1,7 +1,7 @@
-import { taskRoutes, type Task } from '@siteroll/core/contracts/tasks';
+import { taskRoutes } from '@siteroll/core/contracts/tasks';
 import { taskCollection } from '../../services/tasks/collections';
-import { useRecord, type RecordQuery } from '../data/useRecord';
+import { useRecord } from '../data/useRecord';
 
-export function useTask(taskId: string): RecordQuery<Task> {
+export function useTask(taskId: string) {
   return useRecord(taskCollection, taskRoutes.get, { taskId });
 }

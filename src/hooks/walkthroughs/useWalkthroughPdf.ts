@@ -12,13 +12,13 @@ import type { NamedFile } from '../../device/files';
 import { embedPhoto } from '../../services/pdf/embedPhoto';
 import { sharePdf } from '../../services/pdf/sharePdf';
 import { loadAttachments } from '../../services/photos/loadAttachments';
+import { listDisplayedSegments } from '../../services/walkthroughs/listDisplayedSegments';
 import { buildWalkthroughHtml } from '../../services/walkthroughs/walkthroughHtml';
 import { useAccount } from '../app/useAccount';
 import { useErrorToast } from '../app/useErrorToast';
 import { useAttachmentShare } from '../photos/useAttachmentShare';
 import { usePermission } from '../sites/usePermission';
 import { useSite } from '../sites/useSite';
-import { useDisplayedSegments } from './useDisplayedSegments';
 import { useWalkthroughActions } from './useWalkthroughActions';
 
 function usePdfName({ title, startedAt }: Walkthrough): string {
@@ -37,7 +37,7 @@ export function useExportPdf(walkthrough: Walkthrough) {
   const canStore = usePermission('walkthroughs', 'write');
   const { storePdf } = useWalkthroughActions();
   const { title, unit, summary } = walkthrough;
-  const segments = useDisplayedSegments(walkthrough);
+  const segments = listDisplayedSegments(walkthrough);
   const photoIds = listPhotoIds(segments);
   const texts = segments.map(segment => segment.text);
   const { loadPhotoFile, runShare, ...share } = useAttachmentShare(

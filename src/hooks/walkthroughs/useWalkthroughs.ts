@@ -4,7 +4,8 @@ import {
   type Walkthrough,
 } from '@siteroll/core/contracts/walkthroughs';
 import { createKeyComparator } from '@siteroll/core/lists/comparators';
-import { useMemo } from 'react';
+import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { useCallback, useMemo } from 'react';
 import {
   applyEffects,
   type LocalEffect,
@@ -14,6 +15,7 @@ import { defineCollection } from '../../services/outbox/collection';
 import { useLocalEffects } from '../data/useLocalEffects';
 import { useRecord } from '../data/useRecord';
 import { useRecordList } from '../data/useRecordList';
+import { useLocalMarkups } from '../photos/useLocalMarkups';
 
 /** Pages are small because each item holds its whole transcript. */
 const PAGE_SIZE = 15;
@@ -49,6 +51,19 @@ function applySegmentEffects(
   };
 }
 
+/** The returned function adds the segments and markup copies that a response with `ackSequence` lacks. */
+function useLocalContent(ackSequence: number) {
+  const effects = useLocalEffects(segmentCollection, ackSequence);
+  const addLocalMarkups = useLocalMarkups(ackSequence);
+  return useCallback(
+    (record: LocalRecord<Walkthrough>) => {
+      const walkthrough = applySegmentEffects(record, effects);
+      return addLocalMarkups(walkthrough, listPhotoIds(walkthrough.segments));
+    },
+    [effects, addLocalMarkups],
+  );
+}
+
 export const walkthroughListOptions = {
   query: { limit: PAGE_SIZE },
   compare: compareWalkthroughs,
@@ -60,10 +75,10 @@ export function useWalkthroughList() {
     walkthroughRoutes.list,
     walkthroughListOptions,
   );
-  const effects = useLocalEffects(segmentCollection, list.ackSequence);
+  const addLocalContent = useLocalContent(list.ackSequence);
   const items = useMemo(
-    () => list.items.map(item => applySegmentEffects(item, effects)),
-    [list.items, effects],
+    () => list.items.map(addLocalContent),
+    [list.items, addLocalContent],
   );
   return { ...list, items };
 }
@@ -72,10 +87,10 @@ export function useWalkthrough(walkthroughId: string) {
   const query = useRecord(walkthroughCollection, walkthroughRoutes.get, {
     walkthroughId,
   });
-  const effects = useLocalEffects(segmentCollection, query.ackSequence);
+  const addLocalContent = useLocalContent(query.ackSequence);
   const record = useMemo(
-    () => query.record && applySegmentEffects(query.record, effects),
-    [query.record, effects],
+    () => query.record && addLocalContent(query.record),
+    [query.record, addLocalContent],
   );
   return { ...query, record };
 }

@@ -14,12 +14,12 @@ import { StepCard } from '../../components/sops/StepCard';
 import { Button, ButtonRow } from '../../components/ui';
 import { useSite, useToday } from '../../hooks/sites/useSite';
 import { useSopActions } from '../../hooks/sops/useSopActions';
-import { useLatestMarkups } from '../../hooks/photos/useLatestMarkups';
 import { useSopProgress } from '../../hooks/sops/useSopProgress';
 import { useSop } from '../../hooks/sops/useSops';
 import { formatShortDay, joinDetails } from '../../i18n/formatters';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
+import { replaceWithMarkups } from '../../services/photos/replaceWithMarkups';
 import { spacing } from '../../theme';
 
 function SopDetail({ sop }: { sop: LocalRecord<Sop> }) {
@@ -36,7 +36,7 @@ function SopDetail({ sop }: { sop: LocalRecord<Sop> }) {
     resetProgress,
   } = useSopProgress(sop);
   const listRef = useRef<FlashListRef<SopStep>>(null);
-  const steps = useLatestMarkups(sop.steps, sop.markupIdsByPhotoId);
+  const steps = replaceWithMarkups(sop.steps, sop.markupIdsByPhotoId);
   const subtitle = joinDetails([
     t('stepCount', { count: steps.length }),
     t('updated', {

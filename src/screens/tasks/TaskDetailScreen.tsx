@@ -16,13 +16,13 @@ import { TaskHistory } from '../../components/tasks/TaskHistory';
 import { TaskIssueLink } from '../../components/tasks/TaskIssueLink';
 import { TaskSummary } from '../../components/tasks/TaskSummary';
 import { Button, ButtonRow } from '../../components/ui';
+import { useLocalMarkups } from '../../hooks/photos/useLocalMarkups';
 import { usePickPhotos } from '../../hooks/photos/usePickPhotos';
 import { usePermission } from '../../hooks/sites/usePermission';
 import { useMoveTask } from '../../hooks/tasks/useMoveTask';
 import { useTask } from '../../hooks/tasks/useTask';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { useTaskPhotos } from '../../hooks/tasks/useTaskPhotos';
-import { useUnsentMarkups } from '../../hooks/photos/useUnsentMarkups';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import type { LocalRecord } from '../../services/outbox/applyEffects';
 
@@ -117,12 +117,13 @@ function TaskDetail({ task, opensPhotoSource }: TaskDetailProps) {
 
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>) {
   const { t } = useTranslation('tasks');
-  const addUnsentMarkups = useUnsentMarkups();
+  const query = useTask(route.params.id);
+  const addLocalMarkups = useLocalMarkups(query.ackSequence);
   return (
-    <RecordLoader query={useTask(route.params.id)} title={t('detail.title')}>
+    <RecordLoader query={query} title={t('detail.title')}>
       {task => (
         <TaskDetail
-          task={addUnsentMarkups(task)}
+          task={addLocalMarkups(task, task.photoIds)}
           opensPhotoSource={route.params.opensPhotoSource}
         />
       )}

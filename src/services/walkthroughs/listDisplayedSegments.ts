@@ -3,12 +3,12 @@ import type {
   Walkthrough,
 } from '@siteroll/core/contracts/walkthroughs';
 import { hasContent } from '@siteroll/core/walkthroughs/segments';
-import { useLatestMarkups } from '../photos/useLatestMarkups';
+import { replaceWithMarkups } from '../photos/replaceWithMarkups';
 
 /** The segments as they are shown and exported: none is empty, and the latest markup copy replaces its original. */
-export function useDisplayedSegments({
+export function listDisplayedSegments({
   segments,
   markupIdsByPhotoId,
 }: Walkthrough): Segment[] {
-  return useLatestMarkups(segments.filter(hasContent), markupIdsByPhotoId);
+  return replaceWithMarkups(segments.filter(hasContent), markupIdsByPhotoId);
 }
