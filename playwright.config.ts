@@ -13,6 +13,8 @@ export default defineConfig({
   globalSetup: './test/e2e/helpers/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A retry starts a new browser, which recovers from one that has stopped responding.
+  retries: process.env.CI ? 1 : 0,
   // The cap keeps the workers' servers within PostgreSQL's default connection limit.
   workers: Math.min(6, Math.ceil(availableParallelism() * 0.75)),
   timeout: 240_000,
