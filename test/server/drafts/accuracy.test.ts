@@ -20,7 +20,7 @@ async function scoreCase(directory, { file, text, today, expect: expected }) {
   return draftsKind.scoreCase(draft, expected);
 }
 
-test.each(['tickets-holdout', 'work-orders'])(
+test.each(['tickets-holdout', 'tickets-trade-holdout', 'work-orders'])(
   '%s, which is not training data, is at least 90%% right and at most 2%% wrong',
   async name => {
     const directory = `test/fixtures/reading/${name}`;

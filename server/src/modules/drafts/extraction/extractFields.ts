@@ -8,7 +8,7 @@ import {
   listCategoryCandidates,
 } from './fields/category';
 import type { DateContext } from './fields/dateExpression';
-import { listDueDateCandidates } from './fields/dueDate';
+import { getTicketDateContext, listDueDateCandidates } from './fields/dueDate';
 import { findSplitName, listReporterCandidates } from './fields/reporter';
 import { listRoomCandidates } from './fields/room';
 import { SiteUnits } from './fields/siteUnits';
@@ -19,6 +19,7 @@ import {
   findMentionedSiteUnit,
   listUnitCandidates,
 } from './fields/unit';
+import { normalizeTitleDate } from './normalizeTitleDate';
 import { chooseField } from './ranking/chooseField';
 import { TicketFeatures } from './ranking/ticketFeatures';
 import { removeDoubtfulValues } from './removeDoubtfulValues';
@@ -120,7 +121,10 @@ export function extractFields(
   }
   return {
     ticket,
-    fields: isText ? fields : removeDoubtfulValues(fields, ticket),
+    fields: normalizeTitleDate(
+      isText ? fields : removeDoubtfulValues(fields, ticket),
+      getTicketDateContext(ticket, context),
+    ),
     category: extractCategory(ticket, fields),
   };
 }

@@ -7,7 +7,9 @@ import { addMonths } from 'date-fns/addMonths';
 import { isFriday } from 'date-fns/isFriday';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
+import { SIZE_SUFFIX } from '../vocabulary/dateLookalikes';
 import { MONTH, numberWords, WEEKDAY } from '../vocabulary/deadlines';
+import { UNIT_WORD } from '../vocabulary/locations';
 import { compilePattern } from '../vocabulary/terms';
 
 export interface DateContext {
@@ -24,14 +26,16 @@ const DAY_NUMBER = String.raw`\d{1,2}(?:st|nd|rd|th)?`;
 const DAY_WORD = String.raw`(?:(?:twenty|thirty)[ -])?(?:first|second|third|[a-z]{3,8}th)`;
 const YEAR = String.raw`(?:,? ?\d{4}|[/-]\d{4}|[/-]\d\d)`;
 const COUNT = String.raw`(?:\d{1,3}|an?|${numberWords.join('|')})`;
-const CALENDAR_DATE = [
+/** The "5" of "unit 5 Jan 20" or "bedroom 5 Jan 20". */
+const LOCATION_NUMBER = String.raw`(?=\d{1,2} ${MONTH}\.? ${DAY_NUMBER}\b)(?<=(?:${UNIT_WORD}|room|rm|#)\.? ?)`;
+export const CALENDAR_DATE = [
   String.raw`\d{4}[/.-]\d{1,2}[/.-]\d{1,2}(?:t[\d:.]{5,12}z?)?`,
   String.raw`\d{1,2} ?[/.-] ?\d{1,2} ?[/.-] ?(?:\d{4}|\d\d)`,
-  String.raw`\d{1,2}/\d{1,2}(?![/"]| inch)`,
+  String.raw`\d{1,2}/\d{1,2}(?!${SIZE_SUFFIX})`,
   // Elsewhere, "1-15" is more often a range or a unit.
   String.raw`(?<=^|\b(?:by|due|date|deadline):? )\d{1,2}-\d{1,2}(?=[.,]?(?:\n|$))`,
   String.raw`${MONTH}[ ./-]{0,2}(?:the )?(?:${DAY_NUMBER}|${DAY_WORD})${YEAR}?`,
-  String.raw`(?:the )?(?:${DAY_NUMBER}|${DAY_WORD})(?: of |[ ./-]{0,2})${MONTH}(?:\.?${YEAR})?`,
+  String.raw`(?!${LOCATION_NUMBER})(?:the )?(?:${DAY_NUMBER}|${DAY_WORD})(?: of |[ ./-]{0,2})${MONTH}(?:\.?${YEAR})?`,
   String.raw`(?:the |(?<=day ))\d{1,2}(?:st|nd|rd|th)(?! (?:floor|fl|door|step|stair|level|time|st|ave))`,
 ].join('|');
 
@@ -46,6 +50,9 @@ export const DATE_EXPRESSION = `(?:${[
   `(?:the )?end of ${MONTH}`,
   String.raw`(?:(?:the )?end of (?:the )?day|close of (?:business|play)|eod|cob)(?!,?\s(?:on )?(?:${WEEKDAY}|${MONTH}|tomorrow)\b)`,
 ].join('|')})(?![a-z\\d])`;
+
+/** The commas of "Wed, Jan 20, 2027". */
+export const DATE_COMMA = String.raw`(?<=\b${WEEKDAY}\.?),(?= (?:${CALENDAR_DATE}))|(?<=\b${MONTH}\.?(?: ${DAY_NUMBER})?),(?= \d{4}\b)`;
 
 const ANY_DATE = compilePattern`\b${DATE_EXPRESSION}`;
 const REDUNDANT_DAY_NAME = compilePattern`^(?:${WEEKDAY}|today|tomorrow)[ .,(]+(?!next)`;

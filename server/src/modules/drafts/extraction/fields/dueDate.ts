@@ -20,6 +20,7 @@ import {
   parseDateExpression,
   type DateContext,
 } from './dateExpression';
+import { isDateLookalike } from './isDateLookalike';
 
 const TIME_OF_DAY = String.raw`(?:\d{1,2}(?:[:.]\d\d)? ?[ap]\.?m\.?|\d{1,2}:\d\d|[012]\d[03]0(?: ?hrs)?|noon|midday|midnight|lunchtime|first thing|eod|cob|(?:the )?end of (?:the )?day|close of (?:business|play)|(?:the )?(?:morning|evening) of)`;
 const DATE = `(?<value>${DATE_EXPRESSION})`;
@@ -80,8 +81,7 @@ function findDatesByCue(ticket: Ticket): Record<string, Span[]> {
       .flatMap(sentence => findMatches(sentence, pattern))
       .filter(isAboutWork);
   const deadlines = findInSentences(DEADLINE_PHRASE);
-  const days = findInSentences(REQUESTED_DAY);
-  const matchesByCue = {
+  const cuedMatches = {
     rescheduling: deadlines
       .filter(({ groups }) => RESCHEDULING.test(groups.cue ?? ''))
       .reverse(),
@@ -94,9 +94,20 @@ function findDatesByCue(ticket: Ticket): Record<string, Span[]> {
     deadline: deadlines,
     trailingCue: findInSentences(TRAILING_CUE),
     beforeEvent: findInSentences(BEFORE_EVENT),
+  };
+  const cuedStarts = new Set(
+    Object.values(cuedMatches).flatMap(matches =>
+      matches.map(({ span }) => span.start),
+    ),
+  );
+  const isDate = ({ span }: SpanMatch) =>
+    cuedStarts.has(span.start) || !isDateLookalike(span, ticket.text);
+  const days = findInSentences(REQUESTED_DAY).filter(isDate);
+  const matchesByCue = {
+    ...cuedMatches,
     requested: days.filter(isRequestedDay),
     aboutWork: days,
-    any: findMatches({ text: ticket.text, start: 0 }, ANY_DATE),
+    any: findMatches({ text: ticket.text, start: 0 }, ANY_DATE).filter(isDate),
   };
   return Object.fromEntries(
     Object.entries(matchesByCue).map(([cue, matches]) => [
@@ -106,16 +117,21 @@ function findDatesByCue(ticket: Ticket): Record<string, Span[]> {
   );
 }
 
+export function getTicketDateContext(
+  ticket: Ticket,
+  { today, dateOrder }: DateContext,
+): DateContext {
+  return { today, dateOrder: inferDateOrder(ticket.text) ?? dateOrder };
+}
+
 export function listDueDateCandidates(
   ticketFeatures: TicketFeatures,
   title: Span | null,
-  { today, dateOrder }: DateContext,
+  siteContext: DateContext,
 ): SpanCandidate[] {
   const { ticket } = ticketFeatures;
-  const context = {
-    today,
-    dateOrder: inferDateOrder(ticket.text) ?? dateOrder,
-  };
+  const { today } = siteContext;
+  const context = getTicketDateContext(ticket, siteContext);
   const dates = collectMentions(
     findDatesByCue(ticket),
     ticketFeatures,
@@ -143,6 +159,7 @@ export function findPossibleDueDates(
   return ticket.sentences
     .flatMap(sentence => findMatches(sentence, REQUESTED_DAY))
     .filter(match => isAboutWork(match) && /\b(?:for|on) $/i.test(match.before))
+    .filter(({ span }) => !isDateLookalike(span, ticket.text))
     .flatMap(({ span }) => {
       const value = parseDateExpression(span.text, context);
       return value && value > context.today ? [{ value, span }] : [];

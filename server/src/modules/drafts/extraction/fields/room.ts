@@ -18,6 +18,7 @@ import {
   NEGATION_PREFIX,
   UNAFFECTED_SUFFIX,
 } from '../vocabulary/corrections';
+import { MONTH } from '../vocabulary/deadlines';
 import { functionWords } from '../vocabulary/english';
 import {
   AMBIGUOUS_ROOM_NOUN,
@@ -38,8 +39,10 @@ import { findCategoryTerms, scoreRequest, termWeights } from './requestTerms';
 const MAX_ROOM_WORD_COUNT = 4;
 const FIXTURE_CATEGORIES = ['plumbing', 'electrical', 'hvac'];
 
+/** After a number, makes it a day: "hallway 20 Jan", but not "bedroom 2 Jan 20" or "bedroom 2 may leak". */
+const MONTH_AFTER_DAY = String.raw`(?!may [a-z])${MONTH}\b(?!\.? \d{1,2}(?!\d))`;
 /** The "2" of "bedroom 2" or the "B" of "Hall B". */
-const DESIGNATOR = String.raw`(?: (?:\d{1,2}[a-z]?(?! ${MEASURE_WORD}\b)|[b-h]|a(?= ?[,.;:)]|$| (?:is|has|by|for|before|needs|on|at|and|with)\b))(?![\w'’/-]|[:.]\d))`;
+const DESIGNATOR = String.raw`(?: (?:\d{1,2}[a-z]?(?! (?:${MEASURE_WORD}\b|${MONTH_AFTER_DAY}))|[b-h]|a(?= ?[,.;:)]|$| (?:is|has|by|for|before|needs|on|at|and|with)\b))(?![\w'’/-]|[:.]\d))`;
 const ROOM = String.raw`(?:${ROOM_MODIFIER} ){0,2}(?:${ROOM_PURPOSE}[ -]room|${ROOM_NOUN}|(?<ambiguous>${AMBIGUOUS_ROOM_NOUN}))\b(?<designator>${DESIGNATOR})?`;
 
 const ROOM_MENTION = compilePattern`\b${ROOM}`;
@@ -64,7 +67,7 @@ const NOT_A_ROOM =
 const DEPARTMENT_NAME = /^(?:front|main) office$/i;
 const ROOM_COUNT = /^\d(?:\.5)? ?(?:bed|bath)(?:room)?s?$/i;
 const OBJECT_NAME =
-  /^(?:garage (?:door|remote|opener)|closet (?:door|rod)|lounge chair|kitchen (?:roll|towel)|(?:balcony|patio) door)/i;
+  /^(?:garage (?:door|remote|opener)|closet (?:door|rod|bolt|flange|auger)|pantry moth|lounge chair|kitchen (?:roll|towel|bag|aid\b)|(?:balcony|patio) door)/i;
 
 /** "The porch light" */
 function isBeforeFixture(before: string, after: string): boolean {

@@ -15,8 +15,9 @@ import {
 } from '../vocabulary/people';
 import { compilePattern, splitWords } from '../vocabulary/terms';
 import { PRAISE } from '../vocabulary/titleCues';
-import { DATE_EXPRESSION } from './dateExpression';
+import { DATE_COMMA, DATE_EXPRESSION } from './dateExpression';
 import { DEADLINE_PHRASE, TRAILING_CUE } from './dueDate';
+import { isDateLookalike } from './isDateLookalike';
 import { formatSentenceCase } from './letterCase';
 import { parseWholeName } from './personName';
 import { scoreRequest, stemWord } from './requestTerms';
@@ -35,17 +36,27 @@ const LEAD_IN = compilePattern`^(?:(?:
   .{0,60}?\b(?:to (?:let you know|report|mention|say|flag)|letting you know|calling (?:about|because)|heads up)(?: that)?|
   (?!.{0,30}\b(?:sign|display|screen|label|panel|thermostat) .{0,30}says)(?:\S{1,20} ){0,6}?(?=${REPORTING_VERB})(?:reports|is (?:reporting|complaining)|reported(?! by)|says|said|states|mentioned|(?:called|rang|complained) about)(?: that)?(?= .{12}))(?![\w/'’-])
   )[\s,:!.–—-]*){1,8}`;
-const CLAUSE_SEPARATOR =
-  /[,;:!?](?= )| [-–—/] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and|which|when|since|if|that)\b)/i;
+const CLAUSE_SEPARATOR = compilePattern`(?!${DATE_COMMA})[,;:!?](?= )| [-–—/] | (?=(?:but|because|so|can you|could you|can someone|please|pls|and|which|when|since|if|that)\b)`;
 const METADATA_CLAUSE = compilePattern`^(?:${SIGN_OFF}|${UNIT}|\d{1,4}|please|pls|asap|(?:due )?${DATE_EXPRESSION})\W{0,3}$`;
 const ATTRIBUTION = compilePattern`^(?:per|from|${RAISED_VERB} by|${SIGN_OFF}) | ${REPORTING_VERB}$`;
 const OMITTED_PHRASES = [
   compilePattern`(?<!\b(?:is|are|was) )${DEADLINE_PHRASE.source}`,
   TRAILING_CUE,
-  compilePattern`\b(?:since|on) ${DATE_EXPRESSION}`,
   compilePattern`\b(?:in|at|for) ${UNIT}(?!['’])`,
   /https?:\S+|\p{Extended_Pictographic}\ufe0f?/u,
 ].map(pattern => new RegExp(pattern, `${pattern.flags}g`));
+const DAY_PHRASE = new RegExp(`\\b(since |on )(${DATE_EXPRESSION})`, 'gi');
+
+/** Removes "since Monday" and "on 1/20", but keeps "on 3/4 pipe". */
+function removeDayPhrases(text: string): string {
+  return text.replace(
+    DAY_PHRASE,
+    (phrase, prefix: string, date: string, offset: number) =>
+      isDateLookalike({ text: date, start: offset + prefix.length }, text)
+        ? phrase
+        : '',
+  );
+}
 
 export function formatTitle(text: string): string {
   const words = text.split(/\s+/).filter(Boolean);
@@ -69,7 +80,7 @@ export function createTitle(source: Span): Extracted {
     (rest, phrase) => rest.replace(phrase, ''),
     content.text,
   );
-  return { value: formatTitle(text), span: content };
+  return { value: formatTitle(removeDayPhrases(text)), span: content };
 }
 
 /** True for "Maria Lopez", "Tom called", "thanks" and "unit 4B". */

@@ -30,3 +30,6 @@ export const INSTRUCTION = compilePattern`^(?:(?:(?:please|pls|(?:can|could) (?:
 /** Refers to an object that was named earlier: "Fix it", "It is still cold". */
 export const PRONOUN_ONLY =
   /^(?:it|they)(?:['’](?:s|re))? |^(?:(?:please|pls) )?\w+ (?:it|them)\b|\b(?:like|wants?|needs?|get|have) it\b/i;
+
+/** A title that is empty, or that needs the date which followed it. */
+export const INCOMPLETE_TITLE = compilePattern`^$|\([^)]*$|\b(?:is|was|are|be|at|of|to|or|and|the|from|after|until|till|through|around|starting|[a-z]{2,20}ed)$`;

@@ -28,7 +28,8 @@ export const locks = {
     lockable, unlok, lokc, deadbold, keycrad, front door lock, gate lock, mailbox lock,
     bike lock, privacy lock, lock cylinder, key switch, key log, key tag, key handover,
     skeleton key, restricted key, fob reader, access fob, badge not working, card not working,
-    code not working, door wont lock, latch bolt, latch guard, anti snap, espagnolette`,
+    code not working, door wont lock, latch bolt, latch guard, anti snap, espagnolette,
+    backset, von duprin, lcn, mortise cylinder, exit device, exit trim, privacy knob, kw1, sc1`,
   weak: `latch, cylinder, bolt, barrel, escutcheon, passcode, swipe, badge, locker, reprogram, recode,
     deactivate, access denied, jimmied, forced open, pried open, unsecured`,
 };

@@ -26,7 +26,8 @@ export const pest = {
     scratching at night, roost, carcass, dead bird, wild animal, wildlife, animal control,
     animal removal, snake catcher, beekeeper, trapper, humane trap, snap trap, sticky trap,
     bug zapper, fly killer, bug spray, fly spray, repellent, boric acid, diatomaceous earth,
-    mothball, rabbit, worm, snail, frog, toad`,
+    mothball, rabbit, worm, snail, frog, toad,
+    advion, termidor, gel bait`,
   weak: `trap, bait, gnawed, chewed, snake, bites, scratching noise, animal, creature, crawling, bitten,
     itchy, welt, sting, stung, nibble, hive, deer, crow, goose, grub, poison`,
 };
