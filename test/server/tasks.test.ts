@@ -288,6 +288,23 @@ describe('history', () => {
     ]);
   });
 
+  test.each(['addPhotoIds', 'addAfterPhotoIds'])(
+    'records the deletion of a photo that was linked with %s',
+    async field => {
+      const task = await createTask();
+      const photoId = await uploadPhotoId();
+      await updateTask(task, { [field]: [photoId] });
+      await owner.callRoute(photoRoutes.delete, {
+        params: { ...params, photoId },
+      });
+
+      const events = await listEvents(task);
+      expect(
+        events.filter(({ type }) => type === 'photosRemoved'),
+      ).toMatchObject([{ actorName: 'Jordan Lee', value: '1' }]);
+    },
+  );
+
   test('a patch that changes no value adds no event', async () => {
     const task = await createTask();
     await updateTask(task, { title: task.title });

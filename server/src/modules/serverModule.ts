@@ -43,6 +43,8 @@ export interface ServerModule {
   photoRecordSource?: PhotoRecordSource | PhotoRecordSource[];
   /** Deletes the module's files that embed a photo, before that photo is deleted or replaced by a redacted copy. */
   deleteDerivedFiles?(context: DeletionContext, photoId: string): Promise<void>;
+  /** Runs before a photo is deleted, while records still link to it. */
+  recordPhotoDeletion?(context: SiteContext, photoId: string): Promise<void>;
   /** Tables whose rows follow the rename of a unit. */
   unitTables?: SiteTable<'unit'>[];
   /** Indexed columns that hold storage keys. A stored file that is in none of them is deleted as an orphan. */

@@ -39,10 +39,12 @@ export const photosModule: ServerModule = {
     handleRoute(photoRoutes.update, updatePhoto),
     handleRoute(photoRoutes.replace, replacePhoto),
     handleRoute(photoRoutes.delete, async context => {
-      await deleteDerivedFiles(context, context.params.photoId);
-      requireRow(
-        await deletePhotos(context, eq(photos.id, context.params.photoId)),
-      );
+      const { photoId } = context.params;
+      await deleteDerivedFiles(context, photoId);
+      for (const module of context.modules) {
+        await module.recordPhotoDeletion?.(context, photoId);
+      }
+      requireRow(await deletePhotos(context, eq(photos.id, photoId)));
     }),
   ],
   getTileSummary: async context => ({ count: await countLogPhotos(context) }),

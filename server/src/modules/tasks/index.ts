@@ -14,6 +14,7 @@ import { countUnfinishedTasks, listTaskCounts } from './counts';
 import { createComment, listEvents } from './events';
 import { createTask, updateTask } from './mutations';
 import { getTask, listTasks } from './queries';
+import { recordPhotoDeletion } from './recordPhotoDeletion';
 
 export const tasksModule: ServerModule = {
   key: 'tasks',
@@ -50,5 +51,6 @@ export const tasksModule: ServerModule = {
     { type: 'task', table: tasks, linkTable: taskPhotos },
     { type: 'task', table: tasks, linkTable: taskAfterPhotos },
   ],
+  recordPhotoDeletion,
   unitTables: [tasks],
 };
