@@ -118,22 +118,36 @@ describe('a photo that was opened before its upload', () => {
   });
 });
 
-test('an unsent photo loads when an eviction removes its first copy', async () => {
-  const files = {
-    copyFile: jest.fn(),
-    getUri: async ({ path }) =>
-      files.copyFile.mock.calls.length > 1 ? path : null,
-  };
-  const loader = createPhotoLoader(
-    { files },
-    {
-      api: { downloadFile: () => Promise.reject(new Error('Not found')) },
-      outbox: { findUpload: () => ({ file: { path: 'upload.jpg' } }) },
-      fileCache: createFileCache(files, 'cache'),
-    },
-  );
+describe('an unsent photo whose first copy is removed', () => {
+  const request = { siteId: 'site', photoId: '1', variant: 'image' };
+  let files, loader;
 
-  expect(
-    await loader.loadPhoto({ siteId: 'site', photoId: '1', variant: 'image' }),
-  ).toMatchObject({ uri: 'cache/site/photos/1-upload.jpg' });
+  beforeEach(() => {
+    files = {
+      copyFile: jest.fn(),
+      removePath: async () => {},
+      getUri: async ({ path }) =>
+        files.copyFile.mock.calls.length > 1 ? path : null,
+    };
+    loader = createPhotoLoader(
+      { files },
+      {
+        api: { downloadFile: () => Promise.reject(new Error('Not found')) },
+        outbox: { findUpload: () => ({ file: { path: 'upload.jpg' } }) },
+        fileCache: createFileCache(files, 'cache'),
+      },
+    );
+  });
+
+  test('is copied again', async () => {
+    expect(await loader.loadPhoto(request)).toMatchObject({
+      uri: 'cache/site/photos/1-upload.jpg',
+    });
+  });
+
+  test('is not copied again after evictPhoto', async () => {
+    files.copyFile.mockImplementationOnce(() => loader.evictPhoto('site', '1'));
+
+    await expect(loader.loadPhoto(request)).rejects.toThrow('Not found');
+  });
 });

@@ -63,6 +63,7 @@ test('camera shots upload as one batch with their unit and captions', async ({
   await pressButton(page, 'Remove photo 3');
   await pressButton(page, 'Upload 2 photos');
 
+  await expect(getVisibleText(page, '2 photos added to the log')).toBeVisible();
   await expect(getPhotoTiles(page)).toHaveCount(2);
   const photos = await waitForPhotos(createPhotoClient(owner, site), 2);
   expect(photos).toMatchObject([

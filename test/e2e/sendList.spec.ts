@@ -105,6 +105,7 @@ test.describe('a markup copy drawn on the task', () => {
   test('send list: is sent before it has uploaded', async ({ page, board }) => {
     await page.route('**/photos', route => route.abort());
     await pressButton(page, 'Save copy');
+    await expect(page.getByText(/^Copy saved/)).toBeVisible();
 
     expect(await shareFirstPhoto(page)).not.toBe(board.leakPhoto.sha256);
   });

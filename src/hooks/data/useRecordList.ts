@@ -131,6 +131,6 @@ export function useRecordList<
     items,
     hasMore: hasNextPage,
     loadMore,
-    ackSequence: data ? getOldestAckSequence(data) : 0,
+    ackSequence: data ? getOldestAckSequence(data) : ackSequence,
   };
 }

@@ -34,7 +34,8 @@ export function useAssignedTasks(assigneeId: string): AssignedTasks {
         isLoading,
         error,
         refetch,
-        ackSequence: Math.min(ackSequence, sharedList.ackSequence),
+        // A list that was never fetched has the sequence 0 and supplies no task.
+        ackSequence: Math.min(ackSequence || Infinity, sharedList.ackSequence),
         ...readAssignedTasks(context, assigneeId),
       }
     : { ...sharedList, tasks: sharedList.items, isComplete: !sharedList.error };

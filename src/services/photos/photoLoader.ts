@@ -43,6 +43,7 @@ export function createPhotoLoader(
   const queues = { thumbnail: pLimit(5), image: pLimit(3) };
   const activeLoads = new Set<{ key: string; signal?: AbortSignal }>();
   const urisByKey = new Map<string, string>();
+  const evictedPhotoIds = new Set<string>();
 
   async function copyUpload(
     upload: LocalFile,
@@ -88,8 +89,10 @@ export function createPhotoLoader(
           copyUpload(upload.file, request, destination),
         ),
       );
-    // During the copy, an eviction can remove the destination, and the outbox removes the source once it is uploaded.
-    return copyFile().catch(copyFile).catch(downloadFile);
+    const retryCopy = (error: unknown) =>
+      evictedPhotoIds.has(request.photoId) ? Promise.reject(error) : copyFile();
+    // During the copy, the site's cache can be cleared, and the outbox removes the source once it is uploaded.
+    return copyFile().catch(retryCopy).catch(downloadFile);
   }
 
   /** Once the photo is uploaded, an image from this function has the photo's `sha256`. */
@@ -136,6 +139,7 @@ export function createPhotoLoader(
     invalidateUri: (request: PhotoRequest) =>
       urisByKey.delete(getRequestKey(request)),
     async evictPhoto(siteId: string, photoId: string): Promise<void> {
+      evictedPhotoIds.add(photoId);
       for (const variant of ['thumbnail', 'image'] as const) {
         const request = { siteId, photoId, variant };
         urisByKey.delete(getRequestKey(request));
