@@ -50,6 +50,16 @@ test.each(['Fix the sink by @.', 'Issue: Fix the sink\nDue: @'])(
     ),
 );
 
+test('a day-first site reads every spelling with a month name', () =>
+  checkDates(
+    SPELLINGS.filter(spelling => spelling.includes('MMM')),
+    (dateText, date) =>
+      expect(
+        createDraft(`Fix the sink by ${dateText}`, { dateOrder: 'dmy' })
+          .dueDate,
+      ).toBe(format(date, 'yyyy-MM-dd')),
+  ));
+
 test.each([
   ['Replace filter @', { title: 'Replace filter' }],
   ['Replace filter in unit 5 @', { title: 'Replace filter', unit: '5' }],
@@ -112,9 +122,41 @@ test.each([
   ['Replace 1/2 valve by 3/4', '2027-03-04'],
   ['Issue: Replace 1/2 valve\nDue: 3/4', '2027-03-04'],
   ['Replace 1/2 valve 1/20', '2027-01-20'],
+  ['Issue: Replace 1/2 valve\nDue: Jan 2', '2027-01-02'],
 ])('%j keeps its fraction and is due on %s', (text, dueDate) => {
   expect(createDraft(text)).toMatchObject({
     title: 'Replace 1/2 valve',
     dueDate,
   });
+});
+
+test.each([
+  'Please paint living room 1/20',
+  'Please collect the waste by 20 Jan 27',
+  'Issue: Collect the waste\nDue: 20 Jan 27',
+  'Please service the AC unit 1/20',
+  'PLEASE FIX SINK 1/20 URGENT',
+  'Please set up the meeting room 20 Jan 9 am',
+  'Issue: Repaint unit\nDue: 1/20 full turn',
+  'Tenant wrote: “Please fix the sink by 1/20”',
+])('%j is due on 20 January', text => {
+  expect(createDraft(text).dueDate).toBe('2027-01-20');
+});
+
+test.each([
+  ['Mow the lawn next Wednesday, January 20', 'Mow the lawn'],
+  ['RTU-3 PM Jan 20', 'RTU-3 PM'],
+  ['Elevator permit expires 1/20', 'Elevator permit expires Jan 20'],
+  ['Water shutoff 1/18-1/20', 'Water shutoff 1/18-1/20'],
+  ['Water shutoff 1/20-1/22', 'Water shutoff 1/20-1/22'],
+  ['Repaint the stairwell 18-20 Jan', 'Repaint the stairwell 18-20 Jan'],
+  ['Set up the 20th reunion', 'Set up the 20th reunion'],
+])('the title %j, due on 20 January, becomes %j', (title, expected) => {
+  expect(createDraft(`Title: ${title}\nDue: 2027-01-20`).title).toBe(expected);
+});
+
+test('a title does not start with the date of the report', () => {
+  expect(
+    createDraft('Leak reported Mon, 4 Jan, tap still dripping').title,
+  ).toBe('Tap still dripping');
 });

@@ -27,7 +27,7 @@ const DAY_WORD = String.raw`(?:(?:twenty|thirty)[ -])?(?:first|second|third|[a-z
 const YEAR = String.raw`(?:,? ?\d{4}|[/-]\d{4}|[/-]\d\d)`;
 const COUNT = String.raw`(?:\d{1,3}|an?|${numberWords.join('|')})`;
 /** The "5" of "unit 5 Jan 20" or "bedroom 5 Jan 20". */
-const LOCATION_NUMBER = String.raw`(?=\d{1,2} ${MONTH}\.? ${DAY_NUMBER}\b)(?<=(?:${UNIT_WORD}|room|rm|#)\.? ?)`;
+const LOCATION_NUMBER = String.raw`(?=\d{1,2} ${MONTH}\.? ${DAY_NUMBER}\b(?![:.]\d| [ap]\.?m\b))(?<=(?:\b(?:${UNIT_WORD}|rm)|room|#)\.? ?)(?<!\bthe (?:[a-z]{1,15} ){1,2})`;
 export const CALENDAR_DATE = [
   String.raw`\d{4}[/.-]\d{1,2}[/.-]\d{1,2}(?:t[\d:.]{5,12}z?)?`,
   String.raw`\d{1,2} ?[/.-] ?\d{1,2} ?[/.-] ?(?:\d{4}|\d\d)`,
@@ -117,7 +117,9 @@ function resolveDate(
   today: Date,
   dateOrder: DateOrder,
 ): Date | null {
-  const parser = dateOrder === 'dmy' ? chrono.GB : chrono.casual;
+  // The day-first parser would read "Jan 27" as a month and a year.
+  const isDayFirst = dateOrder === 'dmy' && !/[a-z]/.test(text);
+  const parser = isDayFirst ? chrono.GB : chrono.casual;
   const parseFrom = (expression: string, reference: Date) =>
     parser.parseDate(expression, reference, { forwardDate: true });
 

@@ -40,7 +40,7 @@ const MAX_ROOM_WORD_COUNT = 4;
 const FIXTURE_CATEGORIES = ['plumbing', 'electrical', 'hvac'];
 
 /** After a number, makes it a day: "hallway 20 Jan", but not "bedroom 2 Jan 20" or "bedroom 2 may leak". */
-const MONTH_AFTER_DAY = String.raw`(?!may [a-z])${MONTH}\b(?!\.? \d{1,2}(?!\d))`;
+const MONTH_AFTER_DAY = String.raw`(?!may [a-z])${MONTH}\b(?!\.? \d{1,2}(?!\d|[:.]\d| ?[ap]m\b))`;
 /** The "2" of "bedroom 2" or the "B" of "Hall B". */
 const DESIGNATOR = String.raw`(?: (?:\d{1,2}[a-z]?(?! (?:${MEASURE_WORD}\b|${MONTH_AFTER_DAY}))|[b-h]|a(?= ?[,.;:)]|$| (?:is|has|by|for|before|needs|on|at|and|with)\b))(?![\w'’/-]|[:.]\d))`;
 const ROOM = String.raw`(?:${ROOM_MODIFIER} ){0,2}(?:${ROOM_PURPOSE}[ -]room|${ROOM_NOUN}|(?<ambiguous>${AMBIGUOUS_ROOM_NOUN}))\b(?<designator>${DESIGNATOR})?`;

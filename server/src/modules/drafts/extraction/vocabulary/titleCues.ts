@@ -32,4 +32,4 @@ export const PRONOUN_ONLY =
   /^(?:it|they)(?:['’](?:s|re))? |^(?:(?:please|pls) )?\w+ (?:it|them)\b|\b(?:like|wants?|needs?|get|have) it\b/i;
 
 /** A title that is empty, or that needs the date which followed it. */
-export const INCOMPLETE_TITLE = compilePattern`^$|\([^)]*$|\b(?:is|was|are|be|at|of|to|or|and|the|from|after|until|till|through|around|starting|[a-z]{2,20}ed)$`;
+export const INCOMPLETE_TITLE = compilePattern`^$|\([^)]*$|\b(?:is|was|are|be|at|of|to|or|and|the|from|after|until|till|through|around|starting|expires|expiring|ends|starts|eta|w/c|[a-z]{2,20}ed)$`;

@@ -30,7 +30,7 @@ export const appliance = {
     disposer, disposall, not making ice, clothes still wet, clothes still damp,
     dishes still dirty, televison, kettel, stove knob, oven knob, oven element, freezer drawer,
     dishwasher rack, fridge filter, mini fridge, bar fridge, food is spoiling, burner wont light,
-    jenn air, kitchen aid, hobart, hoshizaki, manitowoc, fisher paykel, mr coffee, downdraft,
+    jenn air, kitchen aid, hoshizaki, manitowoc, fisher paykel, mr coffee, downdraft,
     reach in cooler, stackable`,
   weak: `spin, defrost, iron, bosch, whirlpool, dyson, westinghouse, bbq, barbecue, barbeque, igniter,
     ignitor, preheat, turntable, drum, gasket, remote control, error code, frost buildup,

@@ -33,7 +33,7 @@ export const grounds = {
     deicer, ice dam, snowdrift, snowbank, slush, pool filter, pool skimmer, pool cover,
     pool water, pool heater, pool service, chlorinator, swing set, sandpit, sprinler, sprinker,
     sprinkeler, guter, fense, shurb, over grown,
-    bone meal, top dress, rose bed, clover, sprinkler rotor, trimmer line, sand filter, backwash,
+    bone meal, top dress, rose bed, sprinkler rotor, trimmer line, sand filter, backwash,
     salt cell, john deere`,
   weak: `grounds, garden, yard, leaves, ice, salt, pool, driveway, sidewalk, pavement, walkway, path,
     parking lot, car park, plant, bark, twig, thorn, wilt, algae, chlorine, waterlogged, boggy,

@@ -29,7 +29,7 @@ export const painting = {
     flaking ceiling, marked wall, wall marks, marks on wall, scuffmark, crayon, pen mark,
     permanent marker, bare wood, bare plaster, line striping, lot striping, bay marking,
     road marking, floor marking, re stripe, walpaper, wallpapper, laquer, emulsian, primmer,
-    dunn edwards, promar, retint, cut in ceiling, purdy`,
+    dunn edwards, promar, retint, cut in ceiling`,
   weak: `peeling, flaking, gloss, eggshell, coat, patchy, blotchy, blister, chalky, flaky, discolored,
     discoloured, discoloration, discolouration, sun bleached, faded, sheen, matte, satin, latex,
     acrylic, epoxy, swatch, tint, color, colour, scribble, woodwork, sandpaper, refinish`,

@@ -67,7 +67,7 @@ export const repair = {
     passenger lift, lift door, wrought iron, wood filler, polyfilla, expanding foam,
     liquid nails, cabnet, cabinent, cabinate, cubbord, cupbord, windo, widnow, winodw, calk,
     caulkin, miror, mirrow, elevater, curtian, hindge, facia, sofit,
-    jack stud, joist hanger, lag bolt, frp, prehung, batt, backer rod`,
+    jack stud, joist hanger, lag bolt, frp, prehung, backer rod`,
   weak: `door, wall, ceiling, floor, carpet, frame, handle, knob, screen, glass, stair, step, deck, gate,
     trim, track, lift, furniture, desk, bed, sofa, concrete, crack, broken, loose, stuck, torn,
     damage, dent, chipped, warped, wobbly, wobble, squeak, rotten, scratch, gap, sagging,
