@@ -128,6 +128,15 @@ test('cards and queued photos survive a restart', async () => {
   ).toBe('pixels');
 });
 
+test('an item that cannot be stored is not listed as queued', async () => {
+  jest
+    .spyOn(device.keyValueStore, 'setItem')
+    .mockRejectedValue(new Error('Disk full'));
+  const item = { id: '0', isQueued: true, edits: {} };
+  await expect(queue.store.addItems([item])).rejects.toThrow('Disk full');
+  expect(queue.store.listQueuedItems()).toEqual([]);
+});
+
 test('a retry keeps the edits of the user', async () => {
   await startBatch(1);
   await resolveRequests();
