@@ -61,7 +61,7 @@ export const WITHOUT_UNIT_WORD = [
   compilePattern`^(?<value>\d{2,4})(?= (?:${ROOM_NOUN}|(?:toilet|sink|shower|fridge|tv|ac) (?:is|still|not|keeps)|has|needs|says|reports|called|is)\b)`,
 ];
 /** "Rekey 6D before …". No noun follows, as one would after a rating such as "20A". */
-export const STANDALONE_IDENTIFIER = compilePattern`(?<!\b(?:${REFERENCE_WORD}|${ROOM_NOUN}|${AMBIGUOUS_ROOM_NOUN}|${MEASUREMENT_CUE}|room|rm|\d+)) (?<value>\d{1,2}[a-h])(?=[,.!?]? ?$|[,.] | (?:before|by|has|needs|today|tomorrow|please|asap)\b)`;
+export const STANDALONE_IDENTIFIER = compilePattern` (?<!\b(?:${REFERENCE_WORD}|${ROOM_NOUN}|${AMBIGUOUS_ROOM_NOUN}|${MEASUREMENT_CUE}|room|rm|\d+) )(?<value>\d{1,2}[a-h])(?=[,.!?]? ?$|[,.] | (?:before|by|has|needs|today|tomorrow|please|asap)\b)`;
 
 export const ROOM_SUFFIX = compilePattern`^ (?:\w+ )?(?:${ROOM_NOUN}|room|bath)$`;
 export const ZIP_CODE_OR_LEVEL = /^(?:\d{5}|l\d+$)/i;
