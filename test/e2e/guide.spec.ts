@@ -6,6 +6,7 @@ import {
   pressButton,
   saveScreenshots,
 } from './helpers/app';
+import { waitForStoredKey } from './helpers/device';
 import { getDialog } from './helpers/dialogs';
 import { expect, test } from './helpers/fixtures';
 import { restartApp } from './helpers/restart';
@@ -114,6 +115,7 @@ test('guide: a dismissed introduction stays dismissed after a restart', async ({
   await expect(getButton(page, 'Dismiss')).toBeVisible();
   await saveScreenshots(page, 'guide-prompt');
   await pressButton(page, 'Dismiss');
+  await waitForStoredKey(page, 'isIntroductionDismissed');
   await restartApp(page);
   await expect(getButton(page, `${site.name}, switch site`)).toBeVisible();
   await expect(getButton(page, 'Dismiss')).toHaveCount(0);

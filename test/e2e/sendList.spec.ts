@@ -105,7 +105,9 @@ test.describe('a markup copy drawn on the task', () => {
   test('send list: is sent before it has uploaded', async ({ page, board }) => {
     await page.route('**/photos', route => route.abort());
     await pressButton(page, 'Save copy');
-    await expect(page.getByText(/^Copy saved/)).toBeVisible();
+    await expect(
+      getVisibleText(page, 'Copy saved. The original is unchanged.'),
+    ).toBeVisible();
 
     expect(await shareFirstPhoto(page)).not.toBe(board.leakPhoto.sha256);
   });

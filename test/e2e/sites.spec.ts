@@ -108,6 +108,7 @@ test('sites: protected notes are revealed on demand and never stored on the devi
   const storedText = [...files, ...values]
     .map(({ key, bytes }) => `${key} ${bytes}`)
     .join();
+  expect(storedText).toContain(site.ownerId);
   expect(storedText).toContain(site.name);
   expect(storedText).not.toContain('winter-fern-19');
 });
