@@ -26,10 +26,6 @@ export function hasContent({ text, photoId }: SegmentContent): boolean {
   return text !== '' || photoId !== null;
 }
 
-export function listPhotoIds(segments: readonly SegmentContent[]): string[] {
-  return segments.flatMap(segment => segment.photoId ?? []);
-}
-
 export function planSegments(
   lastSegment: Segment | undefined,
   { text, textTarget, photoIds }: Capture,

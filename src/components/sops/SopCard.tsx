@@ -1,4 +1,5 @@
 import type { Sop } from '@siteroll/core/contracts/sops';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,10 +20,9 @@ export function SopCard({ sop }: { sop: LocalRecord<Sop> }) {
   const { t } = useTranslation(['sops', 'common']);
   const navigation = useAppNavigation();
   const { checkedCount, nextStep } = useSopProgress(sop);
-  const photoIds = replaceWithMarkups(
-    sop.steps,
-    sop.markupIdsByPhotoId,
-  ).flatMap(step => step.photoId ?? []);
+  const photoIds = listPhotoIds(
+    replaceWithMarkups(sop.steps, sop.markupIdsByPhotoId),
+  );
   const stepCount = sop.steps.length;
 
   return (

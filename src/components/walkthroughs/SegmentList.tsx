@@ -1,5 +1,5 @@
 import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
-import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { memo } from 'react';
 import { listDisplayedSegments } from '../../services/walkthroughs/listDisplayedSegments';
 import { SegmentCard, type SegmentCardProps } from './SegmentCard';

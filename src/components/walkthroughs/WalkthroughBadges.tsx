@@ -1,5 +1,5 @@
 import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
-import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Pause from 'lucide-react-native/icons/pause';

@@ -1,5 +1,5 @@
 import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
-import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { StyleSheet, View } from 'react-native';
 import { useWalkthroughSubtitle } from '../../hooks/walkthroughs/useWalkthroughSubtitle';
 import { useAppNavigation } from '../../navigation/routes';

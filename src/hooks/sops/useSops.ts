@@ -1,5 +1,6 @@
 import { sopRoutes, type Sop } from '@siteroll/core/contracts/sops';
 import { compareNames } from '@siteroll/core/lists/comparators';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { useMemo } from 'react';
 import { defineCollection } from '../../services/outbox/collection';
 import { useRecord } from '../data/useRecord';
@@ -17,15 +18,11 @@ export const sopListOptions = {
   loadsAllPages: true,
 };
 
-function listStepPhotoIds({ steps }: Sop): string[] {
-  return steps.flatMap(step => step.photoId ?? []);
-}
-
 export function useSopList() {
   const list = useRecordList(sopCollection, sopRoutes.list, sopListOptions);
   const addLocalMarkups = useLocalMarkups(list.ackSequence);
   const items = useMemo(
-    () => list.items.map(sop => addLocalMarkups(sop, listStepPhotoIds(sop))),
+    () => list.items.map(sop => addLocalMarkups(sop, listPhotoIds(sop.steps))),
     [list.items, addLocalMarkups],
   );
   return { ...list, items };
@@ -37,7 +34,7 @@ export function useSop(sopId: string) {
   const record = useMemo(
     () =>
       query.record &&
-      addLocalMarkups(query.record, listStepPhotoIds(query.record)),
+      addLocalMarkups(query.record, listPhotoIds(query.record.steps)),
     [query.record, addLocalMarkups],
   );
   return { ...query, record };

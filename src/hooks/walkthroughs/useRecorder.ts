@@ -1,6 +1,6 @@
 import type { Walkthrough } from '@siteroll/core/contracts/walkthroughs';
 import { limits } from '@siteroll/core/limits';
-import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';

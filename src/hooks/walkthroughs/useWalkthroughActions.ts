@@ -3,9 +3,9 @@ import {
   type Segment,
   type Walkthrough,
 } from '@siteroll/core/contracts/walkthroughs';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import {
   getNextSegmentTime,
-  listPhotoIds,
   planSegments,
   type Capture,
 } from '@siteroll/core/walkthroughs/segments';

@@ -4,7 +4,7 @@ import {
   type Walkthrough,
 } from '@siteroll/core/contracts/walkthroughs';
 import { getCalendarDate } from '@siteroll/core/dates/calendarDate';
-import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../device/DeviceContext';

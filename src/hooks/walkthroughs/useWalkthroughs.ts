@@ -4,7 +4,7 @@ import {
   type Walkthrough,
 } from '@siteroll/core/contracts/walkthroughs';
 import { createKeyComparator } from '@siteroll/core/lists/comparators';
-import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { useCallback, useMemo } from 'react';
 import {
   applyEffects,

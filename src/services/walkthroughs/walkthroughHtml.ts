@@ -5,7 +5,7 @@ import type {
 import { html } from '@siteroll/core/pdf/html';
 import { buildPdfDocument } from '@siteroll/core/pdf/pdfDocument';
 import { buildPhotoRow, type EmbeddedPhoto } from '@siteroll/core/pdf/photoRow';
-import { listPhotoIds } from '@siteroll/core/walkthroughs/segments';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { listSummaryLines } from '@siteroll/core/walkthroughs/summary';
 import type { i18n as I18n } from 'i18next';
 import {

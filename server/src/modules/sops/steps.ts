@@ -1,4 +1,5 @@
 import type { SopInput, SopStep } from '@siteroll/core/contracts/sops';
+import { listPhotoIds } from '@siteroll/core/photos/listPhotoIds';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { sops, sopSteps } from '../../db/schema/sops';
 import {
@@ -62,8 +63,5 @@ export async function replaceSteps(
       })),
     );
   }
-  await deleteUnusedPhotos(
-    context,
-    previousSteps.flatMap(step => step.photoId ?? []),
-  );
+  await deleteUnusedPhotos(context, listPhotoIds(previousSteps));
 }
